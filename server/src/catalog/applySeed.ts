@@ -1,0 +1,3 @@
+import type { Context } from '../db/context';
+
+export async function applySeed(_context: Context): Promise<void> {}

@@ -1,0 +1,68 @@
+import type {
+  Article,
+  Evidence,
+  SourceId,
+  SummaryStatus,
+  SummaryText,
+} from '../../../../src/types/api/articles';
+import type { Language } from '../../../../src/types/api/common';
+import type { Flag, Json } from './columns';
+
+/** As the classifier gave them; `publicTags` makes them what readers see. */
+export interface TagColumns {
+  journalId: string;
+  topicIds: Json<string[]>;
+  designId: string | null;
+  phaseId: string | null;
+}
+
+export interface ArticleRow extends TagColumns {
+  id: number;
+  revision: number;
+  /** A duplicate stays, so that its id still resolves. This names a row that is not merged. */
+  mergedInto: number | null;
+  pmid: string | null;
+  pmcid: string | null;
+  doi: string | null;
+  title: string;
+  authors: Json<string[]>;
+  pubDate: string;
+  pubDatePrecision: Article['pubDatePrecision'];
+  indexedAt: string;
+  sourceIds: Json<SourceId[]>;
+  /** `pending` asks the summary stage for a summary of the present text. */
+  summaryStatus: SummaryStatus;
+  /** 0 asks the index stage to index the present text. */
+  searchIndexed: Flag;
+  retracted: Flag;
+  expressionOfConcern: Flag;
+  hasErratum: Flag;
+  freeFullText: Flag;
+}
+
+/** The feed's history: a row when an article is added, and one whenever its tags change. */
+export interface ArticleVersionRow extends TagColumns {
+  /** Counts up from 1 without gaps. */
+  seq: number;
+  articleId: number;
+  /** `indexedAt` in an article's first row, and the moment of the change in later ones. */
+  at: string;
+  runId: string | null;
+  /** From a first fill, an import or back issues: never shown as new, never announced. */
+  quiet: Flag;
+  /** Set in the last row of a duplicate. */
+  mergedInto: number | null;
+}
+
+export interface ArticleTables {
+  articles: ArticleRow;
+  articleVersions: ArticleVersionRow;
+  articleTexts: {
+    articleId: number;
+    abstract: Json<{ label: string | null; category: string | null; text: string }[]>;
+    copyright: string | null;
+    evidence: Json<Evidence[]>;
+  };
+  /** Only summaries that passed the number check. */
+  summaries: SummaryText & { articleId: number; lang: Language; generatedAt: string };
+}

@@ -1,0 +1,36 @@
+import type { Language } from '../../../../src/types/api/common';
+import type { Selection } from '../../../../src/types/api/selection';
+import type { Flag, Json } from './columns';
+
+export interface PreferenceRow {
+  userId: string;
+  selection: Json<Selection>;
+  notifyEnabled: Flag;
+  locale: Language;
+  updatedAt: string;
+  version: number;
+}
+
+/** Every row of a reader references `users` with a cascade, and so goes with the account. */
+export interface ReaderTables {
+  users: {
+    id: string;
+    email: string;
+    passwordHash: string;
+    createdAt: string;
+    /** Tag changes up to here happened before this reader could have missed the article. */
+    joinedAtSeq: number;
+    seenSeq: number;
+  };
+  sessions: { tokenHash: string; userId: string; expiresAt: string };
+  signInAttempts: { userId: string; address: string; at: string };
+  preferences: PreferenceRow;
+  reads: { userId: string; articleId: number };
+  readSweeps: {
+    userId: string;
+    id: string;
+    selection: Json<Selection>;
+    asOf: number;
+    createdAt: string;
+  };
+}

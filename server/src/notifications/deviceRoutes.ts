@@ -1,0 +1,4 @@
+import type { Context } from '../db/context';
+import type { Api } from '../http/api';
+
+export function addDeviceRoutes(_api: Api, _context: Context): void {}

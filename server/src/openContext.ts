@@ -1,0 +1,26 @@
+import { pino } from 'pino';
+import { applySeed } from './catalog/applySeed';
+import { cacheCatalog } from './catalog/cacheCatalog';
+import type { Context } from './db/context';
+import { openStore } from './db/openStore';
+import type { Config } from './runtime/config';
+
+/** Opens the store, seeded and up to date. The caller closes `store`. */
+export async function openContext(
+  config: Config,
+  clock: () => Date = () => new Date(),
+): Promise<Context> {
+  const log = pino(
+    { level: config.logLevel, base: null, timestamp: pino.stdTimeFunctions.isoTime },
+    process.stderr,
+  );
+  const store = await openStore(config);
+  const context = { config, store, clock, log, catalog: cacheCatalog(store) };
+  try {
+    await applySeed(context);
+    return context;
+  } catch (error) {
+    await store.close();
+    throw error;
+  }
+}

@@ -1,0 +1,12 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { describe } from 'vitest';
+import { packageFile } from '../../src/runtime/packageFile';
+
+/** Real records and their tools lie beside the repository, as they may not be part of it. */
+export const sharedFile = (path) => join(packageFile('../shared'), path);
+
+export function describeWithShared(title, tests) {
+  if (existsSync(sharedFile('corpus'))) describe(title, tests);
+  else describe.skip(`${title} (skipped: ../shared is absent)`, (it) => it('needs real records'));
+}

@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import { idListParameter, idSchema, languageSchema, momentSchema } from './common';
+import type { Route } from './route';
+import { groupKindSchema } from './selection';
+
+export const sourceIdSchema = z.enum(['pubmed', 'europepmc']);
+export type SourceId = z.infer<typeof sourceIdSchema>;
+
+const summaryStatusSchema = z.enum(['pending', 'ready', 'failed', 'blocked']);
+export type SummaryStatus = z.infer<typeof summaryStatusSchema>;
+
+/** A part that the abstract lacks is the empty string. */
+const summaryTextSchema = z.object({
+  objective: z.string(),
+  methods: z.string(),
+  results: z.string(),
+  conclusion: z.string(),
+});
+export type SummaryText = z.infer<typeof summaryTextSchema>;
+
+const summarySchema = summaryTextSchema.extend({
+  articleId: idSchema,
+  lang: languageSchema,
+  generatedAt: momentSchema,
+  checkPassed: z.boolean(),
+  machineTranslated: z.boolean(),
+});
+export type Summary = z.infer<typeof summarySchema>;
+
+/** What one tag rests on. `detail` is NLM's heading or type, the matched phrase, or empty. */
+export const evidenceSchema = z.object({
+  group: z.enum([...groupKindSchema.exclude(['journal']).options, 'relevance']),
+  id: z.string(),
+  basis: z.enum(['mesh', 'publicationType', 'phrase', 'model', 'journal', 'curator']),
+  detail: z.string(),
+});
+export type Evidence = z.infer<typeof evidenceSchema>;
+
+const articleSchema = z.object({
+  id: idSchema,
+  /** Rises whenever anything about the article changes, its summaries included. */
+  revision: z.int(),
+  pmid: z.string().nullable(),
+  pmcid: z.string().nullable(),
+  doi: z.string().nullable(),
+  title: z.string(),
+  /** "Surname Initials", or a group's name. */
+  authors: z.array(z.string()),
+  journalId: idSchema,
+  /** `YYYY-MM-DD`, with 01 for the parts that `pubDatePrecision` says are unknown. */
+  pubDate: z.string(),
+  pubDatePrecision: z.enum(['year', 'month', 'day']),
+  indexedAt: momentSchema,
+  /** Includes the parent of each subspecialty. */
+  topicIds: z.array(idSchema),
+  designId: idSchema.nullable(),
+  phaseId: idSchema.nullable(),
+  sourceIds: z.array(sourceIdSchema),
+  /** `failed` also stands for an article without an abstract. */
+  summaryStatus: summaryStatusSchema,
+  retracted: z.boolean(),
+  expressionOfConcern: z.boolean(),
+  hasErratum: z.boolean(),
+  freeFullText: z.boolean(),
+});
+export type Article = z.infer<typeof articleSchema>;
+
+/** An article in a list. The teaser is in the language asked for, or else in English. */
+export const articleCardSchema = articleSchema.extend({
+  teaser: z
+    .object({ lang: languageSchema, objective: z.string(), conclusion: z.string() })
+    .nullable(),
+});
+export type ArticleCard = z.infer<typeof articleCardSchema>;
+
+export const articleDetailSchema = articleSchema.extend({
+  /** Plain text: one line per section, each after its "Label: " where it has one. */
+  abstract: z.string(),
+  abstractSections: z.array(z.object({ label: z.string().nullable(), text: z.string() })),
+  copyright: z.string().nullable(),
+  evidence: z.array(evidenceSchema),
+  summaries: z.partialRecord(languageSchema, summarySchema),
+});
+export type ArticleDetail = z.infer<typeof articleDetailSchema>;
+
+export const getArticle = {
+  method: 'GET',
+  path: '/articles/:id',
+  access: 'reader',
+  summary: 'One article with its summaries; the id of a merged duplicate gives the survivor',
+  params: z.object({ id: idSchema }),
+  response: articleDetailSchema,
+} as const satisfies Route;
+
+export const MOST_ARTICLES_PER_CALL = 100;
+
+export const getArticles = {
+  method: 'GET',
+  path: '/articles',
+  access: 'reader',
+  summary: 'Several whole articles, for reading offline; unknown ids are left out',
+  query: z.object({ ids: idListParameter(MOST_ARTICLES_PER_CALL) }),
+  response: z.object({ items: z.array(articleDetailSchema) }),
+} as const satisfies Route;
