@@ -1,6 +1,14 @@
 import type { SummaryText } from '../../../../src/types/api/articles';
 import type { Language } from '../../../../src/types/api/common';
+import type { TargetLanguage } from '../../db/tables/translations';
 import type { AbstractSection } from '../sourceRecord';
+
+export const PARTS = ['objective', 'methods', 'results', 'conclusion'] as const;
+export type Part = (typeof PARTS)[number];
+
+export const TARGET_LANGUAGES: readonly TargetLanguage[] = ['nl', 'es'];
+
+export type Attempt = 1 | 2;
 
 export interface Summarizer {
   /** Null when `lang` cannot be given faithfully. A second `attempt` takes another approach. */
@@ -8,6 +16,6 @@ export interface Summarizer {
     title: string,
     abstract: AbstractSection[],
     lang: Language,
-    attempt: 1 | 2,
+    attempt: Attempt,
   ): Promise<SummaryText | null>;
 }

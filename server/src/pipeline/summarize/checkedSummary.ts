@@ -1,0 +1,28 @@
+import type { SummaryText } from '../../../../src/types/api/articles';
+import type { Language } from '../../../../src/types/api/common';
+import type { AbstractSection } from '../sourceRecord';
+import { checkNumbers } from './numbers/checkNumbers';
+import { PARTS, type Summarizer } from './summarizer';
+
+export type Outcome =
+  | { kind: 'ready'; summary: SummaryText }
+  | { kind: 'missing' }
+  | { kind: 'blocked'; fault: string };
+
+/** Calls the summarizer and checks its numbers; after a fault it does both once more. */
+export async function checkedSummary(
+  summarizer: Summarizer,
+  title: string,
+  abstract: AbstractSection[],
+  lang: Language,
+): Promise<Outcome> {
+  const source = [title, ...abstract.map((section) => section.text)].join('\n');
+  let fault: string | null = null;
+  for (const attempt of [1, 2] as const) {
+    const summary = await summarizer.summarize(title, abstract, lang, attempt);
+    if (!summary) return { kind: 'missing' };
+    fault = checkNumbers(source, PARTS.map((part) => summary[part]).join('\n'), lang);
+    if (fault === null) return { kind: 'ready', summary };
+  }
+  return { kind: 'blocked', fault: fault! };
+}
