@@ -1,0 +1,6 @@
+import type { JournalFlag } from '../../../src/types/api/admin/health';
+import type { Context } from '../db/context';
+
+export async function journalFlags(_context: Context): Promise<JournalFlag[]> {
+  return [];
+}
