@@ -1,0 +1,84 @@
+import type { GroupKind } from '../../types/api/selection';
+import type { Choice, Offer } from './offerChoices';
+import { rankByHits, type Hits } from './searchChoices';
+
+/** Rows know nothing of ticks or counts, so neither can move one. */
+export type ChooserRow = { key: string } & (
+  | { type: 'group'; kind: GroupKind; open: boolean }
+  | { type: 'groupActions'; kind: GroupKind }
+  | { type: 'heading'; kind: GroupKind }
+  /** `open` is null for a section that does not fold. */
+  | { type: 'section'; choice: Choice; open: boolean | null }
+  | { type: 'chips'; choices: Choice[] }
+  | { type: 'explained'; choice: Choice }
+);
+
+/** The keys of the open groups and sections, and `explainKey` of each explained group. */
+export type Unfolded = ReadonlySet<string>;
+
+export function explainKey(kind: GroupKind): string {
+  return `explain/${kind}`;
+}
+
+/** Designs and phases are few, flat and come with explanations. */
+export function isFlatGroup(kind: GroupKind): boolean {
+  return kind === 'design' || kind === 'phase';
+}
+
+// The list mounts whole rows, so a long section is cut into several.
+const CHIPS_PER_ROW = { topic: 12, design: 24, phase: 24, journal: 4 };
+
+const keyOf = ({ kind, id }: Choice): string => `${kind}/${id}`;
+
+function chipRows(choices: Choice[]): ChooserRow[] {
+  const [first] = choices;
+  if (!first) return [];
+  const size = CHIPS_PER_ROW[first.kind];
+  return [
+    { type: 'chips', key: `chips/${keyOf(first)}`, choices: choices.slice(0, size) },
+    ...chipRows(choices.slice(size)),
+  ];
+}
+
+function choiceRows(siblings: Choice[], unfolded: Unfolded, hits: Hits | null): ChooserRow[] {
+  const shown = hits ? rankByHits(siblings, hits) : siblings;
+  const isSection = ({ kind, parent, children }: Choice): boolean =>
+    children.length > 0 || (!parent && !isFlatGroup(kind));
+  const leaves = shown.filter((choice) => !isSection(choice));
+  const explained = leaves.some(
+    ({ kind }) => isFlatGroup(kind) && (hits !== null || unfolded.has(explainKey(kind))),
+  );
+  return [
+    ...(explained
+      ? leaves.map((choice) => ({ type: 'explained' as const, key: keyOf(choice), choice }))
+      : chipRows(leaves)),
+    ...shown.filter(isSection).flatMap((choice) => sectionRows(choice, unfolded, hits)),
+  ];
+}
+
+/** In a search a section heads its hits; one that is the only hit folds open to all it holds. */
+function sectionRows(choice: Choice, unfolded: Unfolded, hits: Hits | null): ChooserRow[] {
+  const key = keyOf(choice);
+  const found = hits ? choiceRows(choice.children, unfolded, hits) : [];
+  if (found.length > 0 || choice.children.length === 0) {
+    return [{ type: 'section', key, choice, open: null }, ...found];
+  }
+  const open = unfolded.has(key);
+  const inside = open ? choiceRows(choice.children, unfolded, null) : [];
+  return [{ type: 'section', key, choice, open }, ...inside];
+}
+
+export function buildChooserRows(
+  offer: Offer,
+  groups: readonly GroupKind[],
+  unfolded: Unfolded,
+  hits: Hits | null,
+): ChooserRow[] {
+  return groups.flatMap((kind): ChooserRow[] => {
+    const open = unfolded.has(kind);
+    const rows = hits || open ? choiceRows(offer.roots[kind], unfolded, hits) : [];
+    if (hits) return rows.length > 0 ? [{ type: 'heading', key: `in/${kind}`, kind }, ...rows] : [];
+    const group: ChooserRow = { type: 'group', key: kind, kind, open };
+    return open ? [group, { type: 'groupActions', key: `all/${kind}`, kind }, ...rows] : [group];
+  });
+}
