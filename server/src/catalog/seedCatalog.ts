@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { Catalog } from '../../../src/types/api/catalog';
+import { toSelection } from '../../../src/utils/matching/selection';
 import { packageFile } from '../runtime/packageFile';
 import { buildCatalog } from './buildCatalog';
 import { sectionIdOf, type Entries } from './entries';
@@ -29,7 +30,12 @@ export function seedEntries(): Entries {
     topic: options.filter((o) => o.groupId === 'topic'),
     design: options.filter((o) => o.groupId === 'design'),
     phase: options.filter((o) => o.groupId === 'phase'),
-    startingPoint: [],
+    startingPoint: read('startingPoints').map((p, order) => ({
+      ...p,
+      order,
+      active: true,
+      selection: toSelection(p.selection),
+    })),
   };
 }
 
