@@ -1,9 +1,46 @@
 import type { Language } from '../../../../../src/types/api/common';
+import { splitSentences } from '../splitSentences';
+import type { Quantity } from './quantity';
+import { readQuantities } from './readQuantities';
 
-/** The first number of `summary` that the English `source` does not bear out, in words, or null. */
-export function checkNumbers(source: string, summary: string, _lang: Language): string | null {
-  const read = (text: string): string[] => text.replaceAll(',', '.').match(/\d+(\.\d+)*/g) ?? [];
-  const known = new Set(read(source));
-  const stray = read(summary).find((number) => !known.has(number));
-  return stray ? `${stray} is not in the abstract` : null;
+const ORDERED_KINDS = ['percent', 'fraction', 'whole'] as const;
+
+/** Whether each sentence stands in the source word for word, as a sentence of its own. */
+function isQuoted(source: string, summary: string): boolean {
+  const quoted = new Set(splitSentences(source));
+  return splitSentences(summary).every((one) => quoted.has(one) || quoted.has(one.slice(0, -1)));
+}
+
+function isSubsequence(keys: string[], of: Quantity[]): boolean {
+  return of.reduce((found, { key }) => found + Number(key === keys[found]), 0) === keys.length;
+}
+
+/** Values that one source sentence holds must keep its order, or they may have changed arms. */
+export function findReordered(sentence: Quantity[], sources: Quantity[][]): string | null {
+  const firm = sentence.filter((quantity) => !quantity.loose);
+  const origins = sources.filter((source) => {
+    const keys = new Set(source.map(({ key }) => key));
+    return firm.every(({ key }) => keys.has(key));
+  });
+  const runs = ORDERED_KINDS.map((kind) =>
+    firm.filter((quantity) => quantity.kind === kind).map(({ key }) => key),
+  );
+  const inOrder = (source: Quantity[]): boolean => runs.every((run) => isSubsequence(run, source));
+  if (origins.length === 0 || origins.some(inOrder)) return null;
+  return `${runs.flat().join(', ')} are not in the abstract's order`;
+}
+
+/** Null when the English `source` bears out every number of `summary`, else the first fault. */
+export function checkNumbers(source: string, summary: string, lang: Language): string | null {
+  if (lang === 'en' && isQuoted(source, summary)) return null;
+  const sources = splitSentences(source).map((sentence) => readQuantities(sentence, 'en'));
+  const known = new Set(sources.flat().map(({ key }) => key));
+  for (const sentence of splitSentences(summary)) {
+    const quantities = readQuantities(sentence, lang);
+    const stray = quantities.find(({ key, loose }) => !loose && !known.has(key));
+    if (stray) return `"${sentence.slice(stray.start, stray.end)}" is not in the abstract`;
+    const fault = findReordered(quantities, sources);
+    if (fault) return fault;
+  }
+  return null;
 }

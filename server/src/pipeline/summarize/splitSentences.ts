@@ -1,0 +1,54 @@
+// `Intl.Segmenter` splits "12% vs. 18%", misses "mRS" at a sentence's start, and is far slower.
+
+const STOP = /[.?!]["'”’)\]]?\s+|\n\s*/g;
+/** Never ends a sentence. */
+const ABBREVIATION =
+  /(?:^|[\s([])(?:[vV]s|v|e\.\s?g|i\.\s?e|eg|ie|cf|viz|ca|approx|incl|resp|Dr|Drs|Prof|St|Mr|Mrs|Ms|Figs?|Refs?|Suppl|Vol|p|c)$/;
+/** Ends one only before a capitalised word. */
+const DOUBTFUL =
+  /(?:\b(?:al|etc|[nN]os?|spp?|min|max|Inc|Ltd|Co|Corp|Jan|Feb|Aug|Sept?|Oct|Nov|Dec)|\.\p{L})$/u;
+/** "U.S." is mostly followed by a name, and ends a sentence only before an `OPENER`. */
+const INITIAL = /\.\p{Lu}$/u;
+const OPENER = /^(?:The|This|These|We|In|A|An|It|Our|However|There|Here|To|Of|For|All|Patients)\b/;
+const CAPITALISED = /^\p{Lu}(?:\p{Ll}|\s)/u;
+/** A capital, a digit, or a name such as "mRS", "p-tau217" and "α-synuclein". */
+const START =
+  /^["'“‘([¿¡]?(?:[\p{Lu}\d\p{Script=Greek}⁰¹²³⁴-⁹©]|\p{Ll}{1,5}(?:[\p{Lu}\d]|-[\p{Lu}\d])|\p{Ll}-)/u;
+
+function isInsideBrackets(text: string, start: number, at: number): boolean {
+  const before = text.slice(Math.max(start, at - 200), at + 2);
+  return (
+    before.lastIndexOf('(') > before.lastIndexOf(')') &&
+    /^[^(\n]{0,200}\)/.test(text.slice(at + 2, at + 204))
+  );
+}
+
+function endsSentence(text: string, start: number, at: number, next: number): boolean {
+  const after = text.slice(next, next + 10);
+  if (!START.test(after) || isInsideBrackets(text, start, at)) return false;
+  if (text[at] !== '.') return true;
+  const before = text.slice(Math.max(start, at - 8), at);
+  // The number of a list's item, as in "1. Stop the drug."
+  if (at - start <= 2 && /^\d+$/.test(before)) return false;
+  if (ABBREVIATION.test(before)) return false;
+  if (INITIAL.test(before)) return OPENER.test(after);
+  return !DOUBTFUL.test(before) || CAPITALISED.test(after);
+}
+
+/** The sentences of scientific prose, unchanged but for the space around them. */
+export function splitSentences(text: string): string[] {
+  const sentences: string[] = [];
+  let start = 0;
+  const cut = (end: number): void => {
+    const sentence = text.slice(start, end).trim();
+    if (sentence) sentences.push(sentence);
+    start = end;
+  };
+  STOP.lastIndex = 0;
+  for (let stop = STOP.exec(text); stop; stop = STOP.exec(text)) {
+    const next = STOP.lastIndex;
+    if (stop[0].includes('\n') || endsSentence(text, start, stop.index, next)) cut(next);
+  }
+  cut(text.length);
+  return sentences;
+}
