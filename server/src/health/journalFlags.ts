@@ -1,6 +1,9 @@
 import type { JournalFlag } from '../../../src/types/api/admin/health';
 import type { Context } from '../db/context';
 
-export async function journalFlags(_context: Context): Promise<JournalFlag[]> {
+export async function journalFlags(
+  _context: Context,
+  _unrecognised: { journalId: string; source: string }[] = [],
+): Promise<JournalFlag[]> {
   return [];
 }
