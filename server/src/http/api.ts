@@ -34,6 +34,9 @@ export interface Api {
   on<R extends Route>(route: R, handler: Handler<R>): void;
 }
 
+const MOST_SIGN_INS_A_MINUTE = 600;
+const MOST_WRITES_A_MINUTE = 3000;
+
 export function createApi(server: FastifyInstance, guards: Guards): Api {
   const callers = new WeakMap<FastifyRequest, Callers[keyof Callers]>();
 
@@ -46,6 +49,17 @@ export function createApi(server: FastifyInstance, guards: Guards): Api {
     }
     callers.set(request, caller);
   };
+
+  // Only signing in and up count by address, generously, since a whole hospital may share one.
+  const signIns = server.rateLimit({ max: MOST_SIGN_INS_A_MINUTE, timeWindow: 60_000 });
+  const writes = server.rateLimit({
+    max: MOST_WRITES_A_MINUTE,
+    timeWindow: 60_000,
+    keyGenerator: (request) => {
+      const caller = callers.get(request)!;
+      return 'id' in caller ? caller.id : caller.name;
+    },
+  });
 
   return {
     on({ method, path, access, summary, params, query, body, response }, handler) {
@@ -60,7 +74,10 @@ export function createApi(server: FastifyInstance, guards: Guards): Api {
           ...(body && { body }),
           response: { 200: response, default: errorSchema },
         },
-        onRequest: access === 'public' ? [] : guard(access),
+        onRequest: [
+          ...(access === 'public' ? [] : [guard(access)]),
+          ...(method === 'GET' ? [] : [access === 'public' ? signIns : writes]),
+        ],
         handler: (request, reply) => {
           const call = { params: request.params, query: request.query, body: request.body };
           const context = { caller: callers.get(request), request, reply };

@@ -7,7 +7,11 @@ export type Language = z.infer<typeof languageSchema>;
 export const labelsSchema = z.object({ nl: z.string(), en: z.string(), es: z.string() });
 export type Labels = z.infer<typeof labelsSchema>;
 
-export const idSchema = z.string().min(1).max(120);
+export const idSchema = z
+  .string()
+  .min(1)
+  .max(120)
+  .regex(/^[^\0]*$/, 'holds a NUL character');
 
 /** An ISO 8601 moment. The server always answers in UTC with milliseconds. */
 export const momentSchema = z.iso.datetime({ offset: true });
@@ -39,7 +43,7 @@ export const errorSchema = z.object({
   ids: z.array(z.string()).optional(),
 });
 
-export const okSchema = z.object({ ok: z.literal(true) });
+export const okSchema = z.object({ ok: z.boolean() });
 
 /** A query parameter that holds comma-separated ids. */
 export function idListParameter(most: number): z.ZodType<string[], string> {

@@ -6,5 +6,5 @@ export const getHealth = {
   path: '/health',
   access: 'public',
   summary: 'Answers 200 once the server is ready; `sample` marks a store of invented articles',
-  response: z.object({ ok: z.literal(true), sample: z.boolean() }),
+  response: z.object({ ok: z.boolean(), sample: z.boolean() }),
 } as const satisfies Route;

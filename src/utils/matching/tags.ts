@@ -23,14 +23,19 @@ export function expandTopics(storedIds: string[], catalog: Catalog): string[] {
   return [...nodes].map((node) => node.id);
 }
 
-/** Stored tags as readers see them under today's catalog. */
+/** One group's stored ids as readers see them under today's catalog. */
+export function publicIds(storedIds: string[], catalog: Catalog, kind: GroupKind): string[] {
+  if (kind === 'topic') return expandTopics(storedIds, catalog);
+  const { byId } = optionTree(catalog, kind);
+  return storedIds.flatMap((id) => byId.get(id)?.id ?? []);
+}
+
 export function publicTags(stored: Tags, catalog: Catalog): Tags {
-  const standing = (kind: GroupKind, id: string | null): string | null =>
-    (id && optionTree(catalog, kind).byId.get(id)?.id) ?? null;
+  const ids = (kind: GroupKind): string[] => publicIds(tagsInGroup(stored, kind), catalog, kind);
   return {
-    topicIds: expandTopics(stored.topicIds, catalog),
-    designId: standing('design', stored.designId),
-    phaseId: standing('phase', stored.phaseId),
+    topicIds: ids('topic'),
+    designId: ids('design')[0] ?? null,
+    phaseId: ids('phase')[0] ?? null,
     journalId: stored.journalId,
   };
 }

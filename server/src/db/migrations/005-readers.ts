@@ -34,7 +34,8 @@ export function createReaders(tx: Db): Promise<void> {
       "notifyEnabled" integer not null,
       locale text not null,
       "updatedAt" text not null,
-      version integer not null
+      version integer not null,
+      "savedBy" text
     );
 
     create table reads (

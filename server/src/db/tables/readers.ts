@@ -9,6 +9,8 @@ export interface PreferenceRow {
   locale: Language;
   updatedAt: string;
   version: number;
+  /** The session that saved last. */
+  savedBy: string | null;
 }
 
 /** Every row of a reader references `users` with a cascade, and so goes with the account. */

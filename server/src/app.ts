@@ -1,0 +1,53 @@
+import type { FastifyInstance } from 'fastify';
+import { getHealth } from '../../src/types/api/health';
+import { addAccountRoutes } from './accounts/accountRoutes';
+import { findReader } from './accounts/sessions';
+import { addAdminRoutes } from './admin/adminRoutes';
+import { addArticleAdminRoutes } from './admin/articleRoutes';
+import { addArticleRoutes } from './articles/articleRoutes';
+import { openIndex } from './articles/matchIndex/openIndex';
+import { addCatalogRoutes } from './catalog/catalogRoutes';
+import { findCurator } from './catalog/curatorTokens';
+import type { Context } from './db/context';
+import { readMeta } from './db/meta';
+import { addFeedRoutes } from './feed/feedRoutes';
+import { addReadRoutes } from './feed/readRoutes';
+import { createApi } from './http/api';
+import { createServer } from './http/createServer';
+import { addOpenApi } from './http/openApi';
+import { addWebApp } from './http/webApp';
+import { addDeviceRoutes } from './notifications/deviceRoutes';
+import { addPreferenceRoutes } from './preferences/preferenceRoutes';
+import { addSavedRoutes } from './saved/savedRoutes';
+import { addSearchRoutes } from './search/searchRoutes';
+
+/** The whole HTTP server, with its match index loaded. It opens no port. */
+export async function buildApp(context: Context): Promise<FastifyInstance> {
+  const server = await createServer(context);
+  await addOpenApi(server);
+  const index = openIndex(context);
+  const api = createApi(server, {
+    reader: (token) => findReader(context, token),
+    curator: (token) => findCurator(context, token),
+  });
+
+  api.on(getHealth, async () => ({
+    ok: true,
+    sample: (await readMeta(context.store.db, 'sample')) === '1',
+  }));
+  addAccountRoutes(api, context);
+  addCatalogRoutes(api, context);
+  addPreferenceRoutes(api, context);
+  addFeedRoutes(api, context, index);
+  addReadRoutes(api, context, index);
+  addArticleRoutes(api, context);
+  addSearchRoutes(api, context, index);
+  addSavedRoutes(api, context);
+  addDeviceRoutes(api, context);
+  addAdminRoutes(api, context);
+  addArticleAdminRoutes(api, context);
+  await addWebApp(server);
+
+  await index();
+  return server;
+}

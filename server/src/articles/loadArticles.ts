@@ -1,0 +1,102 @@
+import type { Article, ArticleCard, ArticleDetail } from '../../../src/types/api/articles';
+import type { Catalog } from '../../../src/types/api/catalog';
+import type { Language } from '../../../src/types/api/common';
+import { publicTags } from '../../../src/utils/matching/tags';
+import type { Context } from '../db/context';
+import type { ArticleRow } from '../db/tables/articles';
+import { fromJson } from '../db/tables/columns';
+
+function toArticle(row: ArticleRow, catalog: Catalog): Article {
+  const { journalId, designId, phaseId } = row;
+  return {
+    id: String(row.id),
+    revision: row.revision,
+    pmid: row.pmid,
+    pmcid: row.pmcid,
+    doi: row.doi,
+    title: row.title,
+    authors: fromJson(row.authors),
+    pubDate: row.pubDate,
+    pubDatePrecision: row.pubDatePrecision,
+    indexedAt: row.indexedAt,
+    ...publicTags({ topicIds: fromJson(row.topicIds), journalId, designId, phaseId }, catalog),
+    sourceIds: fromJson(row.sourceIds),
+    summaryStatus: row.summaryStatus,
+    retracted: row.retracted === 1,
+    expressionOfConcern: row.expressionOfConcern === 1,
+    hasErratum: row.hasErratum === 1,
+    freeFullText: row.freeFullText === 1,
+  };
+}
+
+function inOrder<Row extends { id: number }>(ids: number[], rows: Row[]): Row[] {
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}
+
+/** Articles for a list, in the order of `ids`. */
+export async function loadCards(
+  { store, catalog }: Context,
+  ids: number[],
+  lang: Language,
+): Promise<ArticleCard[]> {
+  if (ids.length === 0) return [];
+  const [rows, teasers, known] = await Promise.all([
+    store.db.selectFrom('articles').selectAll().where('id', 'in', ids).execute(),
+    store.db
+      .selectFrom('summaries')
+      .select(['articleId', 'lang', 'objective', 'conclusion'])
+      .where('articleId', 'in', ids)
+      .where('lang', 'in', [lang, 'en'])
+      .execute(),
+    catalog(),
+  ]);
+  const teaserOf = new Map<number, ArticleCard['teaser']>();
+  for (const { articleId, ...teaser } of teasers) {
+    if (teaser.lang === lang || !teaserOf.has(articleId)) teaserOf.set(articleId, teaser);
+  }
+  return inOrder(ids, rows).map((row) => ({
+    ...toArticle(row, known),
+    teaser: (row.summaryStatus === 'ready' && teaserOf.get(row.id)) || null,
+  }));
+}
+
+/** Whole articles, in the order of `ids`. */
+export async function loadDetails(
+  { store, catalog }: Context,
+  ids: number[],
+): Promise<ArticleDetail[]> {
+  if (ids.length === 0) return [];
+  const [rows, summaries, known] = await Promise.all([
+    store.db
+      .selectFrom('articles')
+      .innerJoin('articleTexts', 'articleId', 'id')
+      .selectAll()
+      .where('id', 'in', ids)
+      .execute(),
+    store.db.selectFrom('summaries').selectAll().where('articleId', 'in', ids).execute(),
+    catalog(),
+  ]);
+  return inOrder(ids, rows).map((row) => {
+    const sections = fromJson(row.abstract).map(({ label, text }) => ({ label, text }));
+    const own = summaries.filter((s) => s.articleId === row.id && row.summaryStatus === 'ready');
+    return {
+      ...toArticle(row, known),
+      abstract: sections.map(({ label, text }) => (label ? `${label}: ${text}` : text)).join('\n'),
+      abstractSections: sections,
+      copyright: row.copyright,
+      evidence: fromJson(row.evidence),
+      summaries: Object.fromEntries(
+        own.map((summary) => [
+          summary.lang,
+          {
+            ...summary,
+            articleId: String(row.id),
+            checkPassed: true,
+            machineTranslated: summary.lang !== 'en',
+          },
+        ]),
+      ),
+    };
+  });
+}

@@ -1,0 +1,78 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyRequest,
+} from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Context } from '../db/context';
+import { Refusal } from '../runtime/refusal';
+import { sendError } from './errors';
+
+const LARGEST_BODY_BYTES = 1024 * 1024;
+
+// Browsers say where a call comes from. The phone app and scripts send neither header.
+function isFromAnotherSite({ headers, host }: FastifyRequest): boolean {
+  const site = headers['sec-fetch-site'];
+  if (site) return site !== 'same-origin' && site !== 'none';
+  return headers.origin !== undefined && URL.parse(headers.origin)?.host !== host;
+}
+
+/** Fastify with what every route shares: limits, headers, validation and the error shape. */
+export async function createServer({ config, log }: Context): Promise<FastifyInstance> {
+  const server = Fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    // A request's address holds what a reader searched for.
+    disableRequestLogging: true,
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    bodyLimit: LARGEST_BODY_BYTES,
+    requestTimeout: 30_000,
+    routerOptions: { maxParamLength: 400 },
+    frameworkErrors: sendError,
+  });
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(sendError);
+
+  // Clients often declare JSON on a call that has no body, such as signing out.
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body ? parseJson(request, body, done) : done(null)),
+  );
+
+  await server.register(helmet, {
+    // TLS is the reverse proxy's job, and a trial on a local network has none.
+    contentSecurityPolicy: {
+      directives: {
+        upgradeInsecureRequests: null,
+        fontSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    strictTransportSecurity: { includeSubDomains: false },
+  });
+  await server.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 3 },
+    globalDecompression: false,
+  });
+  await server.register(rateLimit, {
+    global: false,
+    errorResponseBuilder: (_request, { after }) =>
+      new Refusal('tooManyAttempts', `Too many requests; try again in ${after}`),
+  });
+
+  server.addHook('onRequest', async (request, reply) => {
+    if (!request.routeOptions.url?.startsWith('/api/')) return;
+    void reply.header('cache-control', 'no-store');
+    if (isFromAnotherSite(request)) {
+      throw new Refusal('forbidden', 'Pages of other sites may not call this API');
+    }
+  });
+  return server;
+}

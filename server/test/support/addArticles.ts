@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+
+// These write rows directly, for tests of what readers are served. To test how articles come about,
+// or to have them summarised, send records through the pipeline instead.
+
+const highest = async (tx, table, column) =>
+  (await tx.selectFrom(table).select(tx.fn.max(column).as('n')).executeTakeFirst()).n ?? 0;
+
+const tagColumns = ({ journalId, topicIds, designId, phaseId }) => ({
+  journalId,
+  topicIds: JSON.stringify(topicIds),
+  designId,
+  phaseId,
+});
+
+function rowsOf(article, id, seq) {
+  const { title, authors, abstract, summaries, indexedAt, runId, quiet, evidence } = article;
+  const { doi, pmid, retracted, expressionOfConcern, freeFullText } = article;
+  const tags = tagColumns(article);
+  const sections = typeof abstract === 'string' ? [{ text: abstract }] : abstract;
+  return {
+    articles: [
+      {
+        ...tags,
+        ...{ id, revision: 1, mergedInto: null, pmid, pmcid: null, doi, title, indexedAt },
+        authors: JSON.stringify(authors),
+        pubDate: indexedAt.slice(0, 10),
+        pubDatePrecision: 'day',
+        sourceIds: '["pubmed"]',
+        summaryStatus: summaries.en ? 'ready' : 'failed',
+        searchIndexed: 0,
+        retracted: +retracted,
+        expressionOfConcern: +expressionOfConcern,
+        hasErratum: 0,
+        freeFullText: +freeFullText,
+      },
+    ],
+    articleTexts: [
+      {
+        articleId: id,
+        abstract: JSON.stringify(sections.map((s) => ({ label: null, category: null, ...s }))),
+        copyright: null,
+        evidence: JSON.stringify(evidence),
+      },
+    ],
+    articleVersions: [{ ...tags, seq, articleId: id, at: indexedAt, runId, quiet: +quiet }],
+    summaries: Object.entries(summaries).map(([lang, text]) => ({
+      ...{ objective: '', methods: '', results: '', conclusion: '', ...text },
+      ...{ articleId: id, lang, generatedAt: indexedAt },
+    })),
+  };
+}
+
+/** Stores articles with these fields, and defaults for the rest. Gives their ids, as the API has them. */
+export function addArticles(context, articles) {
+  return context.store.write(async (tx) => {
+    const lastId = await highest(tx, 'articles', 'id');
+    const lastSeq = await highest(tx, 'articleVersions', 'seq');
+    const all = articles.map((given, i) => {
+      const id = lastId + i + 1;
+      const defaults = {
+        ...{ title: `Invented study ${id}`, authors: ['Example Study Group'], abstract: [] },
+        ...{ pmid: String(90_000_000 + id), doi: `10.5555/test.${id}`, journalId: 'stroke' },
+        ...{ topicIds: [], designId: null, phaseId: null, evidence: [], summaries: {} },
+        ...{ retracted: false, expressionOfConcern: false, freeFullText: false },
+        ...{ indexedAt: context.clock().toISOString(), runId: null, quiet: false },
+      };
+      return rowsOf({ ...defaults, ...given }, id, lastSeq + i + 1);
+    });
+    for (const table of ['articles', 'articleTexts', 'articleVersions', 'summaries']) {
+      const rows = all.flatMap((tables) => tables[table]);
+      for (let i = 0; i < rows.length; i += 200) {
+        await tx
+          .insertInto(table)
+          .values(rows.slice(i, i + 200))
+          .execute();
+      }
+    }
+    return articles.map((_, i) => String(lastId + i + 1));
+  });
+}
+
+/** Changes articles' tags, as late indexing does; `mergedInto` makes one a duplicate. */
+export function retagArticles(context, changes) {
+  return context.store.write(async (tx) => {
+    let seq = await highest(tx, 'articleVersions', 'seq');
+    for (const { id, runId = null, mergedInto, at, ...change } of changes) {
+      const row = await tx
+        .selectFrom('articles')
+        .selectAll()
+        .where('id', '=', +id)
+        .executeTakeFirst();
+      const columns = {
+        ...tagColumns({ ...row, topicIds: JSON.parse(row.topicIds), ...change }),
+        mergedInto: mergedInto ? +mergedInto : null,
+      };
+      const revision = row.revision + 1;
+      await tx
+        .updateTable('articles')
+        .set({ ...columns, revision })
+        .where('id', '=', +id)
+        .execute();
+      const moment = at ?? context.clock().toISOString();
+      await tx
+        .insertInto('articleVersions')
+        .values({ ...columns, seq: (seq += 1), articleId: +id, at: moment, runId, quiet: 0 })
+        .execute();
+    }
+  });
+}
+
+/** Records a finished run, which the feed's status reads. Gives its id. */
+export async function addRun(context, fields = {}) {
+  const now = context.clock().toISOString();
+  const run = {
+    ...{ id: randomUUID(), kind: 'fetch', state: 'done', startedAt: now, finishedAt: now },
+    ...{ fetched: 0, added: 0, errors: 0, sourcesDown: 0, details: '{}', ...fields },
+  };
+  await context.store.write((tx) => tx.insertInto('runs').values(run).execute());
+  return run.id;
+}
