@@ -29,7 +29,7 @@ export interface SourceRecord {
   doi: string | null;
   title: string;
   authors: string[];
-  journal: { nlmId: string | null; issns: string[]; title: string };
+  journal: { nlmId: string | null; issns: string[]; title: string; abbreviation?: string };
   pubDate: string;
   pubDatePrecision: Article['pubDatePrecision'];
   /** The day on which the record entered its source, `YYYY-MM-DD`. */

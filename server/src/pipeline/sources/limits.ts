@@ -11,6 +11,8 @@ export const MOST_RECORD_ELEMENTS = 200_000;
 export const MOST_JSON_BYTES = 32 * MEGABYTE;
 export const MOST_JSON_VALUES = 2_000_000;
 
+export const MOST_REPLY_BYTES = 128 * MEGABYTE;
+
 export const MOST_NESTING = 100;
 
 export function megabytes(bytes: number): string {

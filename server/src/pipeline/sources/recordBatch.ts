@@ -1,5 +1,6 @@
 import { describeError } from '../../runtime/describeError';
 import type { SourceRecord } from '../sourceRecord';
+import type { SourceEvent } from './source';
 
 export interface RecordBatch {
   records: SourceRecord[];
@@ -23,4 +24,9 @@ export function addRecord(batch: RecordBatch, key: string, read: () => SourceRec
 
 export function problemsOf(batch: RecordBatch): string[] {
   return batch.skipped.flatMap(({ problem }) => problem ?? []);
+}
+
+export function* eventsOf(batch: RecordBatch, kind: 'added' | 'revised'): Iterable<SourceEvent> {
+  for (const message of problemsOf(batch)) yield { kind: 'badRecord', message };
+  if (batch.records.length > 0) yield { kind, records: batch.records };
 }

@@ -114,6 +114,7 @@ export function adaptArticle(entry: Element): SourceRecord {
       nlmId: field(journalInfo, 'NlmUniqueID') || null,
       issns: readIssns([field(journal, 'ISSN'), field(journalInfo, 'ISSNLinking')]),
       title: field(journal, 'Title') || field(journalInfo, 'MedlineTA'),
+      abbreviation: field(journalInfo, 'MedlineTA') || undefined,
     },
     pubDate,
     pubDatePrecision,

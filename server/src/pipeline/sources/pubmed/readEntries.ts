@@ -12,8 +12,8 @@ function tooLarge(what: string): Refusal {
 }
 
 /** A parser that hands over each child of the root as a tree. It knows no DTD and no entity. */
-function entryParser(onEntry: (entry: Element) => void): SaxesParser {
-  const parser = new SaxesParser({ position: false });
+function entryParser(onEntry: (entry: Element) => void): SaxesParser<{ xmlns: false }> {
+  const parser = new SaxesParser({ position: false, xmlns: false });
   const open: Element[] = [];
   let current: Element | undefined;
   let depth = 0;
