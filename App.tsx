@@ -1,0 +1,33 @@
+import { SourceSans3_400Regular } from '@expo-google-fonts/source-sans-3/400Regular';
+import { SourceSans3_600SemiBold } from '@expo-google-fonts/source-sans-3/600SemiBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AppNavigation } from './src/components/navigation/AppNavigation';
+import { AppProviders } from './src/components/navigation/AppProviders';
+import { createSend } from './src/utils/api/send';
+import { createPlatform } from './src/utils/platform/createPlatform';
+import { createAppStore } from './src/utils/store/createAppStore';
+import { FONTS } from './src/utils/theme/typography';
+
+export function App(): ReactElement | null {
+  const [app] = useState(() =>
+    createAppStore({ send: createSend(), platform: createPlatform(), now: () => new Date() }),
+  );
+  useEffect(() => {
+    void app.start();
+    return app.stop;
+  }, [app]);
+
+  const [fontsLoaded, fontError] = useFonts({
+    [FONTS.regular]: SourceSans3_400Regular,
+    [FONTS.semibold]: SourceSans3_600SemiBold,
+    ...Ionicons.font,
+  });
+  if (!fontsLoaded && !fontError) return null;
+  return (
+    <AppProviders store={app.store}>
+      <AppNavigation />
+    </AppProviders>
+  );
+}

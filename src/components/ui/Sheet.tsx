@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../../hooks/makeStyles';
+import { useStrings } from '../../hooks/useStrings';
+import { COLUMN, GUTTER, RADIUS } from '../../utils/theme/metrics';
+import { Footer } from './Footer';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  /** As tall as its content, which is padded and scrolls; otherwise nearly the whole screen. */
+  fit?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({ visible, title, onClose, fit, footer, children }: Props): ReactElement {
+  const styles = useStyles();
+  const t = useStrings('common');
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay
+      visible={visible}
+      label={title}
+      onClose={onClose}
+      style={[styles.layer, { paddingTop: insets.top + 24 }]}
+    >
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, !fit && styles.fill, { paddingBottom: insets.bottom }]}
+      >
+        <View style={styles.head}>
+          <Text variant="articleTitle" heading={2} maxFontSizeMultiplier={1.5} style={styles.fill}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('close')} onPress={onClose} />
+        </View>
+        {fit ? (
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {!!footer && <Footer>{footer}</Footer>}
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  layer: { justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: COLUMN,
+    borderTopLeftRadius: RADIUS * 2,
+    borderTopRightRadius: RADIUS * 2,
+    backgroundColor: colors.raised,
+  },
+  fill: { flex: 1 },
+  head: { flexDirection: 'row', alignItems: 'center', padding: 8, paddingLeft: GUTTER },
+  content: { paddingHorizontal: GUTTER, paddingBottom: 24 },
+}));

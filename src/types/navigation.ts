@@ -1,0 +1,29 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Feed: undefined;
+  Search: undefined;
+  Saved: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Welcome: undefined;
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Article: { id: string };
+  Preferences: undefined;
+  Journals: undefined;
+  About: undefined;
+};
+
+export type StackProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type `useNavigation`
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,54 @@
+import axios, { isAxiosError, isCancel, type AxiosResponse } from 'axios';
+import { errorSchema } from '../../types/api/common';
+import type { Route, RouteResponse } from '../../types/api/route';
+import type { Failure, FailureKind, Send } from '../../types/client';
+
+interface RequestParts {
+  params?: Record<string, string | number>;
+  query?: object;
+  body?: unknown;
+}
+
+function pathOf(route: Route, { params = {} }: RequestParts): string {
+  return route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
+}
+
+function kindOfError(error: unknown): FailureKind {
+  if (isCancel(error)) return 'cancelled';
+  return isAxiosError(error) && error.code === 'ETIMEDOUT' ? 'timeout' : 'offline';
+}
+
+function failureOf({ status, data }: AxiosResponse): Failure {
+  if (status >= 500) return { ok: false, kind: 'server' };
+  // A hospital proxy's 401 or 404 is not our server's word that a session or an article is gone.
+  const body = errorSchema.safeParse(data);
+  if (!body.success) return { ok: false, kind: 'badData' };
+  const kind = status === 401 ? 'unauthorized' : status === 404 ? 'notFound' : 'rejected';
+  return { ok: false, kind, code: body.data.code, ids: body.data.ids };
+}
+
+export function createSend(timeout = 15_000): Send {
+  return async (route, request, { server, token, signal }) => {
+    const parts = request as RequestParts;
+    let reply: AxiosResponse;
+    try {
+      reply = await axios.request({
+        method: route.method,
+        url: `${server}/api${pathOf(route, parts)}`,
+        params: parts.query,
+        data: parts.body,
+        headers: token ? { Authorization: `Bearer ${token}` } : {},
+        signal,
+        timeout,
+        transitional: { clarifyTimeoutError: true },
+        validateStatus: null,
+      });
+    } catch (error) {
+      return { ok: false, kind: kindOfError(error) };
+    }
+    if (reply.status >= 300) return failureOf(reply);
+    const parsed = route.response.safeParse(reply.data);
+    if (!parsed.success) return { ok: false, kind: 'badData' };
+    return { ok: true, data: parsed.data as RouteResponse<typeof route> };
+  };
+}

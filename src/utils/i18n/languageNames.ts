@@ -1,0 +1,4 @@
+import type { Labels } from '../../types/api/common';
+
+/** Each language in its own words, so that a reader finds theirs from any other. */
+export const LANGUAGE_NAMES: Labels = { nl: 'Nederlands', en: 'English', es: 'Español' };

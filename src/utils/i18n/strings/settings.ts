@@ -1,0 +1,3 @@
+import { defineStrings } from '../defineStrings';
+
+export const settingsStrings = defineStrings({ en: {}, nl: {}, es: {} });

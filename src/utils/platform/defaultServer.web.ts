@@ -1,0 +1,3 @@
+import type { Platform } from '../../types/platform';
+
+export const defaultServer: Platform['server'] = { address: location.origin, fixed: true };

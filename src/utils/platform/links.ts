@@ -1,0 +1,14 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { Share } from 'react-native';
+import type { Platform } from '../../types/platform';
+
+export const openInBrowser: Platform['openInBrowser'] = async (url) => {
+  await openBrowserAsync(url);
+};
+
+// Android ignores `url`, and expo-sharing takes only files, so the link goes in the message.
+export const shareLink: Platform['shareLink'] = ({ title, url }) =>
+  Share.share({ title, message: `${title}\n${url}` }).then(
+    ({ action }) => (action === Share.dismissedAction ? 'dismissed' : 'shared'),
+    () => 'failed',
+  );

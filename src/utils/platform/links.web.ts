@@ -1,0 +1,19 @@
+import type { Platform } from '../../types/platform';
+
+export const openInBrowser: Platform['openInBrowser'] = async (url) => {
+  window.open(url, '_blank', 'noopener,noreferrer');
+};
+
+/** Uses the system's share sheet where the browser has one, and otherwise copies the link. */
+export const shareLink: Platform['shareLink'] = async (link) => {
+  try {
+    if (typeof navigator.share === 'function') {
+      await navigator.share(link);
+      return 'shared';
+    }
+    await navigator.clipboard.writeText(link.url);
+    return 'copied';
+  } catch (error) {
+    return error instanceof DOMException && error.name === 'AbortError' ? 'dismissed' : 'failed';
+  }
+};

@@ -1,0 +1,14 @@
+import type { PushChannel } from '../../types/platform';
+
+const nothing = (): Promise<void> => Promise.resolve();
+
+/** A closed page can be woken only through its browser vendor's push service, so it is not. */
+export const pushChannel: PushChannel = {
+  getPermission: () => Promise.resolve('unsupported'),
+  requestPermission: () => Promise.resolve('unsupported'),
+  getToken: () => Promise.resolve(null),
+  onOpen: () => () => undefined,
+  start: nothing,
+  stop: nothing,
+  openSettings: nothing,
+};

@@ -1,0 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { KeyValueStorage } from '../../types/platform';
+
+/** A browser has no keychain; its local storage is at least private to the page's origin. */
+export const secrets: KeyValueStorage = AsyncStorage;

@@ -1,0 +1,30 @@
+import { articlesFeature } from './articles/feature';
+import { catalogFeature } from './catalog/feature';
+import { connectionFeature } from './connection/feature';
+import { feedFeature } from './feed/feature';
+import { notificationsFeature } from './notifications/feature';
+import { onboardingFeature } from './onboarding/feature';
+import { preferencesFeature } from './preferences/feature';
+import { readsFeature } from './reads/feature';
+import { savedFeature } from './saved/feature';
+import { searchFeature } from './search/feature';
+import { sessionFeature } from './session/feature';
+
+/** These outlast a sign-out. */
+export const deviceFeatures = {
+  connection: connectionFeature,
+  session: sessionFeature,
+  notifications: notificationsFeature,
+};
+
+/** These belong to one reader, and are emptied when that reader leaves. */
+export const readerFeatures = {
+  catalog: catalogFeature,
+  preferences: preferencesFeature,
+  onboarding: onboardingFeature,
+  articles: articlesFeature,
+  feed: feedFeature,
+  reads: readsFeature,
+  saved: savedFeature,
+  search: searchFeature,
+};

@@ -1,0 +1,11 @@
+import type { Language } from '../../../types/api/common';
+import { selectChosenLanguage } from '../preferences/selectChosenLanguage';
+import type { RootState } from '../rootState';
+import { selectReader } from './sessionSlice';
+
+/** The language of the interface and of the summaries. */
+export function selectLanguage(state: RootState): Language {
+  return (
+    selectChosenLanguage(state) ?? selectReader(state)?.locale ?? state.session.defaultLanguage
+  );
+}

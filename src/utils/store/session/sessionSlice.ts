@@ -1,0 +1,71 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { User } from '../../../types/api/accounts';
+import type { Language } from '../../../types/api/common';
+import type { RootState } from '../rootState';
+
+export interface SessionState {
+  status: 'starting' | 'signedOut' | 'signedIn' | 'expired';
+  /** Whose data the device holds. It outlasts an expired session, as their pending changes do. */
+  owner: { user: User; server: string } | null;
+  onboarded: boolean;
+  /** The interface's language until a reader has chosen one. */
+  defaultLanguage: Language;
+}
+
+declare module '../rootState' {
+  interface RootState {
+    session: SessionState;
+  }
+}
+
+const initialState: SessionState = {
+  status: 'starting',
+  owner: null,
+  onboarded: false,
+  defaultLanguage: 'en',
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    started(state, { payload }: PayloadAction<{ signedIn: boolean; language: Language }>) {
+      state.defaultLanguage = payload.language;
+      state.status = payload.signedIn ? 'signedIn' : state.owner ? 'expired' : 'signedOut';
+    },
+    signedIn(
+      state,
+      { payload }: PayloadAction<{ user: User; server: string; onboarded: boolean }>,
+    ) {
+      state.status = 'signedIn';
+      state.owner = { user: payload.user, server: payload.server };
+      // Onboarding may have been finished here, offline, before the session expired.
+      state.onboarded ||= payload.onboarded;
+    },
+    sessionExpired(state) {
+      state.status = 'expired';
+    },
+    /** Also empties every slice that belongs to the reader. */
+    readerLeft(state) {
+      Object.assign(state, { status: 'signedOut', owner: null, onboarded: false });
+    },
+    onboardingFinished(state) {
+      state.onboarded = true;
+    },
+    defaultLanguageChosen(state, { payload }: PayloadAction<Language>) {
+      state.defaultLanguage = payload;
+    },
+  },
+});
+
+export const {
+  started,
+  signedIn,
+  sessionExpired,
+  readerLeft,
+  onboardingFinished,
+  defaultLanguageChosen,
+} = sessionSlice.actions;
+
+export const selectReader = (state: RootState): User | null => state.session.owner?.user ?? null;
+export const selectSignedIn = (state: RootState): boolean => state.session.status === 'signedIn';

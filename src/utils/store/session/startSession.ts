@@ -1,0 +1,59 @@
+import { signIn, signUp, type Session } from '../../../types/api/accounts';
+import type { Failure } from '../../../types/client';
+import { checkHealth } from '../connection/checkHealth';
+import { serverChosen } from '../connection/connectionSlice';
+import type { AppThunk } from '../rootState';
+import { selectLanguage } from './selectLanguage';
+import { readerLeft, signedIn, started } from './sessionSlice';
+
+/** Picks up where the last launch left off. It waits for no network. */
+export const resumeSession =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { platform, setCredentials, sync }) => {
+    if (platform.server.fixed || !getState().connection.server) {
+      dispatch(serverChosen(platform.server.address));
+    }
+    const credentials = await platform.credentials.read();
+    // The iOS keychain outlives an uninstall, so a token may be there without its owner.
+    const valid = credentials !== null && credentials.server === getState().session.owner?.server;
+    if (valid) setCredentials(credentials);
+    else if (credentials) await platform.credentials.clear();
+    dispatch(started({ signedIn: valid, language: platform.deviceLanguage }));
+    void (valid ? sync('start') : dispatch(checkHealth()));
+  };
+
+const enter =
+  (server: string, { token, user, onboarded }: Session): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { platform, setCredentials, sync, flush }) => {
+    const { owner } = getState().session;
+    if (owner?.user.id !== user.id || owner.server !== server) {
+      dispatch(readerLeft());
+      // The last reader's rows must be gone before the device names a new owner for them.
+      await flush();
+    }
+    await platform.credentials.write({ server, token });
+    setCredentials({ server, token });
+    dispatch(signedIn({ user, server, onboarded }));
+    void sync('signIn');
+  };
+
+export interface SignInForm {
+  mode: 'signIn' | 'signUp';
+  server: string;
+  email: string;
+  password: string;
+}
+
+/** Signs in or creates an account. Gives null on success. */
+export const authenticate =
+  ({ mode, server, email, password }: SignInForm): AppThunk<Promise<Failure | null>> =>
+  async (dispatch, getState, { call }) => {
+    dispatch(serverChosen(server));
+    const result =
+      mode === 'signIn'
+        ? await call(signIn, { body: { email, password } })
+        : await call(signUp, { body: { email, password, locale: selectLanguage(getState()) } });
+    if (!result.ok) return result;
+    await dispatch(enter(server, result.data));
+    return null;
+  };
