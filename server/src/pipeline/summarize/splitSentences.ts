@@ -1,6 +1,8 @@
 // `Intl.Segmenter` splits "12% vs. 18%", misses "mRS" at a sentence's start, and is far slower.
 
-const STOP = /[.?!]["'”’)\]]?\s+|\n\s*/g;
+/** The last form is a stop whose space was lost with the markup, as in "in mice.Methods: We". */
+const STOP =
+  /[.?!]["'”’)\]]?\s+|\n\s*|\.(?<=[\w)]{3}\.)(?=[A-Z][a-z]+[ :]|[A-Z]{6,}[ :]|ClinicalT|©)/g;
 /** Never ends a sentence. */
 const ABBREVIATION =
   /(?:^|[\s([])(?:[vV]s|v|e\.\s?g|i\.\s?e|eg|ie|cf|viz|ca|approx|incl|resp|Dr|Drs|Prof|St|Mr|Mrs|Ms|Figs?|Refs?|Suppl|Vol|p|c)$/;
@@ -30,6 +32,13 @@ function endsSentence(text: string, start: number, at: number, next: number): bo
   const before = text.slice(Math.max(start, at - 8), at);
   // The number of a list's item, as in "1. Stop the drug."
   if (at - start <= 2 && /^\d+$/.test(before)) return false;
+  // Older records break decimals, as in "4. 8+/-1.4 days".
+  if (
+    /\d$/.test(before) &&
+    (/^\d+(?:[+±%),;]|\s±| to )/.test(after) ||
+      (/\b0$/.test(before) && /^\d/.test(after) && !/\.0$/.test(before)))
+  )
+    return false;
   if (ABBREVIATION.test(before)) return false;
   if (INITIAL.test(before)) return OPENER.test(after);
   return !DOUBTFUL.test(before) || CAPITALISED.test(after);
