@@ -31,6 +31,7 @@ export function createArticles(tx: Db): Promise<void> {
     );
     create index "articlesByPmid" on articles (pmid);
     create index "articlesByDoi" on articles (doi);
+    create index "articlesMerged" on articles ("mergedInto") where "mergedInto" is not null;
     create index "articlesByJournal" on articles ("journalId", "indexedAt");
     create index "articlesToSummarize" on articles (id) where "summaryStatus" = 'pending';
     create index "articlesToIndex" on articles (id) where "searchIndexed" = 0;

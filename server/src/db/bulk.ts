@@ -1,0 +1,44 @@
+import { CompiledQuery, type Insertable } from 'kysely';
+import type { Db } from './store';
+import type { Tables } from './tables';
+
+const VALUES_PER_LOOKUP = 1000;
+const ROWS_PER_INSERT = 50;
+
+export function chunksOf<T>(items: readonly T[], size: number): T[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
+
+/** Runs a query with an `in` list of any length, the empty one included. */
+export async function inChunks<Value, Row>(
+  values: readonly Value[],
+  query: (chunk: Value[]) => Promise<Row[]>,
+): Promise<Row[]> {
+  const results: Row[][] = [];
+  for (const chunk of chunksOf(values, VALUES_PER_LOOKUP)) results.push(await query(chunk));
+  return results.flat();
+}
+
+/**
+ * Inserts any number of rows that all have the same columns. The statement is compiled once, as
+ * building it for each row costs more than the database spends on storing that row.
+ */
+export async function insertRows<Table extends keyof Tables & string>(
+  tx: Db,
+  table: Table,
+  rows: readonly Insertable<Tables[Table]>[],
+): Promise<void> {
+  const statements = new Map<number, string>();
+  for (const chunk of chunksOf(rows, ROWS_PER_INSERT)) {
+    const columns = Object.keys(rows[0]!) as (keyof (typeof rows)[number])[];
+    if (!statements.has(chunk.length)) {
+      const shape = chunk.map(() => rows[0]!);
+      statements.set(chunk.length, tx.insertInto(table).values(shape).compile().sql);
+    }
+    const parameters: unknown[] = [];
+    for (const row of chunk) for (const column of columns) parameters.push(row[column]);
+    await tx.executeQuery(CompiledQuery.raw(statements.get(chunk.length)!, parameters));
+  }
+}

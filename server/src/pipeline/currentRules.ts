@@ -1,0 +1,18 @@
+import type { Catalog } from '../../../src/types/api/catalog';
+import type { Context } from '../db/context';
+import { createClassifier } from './classify/createClassifier';
+import type { Rules } from './store/decide';
+
+const built = new WeakMap<Catalog, Rules>();
+
+/** The classifier and the journals under the catalog as it stands. */
+export async function currentRules(context: Context): Promise<Rules> {
+  const catalog = await context.catalog();
+  const rules = built.get(catalog) ?? {
+    classify: createClassifier(catalog),
+    journals: new Map(catalog.journals.map((journal) => [journal.id, journal])),
+    afresh: false,
+  };
+  built.set(catalog, rules);
+  return rules;
+}

@@ -1,0 +1,66 @@
+import type { SourceRecord } from '../sourceRecord';
+
+/** Fields that travel together. A part is present when its first field is. */
+const PARTS = {
+  pmid: ['pmid'],
+  pmcid: ['pmcid'],
+  doi: ['doi'],
+  title: ['title'],
+  authors: ['authors'],
+  enteredOn: ['enteredOn'],
+  abstract: ['abstract', 'copyright'],
+  // NLM's indexing brings the design types with the headings.
+  mesh: ['mesh', 'publicationTypes'],
+  keywords: ['keywords'],
+} as const satisfies Record<string, readonly (keyof SourceRecord)[]>;
+
+export type Part = keyof typeof PARTS;
+export const PART_NAMES = Object.keys(PARTS) as Part[];
+
+/** All that one source has said about one publication. */
+export interface KeptRecord extends SourceRecord {
+  journalId: string;
+  /** For each part that the newest copy lacks, the `revisedOn` of the copy that gave it. */
+  carried?: Partial<Record<Part, string>>;
+}
+
+export function hasPart(record: SourceRecord, part: Part): boolean {
+  return Boolean(record[part]?.length);
+}
+
+export function copyPart(part: Part, from: SourceRecord, to: SourceRecord): void {
+  for (const field of PARTS[part]) Object.assign(to, { [field]: from[field] });
+}
+
+/** The marks of all the records: one that any of them carries is never taken away. */
+export function allMarks(
+  records: readonly SourceRecord[],
+): Pick<SourceRecord, 'corrections' | 'freeFullText'> {
+  return {
+    corrections: [...new Set(records.flatMap((record) => record.corrections))].sort(),
+    freeFullText: records.some((record) => record.freeFullText),
+  };
+}
+
+/**
+ * Two copies of one source's record as one: each part comes from the most recently revised copy
+ * that has it. Sources date revisions by the day, so on the same day the arriving copy wins.
+ */
+export function combineCopies(kept: KeptRecord, arriving: KeptRecord): KeptRecord {
+  const dayOf = (copy: KeptRecord, part?: Part): string =>
+    (part && copy.carried?.[part]) ?? copy.revisedOn ?? '';
+  const later = (part?: Part): KeptRecord =>
+    dayOf(kept, part) > dayOf(arriving, part) ? kept : arriving;
+
+  const { carried: _, ...newest } = later();
+  const combined: KeptRecord = { ...newest, ...allMarks([kept, arriving]) };
+  for (const part of PART_NAMES) {
+    const giver = [later(part), kept, arriving].find((copy) => hasPart(copy, part));
+    if (!giver) continue;
+    copyPart(part, giver, combined);
+    if (dayOf(giver, part) < dayOf(combined)) {
+      combined.carried = { ...combined.carried, [part]: dayOf(giver, part) };
+    }
+  }
+  return combined;
+}

@@ -1,0 +1,93 @@
+import { chunksOf } from '../db/bulk';
+import type { Context } from '../db/context';
+import type { TagColumns } from '../db/tables/articles';
+import { fromJson } from '../db/tables/columns';
+import type { RecordIds } from './merge/publications';
+import { currentRules } from './currentRules';
+import { completeArticles, type RunOptions } from './run';
+import { differs, sameTags } from './store/articleContent';
+import {
+  applyReview,
+  articlePages,
+  heldBackPages,
+  PAGE_SIZE,
+  reviewPage,
+  type Page,
+} from './store/reviewStored';
+
+type Tags = Pick<TagColumns, 'designId' | 'phaseId'> & { topicIds: string[] };
+
+export interface Retagging {
+  /** Null, as is `before`, for a held-back record that becomes an article. */
+  articleId: number | null;
+  pmid: string | null;
+  title: string;
+  before: Tags | null;
+  after: Tags;
+}
+
+interface ReclassifyOptions extends Omit<RunOptions, 'summarizer'> {
+  dryRun?: boolean;
+  /** Told of every change before the first is made. */
+  onChange?: (change: Retagging) => void;
+}
+
+export interface ReclassifyCounts {
+  reviewed: number;
+  retagged: number;
+  recovered: number;
+}
+
+function tagsOf({ topicIds, designId, phaseId }: TagColumns): Tags {
+  return { topicIds: fromJson(topicIds), designId, phaseId };
+}
+
+async function* allPages({ store, catalog }: Context): AsyncIterable<Page> {
+  yield* articlePages(store.db);
+  const active = (await catalog()).journals.filter((journal) => journal.active);
+  yield* heldBackPages(
+    store.db,
+    active.map(({ id }) => id),
+  );
+}
+
+/** Applies today's rules to every article and held-back record. Curators' corrections stand. */
+export async function reclassify(
+  context: Context,
+  { dryRun, signal, onChange, onProgress }: ReclassifyOptions = {},
+): Promise<ReclassifyCounts> {
+  const rules = await currentRules(context);
+  const counts = { reviewed: 0, retagged: 0, recovered: 0 };
+  const outdated: number[] = [];
+  const admitted: RecordIds[] = [];
+  for await (const page of allPages(context)) {
+    signal?.throwIfAborted();
+    for (const decision of (await reviewPage(context.store.db, page, rules)).decisions) {
+      counts.reviewed += 1;
+      if (decision.kind !== 'article') continue;
+      const { columns, texts } = decision.content;
+      const { source, key, pmid, pmcid, doi, title } = decision.merged;
+      const row = decision.stored[0]?.row;
+      if (!row) admitted.push({ source, key, pmid, pmcid, doi });
+      else if (differs(columns, row) || differs(texts, row)) outdated.push(row.id);
+      if (row && sameTags(columns, row)) continue;
+      counts[row ? 'retagged' : 'recovered'] += 1;
+      const before = row ? tagsOf(row) : null;
+      onChange?.({ articleId: row?.id ?? null, pmid, title, before, after: tagsOf(columns) });
+    }
+    onProgress?.(`Reviewed ${counts.reviewed}`);
+  }
+  if (dryRun) return counts;
+
+  const pages: Page[] = [
+    ...chunksOf(outdated, PAGE_SIZE).map((articleIds) => ({ articleIds })),
+    ...chunksOf(admitted, PAGE_SIZE).map((records) => ({ records })),
+  ];
+  for (const [done, page] of pages.entries()) {
+    signal?.throwIfAborted();
+    onProgress?.(`Applying: ${Math.round((100 * done) / pages.length)}%`);
+    await applyReview(context, page, rules);
+  }
+  await completeArticles(context, signal);
+  return counts;
+}

@@ -1,0 +1,166 @@
+import type { PipelineRun } from '../../../src/types/api/runs';
+import type { Context } from '../db/context';
+import { journalFlags } from '../health/journalFlags';
+import { notifyReaders } from '../notifications/notifyReaders';
+import { describeError } from '../runtime/describeError';
+import { Refusal } from '../runtime/refusal';
+import { indexPending } from '../search/indexPending';
+import { currentRules } from './currentRules';
+import type { Fetching } from './fetch/intake';
+import { FIRST_FILL_DAYS } from './fetch/planWindows';
+import { readFiles } from './fetch/readFiles';
+import { readSources } from './fetch/readSources';
+import { listRuns } from './listRuns';
+import { failRun, openRun, saveRun } from './runs/runRecord';
+import { withRunLock } from './runs/withRunLock';
+import { createSources } from './sources/createSources';
+import { admitHeldBack } from './store/reviewStored';
+import { summarizePending } from './summarize/summarizePending';
+import type { Summarizer } from './summarize/summarizer';
+import { translateBacklog } from './summarize/translateBacklog';
+import { unrecognisedJournals } from './unrecognisedJournals';
+
+export interface RunOptions {
+  summarizer?: Summarizer;
+  /** Aborting throws its reason. What is stored by then stays, and the next run completes it. */
+  signal?: AbortSignal;
+  onProgress?: (text: string) => void;
+}
+
+type Reports = Partial<Pick<PipelineRun['details'], 'sources' | 'files'>>;
+
+function withReports(run: PipelineRun, { sources = [], files = [] }: Reports): PipelineRun {
+  const sum = (count: 'fetched' | 'errors'): number =>
+    [...sources, ...files].reduce((total, intake) => total + intake[count], 0);
+  const details = { ...run.details, sources, files };
+  return { ...run, fetched: sum('fetched'), errors: sum('errors'), details };
+}
+
+function endState({ details: { sources, files } }: PipelineRun): 'done' | 'failed' {
+  const allSourcesDown = sources.length > 0 && sources.every((source) => source.failure);
+  return allSourcesDown || files.some((file) => file.failure) ? 'failed' : 'done';
+}
+
+/** The stages in order. Each is safe to repeat, and takes up whatever an earlier run left. */
+async function runStages(
+  context: Context,
+  kind: PipelineRun['kind'],
+  { summarizer, signal, onProgress }: RunOptions & { signal: AbortSignal },
+  fetch: (fetching: Fetching) => Promise<Reports>,
+): Promise<PipelineRun> {
+  let run = await openRun(context, kind);
+  const enter = async (state: PipelineRun['state'], progress: string): Promise<void> => {
+    signal.throwIfAborted();
+    onProgress?.(progress);
+    run = await saveRun(context, run, state);
+  };
+  try {
+    const rules = () => currentRules(context);
+    run = withReports(run, await fetch({ context, run, rules, signal, onProgress }));
+    await enter('summarizing', 'Summarizing');
+    run.errors += (await summarizePending(context, { signal, summarizer })).errors;
+    await enter('indexing', 'Indexing');
+    await indexPending(context, signal);
+    if (kind === 'fetch') {
+      await enter('notifying', 'Notifying');
+      await notifyReaders(context, run.id);
+      run.details.flags = await journalFlags(context, await unrecognisedJournals(context));
+    }
+    return await saveRun(context, run, endState(run));
+  } catch (error) {
+    // Once the lock is lost, the run's row may be another process's.
+    signal.throwIfAborted();
+    // What stopped the run may also stop this; the next run then finds it unfinished.
+    await saveRun(context, failRun(run, describeError(error)), 'failed').catch(() => undefined);
+    throw error;
+  }
+}
+
+/** Some readers have been told of this run, so no more articles may be added under its id. */
+async function finishAnnouncement(context: Context): Promise<void> {
+  const [last] = await listRuns(context, 1, 'fetch');
+  if (last?.state !== 'notifying') return;
+  await notifyReaders(context, last.id);
+  await saveRun(context, last, endState(last));
+}
+
+async function translateNews(context: Context, runId: string, options: RunOptions): Promise<void> {
+  const news = await context.store.db
+    .selectFrom('articleVersions')
+    .select('articleId')
+    .distinct()
+    .where('runId', '=', runId)
+    .where('quiet', '=', 0)
+    .execute();
+  if (news.length === 0) return;
+  await translateBacklog(context, {
+    ...options,
+    articleIds: news.map((row) => row.articleId),
+    onProgress: (done, total) => options.onProgress?.(`Translating: ${done} of ${total}`),
+  });
+}
+
+/** One night's work, now. `days` widens the window. Refused while another run is in progress. */
+export async function runPipeline(
+  context: Context,
+  options: RunOptions & { days?: number } = {},
+): Promise<PipelineRun> {
+  const fetchNight = async (fetching: Fetching): Promise<Reports> => {
+    const journals = (await context.catalog()).journals.filter((journal) => journal.active);
+    // A newer seed can widen a journal's scope, and then no curator's command recovers its records.
+    const unscoped = journals.filter(({ scope }) => scope === 'all').map(({ id }) => id);
+    await admitHeldBack(context, unscoped, await fetching.rules());
+    const sources = createSources(context.config);
+    return { sources: await readSources(fetching, sources, journals, options.days) };
+  };
+  const run = await withRunLock(
+    context.store,
+    { ...options, whenBusy: 'refuse' },
+    async (signal) => {
+      await finishAnnouncement(context);
+      return runStages(context, 'fetch', { ...options, signal }, fetchNight);
+    },
+  );
+  // Translation takes minutes, so it comes when the feed is up to date and the lock is free.
+  await translateNews(context, run.id, options);
+  return run;
+}
+
+/** Sends files through the pipeline, notifying nobody. A file that cannot be read fails the run. */
+export function importFiles(
+  context: Context,
+  files: readonly string[],
+  options: RunOptions = {},
+): Promise<PipelineRun> {
+  return withRunLock(context.store, { ...options, whenBusy: 'wait' }, (signal) =>
+    runStages(context, 'import', { ...options, signal }, async (fetching) => ({
+      files: await readFiles(fetching, files),
+    })),
+  );
+}
+
+/** Fetches one journal's last 30 days, notifying nobody. Waits for a run that is in progress. */
+export async function fetchBackIssues(
+  context: Context,
+  journalId: string,
+  options: RunOptions = {},
+): Promise<PipelineRun> {
+  const journal = (await context.catalog()).journals.find(({ id }) => id === journalId);
+  if (!journal?.active) throw new Refusal('notFound', `No active journal has the id ${journalId}`);
+  return withRunLock(context.store, { ...options, whenBusy: 'wait' }, (signal) =>
+    runStages(context, 'backIssues', { ...options, signal }, async (fetching) => ({
+      sources: await readSources(
+        fetching,
+        createSources(context.config),
+        [journal],
+        FIRST_FILL_DAYS,
+      ),
+    })),
+  );
+}
+
+/** Summarizes and indexes articles that were added outside a run. */
+export async function completeArticles(context: Context, signal?: AbortSignal): Promise<void> {
+  await summarizePending(context, { signal });
+  await indexPending(context, signal);
+}

@@ -1,0 +1,89 @@
+import { runDetailsSchema, type PipelineRun } from '../../../../src/types/api/runs';
+import type { Context } from '../../db/context';
+import { listRuns, toPipelineRun } from '../listRuns';
+
+/** Killed, or stopped by a fault of the machine: its articles may not have been announced. */
+export function wasCutShort(run: PipelineRun): boolean {
+  return run.finishedAt === null || run.details.failure !== null;
+}
+
+async function closeAbandonedRuns({ store, clock }: Context, exceptId: string): Promise<void> {
+  const rows = await store.db
+    .selectFrom('runs')
+    .selectAll()
+    .where('finishedAt', 'is', null)
+    .where('kind', '!=', 'fetch')
+    .where('id', '!=', exceptId)
+    .execute();
+  for (const run of rows.map(toPipelineRun)) {
+    await saveRun({ store, clock }, failRun(run, `Stopped while ${run.state}`), 'failed');
+  }
+}
+
+/**
+ * Enters a run in the history; the caller holds the run lock. A fetch takes over the id of one that
+ * was cut short, so that the articles of both are announced together, once.
+ */
+export async function openRun(context: Context, kind: PipelineRun['kind']): Promise<PipelineRun> {
+  const [last] = kind === 'fetch' ? await listRuns(context, 1, kind) : [];
+  const adopted = last && wasCutShort(last) ? last : undefined;
+  const interruptions = adopted && [
+    ...adopted.details.interruptions.slice(-9),
+    {
+      startedAt: adopted.startedAt,
+      cause: adopted.details.failure ?? `Stopped while ${adopted.state}`,
+    },
+  ];
+  const row = await context.store.write(async (tx) => {
+    const { count } = await tx
+      .selectFrom('runs')
+      .select((eb) => eb.fn.countAll<number>().as('count'))
+      .executeTakeFirstOrThrow();
+    const fresh = {
+      state: 'fetching' as const,
+      startedAt: context.clock().toISOString(),
+      finishedAt: null,
+      fetched: 0,
+      errors: 0,
+      sourcesDown: 0,
+      details: JSON.stringify(runDetailsSchema.parse({ interruptions })),
+    };
+    const id = adopted?.id ?? `run-${String(count + 1).padStart(6, '0')}`;
+    return tx
+      .insertInto('runs')
+      .values({ id, kind, added: 0, ...fresh })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(fresh))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
+  await closeAbandonedRuns(context, row.id);
+  return toPipelineRun(row);
+}
+
+export function failRun(run: PipelineRun, failure: string): PipelineRun {
+  return { ...run, errors: run.errors + 1, details: { ...run.details, failure } };
+}
+
+/** Moves the run to `state`. `added` is not written here, as each batch counts its own. */
+export async function saveRun(
+  { store, clock }: Pick<Context, 'store' | 'clock'>,
+  { id, fetched, errors, details }: PipelineRun,
+  state: PipelineRun['state'],
+): Promise<PipelineRun> {
+  const row = await store.write((tx) =>
+    tx
+      .updateTable('runs')
+      .set({
+        state,
+        fetched,
+        errors,
+        finishedAt: state === 'done' || state === 'failed' ? clock().toISOString() : null,
+        sourcesDown: details.sources.filter((source) => source.failure).length,
+        details: JSON.stringify(details),
+      })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow(),
+  );
+  return toPipelineRun(row);
+}

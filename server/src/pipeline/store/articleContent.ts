@@ -1,0 +1,92 @@
+import { isDeepStrictEqual } from 'node:util';
+import { sourceIdSchema, type Evidence } from '../../../../src/types/api/articles';
+import type { TagCorrection } from '../../../../src/types/api/runs';
+import type { ArticleRow, ArticleTables, TagColumns } from '../../db/tables/articles';
+import { fromJson, toFlag, toJson } from '../../db/tables/columns';
+import type { Classification } from '../classify/classification';
+import type { KeptRecord } from '../merge/combineCopies';
+import type { CorrectionKind } from '../sourceRecord';
+
+type Bookkeeping =
+  'id' | 'revision' | 'mergedInto' | 'indexedAt' | 'summaryStatus' | 'searchIndexed';
+
+/** What an article says, as the columns that hold it. */
+export interface ArticleContent {
+  columns: Omit<ArticleRow, Bookkeeping>;
+  texts: Omit<ArticleTables['articleTexts'], 'articleId'>;
+}
+
+export type Tagging = Omit<Classification, 'neurological'>;
+
+const GROUP_OF = { topicIds: 'topic', designId: 'design', phaseId: 'phase' } as const;
+
+/** The curator's word replaces the tags and the evidence of each group that it names. */
+export function withCorrection(tagging: Tagging, correction: TagCorrection | null): Tagging {
+  if (!correction) return tagging;
+  const fields = (Object.keys(GROUP_OF) as (keyof TagCorrection)[]).filter(
+    (field) => correction[field] !== undefined,
+  );
+  const groups = new Set<Evidence['group']>(fields.map((field) => GROUP_OF[field]));
+  const corrected = fields.flatMap((field) =>
+    [correction[field] ?? []]
+      .flat()
+      .map((id): Evidence => ({ group: GROUP_OF[field], id, basis: 'curator', detail: '' })),
+  );
+  const evidence = [...tagging.evidence.filter(({ group }) => !groups.has(group)), ...corrected];
+  return { ...tagging, ...correction, evidence };
+}
+
+export function articleContent(
+  merged: KeptRecord,
+  records: readonly KeptRecord[],
+  tagging: Tagging,
+  notices: readonly CorrectionKind[],
+): ArticleContent {
+  const marked = (kind: CorrectionKind) =>
+    toFlag(merged.corrections.includes(kind) || notices.includes(kind));
+  return {
+    columns: {
+      pmid: merged.pmid,
+      pmcid: merged.pmcid,
+      doi: merged.doi,
+      title: merged.title,
+      authors: toJson(merged.authors),
+      journalId: merged.journalId,
+      pubDate: merged.pubDate,
+      pubDatePrecision: merged.pubDatePrecision,
+      topicIds: toJson(tagging.topicIds),
+      designId: tagging.designId,
+      phaseId: tagging.phaseId,
+      sourceIds: toJson(
+        sourceIdSchema.options.filter((id) => records.some((record) => record.source === id)),
+      ),
+      retracted: marked('retraction'),
+      expressionOfConcern: marked('concern'),
+      hasErratum: marked('erratum'),
+      freeFullText: toFlag(merged.freeFullText),
+    },
+    texts: {
+      abstract: toJson(merged.abstract),
+      copyright: merged.copyright,
+      evidence: toJson(tagging.evidence),
+    },
+  };
+}
+
+export function tagColumns({ journalId, topicIds, designId, phaseId }: TagColumns): TagColumns {
+  return { journalId, topicIds, designId, phaseId };
+}
+
+/** The order of topics does not count, as it does not change what an article matches. */
+export function sameTags(one: TagColumns, other: TagColumns): boolean {
+  const comparable = (tags: TagColumns) => ({
+    ...tagColumns(tags),
+    topicIds: new Set(fromJson(tags.topicIds)),
+  });
+  return isDeepStrictEqual(comparable(one), comparable(other));
+}
+
+/** Whether `stored` has another value in any of the columns of `wanted`. */
+export function differs<Columns extends object>(wanted: Columns, stored: Columns): boolean {
+  return (Object.keys(wanted) as (keyof Columns)[]).some((name) => wanted[name] !== stored[name]);
+}

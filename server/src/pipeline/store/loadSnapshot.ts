@@ -1,0 +1,132 @@
+import { sourceIdSchema } from '../../../../src/types/api/articles';
+import type { TagCorrection } from '../../../../src/types/api/runs';
+import type { Db } from '../../db/store';
+import type { ArticleRow, ArticleTables } from '../../db/tables/articles';
+import { fromJson } from '../../db/tables/columns';
+import type { SourceRecordRow } from '../../db/tables/pipeline';
+import { inChunks } from '../../db/bulk';
+import type { KeptRecord } from '../merge/combineCopies';
+import { Publications, recordKey, type RecordIds } from '../merge/publications';
+import type { CorrectionKind } from '../sourceRecord';
+import { fromRecordRow } from './recordRows';
+
+export interface StoredArticle {
+  row: ArticleRow & ArticleTables['articleTexts'];
+  records: KeptRecord[];
+  correction: TagCorrection | null;
+}
+
+/** The part of the store that a batch of records can affect. */
+export interface Snapshot {
+  publications: Publications;
+  articles: Map<number, StoredArticle>;
+  /** By `recordKey`. */
+  recordRows: Map<string, SourceRecordRow>;
+  notices: Map<string, CorrectionKind[]>;
+}
+
+interface Wanted {
+  records?: readonly RecordIds[];
+  pmids?: readonly string[];
+  articleIds?: readonly number[];
+}
+
+function distinct<T>(values: readonly (T | null)[]): T[] {
+  return [...new Set(values)].filter((value) => value !== null);
+}
+
+async function findRows(db: Db, wanted: Wanted): Promise<SourceRecordRow[]> {
+  const { records = [], pmids = [], articleIds = [] } = wanted;
+  const rows = db.selectFrom('sourceRecords').selectAll();
+  const lookUp = (query: typeof rows, column: keyof SourceRecordRow, values: unknown[]) =>
+    inChunks(distinct(values as string[]), (chunk) => query.where(column, 'in', chunk).execute());
+  const withPmid = records.filter((record) => record.pmid);
+  const withoutPmid = records.filter((record) => !record.pmid);
+  const found = [
+    await lookUp(rows, 'articleId', [...articleIds]),
+    await lookUp(rows, 'pmid', [...pmids, ...withPmid.map((record) => record.pmid)]),
+    await lookUp(
+      rows.where('source', 'in', sourceIdSchema.options),
+      'key',
+      records.map((record) => record.key),
+    ),
+  ];
+  for (const id of ['doi', 'pmcid'] as const) {
+    // A whole supplement can share one DOI, and other PMIDs never join, so those are not read.
+    const joinable = rows.where((eb) => eb(eb.fn.coalesce('pmid', eb.val('')), '=', ''));
+    found.push(
+      await lookUp(
+        joinable,
+        id,
+        withPmid.map((record) => record[id]),
+      ),
+    );
+    found.push(
+      await lookUp(
+        rows,
+        id,
+        withoutPmid.map((record) => record[id]),
+      ),
+    );
+  }
+  return found.flat();
+}
+
+/** The rows that are wanted, and all others of the same publications. */
+async function findRelatedRows(db: Db, wanted: Wanted): Promise<Map<string, SourceRecordRow>> {
+  const found = new Map<string, SourceRecordRow>();
+  const askedArticles = new Set(wanted.articleIds);
+  for (let next = wanted; ;) {
+    const fresh = (await findRows(db, next)).filter((row) => !found.has(recordKey(row)));
+    if (fresh.length === 0) return found;
+    for (const row of fresh) found.set(recordKey(row), row);
+    const articleIds = distinct(fresh.map((row) => row.articleId)).filter(
+      (id) => !askedArticles.has(id),
+    );
+    for (const id of articleIds) askedArticles.add(id);
+    next = { articleIds, records: fresh.filter((row) => row.articleId === null) };
+  }
+}
+
+async function loadArticles(db: Db, ids: number[]): Promise<Map<number, StoredArticle>> {
+  const rows = await inChunks(ids, (chunk) =>
+    db
+      .selectFrom('articles')
+      .innerJoin('articleTexts', 'articleTexts.articleId', 'id')
+      .leftJoin('articleCorrections', 'articleCorrections.articleId', 'id')
+      .selectAll(['articles', 'articleTexts'])
+      .select('tags')
+      .where('id', 'in', chunk)
+      .execute(),
+  );
+  return new Map(
+    rows.map((row) => [row.id, { row, records: [], correction: row.tags && fromJson(row.tags) }]),
+  );
+}
+
+async function loadNotices(db: Db, pmids: string[]): Promise<Snapshot['notices']> {
+  const notices: Snapshot['notices'] = new Map();
+  const rows = await inChunks(pmids, (chunk) =>
+    db.selectFrom('notices').selectAll().where('pmid', 'in', chunk).execute(),
+  );
+  for (const { pmid, kind } of rows) notices.set(pmid, [...(notices.get(pmid) ?? []), kind]);
+  return notices;
+}
+
+export async function loadSnapshot(db: Db, wanted: Wanted): Promise<Snapshot> {
+  const recordRows = await findRelatedRows(db, wanted);
+  const rows = [...recordRows.values()];
+  const articles = await loadArticles(db, distinct(rows.map((row) => row.articleId)));
+  const withoutArticle: KeptRecord[] = [];
+  for (const row of rows) {
+    const article = row.articleId === null ? undefined : articles.get(row.articleId);
+    (article?.records ?? withoutArticle).push(fromRecordRow(row, article?.row.abstract));
+  }
+  const publications = new Publications(
+    [...articles].map(([id, { records }]) => ({ articleIds: [id], records: [...records] })),
+    withoutArticle,
+  );
+  const pmids = [...rows, ...(wanted.records ?? [])].map((record) => record.pmid);
+  const notices = await loadNotices(db, distinct([...pmids, ...(wanted.pmids ?? [])]));
+  return { publications, articles, recordRows, notices };
+}

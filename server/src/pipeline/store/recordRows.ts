@@ -1,0 +1,35 @@
+import { toFlag } from '../../db/tables/columns';
+import type { SourceRecordRow } from '../../db/tables/pipeline';
+import type { KeptRecord } from '../merge/combineCopies';
+
+/** Where a record stands. An abstract that its article holds is not stored a second time. */
+export interface Filing {
+  articleId: number | null;
+  heldBack: boolean;
+  arrivedOn: string;
+  sharesAbstract: boolean;
+}
+
+export function toRecordRow(kept: KeptRecord, filing: Filing): SourceRecordRow {
+  const { source, key, pmid, pmcid, doi, journalId, abstract, ...rest } = kept;
+  return {
+    source,
+    key,
+    pmid,
+    pmcid,
+    doi,
+    journalId,
+    articleId: filing.articleId,
+    heldBack: toFlag(filing.heldBack),
+    arrivedOn: filing.arrivedOn,
+    record: JSON.stringify(rest),
+    abstract: filing.sharesAbstract ? null : JSON.stringify(abstract),
+  };
+}
+
+export function fromRecordRow(row: SourceRecordRow, articleAbstract = '[]'): KeptRecord {
+  const { source, key, pmid, pmcid, doi, journalId } = row;
+  const abstract = JSON.parse(row.abstract ?? articleAbstract) as KeptRecord['abstract'];
+  const rest = JSON.parse(row.record) as KeptRecord;
+  return Object.assign(rest, { source, key, pmid, pmcid, doi, journalId, abstract });
+}

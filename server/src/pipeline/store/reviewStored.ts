@@ -1,0 +1,80 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { chunksOf } from '../../db/bulk';
+import type { Context } from '../../db/context';
+import type { Db } from '../../db/store';
+import type { RecordIds } from '../merge/publications';
+import { changeArticles, type Change } from './changeArticles';
+import { decide, type Rules } from './decide';
+import { loadSnapshot } from './loadSnapshot';
+import { curatorOccasion, type Writes } from './planWrites';
+
+export const PAGE_SIZE = 500;
+
+/** Stored publications to look at again: articles by id, and held-back ones by a record. */
+export interface Page {
+  articleIds?: number[];
+  records?: RecordIds[];
+}
+
+export async function* articlePages(db: Db): AsyncIterable<Page> {
+  for (let after = 0; ;) {
+    const rows = await db
+      .selectFrom('articles')
+      .select('id')
+      .where('id', '>', after)
+      .orderBy('id')
+      .limit(PAGE_SIZE)
+      .execute();
+    if (rows.length === 0) return;
+    yield { articleIds: rows.map((row) => row.id) };
+    after = rows.at(-1)!.id;
+  }
+}
+
+export async function* heldBackPages(db: Db, journalIds: readonly string[]): AsyncIterable<Page> {
+  for (const journalId of journalIds) {
+    const rows = await db
+      .selectFrom('sourceRecords')
+      .select(['source', 'key', 'pmid', 'pmcid', 'doi'])
+      .where('heldBack', '=', 1)
+      .where('journalId', '=', journalId)
+      .execute();
+    for (const records of chunksOf(rows, PAGE_SIZE)) yield { records };
+  }
+}
+
+/** What today's rules make of a page. Nothing is written. */
+export async function reviewPage(db: Db, page: Page, rules: Rules): Promise<Change> {
+  // The embedded store never yields by itself, and requests and signals are heard between turns.
+  await nextTurn();
+  const snapshot = await loadSnapshot(db, page);
+  const records = [
+    ...(page.articleIds ?? []).flatMap((id) => snapshot.articles.get(id)?.records[0] ?? []),
+    ...(page.records ?? []),
+  ];
+  const publications = new Set(records.flatMap((ids) => snapshot.publications.find(ids) ?? []));
+  const afresh = { ...rules, afresh: true };
+  return { snapshot, decisions: [...publications].map((one) => decide(one, snapshot, afresh)) };
+}
+
+export async function applyReview(
+  { store, clock }: Context,
+  page: Page,
+  rules: Rules,
+): Promise<Writes> {
+  const review = (): Promise<Change> => reviewPage(store.db, page, rules);
+  return (await changeArticles(store, curatorOccasion(clock()), review)).writes;
+}
+
+/** Makes articles of the held-back publications that today's rules admit, and counts them. */
+export async function admitHeldBack(
+  context: Context,
+  journalIds: readonly string[],
+  rules: Rules,
+): Promise<number> {
+  let recovered = 0;
+  for await (const page of heldBackPages(context.store.db, journalIds)) {
+    recovered += (await applyReview(context, page, rules)).newArticles.length;
+  }
+  return recovered;
+}

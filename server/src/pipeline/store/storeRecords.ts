@@ -1,0 +1,104 @@
+import type { RecordOutcome } from '../../../../src/types/api/runs';
+import { insertRows } from '../../db/bulk';
+import type { Store } from '../../db/store';
+import type { PipelineTables } from '../../db/tables/pipeline';
+import { recordKey, type Publication } from '../merge/publications';
+import type { SourceRecord } from '../sourceRecord';
+import { changeArticles } from './changeArticles';
+import { decide, type Decision, type Rules } from './decide';
+import { journalFinder } from './journalFinder';
+import { loadSnapshot, type Snapshot } from './loadSnapshot';
+import type { Occasion, Writes } from './planWrites';
+
+export interface Batch {
+  records: readonly SourceRecord[];
+  /** These were found for being revised, and may be decades old: they only update what is stored. */
+  revised?: boolean;
+}
+
+/** Adds the batch's notices to the snapshot, and returns those that it lacked. */
+function noteNotices(records: Batch['records'], snapshot: Snapshot): PipelineTables['notices'][] {
+  const fresh: PipelineTables['notices'][] = [];
+  for (const { kind, pmids } of records.flatMap((record) => record.notice ?? [])) {
+    for (const pmid of pmids) {
+      const known = snapshot.notices.get(pmid) ?? [];
+      if (known.includes(kind)) continue;
+      snapshot.notices.set(pmid, [...known, kind]);
+      fresh.push({ pmid, kind });
+    }
+  }
+  return fresh;
+}
+
+/** Adds the batch's records to the snapshot, and returns why it left some out. */
+function admit(batch: Batch, snapshot: Snapshot, rules: Rules): Map<SourceRecord, RecordOutcome> {
+  const journalOf = journalFinder(rules.journals.values());
+  const leftOut = new Map<SourceRecord, RecordOutcome>();
+  for (const record of batch.records) {
+    const journal = journalOf(record.journal);
+    const known = snapshot.publications.find(record)?.records[0];
+    const welcome = known ?? (journal?.active && !batch.revised);
+    if (welcome)
+      snapshot.publications.add({ ...record, journalId: journal?.id ?? known!.journalId });
+    else if (record.notice) leftOut.set(record, 'notice');
+    else if (batch.revised) leftOut.set(record, 'unchanged');
+    else leftOut.set(record, journal ? 'inactive' : 'unlisted');
+  }
+  return leftOut;
+}
+
+/** Of an article's records in one batch, the first takes the credit for what happened to it. */
+function outcomeReader(
+  decisions: Decision[],
+  writes: Writes,
+): (record: SourceRecord) => RecordOutcome {
+  const byKey = new Map(
+    decisions.flatMap((decision) => decision.records.map((one) => [recordKey(one), decision])),
+  );
+  const updated = new Set(writes.updates.map(({ id }) => id));
+  const credited = new Set<Decision>();
+  return (record) => {
+    const decision = byKey.get(recordKey(record))!;
+    if (decision.kind !== 'article') return decision.kind;
+    if (credited.has(decision)) return 'unchanged';
+    credited.add(decision);
+    if (!decision.stored[0]) return 'added';
+    return updated.has(decision.stored[0].row.id) ? 'updated' : 'unchanged';
+  };
+}
+
+/** Stores a batch whole or not at all, and says what became of each record. Safe to repeat. */
+export async function storeRecords(
+  store: Store,
+  batch: Batch,
+  rules: Rules,
+  occasion: Occasion,
+): Promise<RecordOutcome[]> {
+  const { records } = batch;
+  const pmids = records.flatMap((record) => record.notice?.pmids ?? []);
+  const { decisions, writes, leftOut } = await changeArticles(store, occasion, async () => {
+    const snapshot = await loadSnapshot(store.db, { records, pmids });
+    const { publications } = snapshot;
+    const notices = noteNotices(records, snapshot);
+    const leftOut = admit(batch, snapshot, rules);
+    const affected = new Set<Publication>([
+      ...publications.touched(),
+      ...notices.flatMap(({ pmid }) => publications.withPmid(pmid) ?? []),
+    ]);
+    return {
+      snapshot,
+      leftOut,
+      decisions: [...affected].map((publication) => decide(publication, snapshot, rules)),
+      async alongside(tx, { newArticles }) {
+        await insertRows(tx, 'notices', notices);
+        await tx
+          .updateTable('runs')
+          .set((eb) => ({ added: eb('added', '+', newArticles.length) }))
+          .where('id', '=', occasion.runId)
+          .execute();
+      },
+    };
+  });
+  const outcomeOf = outcomeReader(decisions, writes);
+  return records.map((record) => leftOut.get(record) ?? outcomeOf(record));
+}
