@@ -1,24 +1,19 @@
+import { createHash } from 'node:crypto';
 import type { Context } from '../db/context';
 import { readMeta, writeMeta } from '../db/meta';
-import { toJson } from '../db/tables/columns';
-import { ENTRY_KINDS } from './entries';
-import { seedEntries } from './seedCatalog';
-import { CATALOG_VERSION } from './storedEntries';
+import { readSeedFiles } from './seed/seedFiles';
 
-export async function applySeed({ store, clock }: Context): Promise<void> {
-  await store.write(async (tx) => {
-    if (await readMeta(tx, CATALOG_VERSION)) return;
-    const entries = seedEntries();
-    const rows = ENTRY_KINDS.flatMap((kind) =>
-      entries[kind].map((entry) => ({
-        kind,
-        id: entry.id,
-        value: toJson<object>(entry),
-        curated: toJson<string[]>([]),
-        activeSince: clock().toISOString(),
-      })),
-    );
-    await tx.insertInto('catalogEntries').values(rows).execute();
-    await writeMeta(tx, CATALOG_VERSION, '1');
+const FINGERPRINT = 'seedFingerprint';
+
+/** Brings the store up to date with the seed files. Unchanged files cost a hash and one read. */
+export async function applySeed(context: Context, files = readSeedFiles()): Promise<void> {
+  const hash = createHash('sha256');
+  for (const bytes of Object.values(files)) hash.update(bytes);
+  const fingerprint = hash.digest('hex');
+  if ((await readMeta(context.store.db, FINGERPRINT)) === fingerprint) return;
+  const { storeSeed } = await import('./seed/storeSeed');
+  await context.store.write(async (tx) => {
+    await storeSeed(context, tx, files);
+    await writeMeta(tx, FINGERPRINT, fingerprint);
   });
 }

@@ -4,9 +4,12 @@ import {
   type FilterOption,
   type Journal,
   type JournalSection,
+  type StartingPoint,
 } from '../../../src/types/api/catalog';
 import type { Labels } from '../../../src/types/api/common';
 import { GROUP_KINDS, type GroupKind } from '../../../src/types/api/selection';
+import { optionTree } from '../../../src/utils/matching/optionTree';
+import { SELECTION_FIELDS } from '../../../src/utils/matching/selection';
 import { OPTION_GROUPS, sectionIdOf, slug, type Entries } from './entries';
 
 const GROUP_LABELS: Record<GroupKind, Labels> = {
@@ -28,15 +31,18 @@ const CATEGORY_LABELS: Record<Journal['category'], Labels> = {
 
 const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
-export function inOrder<T extends { id: string; order: number }>(entries: T[]): T[] {
+function inOrder<T extends { id: string; order: number }>(entries: T[]): T[] {
   return entries.toSorted((a, b) => a.order - b.order || compareText(a.id, b.id));
 }
 
-function parentsBeforeChildren(options: FilterOption[]): FilterOption[] {
-  const sorted = inOrder(options);
+/** Each parent followed by its children, General last, with `order` counting from 0. */
+export function inTreeOrder(options: FilterOption[]): FilterOption[] {
+  const sorted = inOrder(options).sort((a, b) => Number(a.general) - Number(b.general));
   const under = (parentId: string | null): FilterOption[] =>
-    sorted.filter((option) => option.parentId === parentId);
-  return under(null).flatMap((parent) => [parent, ...under(parent.id)]);
+    sorted
+      .filter((option) => option.parentId === parentId)
+      .flatMap((option, order) => [{ ...option, order }, ...under(option.id)]);
+  return under(null);
 }
 
 function journalSections(entries: Entries): JournalSection[] {
@@ -62,18 +68,32 @@ function journalsBySection(entries: Entries, sections: JournalSection[]): Journa
     .map(({ journal }) => journal);
 }
 
+/** Leaves out what is retired. Nothing is offered when that would turn a group into "all". */
+function offered({ id, labels, selection }: StartingPoint, catalog: Catalog): StartingPoint[] {
+  const standing = { ...selection };
+  for (const kind of GROUP_KINDS) {
+    const field = SELECTION_FIELDS[kind];
+    const nodes = selection[field].flatMap((id) => optionTree(catalog, kind).byId.get(id) ?? []);
+    standing[field] = [...new Set(nodes.filter((node) => node.active).map((node) => node.id))];
+    if (selection[field].length > 0 && standing[field].length === 0) return [];
+  }
+  return [{ id, labels, selection: standing }];
+}
+
 export function buildCatalog(entries: Entries): Catalog {
   const sections = journalSections(entries);
-  return {
+  const catalog: Catalog = {
     groups: GROUP_KINDS.map((kind, order) => {
       const { nl, en, es } = GROUP_LABELS[kind];
       return { id: kind, kind, labelNl: nl, labelEn: en, labelEs: es, order };
     }),
-    options: OPTION_GROUPS.flatMap((group) => parentsBeforeChildren(entries[group])),
+    options: OPTION_GROUPS.flatMap((group) => inTreeOrder(entries[group])),
     journalSections: sections,
     journals: journalsBySection(entries, sections),
-    startingPoints: inOrder(entries.startingPoint)
-      .filter(({ active }) => active)
-      .map(({ id, labels, selection }) => ({ id, labels, selection })),
+    startingPoints: [],
   };
+  catalog.startingPoints = inOrder(entries.startingPoint)
+    .filter(({ active }) => active)
+    .flatMap((point) => offered(point, catalog));
+  return catalog;
 }

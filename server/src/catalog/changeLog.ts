@@ -1,7 +1,7 @@
 import type { Change } from '../../../src/types/api/admin/edits';
+import { insertRows } from '../db/bulk';
 import type { Db } from '../db/store';
 import { fromJson, toJson } from '../db/tables/columns';
-import { inBatches } from './inBatches';
 
 export async function logChanges(tx: Db, changes: Change[]): Promise<void> {
   const { last } = await tx
@@ -14,7 +14,7 @@ export async function logChanges(tx: Db, changes: Change[]): Promise<void> {
     before: toJson(change.before),
     after: toJson(change.after),
   }));
-  await inBatches(rows, (batch) => tx.insertInto('changes').values(batch).execute());
+  await insertRows(tx, 'changes', rows);
 }
 
 /** Newest first. */

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { describeError } from '../runtime/describeError';
 import { Refusal } from '../runtime/refusal';
 
 const MOST_PROBLEMS_NAMED = 100;
@@ -19,4 +20,12 @@ export function validated<T>(schema: z.ZodType<T>, value: unknown, subject = '')
     ),
   );
   return data as T;
+}
+
+export function parseJson(bytes: Uint8Array, subject: string): unknown {
+  try {
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch (error) {
+    throw new Refusal('invalid', `${subject} is not JSON in UTF-8: ${describeError(error)}`);
+  }
 }

@@ -1,0 +1,50 @@
+import type { JournalPatch } from '../../../../src/types/api/admin/journals';
+import { slug, type JournalEntry } from '../entries';
+import { DEFAULT_FIELDS } from './fields';
+
+export type JournalEssentials = Pick<JournalEntry, 'id' | 'nlmId' | 'title' | 'issn' | 'category'>;
+
+const distinct = (values: string[]): string[] => [...new Set(values)];
+
+/** A new NLM id turns the old one into a former id, and the main ISSN is always among `issns`. */
+export function patchedJournal(journal: JournalEntry, patch: JournalPatch): JournalEntry {
+  const next = { ...journal, ...patch };
+  const mainIssnDropped = !patch.issn && !next.issns.includes(next.issn);
+  const issn = (mainIssnDropped && next.issns[0]) || next.issn;
+  return {
+    ...next,
+    issn,
+    issns: distinct([...next.issns, issn]),
+    formerNlmIds: distinct([...next.formerNlmIds, journal.nlmId]).filter((id) => id !== next.nlmId),
+    shortNames: distinct(next.shortNames),
+  };
+}
+
+export function newJournal({ id, ...values }: JournalEssentials & JournalPatch): JournalEntry {
+  const { title, nlmId, issn, category } = values;
+  const defaults: JournalEntry = {
+    id,
+    title,
+    abbreviation: title,
+    shortNames: [],
+    nlmId,
+    formerNlmIds: [],
+    issn,
+    issns: [issn],
+    category,
+    field: DEFAULT_FIELDS[category],
+    tier: 3,
+    scope: category === 'neurology' ? 'all' : 'neurology-only',
+    reason: '',
+    active: true,
+  };
+  return patchedJournal(defaults, values);
+}
+
+/** Readable where the name allows it. The NLM id tells namesakes apart. */
+export function newJournalId(name: string, nlmId: string, taken: (id: string) => boolean): string {
+  const base = slug(slug(name).slice(0, 50)) || 'journal';
+  let id = taken(base) ? `${base}-${slug(nlmId)}` : base;
+  for (let copy = 2; taken(id); copy += 1) id = `${base}-${copy}`;
+  return id;
+}

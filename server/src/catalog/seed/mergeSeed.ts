@@ -1,0 +1,118 @@
+import { isDeepStrictEqual } from 'node:util';
+import { catalogProblems, completed } from '../catalogRules';
+import {
+  ENTRY_KINDS,
+  mapKinds,
+  type Entries,
+  type Entry,
+  type EntryKind,
+  type JournalEntry,
+} from '../entries';
+import { identifiersOf } from '../journals/journalIndex';
+import { newJournalId, patchedJournal } from '../journals/journalValues';
+import type { HistoryOf } from '../storedEntries';
+import { mergeValues } from './mergeValues';
+
+interface Update {
+  kind: EntryKind;
+  entry: Entry;
+}
+
+const byId = (entries: Entry[]): Map<string, Entry> => new Map(entries.map((e) => [e.id, e]));
+
+/** A curator may have added a seed's journal under another id, or given its id to a namesake. */
+function underStoredIds(
+  seeded: JournalEntry[],
+  stored: JournalEntry[],
+  historyOf: HistoryOf,
+): JournalEntry[] {
+  const owners = new Map(stored.flatMap((j) => identifiersOf(j).map((key) => [key, j.id])));
+  const taken = new Set([...stored, ...seeded].map(({ id }) => id));
+  return seeded.map((journal) => {
+    const ids = identifiersOf(journal).flatMap((key) => owners.get(key) ?? []);
+    const history = historyOf('journal', journal.id);
+    const addedByCurator = history?.curated.includes('id');
+    if (ids.includes(journal.id) || (history && !addedByCurator)) return journal;
+    const fresh = history && newJournalId(journal.id, journal.nlmId, (id) => taken.has(id));
+    return { ...journal, id: ids[0] ?? fresh ?? journal.id };
+  });
+}
+
+/** A journal that an earlier seed moved to a new NLM record keeps the id that it had before. */
+function mergedJournal(stored: JournalEntry, merged: Entry, base: Entry | undefined): JournalEntry {
+  const journal = merged as JournalEntry;
+  const listed = (base as JournalEntry | undefined)?.formerNlmIds ?? [];
+  const unlisted = stored.formerNlmIds.filter((id) => !listed.includes(id));
+  return patchedJournal(stored, {
+    ...journal,
+    formerNlmIds: [...journal.formerNlmIds, ...unlisted],
+  });
+}
+
+function withUpdates(entries: Entries, updates: Update[]): Entries {
+  return completed(
+    mapKinds((kind) => {
+      const changed = updates.flatMap((update) => (update.kind === kind ? update.entry : []));
+      return [...byId([...entries[kind], ...changed]).values()];
+    }),
+  );
+}
+
+/** All of the updates if they fit, or else as many as do. One may only fit after another. */
+function fitIn(entries: Entries, updates: Update[], notes: string[]): Entries {
+  const whole = withUpdates(entries, updates);
+  if (catalogProblems(whole).length === 0) return whole;
+  let fitted = entries;
+  const misfits = updates.flatMap((update) => {
+    const tried = withUpdates(fitted, [update]);
+    const [problem] = catalogProblems(tried);
+    if (problem) return { update, problem };
+    fitted = tried;
+    return [];
+  });
+  if (fitted !== entries)
+    return fitIn(
+      fitted,
+      misfits.map(({ update }) => update),
+      notes,
+    );
+  for (const { update, problem } of misfits) {
+    notes.push(`The seed's ${update.kind} ${update.entry.id} was left out: ${problem}`);
+  }
+  return entries;
+}
+
+/** The store with what is new in `seed` since `base`, and a note for all that gave way to a curator. */
+export function mergeSeed(
+  versions: { stored: Entries; base: Entries; seed: Entries },
+  historyOf: HistoryOf,
+): { entries: Entries; notes: string[] } {
+  const { stored } = versions;
+  const renamed = (entries: Entries): Entries => ({
+    ...entries,
+    journal: underStoredIds(entries.journal, stored.journal, historyOf),
+  });
+  const [base, seed] = [renamed(versions.base), renamed(versions.seed)];
+  const notes: string[] = [];
+  const updates = ENTRY_KINDS.flatMap((kind) => {
+    const [inStore, inBase] = [byId(stored[kind]), byId(base[kind])];
+    return seed[kind].flatMap((seeded): Update[] => {
+      const { id } = seeded;
+      const old = inStore.get(id);
+      if (!old) return [{ kind, entry: seeded }];
+      const merged = mergeValues(
+        { stored: old, base: inBase.get(id), seeded },
+        historyOf(kind, id)?.curated ?? [],
+        (path) => notes.push(`The seed's ${path} of ${kind} ${id} gave way to a curator's edit`),
+      ) as Entry;
+      const entry = 'nlmId' in old ? mergedJournal(old, merged, inBase.get(id)) : merged;
+      return isDeepStrictEqual(entry, old) ? [] : [{ kind, entry }];
+    });
+  });
+  const offered = byId(seed.startingPoint);
+  for (const point of stored.startingPoint) {
+    if (!offered.has(point.id))
+      updates.push({ kind: 'startingPoint', entry: { ...point, active: false } });
+  }
+  return { entries: fitIn(stored, updates, notes), notes };
+}

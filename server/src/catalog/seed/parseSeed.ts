@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import { slugSchema } from '../../../../src/types/api/admin/edits';
+import { journalValuesSchema } from '../../../../src/types/api/admin/journals';
+import {
+  newOptionSchema,
+  optionGroupSchema,
+  typedLabelsSchema,
+} from '../../../../src/types/api/admin/vocabulary';
+import type { FilterOption } from '../../../../src/types/api/catalog';
+import { selectionSchema } from '../../../../src/types/api/selection';
+import { toSelection, unknownIds } from '../../../../src/utils/matching/selection';
+import { buildCatalog } from '../buildCatalog';
+import { catalogProblems, completed } from '../catalogRules';
+import { ENTRY_KINDS, sectionIdOf, type Entries } from '../entries';
+import { newJournal } from '../journals/journalValues';
+import { parseJson, refuseProblems, validated } from '../validated';
+import { newOption } from '../vocabulary/editOptions';
+import type { SeedFiles } from './seedFiles';
+
+const { category, field, nlmId, title, issn } = journalValuesSchema.shape;
+const journalSchema = journalValuesSchema
+  .partial()
+  .extend({ id: slugSchema, nlmId, title, issn, category });
+const fieldSchema = z.strictObject({ category, name: field, labels: typedLabelsSchema });
+const optionSchema = newOptionSchema.omit({ position: true }).extend({
+  groupId: optionGroupSchema,
+  general: z.boolean().default(false),
+  active: z.boolean().default(true),
+  mergedInto: slugSchema.nullable().default(null),
+});
+const startingPointSchema = z.strictObject({
+  id: slugSchema,
+  labels: typedLabelsSchema,
+  selection: selectionSchema.partial().strict().transform(toSelection),
+  active: z.boolean().default(true),
+});
+
+function parseList<T>(files: SeedFiles, name: keyof SeedFiles, schema: z.ZodType<T>): T[] {
+  const file = `Seed file ${name}.json`;
+  const list = validated(z.array(z.looseObject({})), parseJson(files[name], file), file);
+  return list.map((entry, place) =>
+    validated(schema, entry, `${file}, entry ${entry.id ?? place + 1}`),
+  );
+}
+
+function parseOptions(files: SeedFiles): FilterOption[] {
+  const siblings = new Map<string, number>();
+  return parseList(files, 'vocabulary', optionSchema).map((values) => {
+    const { groupId, parentId, general, active, mergedInto } = values;
+    const family = `${groupId} ${parentId ?? ''}`;
+    const order = siblings.get(family) ?? 0;
+    siblings.set(family, order + 1);
+    const state = { general, mergedInto, active: active && !mergedInto };
+    return { ...newOption(groupId, values), ...state, order };
+  });
+}
+
+function repeatedIds(entries: Entries): string[] {
+  return ENTRY_KINDS.flatMap((kind) => {
+    const seen = new Set<string>();
+    return entries[kind].flatMap(({ id }) =>
+      seen.size === seen.add(id).size ? `the ${kind} ${id} is there twice` : [],
+    );
+  });
+}
+
+/** The seed as a whole, valid catalog. */
+export function parseSeed(files: SeedFiles): Entries {
+  const options = parseOptions(files);
+  const listed: Entries = {
+    journal: parseList(files, 'journals', journalSchema).map(newJournal),
+    field: parseList(files, 'fields', fieldSchema).map((values, order) => ({
+      id: sectionIdOf({ category: values.category, field: values.name }),
+      ...values,
+      order,
+    })),
+    topic: options.filter(({ groupId }) => groupId === 'topic'),
+    design: options.filter(({ groupId }) => groupId === 'design'),
+    phase: options.filter(({ groupId }) => groupId === 'phase'),
+    startingPoint: parseList(files, 'startingPoints', startingPointSchema).map((values, order) => ({
+      ...values,
+      order,
+    })),
+  };
+  const entries = completed(listed);
+  const lead = 'The seed files do not fit together: ';
+  refuseProblems([...repeatedIds(listed), ...catalogProblems(entries)], lead);
+  const catalog = buildCatalog(entries);
+  refuseProblems(
+    entries.startingPoint.flatMap(({ id, selection }) =>
+      unknownIds(selection, catalog).map(
+        (unknown) => `starting point ${id} names unknown ${unknown}`,
+      ),
+    ),
+    lead,
+  );
+  return entries;
+}
