@@ -48,6 +48,7 @@ function recordingPush() {
 /** A phone in memory. Give the same `storage` to another one to restart the app. */
 export function fakeDevice(storage = new Map<string, string>()) {
   const [connection, foreground, push] = [events<boolean>(), events(), recordingPush()];
+  const background = events();
   const opened: string[] = [];
   const shared: { title: string; url: string }[] = [];
   const platform: Platform = {
@@ -55,6 +56,12 @@ export function fakeDevice(storage = new Map<string, string>()) {
       getItem: async (key) => storage.get(key) ?? null,
       setItem: async (key, value) => void storage.set(key, value),
       removeItem: async (key) => void storage.delete(key),
+    },
+    articleStorage: {
+      keys: async () => [...storage.keys()].flatMap((key) => /^article:(.*)/.exec(key)?.[1] ?? []),
+      getMany: async (keys) => keys.map((key) => storage.get(`article:${key}`)),
+      setMany: async (rows) => rows.forEach(([key, value]) => storage.set(`article:${key}`, value)),
+      deleteMany: async (keys) => keys.forEach((key) => storage.delete(`article:${key}`)),
     },
     credentials: {
       read: async () => JSON.parse(storage.get('credentials.v1') ?? 'null') as Credentials | null,
@@ -66,6 +73,7 @@ export function fakeDevice(storage = new Map<string, string>()) {
     server: { address: SERVER, fixed: false },
     onConnectionChange: connection.on,
     onForeground: foreground.on,
+    onBackground: background.on,
     openInBrowser: async (url) => void opened.push(url),
     shareLink: async (link) => (shared.push(link), 'shared'),
   };
@@ -77,6 +85,7 @@ export function fakeDevice(storage = new Map<string, string>()) {
     push: push.state,
     setConnected: connection.emit,
     foreground: () => foreground.emit(),
+    background: () => background.emit(),
   };
 }
 export type FakeDevice = ReturnType<typeof fakeDevice>;

@@ -1,4 +1,5 @@
 import type { Language } from './api/common';
+import type { ArticleStorage } from './articleStorage';
 import type { Credentials } from './client';
 
 export type Unsubscribe = () => void;
@@ -37,6 +38,7 @@ export type ShareOutcome = 'shared' | 'copied' | 'dismissed' | 'failed';
 /** Everything that the app asks of the device. */
 export interface Platform {
   storage: KeyValueStorage;
+  articleStorage: ArticleStorage;
   credentials: CredentialStore;
   push: PushChannel;
   deviceLanguage: Language;
@@ -44,6 +46,7 @@ export interface Platform {
   server: { address: string; fixed: boolean };
   onConnectionChange(listener: (connected: boolean) => void): Unsubscribe;
   onForeground(listener: () => void): Unsubscribe;
+  onBackground(listener: () => void): Unsubscribe;
   openInBrowser(url: string): Promise<void>;
   shareLink(link: { title: string; url: string }): Promise<ShareOutcome>;
 }
