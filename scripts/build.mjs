@@ -12,6 +12,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { basename, join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 const env = {
   ...process.env,
@@ -58,6 +59,13 @@ async function buildServer() {
   });
 }
 
+function buildWeb() {
+  run('npx expo export --platform web --output-dir dist/web');
+  for (const file of filesUnder('dist/web').filter((name) => /\.(js|ttf)$/.test(name))) {
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  }
+}
+
 if (process.argv[2] === 'server') {
   await buildServer();
 } else {
@@ -67,7 +75,5 @@ if (process.argv[2] === 'server') {
     await buildServer();
   });
   const app = ['App.tsx', 'index.ts', 'app.json', 'assets', 'src', 'package.json'];
-  await unlessFresh('dist/web', app, () =>
-    run('npx expo export --platform web --output-dir dist/web'),
-  );
+  await unlessFresh('dist/web', app, buildWeb);
 }

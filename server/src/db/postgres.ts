@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 import type { Db, Lock, Store } from './store';
 
 // The operator's URL may name a schema, and stores in different schemas must not share locks.
@@ -31,7 +32,7 @@ export function openPostgres(connectionString: string): Store {
     // A lost connection fails the query that was using it; the pool then opens another.
     const ignore = (): void => undefined;
     pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-    return new Kysely({ dialect: new PostgresDialect({ pool }) });
+    return new Kysely({ dialect: new PostgresDialect({ pool, cursor: Cursor }) });
   };
   const [db, writerDb] = [connect(10), connect(1)];
   return {

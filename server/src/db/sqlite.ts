@@ -54,7 +54,8 @@ function tryLockFile(file: string): Lock | null {
 export async function openSqlite(file: string): Promise<Store> {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   const writer = new Database(file, { timeout: 0 });
-  await execInTurn(writer, 'pragma journal_mode = wal; pragma synchronous = full');
+  await execInTurn(writer, 'pragma journal_mode = wal');
+  writer.exec('pragma synchronous = full; pragma secure_delete = fast');
   const reader = new Database(file, { readonly: true });
   const writerDb = withKysely(writer);
   return {

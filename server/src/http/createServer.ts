@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, {
+  LogController,
   type FastifyBaseLogger,
   type FastifyInstance,
   type FastifyRequest,
@@ -25,7 +26,7 @@ export async function createServer({ config, log }: Context): Promise<FastifyIns
   const server = Fastify({
     loggerInstance: log as FastifyBaseLogger,
     // A request's address holds what a reader searched for.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     bodyLimit: LARGEST_BODY_BYTES,
     requestTimeout: 30_000,
