@@ -9,6 +9,16 @@ export type Outcome =
   | { kind: 'missing' }
   | { kind: 'blocked'; fault: string };
 
+export function findNumberFault(
+  title: string,
+  abstract: AbstractSection[],
+  summary: SummaryText,
+  lang: Language,
+): string | null {
+  const source = [title, ...abstract.map((section) => section.text)].join('\n');
+  return checkNumbers(source, PARTS.map((part) => summary[part]).join('\n'), lang);
+}
+
 /** Calls the summarizer and checks its numbers; after a fault it does both once more. */
 export async function checkedSummary(
   summarizer: Summarizer,
@@ -16,12 +26,11 @@ export async function checkedSummary(
   abstract: AbstractSection[],
   lang: Language,
 ): Promise<Outcome> {
-  const source = [title, ...abstract.map((section) => section.text)].join('\n');
   let fault: string | null = null;
   for (const attempt of [1, 2] as const) {
     const summary = await summarizer.summarize(title, abstract, lang, attempt);
     if (!summary) return { kind: 'missing' };
-    fault = checkNumbers(source, PARTS.map((part) => summary[part]).join('\n'), lang);
+    fault = findNumberFault(title, abstract, summary, lang);
     if (fault === null) return { kind: 'ready', summary };
   }
   return { kind: 'blocked', fault: fault! };

@@ -1,22 +1,13 @@
-import type { SummaryText } from '../../../../src/types/api/articles';
 import { extractSummary } from './english/extractSummary';
 import { loadWeights, type Weights } from './english/roleModel';
 import type { Summarizer } from './summarizer';
 
 let weights: Weights | undefined;
 
+/** English only, which needs no translation model. */
 export function createSummarizer(): Summarizer {
   return {
-    async summarize(title, abstract, lang, attempt): Promise<SummaryText | null> {
-      weights ??= loadWeights();
-      const s = extractSummary(weights, title, abstract, attempt);
-      if (!s || lang !== 'en') return null;
-      return {
-        objective: s.objective.join(' '),
-        methods: s.methods.join(' '),
-        results: s.results.join(' '),
-        conclusion: s.conclusion.join(' '),
-      };
-    },
+    summarize: async (title, abstract, lang, attempt) =>
+      lang === 'en' ? extractSummary((weights ??= loadWeights()), title, abstract, attempt) : null,
   };
 }

@@ -3,7 +3,7 @@ import { fromJson } from '../../db/tables/columns';
 import { describeError } from '../../runtime/describeError';
 import { checkedSummary } from './checkedSummary';
 import { TARGET_LANGUAGES, type Summarizer } from './summarizer';
-import { openTranslation, type Translation } from './translate/openTranslation';
+import type { Translation } from './translate/openTranslation';
 import { countWaiting, finishJob, nextJobs, postponeJob, type Job } from './translationQueue';
 
 /** More than this means a broken model, not an odd article. */
@@ -99,7 +99,7 @@ export async function translateBacklog(
   try {
     translation = options.summarizer
       ? { summarizer: options.summarizer, languages: TARGET_LANGUAGES, problem: null }
-      : await openTranslation(context, signal);
+      : await (await import('./translate/openTranslation')).openTranslation(context, signal);
     report.problem = translation.problem;
     // The lock's holder takes the newest, so a run starts at the other end and they meet halfway.
     const direction = lock ? 'desc' : 'asc';

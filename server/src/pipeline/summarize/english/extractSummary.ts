@@ -1,3 +1,4 @@
+import type { SummaryText } from '../../../../../src/types/api/articles';
 import type { AbstractSection } from '../../sourceRecord';
 import type { Attempt, Part } from '../summarizer';
 import { arrangeSentences, type Role } from './arrangeSentences';
@@ -5,8 +6,6 @@ import { LEANING, QUALIFYING } from './cues';
 import { ESSENTIAL, findOutcome, rankAims, rankMethods, rankResults } from './rankSentences';
 import { readSentences, type Sentence } from './readSentences';
 import { assignRoles, type Weights } from './roleModel';
-
-export type SummarySentences = Record<Part, string[]>;
 
 /** Each part's room in characters: a share of the abstract, within bounds. */
 const ROOM = {
@@ -66,29 +65,31 @@ export function extractSummary(
   title: string,
   abstract: AbstractSection[],
   attempt: Attempt,
-): SummarySentences | null {
+): SummaryText | null {
   const sentences = readSentences(abstract);
   if (sentences.length === 0) return null;
   const roles = arrangeSentences(sentences, assignRoles(weights, sentences));
   const total = lengthOf(sentences);
   const under = (part: Part): Sentence[] => sentences.filter((_, i) => roles[i] === part);
 
-  const pick = (part: keyof typeof ROOM, rank: (own: Sentence[]) => number[]): string[] => {
+  const pick = (part: keyof typeof ROOM, rank: (own: Sentence[]) => number[]): string => {
     const { share, least, most } = ROOM[part];
     const room = attempt === 1 ? Math.min(most, Math.max(least, share * total)) : 0;
     const own = under(part);
     const ranks = own.length > 1 && lengthOf(own) > room ? rank(own) : own.map(() => ESSENTIAL);
     const indexes = [...roles.keys()].filter((i) => roles[i] === part);
     const ranked = indexes.map((index, i): [number, number] => [index, ranks[i]!]);
-    return choose(sentences, roles, ranked, room).map((i) => closed(sentences[i]!));
+    return choose(sentences, roles, ranked, room)
+      .map((i) => closed(sentences[i]!))
+      .join(' ');
   };
 
   const methods = under('methods');
   const isTrial = TRIAL.test(title) || methods.some(({ text }) => TRIAL.test(text));
   const outcome = findOutcome(methods);
   const objective = pick('objective', rankAims);
-  const conclusion = under('conclusion').map(closed);
-  const subject = [title, ...objective, methods[outcome]?.text ?? '', ...conclusion];
+  const conclusion = under('conclusion').map(closed).join(' ');
+  const subject = [title, objective, methods[outcome]?.text ?? '', conclusion];
   return {
     objective,
     methods: pick('methods', (own) => rankMethods(own, outcome, isTrial)),
