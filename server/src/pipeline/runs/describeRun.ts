@@ -45,11 +45,6 @@ export function describeRun(run: PipelineRun): string {
 }
 
 /** Why a run failed, in one line. */
-export function describeFailure({ details }: PipelineRun): string {
-  return [
-    ...details.sources.flatMap(({ source, failure }) =>
-      failure ? `${SOURCE_NAMES[source]} failed (${failure})` : [],
-    ),
-    ...details.files.flatMap(({ failure }) => failure ?? []),
-  ].join('; ');
+export function describeFailure({ details: { sources, files } }: PipelineRun): string {
+  return [...sources, ...files].flatMap(({ failure }) => failure ?? []).join('; ');
 }

@@ -1,0 +1,90 @@
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { pipelineRig } from '../../test/support/pipelineRig';
+import { listRuns } from './listRuns';
+import { runPipeline } from './run';
+import { isRunDue } from './runs/isRunDue';
+import { spawnCommand } from './runs/spawnCommand';
+import { startSchedule } from './schedule';
+
+const at = (moment) => `2026-03-${moment}:00.000Z`;
+const soon = (check) => vi.waitFor(check, { timeout: 120_000 });
+
+function started(context, runCommand) {
+  const schedule = startSchedule(context, runCommand);
+  onTestFinished(() => schedule.stop());
+  return schedule;
+}
+
+describe('when a run is due', () => {
+  it.each([
+    ['done', '09T02:00', '09T02:05', '10T01:59', false],
+    ['done', '09T02:00', '09T02:05', '10T02:00', true],
+    ['done', '10T01:58', '10T02:03', '10T02:05', true],
+    ['done', '09T02:00', '09T02:05', '12T15:00', true],
+    ['failed', '10T02:00', '10T02:05', '10T03:00', false],
+    ['failed', '10T02:00', '10T02:05', '10T03:05', true],
+    ['fetching', '10T02:00', null, '10T02:05', true],
+  ])('%s from %s to %s, seen at %s: %s', (state, start, end, now, due) => {
+    const last = { state, startedAt: at(start), finishedAt: end && at(end) };
+    expect(isRunDue(last, new Date(at(now)))).toBe(due);
+  });
+});
+
+describe('the schedule', () => {
+  it('lets one of several servers run a first night at once, and then translate', async () => {
+    const { context } = await pipelineRig([{}], { DIGEST_TRANSLATE: 'on' });
+    const commands = [];
+    const runCommand = async (command) => {
+      commands.push(command);
+      if (command === 'run') await runPipeline(context);
+    };
+    started(context, runCommand);
+    started(context, runCommand);
+    await soon(() => expect(commands).toEqual(['run', 'translate']));
+    started(context, runCommand);
+    await soon(() => expect(commands).toEqual(['run', 'translate', 'translate']));
+  });
+
+  it('starts the next night at 02:00 UTC', async () => {
+    const { context, night } = await pipelineRig();
+    await night('2026-03-09');
+    vi.useFakeTimers({
+      now: new Date(at('10T01:59')),
+      toFake: ['Date', 'setTimeout', 'clearTimeout'],
+    });
+    onTestFinished(() => void vi.useRealTimers());
+    const [checked, ran] = [0, 1].map(() => {
+      let resolve;
+      return Object.assign(new Promise((done) => (resolve = done)), { resolve });
+    });
+    const store = {
+      ...context.store,
+      async tryLock(name) {
+        const lock = await context.store.tryLock(name);
+        return { ...lock, release: () => lock.release().then(checked.resolve) };
+      },
+    };
+    started({ ...context, store, clock: () => new Date() }, async () => ran.resolve(new Date()));
+    await checked;
+    await vi.advanceTimersByTimeAsync(60_000);
+    expect(await ran).toEqual(new Date(at('10T02:00')));
+  });
+
+  it('ends its child when it is stopped, and completes that run at the next start', async () => {
+    const { context, sources, articles } = await pipelineRig([{}], {
+      DIGEST_SOURCE_TIMEOUT_SECONDS: '3600',
+    });
+    const runCommand = (command, signal) => spawnCommand(command, signal, context.settings);
+    sources.faults.europepmc = 'hang';
+    const schedule = started(context, runCommand);
+    await soon(() => expect(sources.requests.at(-1)?.source).toBe('europepmc'));
+    await schedule.stop();
+
+    sources.faults = {};
+    started(context, runCommand);
+    await soon(async () =>
+      expect(await listRuns(context, 9)).toMatchObject([{ state: 'done', added: 1 }]),
+    );
+    expect(await articles()).toMatchObject([{ summaryStatus: 'ready' }]);
+  });
+});
