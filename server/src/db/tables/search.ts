@@ -1,1 +1,4 @@
-export interface SearchTables {}
+export interface SearchTables {
+  /** `rowid` is the article's id. The other columns differ by engine: see `search/engines`. */
+  searchIndex: { rowid: number };
+}
