@@ -17,3 +17,6 @@ export interface Classification {
 }
 
 export type Classifier = (input: ClassifierInput) => Classification;
+
+/** A tag with what it rests on. */
+export type Tag = Omit<Evidence, 'group'>;

@@ -1,0 +1,123 @@
+# In order of precedence: the first design whose publication type, title wording or heading fits is taken.
+#   types     NLM publication types that give the design
+#   yieldsTo  designs whose explicit wording outranks those types
+#   title     wording that decides when it stands in the title
+#   abstract  wording with which an abstract describes its own study
+#   headings  MeSH headings that give the design when no type does
+#   weakHeadings  the same, but only when the text gives no design either
+editorial:
+  types: Editorial; Comment; News; Interview
+  title: >
+    ^ reply; ^ in reply|response; ^ author|reader reply|response; ^ response to ... letter|comment|commentary|al|correspondence;
+    ^ response|letter by ... regarding; letter to the? editor; ^ letter; ^ re .; ^ comment|commentary .; ^ comment|commentary on|to|regarding;
+    ^ a|invited|editorial comment|commentary; ^ editorial; ^ editor note; ^ correspondence; ^ viewpoint .; author reply .;
+    ^ matters arising; ^ concerns regarding
+protocol:
+  types: Clinical Trial Protocol
+  title: >
+    study|trial|research|review protocol; protocol for|of a|an|the? ... $study|review|RCT|analysis|cohort|evaluation; ^ protocol .; ^ a protocol .;
+    ^ protocol for|of a|an; ^ a protocol for|of a|an; rationale and study|trial? design|protocol|methods|methodology; design and rationale|methods|methodology|protocol;
+    rationale design; statistical analysis plan; ^ study|trial design .; protocol paper|update; protocol and rationale|design; design of a|the ... trial .
+  abstract: >
+    $people will be ... randomized|randomly|recruited|enrolled|allocated|assigned|included|followed; we will recruit|enrol|enroll|conduct|randomize|include|search;
+    primary outcome|endpoint|end measure|point? will be; ethics and dissemination; this|the study|trial? protocol describe|outline|present|detail;
+    $report the protocol|rationale; this $study|review will
+  unless: per protocol
+guideline:
+  types: Practice Guideline; Guideline; Consensus Development Conference; Consensus Development Conference, NIH; Consensus Statement
+  title: >
+    consensus|position|scientific|policy statement|paper|document; consensus recommendation|guideline|guidance|criteria|definition|report;
+    expert|international|Delphi|national consensus; practice advisory|parameter; ^ clinical? practice? guideline for|on; guideline update|summary;
+    society|association|academy|organization|college|federation|European|international|national|ESO|EAN|AAN|ILAE|EANO|EFNS|ASA ... guideline|recommendation for|on;
+    ^ a? clinical? practice? guideline from|by|of; ^ recommendation for|from|of|on; recommendation statement; appropriate use recommendation|criteria;
+    ^ # guideline; ^ consensus on; evidence based guideline|recommendation; ^ a? clinical? practice? guideline .
+  abstract: >
+    this|these clinical? practice? guideline|statement; Delphi; consensus was reached|achieved; writing group|committee; task force;
+    expert|consensus|multidisciplinary panel; panel of ... expert; recommendation were developed|formulated|graded|made; good practice statement|point
+  unless: >
+    adherence|compliance|concordance|adherent|implementation|impact|validation|appraisal|quality|comparison|awareness|application|applying|evaluation|review|performance|analysis to|with|of ... guideline|recommendation|criteria|definition|statement for|on?
+meta-analysis:
+  types: Meta-Analysis; Network Meta-Analysis
+  title: meta $analysis|analytic|regression; metaanalysis; metanalysis
+  abstract: >
+    this|we|our ... meta $analysis; meta $analysis was|were; random|fixed effect meta|model; pooled prevalence|estimate|effect|odds|risk|sensitivity|proportion|incidence|mean|OR|RR
+  unless: genome wide association? study? meta analysis; GWAS meta analysis; meta analysis of genome wide; without meta analysis
+systematic-review:
+  types: Systematic Review; Scoping Review
+  yieldsTo: protocol; meta-analysis
+  title: systematic ... review; scoping|umbrella|Cochrane literature? review; systematic overview
+  abstract: >
+    this|we|our ... systematic|scoping literature? review; systematically searched|reviewed; systematic literature? search; PRISMA; PROSPERO;
+    searched ... PubMed|MEDLINE|Embase|Cochrane; PubMed|MEDLINE|Embase|Cochrane ... searched; study|article met ... inclusion|eligibility; study|article|trial were included
+trial-secondary-analysis:
+  title: >
+    post hoc; posthoc; secondary|subgroup|exploratory|prespecified|ancillary|mediation|pooled|integrated data? $analysis; subanalysis; substudy; sub study|analysis;
+    open label extension; extension $study|phase; $analysis of|from ... trial|RCT; insight|data|lesson|evidence from ... trial; term follow up of ... trial;
+    ancillary study; economic evaluation ... trial; cost effectiveness|utility ... trial; alongside|within|nested ... trial
+  abstract: >
+    this|we|a|an ... post hoc $analysis|study of|from|using|included|evaluated|assessed|examined|aimed|used|we; this is|was? a? post hoc|posthoc;
+    this is|was? a|an? prespecified|preplanned|planned|exploratory? secondary|subgroup|exploratory|pooled|ancillary $analysis|study;
+    secondary data? $analysis of|using|was; this is|was? a? prespecified? substudy|subanalysis; this open label extension;
+    data from ... randomized ... were|was analyzed|used|pooled; we|were used|analyzed|pooled ... data from ... trial; data were pooled|drawn|derived from ... trial
+rct:
+  types: Randomized Controlled Trial; Equivalence Trial; Pragmatic Clinical Trial
+  yieldsTo: protocol; trial-secondary-analysis
+  title: randomized ... $study|comparison|pilot|experiment|investigation!; RCT!; placebo|sham controlled ... $study!; double blind ... $study!
+  abstract: >
+    $people ... randomized|randomly; were|was randomized; randomly assigned|allocated|divided; underwent randomization; we randomized;
+    this|we ... randomized ... $study; randomized ... double|single|open|placebo|sham|parallel|crossover|assessor; double blind ... randomized|placebo|crossover;
+    1 1 ratio; intention|intent to treat
+  unless: >
+    non|not|quasi|mendelian randomized|randomization ... $study|comparison|pilot?; randomly selected|sampled|chosen|split|recruited;
+    $people ... randomly selected|sampled|chosen|split|recruited; emulating|emulation|emulated ... randomized ... trial
+non-randomised-trial:
+  types: >
+    Controlled Clinical Trial; Clinical Trial; Adaptive Clinical Trial; Clinical Trial, Phase I; Clinical Trial, Phase II;
+    Clinical Trial, Phase III; Clinical Trial, Phase IV
+  yieldsTo: protocol; trial-secondary-analysis; rct
+  title: single arm ... $study; nonrandomized ... $study; non randomized ... $study; quasi experimental
+  abstract: single arm|group; open label; nonrandomized; non randomized; quasi experimental; dose escalation; first in human; uncontrolled $study|pilot
+case-report:
+  types: Case Reports
+  title: >
+    case report|series; ^ a|an ... case of|with; report of a|one|$few ... case|patient|family; ^ $few case of; ^ a case study .; illustrative case;
+    year|month old ... $person; teaching video? neuroimage; clinical reasoning .; pearls oy; case illustration|presentation; a case based
+  abstract: >
+    year|month|day|week old ... $person; we here|herein? $report ... case|patient|woman|man|boy|girl|sibling; case presentation|report|description|summary;
+    this case; in his|her; he|she was|had|presented|developed|underwent; our patient
+narrative-review:
+  types: Review
+  yieldsTo: protocol; guideline; meta-analysis; systematic-review; case-report
+  title: >
+    narrative|comprehensive|critical|mini|brief|updated|literature|clinical|focused review; ^ a|an? review|overview .; ^ a|an review|overview of;
+    state of the art review; minireview
+  abstract: >
+    this|present|current narrative|mini|brief|short? review|chapter|overview|perspective|seminar; we review|summarize|discuss|outline|highlight; purpose of review; recent findings .;
+    this article|paper review|discuss|summarize|provide|highlight; is|are reviewed|discussed|summarized; recent advance|progress|development
+  unless: retrospective ... review; chart|record review
+preclinical:
+  title: $animals
+  abstract: $animals; in vitro|vivo; cell line|culture; cultured; knockout; transgenic; organoid; iPSC; Wistar; Sprague; C57BL
+  headings: Disease Models, Animal; Drug Evaluation, Preclinical; In Vitro Techniques; Cells, Cultured
+diagnostic-accuracy:
+  title: diagnostic test? accuracy|performance|value|utility; sensitivity and specificity
+  abstract: diagnostic accuracy|performance; sensitivity ... specificity; reference standard
+  headings: Sensitivity and Specificity; ROC Curve; Predictive Value of Tests
+case-control:
+  title: case control|controlled
+  abstract: case control|controlled; case and ... matched control
+  headings: Case-Control Studies
+cohort:
+  title: >
+    cohort $study|analysis; prospective|retrospective|longitudinal|nationwide|based|multicenter|multicentre|observational cohort; longitudinal ... study; registry|register based? $study|analysis;
+    target trial; retrospective ... study|analysis; prospective ... observational; follow up study
+  abstract: >
+    cohort study; prospective|retrospective|longitudinal|observational|based cohort; retrospective ... study|analysis|review; retrospectively; prospective ... observational|registry;
+    were followed; median|mean follow up; longitudinal study; propensity score; consecutive patient; prospectively enrolled|collected|recruited|followed; target trial
+  headings: Cohort Studies; Longitudinal Studies; Follow-Up Studies
+  weakHeadings: Prospective Studies; Retrospective Studies
+cross-sectional:
+  title: cross sectional; survey
+  abstract: cross sectional; online|national|nationwide|based|anonymous survey; survey was
+  headings: Cross-Sectional Studies
+  unless: cross sectional area|imaging; cross sectional and longitudinal

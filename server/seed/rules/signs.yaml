@@ -1,0 +1,44 @@
+# Wording that tags nothing by itself. The models weigh every sign; the code reads those marked *.
+
+# * A disease named in the rest of the sentence, or just after "without", is no subject of the article.
+exclusion:
+  phrases: exclusion criteria|criterion; we excluded; excluding; after exclusion of
+excluded:
+  phrases: were|was excluded|ineligible
+absence:
+  phrases: without; no history|prior|previous|known; free of|from; other than
+  unless: with and|or|versus|vs those|patient? without
+
+# * A phase named in such a sentence belongs to another study.
+otherStudy:
+  phrases: >
+    warrant|warranted|warranting; is|are needed|required|planned|underway|justified|necessary; is|are under way; is|are currently? ongoing; future; support ... further|development|evaluation|investigation|progression|initiation;
+    further|larger|subsequent|planned|upcoming|previous|earlier|prior|preceding|recent|ongoing|definitive ... phase; recommended phase; phase # dose; previously; inform|justify ... phase
+  unless: previously treated|untreated
+
+# * General words of the nervous system, which also vouch for an abbreviation such as MS.
+nervousSystem:
+  phrases: >
+    neurological|neurologic|neurology|neurologist|neurosurgery|neurosurgical|neurodegenerative|neurodegeneration|neuropathology|neuroimaging;
+    brain|cerebral|cerebellar|cerebellum|intracranial|brainstem|hippocampal|hippocampus|thalamic|striatal|neuron|neuronal|axonal|microglia|astrocyte;
+    nervous system; spinal cord; cerebrospinal; white|grey|gray matter; encephalopathy|leukoencephalopathy|hydrocephalus|craniotomy;
+    neuroinflammation|neuroprotection|neuroprotective|neurotoxicity|neurofilament|neurophysiology|electroencephalography|EEG|transcranial; cranial nerve
+  unless: brain natriuretic|drain
+
+people:
+  phrases: $count ... $people; healthy control|volunteer|subject|participant; informed consent
+registration:
+  phrases: ClinicalTrials gov; trial registration|registry|register; ISRCTN; EudraCT; ChiCTR; ANZCTR
+trialConduct:
+  phrases: placebo; sham; double|single|assessor blind|blinded|masked; primary end? outcome|endpoint|point; usual|standard care; control|intervention group|arm; crossover; cross over
+trial:
+  phrases: trial; RCT; randomized; placebo; open label; phase 1|2|3|4|I|II|III|IV|1b|2a|2b|3b|Ib|IIa|IIb|IIIb
+  unless: target trial; single trial; trial by trial
+manyTrials:
+  phrases: $count ... trials|RCTs were|with|involving|including|comprising; $count study|article were|with|involving|including|comprising|met
+future:
+  phrases: will
+statistics:
+  phrases: CI; confidence interval; odds|hazard|risk ratio; p #; regression; significantly
+genomics:
+  phrases: mendelian randomization; genome wide; GWAS; bioinformatic; bibliometric; in silico; molecular docking|dynamics

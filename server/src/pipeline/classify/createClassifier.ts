@@ -1,0 +1,57 @@
+import type { Evidence } from '../../../../src/types/api/articles';
+import type { Catalog } from '../../../../src/types/api/catalog';
+import { chooseDesign } from './chooseDesign';
+import { choosePhase } from './choosePhase';
+import { chooseTopics } from './chooseTopics';
+import type { Classifier } from './classification';
+import { designFromText } from './designFromText';
+import { journalHints } from './journalHints';
+import { judgeRelevance } from './judgeRelevance';
+import { chances } from './models/linearModel';
+import { seedModels, type Models } from './models/seedModels';
+import { textFeatures } from './models/textFeatures';
+import { readRecord } from './readRecord';
+import { seedRules } from './rules/seedRules';
+import { withCuratorTopics } from './rules/withCuratorTopics';
+import { mostSpecific, standingTags } from './standingTags';
+
+/** Tags records with the options that `catalog` offers. Make a new one when the catalog changes. */
+export function createClassifier(catalog: Catalog, models: Models = seedModels()): Classifier {
+  const rules = seedRules();
+  const index = withCuratorTopics(rules, catalog);
+  const hintsOf = journalHints(catalog, rules);
+  return (input) => {
+    const journal = hintsOf(input.journal);
+    const reading = readRecord(input, index, journal.neurology);
+    const features = textFeatures(reading);
+    const topics = chooseTopics(reading, input.mesh, rules, models.topic);
+    const design = chooseDesign(
+      input,
+      designFromText(reading, chances(models.design(features)), rules),
+      rules,
+    );
+    const phase = choosePhase(input, reading, design, rules);
+    const relevance = judgeRelevance(
+      reading,
+      topics,
+      design,
+      () => chances(models.relevance(features))[0] as number,
+    );
+
+    const topicTags = standingTags(catalog, 'topic', topics.length > 0 ? topics : journal.topics);
+    const [designTag] = standingTags(catalog, 'design', design ? [design] : []);
+    const [phaseTag] = standingTags(catalog, 'phase', phase ? [phase] : []);
+    return {
+      neurological: relevance !== undefined,
+      topicIds: mostSpecific(
+        catalog,
+        topicTags.map(({ id }) => id),
+      ),
+      designId: designTag?.id ?? null,
+      phaseId: phaseTag?.id ?? null,
+      evidence: [...topicTags, designTag, phaseTag, relevance].filter(
+        (item): item is Evidence => item !== undefined,
+      ),
+    };
+  };
+}

@@ -1,0 +1,77 @@
+import type { ClassifierInput } from './classification';
+import { isSign, wordOf, type Hit, type Reading } from './reading';
+import { resolveAbbreviations } from './resolveAbbreviations';
+import type { Rule } from './rules/compileRules';
+import { findPhrases, type PhraseIndex } from './text/phraseIndex';
+import { recordWords } from './text/recordWords';
+import type { Word } from './text/splitWords';
+
+/** How many words after "without" or "no history of" are taken as absent. */
+const REACH_OF_ABSENCE = 3;
+
+/** Drops each hit that begins or ends inside one of its owner's `unless` phrases. */
+function withoutExceptions(hits: Hit[]): Hit[] {
+  const masked = new Map<string, Set<number>>();
+  for (const { rule, from, to } of hits) {
+    if (rule.kind !== 'unless') continue;
+    const places = masked.get(rule.owner) ?? new Set();
+    for (let at = from; at <= to; at += 1) places.add(at);
+    masked.set(rule.owner, places);
+  }
+  if (masked.size === 0) return hits;
+  return hits.filter(({ rule, from, to }) => {
+    const places = masked.get(rule.owner);
+    return !places || !(places.has(from) || places.has(to));
+  });
+}
+
+/** Whether a mention names what the participants did not have. */
+function exclusionTest(words: Word[], cues: Hit[]): (mention: Hit) => boolean {
+  const places = new Set<number>();
+  function markSentence(from: number, direction: 1 | -1): void {
+    const { sentence } = words[from] as Word;
+    for (
+      let at = from + direction;
+      words[at]?.sentence === sentence && !places.has(at);
+      at += direction
+    )
+      places.add(at);
+  }
+  for (const cue of cues) {
+    if (isSign(cue, 'exclusion')) markSentence(cue.to, 1);
+    if (isSign(cue, 'excluded')) markSentence(cue.from, -1);
+    if (!isSign(cue, 'absence')) continue;
+    for (
+      let at = cue.to + 1;
+      at <= cue.to + REACH_OF_ABSENCE && words[at]?.opens === false;
+      at += 1
+    )
+      places.add(at);
+  }
+  return (mention) => places.has(mention.from) && wordOf({ words }, mention).zone !== 'title';
+}
+
+export function readRecord(
+  input: ClassifierInput,
+  index: PhraseIndex<Rule>,
+  inNeurologyJournal = false,
+): Reading {
+  const words = recordWords(input);
+  const hits = withoutExceptions(findPhrases(index, words));
+  const cues = hits.filter(({ rule }) => rule.group !== 'topic');
+  const topicHits = hits.filter(({ rule }) => rule.group === 'topic');
+  const hasAbstract = input.abstract.some(({ text }) => text !== '');
+  const vouched =
+    inNeurologyJournal ||
+    cues.some((cue) => isSign(cue, 'nervousSystem')) ||
+    topicHits.some(({ rule }) => rule.kind === 'phrases');
+  const isExcluded = exclusionTest(words, cues);
+  const mentions = new Map<string, Hit[]>();
+  for (const hit of resolveAbbreviations(words, topicHits, vouched)) {
+    if (isExcluded(hit)) continue;
+    const known = mentions.get(hit.rule.owner);
+    if (known) known.push(hit);
+    else mentions.set(hit.rule.owner, [hit]);
+  }
+  return { words, hasAbstract, mentions, cues };
+}

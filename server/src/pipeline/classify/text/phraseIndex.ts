@@ -1,0 +1,68 @@
+import type { Phrase, Step } from './parsePhrase';
+import type { Word } from './splitWords';
+
+interface Entry<T> extends Phrase {
+  rule: T;
+}
+
+/** Phrases by the stem of their first word, so that most words of a text cost one look-up. */
+export type PhraseIndex<T> = Map<number, Entry<T>[]>;
+
+export interface Match<T> {
+  rule: T;
+  /** Positions of the first and the last word. */
+  from: number;
+  to: number;
+}
+
+export function addPhrase<T>(index: PhraseIndex<T>, phrase: Phrase, rule: T): void {
+  const [first, ...rest] = phrase.steps;
+  if (!first) return;
+  const entry = {
+    steps: phrase.steps,
+    opensClause: phrase.opensClause,
+    closesClause: phrase.closesClause,
+    rule,
+  };
+  for (const stem of first.stems) {
+    const entries = index.get(stem);
+    if (entries) entries.push(entry);
+    else index.set(stem, [entry]);
+  }
+  if (first.optional) addPhrase(index, { ...phrase, steps: rest }, rule);
+}
+
+/** Where the phrase ends if its steps from `next` on follow the word at `last`; otherwise -1. */
+function endOf(phrase: Phrase, next: number, words: Word[], last: number): number {
+  if (next === phrase.steps.length) {
+    return phrase.closesClause && words[last + 1]?.opens === false ? -1 : last;
+  }
+  const step = phrase.steps[next] as Step;
+  const { sentence } = words[last] as Word;
+  const farthest = Math.min(last + 1 + step.gap, words.length - 1);
+  for (let at = last + 1; at <= farthest; at += 1) {
+    const word = words[at] as Word;
+    if (word.sentence !== sentence) break;
+    if (!step.stems.has(word.stem) || (step.singular && word.plural)) continue;
+    const end = endOf(phrase, next + 1, words, at);
+    if (end >= 0) return end;
+  }
+  return step.optional ? endOf(phrase, next + 1, words, last) : -1;
+}
+
+/** Every phrase that occurs, overlapping ones included, in the order of their first words. */
+export function findPhrases<T>(index: PhraseIndex<T>, words: Word[]): Match<T>[] {
+  const matches: Match<T>[] = [];
+  for (let from = 0; from < words.length; from += 1) {
+    const word = words[from] as Word;
+    const entries = index.get(word.stem);
+    if (!entries) continue;
+    for (const entry of entries) {
+      if (entry.opensClause && !word.opens) continue;
+      if (word.plural && entry.steps[0]?.singular) continue;
+      const to = endOf(entry, 1, words, from);
+      if (to >= 0) matches.push({ rule: entry.rule, from, to });
+    }
+  }
+  return matches;
+}

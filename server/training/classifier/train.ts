@@ -1,0 +1,22 @@
+// npx tsx server/training/classifier/train.ts
+import { writeFileSync } from 'node:fs';
+import { encodeWeights } from '../../src/pipeline/classify/models/linearModel';
+import { modelFile } from '../../src/pipeline/classify/models/seedModels';
+import { describeError } from '../../src/runtime/describeError';
+import { trainingRecords } from './corpus';
+import { trainModel } from './trainModels';
+
+async function train(): Promise<void> {
+  const records = await trainingRecords();
+  for (const name of ['topic', 'design', 'relevance'] as const) {
+    const weights = trainModel(name, records);
+    const file = encodeWeights(weights);
+    writeFileSync(modelFile(name), file);
+    console.error(`${name}: ${weights.ids.length} features, ${file.length} bytes`);
+  }
+}
+
+train().catch((error: unknown) => {
+  console.error(describeError(error));
+  process.exitCode = 1;
+});

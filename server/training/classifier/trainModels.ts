@@ -1,0 +1,90 @@
+import type { Weights } from '../../src/pipeline/classify/models/linearModel';
+import { MODEL_DESIGNS, type ModelName } from '../../src/pipeline/classify/models/seedModels';
+import { textFeatures } from '../../src/pipeline/classify/models/textFeatures';
+import { topicFeatures } from '../../src/pipeline/classify/models/topicFeatures';
+import type { Reading } from '../../src/pipeline/classify/reading';
+import { readRecord } from '../../src/pipeline/classify/readRecord';
+import { seedRules } from '../../src/pipeline/classify/rules/seedRules';
+import type { MeshHeading } from '../../src/pipeline/sourceRecord';
+import { readTable, type CorpusRecord } from './corpus';
+import { designLabels, NONE } from './designLabels';
+import { fitSoftmax, type Example, type Settings } from './fitSoftmax';
+
+const P = (k: string, d: number): number => Number(process.env[k] ?? d);
+const SETTINGS: Record<ModelName, Settings> = {
+  topic: {
+    outputs: 1,
+    epochs: P('TE', 12),
+    rate: P('TR', 0.08),
+    dropout: P('TD', 0.1),
+    leastExamples: 2,
+    leastWeight: 0.03,
+  },
+  design: {
+    outputs: MODEL_DESIGNS.length,
+    epochs: P('DE', 12),
+    rate: P('DR', 0.1),
+    dropout: P('DD', 0.3),
+    leastExamples: 4,
+    leastWeight: P('DW', 0.06),
+  },
+  relevance: {
+    outputs: 1,
+    epochs: 10,
+    rate: 0.1,
+    dropout: 0.3,
+    leastExamples: 4,
+    leastWeight: 0.04,
+  },
+};
+const [YES, NO] = [[0], [1]];
+
+type Examples = (record: CorpusRecord, reading: Reading) => Example[];
+
+function topicsOf(mesh: MeshHeading[]): Set<string | undefined> {
+  const { headings, ownerOf } = seedRules();
+  return new Set(mesh.flatMap(({ name }) => headings.get(name) ?? []).map((id) => ownerOf.get(id)));
+}
+
+/** A major heading makes a topic right and no heading wrong; a minor one is half of each. */
+const topicExamples: Examples = ({ mesh }, reading) => {
+  if (mesh.length === 0) return [];
+  const [major, any] = [topicsOf(mesh.filter((heading) => heading.major)), topicsOf(mesh)];
+  return [...topicFeatures(reading)].map(([id, features]) => ({
+    features,
+    allowed: any.has(id) ? YES : NO,
+    weight: any.has(id) && !major.has(id) ? P('MINOR', 0.2) : 1,
+  }));
+};
+
+const designExamples: Examples = (record, reading) => {
+  const allowed = designLabels(record).map((id) => [...MODEL_DESIGNS, NONE].indexOf(id));
+  // StudyTypeTeller's labels were made by reading the abstract, and have fewer gaps than NLM's.
+  const weight = record.studyType ? P('STW', 3) : 1;
+  return allowed.length > 0 ? [{ features: textFeatures(reading), allowed, weight }] : [];
+};
+
+/** Right with a major heading of the nervous system; wrong with no such heading at all. */
+function relevanceExamples(): Examples {
+  const rows = readTable('reference/mesh-tree.tsv').filter(({ treeNumber = '' }) =>
+    /^(C10|A08|E01\.370\.376|E04\.525|H02\.403\.600)/.test(treeNumber),
+  );
+  const nervous = new Set([...rows.map(({ name }) => name), ...seedRules().headings.keys()]);
+  return ({ mesh }, reading) => {
+    const found = mesh.filter(({ name }) => nervous.has(name));
+    if (mesh.length === 0 || (found.length > 0 && !found.some(({ major }) => major))) return [];
+    return [{ features: textFeatures(reading), allowed: found.length > 0 ? YES : NO, weight: 1 }];
+  };
+}
+
+/** Trains on the text alone. Every fourth record also counts as a bare title, as letters arrive. */
+export function trainModel(name: ModelName, records: CorpusRecord[]): Weights {
+  const examplesOf =
+    name === 'topic' ? topicExamples : name === 'design' ? designExamples : relevanceExamples();
+  const { index } = seedRules();
+  const examples = records.flatMap((record, at) => {
+    const views = at % 4 === 0 ? [record, { ...record, abstract: [], keywords: [] }] : [record];
+    return views.flatMap((view) => examplesOf(record, readRecord(view, index)));
+  });
+  return fitSoftmax(examples, SETTINGS[name]);
+}
