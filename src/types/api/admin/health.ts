@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema } from '../common';
+import { idSchema, momentSchema } from '../common';
+import type { Route } from '../route';
 
 export const journalFlagSchema = z.object({
   journalId: idSchema,
@@ -8,3 +9,28 @@ export const journalFlagSchema = z.object({
   message: z.string(),
 });
 export type JournalFlag = z.infer<typeof journalFlagSchema>;
+
+const share = z.number().nullable();
+
+const journalHealthSchema = z.object({
+  journalId: idSchema,
+  title: z.string(),
+  active: z.boolean(),
+  /** The last time that a source was read to the end for it. */
+  lastReadAt: momentSchema.nullable(),
+  lastArticleAt: momentSchema.nullable(),
+  articlesPerWeek: z.number(),
+  heldBack: z.int(),
+  /** The share of its recent articles without a topic, and without a design. Null if it has none. */
+  unclassified: z.object({ topic: share, design: share }),
+  flags: z.array(journalFlagSchema),
+});
+export type JournalHealth = z.infer<typeof journalHealthSchema>;
+
+export const getJournalHealth = {
+  method: 'GET',
+  path: '/admin/health',
+  access: 'curator',
+  summary: 'What each journal delivers, flagged journals first',
+  response: z.object({ items: z.array(journalHealthSchema) }),
+} as const satisfies Route;

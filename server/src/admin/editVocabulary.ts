@@ -1,0 +1,39 @@
+import type { EditResult } from '../../../src/types/api/admin/edits';
+import type { NewOption, OptionGroup, OptionPatch } from '../../../src/types/api/admin/vocabulary';
+import type { FilterOption } from '../../../src/types/api/catalog';
+import { editCatalog, type Editor } from '../catalog/editCatalog';
+import { addOption, editOption } from '../catalog/vocabulary/editOptions';
+import type { Context } from '../db/context';
+
+function withAdvice(result: EditResult): EditResult {
+  const reworded = result.changes.some(
+    ({ after }) => 'labels.en' in after || 'synonyms.en' in after,
+  );
+  const advice = 'Stored articles keep their tags until `neurodigest reclassify` is run.';
+  return { ...result, notes: result.applied && reworded ? [advice] : [] };
+}
+
+export async function listVocabulary(
+  context: Context,
+  group: OptionGroup,
+): Promise<FilterOption[]> {
+  return (await context.catalog()).options.filter(({ groupId }) => groupId === group);
+}
+
+export async function addToVocabulary(
+  context: Context,
+  editor: Editor,
+  group: OptionGroup,
+  values: NewOption,
+): Promise<EditResult> {
+  return withAdvice(await editCatalog(context, editor, (all) => addOption(all, group, values)));
+}
+
+export async function editVocabulary(
+  context: Context,
+  editor: Editor,
+  { group, id }: { group: OptionGroup; id: string },
+  patch: OptionPatch,
+): Promise<EditResult> {
+  return withAdvice(await editCatalog(context, editor, (all) => editOption(all, group, id, patch)));
+}

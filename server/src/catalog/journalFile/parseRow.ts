@@ -1,0 +1,78 @@
+import type { z } from 'zod';
+import { journalValuesSchema } from '../../../../src/types/api/admin/journals';
+import { slug, type JournalEntry } from '../entries';
+import type { Column, FileRow } from './columns';
+import { hasLostDigits, restoreNlmId } from './nlmIdCell';
+
+export interface ParsedRow {
+  values: Partial<JournalEntry>;
+  /** An NLM id of which a spreadsheet lost digits. It is not among `values`. */
+  damagedNlmId?: string;
+  problems: [heading: string, message: string][];
+}
+
+const YES = ['yes', 'y', 'true', '1', 'ja', 'waar', 'si', 'verdadero'];
+const NO = ['no', 'n', 'false', '0', 'nee', 'onwaar', 'falso'];
+
+function split(text: string, separator: RegExp): string[] {
+  return text.split(separator, 100).flatMap((part) => part.trim() || []);
+}
+
+/** A spreadsheet drops the leading zeros of an ISSN that has no hyphen. */
+const restoreIssn = (text: string): string =>
+  /^\d{5,7}$/.test(text) ? text.padStart(8, '0') : text;
+const issnsIn = (text: string): string[] =>
+  split(text, /[;,|/]|(?<=\d{3}[\dX]) (?=\d{4}-)/i).map(restoreIssn);
+
+function yesOrNo(text: string): boolean | string {
+  if (YES.includes(slug(text))) return true;
+  return NO.includes(slug(text)) ? false : text;
+}
+
+const FROM_TEXT: Partial<Record<Column, (text: string) => unknown>> = {
+  id: (text) => text.toLowerCase(),
+  nlmId: restoreNlmId,
+  formerNlmIds: (text) => split(text, /[;|]|, /).map(restoreNlmId),
+  issns: issnsIn,
+  shortNames: (text) => split(text, /;/),
+  category: slug,
+  scope: slug,
+  tier: (text) => Number(text.replace(',', '.')),
+  active: yesOrNo,
+};
+
+/** Reads each cell by the rule that holds for its property everywhere. */
+export function parseRow({ cells }: FileRow): ParsedRow {
+  const row: ParsedRow = { values: {}, problems: [] };
+  const values: Record<string, unknown> = row.values;
+  for (const { heading, column, text } of cells) {
+    if (text.includes('\ufffd')) {
+      row.problems.push([heading, 'has a damaged letter; save the file as "CSV UTF-8"']);
+      continue;
+    }
+    // The cell of the main ISSN often lists the others after it.
+    const property = column === 'issn' ? 'issns' : column;
+    const typed = FROM_TEXT[property]?.(text) ?? text;
+    if (property === 'nlmId' && hasLostDigits(String(typed))) {
+      row.damagedNlmId = String(typed);
+      continue;
+    }
+    const schema: z.ZodType = journalValuesSchema.shape[property];
+    const { data, error } = schema.safeParse(typed);
+    if (error) {
+      for (const { message, code } of error.issues) {
+        row.problems.push([
+          heading,
+          code === 'custom' ? message : `"${text.slice(0, 40)}" ${message}`,
+        ]);
+      }
+    } else if (property === 'issns') {
+      const issns = data as string[];
+      if (column === 'issn' && issns[0]) row.values.issn ??= issns[0];
+      row.values.issns = [...new Set([...(row.values.issns ?? []), ...issns])];
+    } else if (property in values && String(values[property]) !== String(data)) {
+      row.problems.push([heading, `differs from the row's other ${property} column`]);
+    } else values[property] = data;
+  }
+  return row;
+}

@@ -1,0 +1,102 @@
+import { createReadStream } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { extname } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import {
+  journalPatchSchema,
+  journalRequestSchema,
+  type JournalFormat,
+  type JournalPatch,
+} from '../../../../src/types/api/admin/journals';
+import type { Journal } from '../../../../src/types/api/catalog';
+import { LARGEST_FILE_BYTES, writeJournalFile } from '../../catalog/journalFile/journalFile';
+import { requireJournal } from '../../catalog/journals/journalIndex';
+import { validated } from '../../catalog/validated';
+import { describeError } from '../../runtime/describeError';
+import { Refusal } from '../../runtime/refusal';
+import { withContext } from '../withContext';
+import { withLongWork } from '../withLongWork';
+import { describeEdit, describeValues } from './describeEdit';
+import { editorOf, type EditOptions, type Output } from './options';
+import { print, table } from './print';
+
+const FORMATS: Record<string, JournalFormat> = {
+  '.csv': 'csv',
+  '.tsv': 'tsv',
+  '.txt': 'tsv',
+  '.json': 'json',
+};
+
+function formatOf(file: string): JournalFormat {
+  const format = FORMATS[extname(file).toLowerCase()];
+  if (format) return format;
+  throw new Refusal(
+    'invalid',
+    `${file} must end in .csv, .tsv or .json; a spreadsheet program saves "CSV UTF-8"`,
+  );
+}
+
+const storedJournals = (): Promise<Journal[]> =>
+  withContext(async (context) => (await context.catalog()).journals);
+
+export async function list(output: Output): Promise<void> {
+  const journals = await storedJournals();
+  print(output, journals, () =>
+    table(
+      ['Id', 'NLM id', 'ISSN', 'Category', 'Tier', 'Scope', 'Title'],
+      journals.map(({ id, nlmId, issn, category, tier, scope, title, active }) => {
+        return [id, nlmId, issn, category, tier, scope, active ? title : `${title} [deactivated]`];
+      }),
+    ),
+  );
+}
+
+export async function show(name: string, output: Output): Promise<void> {
+  const journal = requireJournal(await storedJournals(), name);
+  print(output, journal, () => describeValues(journal));
+}
+
+export async function add(query: string, { json, dryRun, ...values }: EditOptions): Promise<void> {
+  const request = validated(journalRequestSchema, { ...values, query });
+  const { addJournal } = await import('../../admin/addJournal');
+  const result = await withLongWork((context, controls) =>
+    addJournal(context, editorOf({ dryRun }), request, controls),
+  );
+  print({ json }, result, () => [
+    `PubMed has ${result.journal.abbreviation} (NLM id ${result.journal.nlmId}), with these recent titles:`,
+    ...result.recentTitles.map((title) => `  ${title}`),
+    ...describeEdit(result),
+  ]);
+}
+
+export async function edit(
+  name: string,
+  { json, dryRun, ...values }: EditOptions & JournalPatch,
+): Promise<void> {
+  const patch = validated(journalPatchSchema, values);
+  const { editJournal } = await import('../../admin/editJournals');
+  const result = await withContext((context) =>
+    editJournal(context, editorOf({ dryRun }), name, patch),
+  );
+  print({ json }, result, () => describeEdit(result));
+}
+
+export async function importFile(file: string, options: EditOptions): Promise<void> {
+  const format = formatOf(file);
+  // One byte past the limit is enough to refuse a file of any size.
+  const bytes = await buffer(createReadStream(file, { end: LARGEST_FILE_BYTES })).catch((error) => {
+    throw new Refusal('invalid', `Cannot read ${file}: ${describeError(error)}`);
+  });
+  const { importJournals } = await import('../../admin/editJournals');
+  const result = await withContext((context) =>
+    importJournals(context, editorOf(options), bytes, format),
+  );
+  print(options, result, () => describeEdit(result));
+}
+
+export async function exportFile(file: string): Promise<void> {
+  const format = formatOf(file);
+  const journals = await storedJournals();
+  await writeFile(file, writeJournalFile(journals, format));
+  process.stderr.write(`Wrote ${journals.length} journals to ${file}\n`);
+}

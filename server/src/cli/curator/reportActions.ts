@@ -1,0 +1,79 @@
+import { getChanges, limitSchema } from '../../../../src/types/api/admin/edits';
+import type { JournalHealth } from '../../../../src/types/api/admin/health';
+import { listChanges } from '../../catalog/changeLog';
+import { validated } from '../../catalog/validated';
+import { healthReport } from '../../health/healthReport';
+import { listRuns } from '../../pipeline/listRuns';
+import { describeRun } from '../../pipeline/runs/describeRun';
+import { unrecognisedJournals } from '../../pipeline/unrecognisedJournals';
+import { withContext } from '../withContext';
+import { describeChange } from './describeEdit';
+import type { Output } from './options';
+import { print, table } from './print';
+
+const percent = (share: number | null): string =>
+  share === null ? '-' : `${Math.round(share * 100)}%`;
+
+function healthTable(journals: JournalHealth[]): string[] {
+  return table(
+    [
+      'Journal',
+      'Last article',
+      'A week',
+      'Held back',
+      'No topic',
+      'No design',
+      'Last read',
+      'Flags',
+    ],
+    journals.map((journal) => [
+      journal.journalId,
+      journal.lastArticleAt?.slice(0, 10) ?? 'none yet',
+      journal.articlesPerWeek,
+      journal.heldBack,
+      percent(journal.unclassified.topic),
+      percent(journal.unclassified.design),
+      journal.active ? (journal.lastReadAt?.slice(0, 10) ?? 'not yet') : 'deactivated',
+      journal.flags.map(({ kind }) => kind).join(', '),
+    ]),
+  );
+}
+
+export async function health(options: Output & { flagged?: boolean }): Promise<void> {
+  const report = await withContext(async (context) =>
+    healthReport(context, await unrecognisedJournals(context)),
+  );
+  const flagged = report.filter(({ flags }) => flags.length > 0);
+  const active = report.filter((journal) => journal.active);
+  const waiting = active.filter(({ lastArticleAt, heldBack }) => !lastArticleAt && !heldBack);
+  const lastRead = report
+    .flatMap(({ lastReadAt }) => lastReadAt ?? [])
+    .sort()
+    .at(-1);
+  const shown = options.flagged ? flagged : report;
+  print(options, shown, () => [
+    ...(shown.length > 0 ? [...healthTable(shown), ''] : []),
+    ...flagged.flatMap(({ flags }) => flags.map(({ message }) => `Flag: ${message}`)),
+    `${active.length} active journals: ${flagged.length} flagged, ${waiting.length} with no record yet.`,
+    lastRead ? `The sources were last read at ${lastRead}.` : 'The sources have never been read.',
+  ]);
+}
+
+export async function runs(options: Output & { limit: string }): Promise<void> {
+  const limit = validated(limitSchema, options.limit, '--limit');
+  const found = await withContext((context) => listRuns(context, limit));
+  print(options, found, () => (found.length > 0 ? found.map(describeRun) : ['No run yet.']));
+}
+
+export async function changes(
+  subjectId: string | undefined,
+  { json, ...page }: Output,
+): Promise<void> {
+  const query = validated(getChanges.query, { ...page, subjectId });
+  const found = await withContext(({ store }) => listChanges(store.db, query));
+  const lines = found.flatMap((change) => [
+    `${change.id}. ${change.at}, by ${change.who}`,
+    ...describeChange(change).map((line) => `  ${line}`),
+  ]);
+  print({ json }, found, () => (lines.length > 0 ? lines : ['No such changes.']));
+}
