@@ -24,6 +24,7 @@ function recordingPush() {
     answer: 'granted' as NotificationPermission,
     collecting: false,
     settingsOpened: 0,
+    shown: [] as { text: string; at: Date | null }[],
     tap() {
       tapWaits = taps.listeners.size === 0;
       taps.emit();
@@ -40,6 +41,8 @@ function recordingPush() {
     },
     start: async () => void (state.collecting = true),
     stop: async () => void (state.collecting = false),
+    show: async (text, at) => void state.shown.push({ text, at }),
+    withdraw: async () => void (state.shown.length = 0),
     openSettings: async () => void state.settingsOpened++,
   };
   return { state, channel };

@@ -1,5 +1,6 @@
 import type { Language } from './api/common';
 import type { ArticleStorage } from './articleStorage';
+import type { Device } from './api/devices';
 import type { Credentials } from './client';
 
 export type Unsubscribe = () => void;
@@ -23,13 +24,16 @@ export interface PushChannel {
   /** `channelName` is what the system's settings call these notifications. */
   requestPermission(channelName: string): Promise<NotificationPermission>;
   /** Names this installation to the server; null where nothing can be delivered. */
-  getToken(): Promise<{ token: string; platform: 'ios' | 'android' } | null>;
+  getToken(): Promise<Device | null>;
   /** Also reports the tap that started the app. */
   onOpen(listener: () => void): Unsubscribe;
   /** Starts collecting messages while the app is closed. */
-  start(): Promise<void>;
-  /** Stops collecting, and withdraws whatever is waiting or showing. */
+  start(channelName: string): Promise<void>;
   stop(): Promise<void>;
+  /** Raises a notification in place of the last one, now or at the given moment. */
+  show(text: string, at: Date | null): Promise<void>;
+  /** Takes back the notification that is showing or waiting. */
+  withdraw(): Promise<void>;
   openSettings(): Promise<void>;
 }
 

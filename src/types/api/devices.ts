@@ -1,18 +1,30 @@
 import { z } from 'zod';
-import { momentSchema } from './common';
+import { momentSchema, okSchema } from './common';
 import type { Route } from './route';
 
-const deviceTokenSchema = z
-  .string()
-  .regex(/^[\w:.[\]-]{1,200}$/, 'needs 1 to 200 letters, digits or the signs _ - : . [ ]');
+const deviceSchema = z.object({
+  token: z
+    .string()
+    .regex(/^[\w:.[\]-]{1,200}$/, 'needs 1 to 200 letters, digits or the signs _ - : . [ ]'),
+  platform: z.enum(['ios', 'android']),
+});
+export type Device = z.infer<typeof deviceSchema>;
 
 export const registerDevice = {
   method: 'POST',
   path: '/devices',
   access: 'reader',
   summary: "Make this session's device receive the daily message, until the session ends",
-  body: z.object({ token: deviceTokenSchema, platform: z.enum(['ios', 'android']) }),
-  response: z.object({ ok: z.literal(true) }),
+  body: deviceSchema,
+  response: okSchema,
+} as const satisfies Route;
+
+export const unregisterDevice = {
+  method: 'DELETE',
+  path: '/devices',
+  access: 'reader',
+  summary: "Delete the token of this session's device, which can no longer show a message",
+  response: okSchema,
 } as const satisfies Route;
 
 const messageSchema = z.object({

@@ -1,4 +1,11 @@
-import type { Labels } from '../../types/api/common';
+import { LANGUAGES, type Labels } from '../../types/api/common';
 
 /** Each language in its own words, so that a reader finds theirs from any other. */
 export const LANGUAGE_NAMES: Labels = { nl: 'Nederlands', en: 'English', es: 'Español' };
+
+/** The options of every language switcher. */
+export const LANGUAGE_OPTIONS = LANGUAGES.map((lang) => ({
+  value: lang,
+  label: LANGUAGE_NAMES[lang],
+  lang,
+}));

@@ -1,14 +1,79 @@
-import type { PushChannel } from '../../types/platform';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
+import { randomUUID } from 'expo-crypto';
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import type { NotificationPermission, PushChannel } from '../../types/platform';
 
-const nothing = (): Promise<void> => Promise.resolve();
+export const COLLECT_TASK = 'collect-message';
+const COLLECT_EVERY_MINUTES = 60;
+const TOKEN_KEY = 'deviceToken.v1';
+const ASKED_KEY = 'askedForNotifications.v1';
+/** Names both Android's channel and the one notification, so that a new one replaces the last. */
+const DIGEST = 'digest';
 
-/** A closed page can be woken only through its browser vendor's push service, so it is not. */
+async function getPermission(): Promise<NotificationPermission> {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  // Android reports "denied" before it has ever asked.
+  const unasked = status === 'denied' && canAskAgain && !(await AsyncStorage.getItem(ASKED_KEY));
+  return unasked ? 'undetermined' : status;
+}
+
+async function nameChannel(name: string): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  const importance = Notifications.AndroidImportance.DEFAULT;
+  await Notifications.setNotificationChannelAsync(DIGEST, { name, importance });
+}
+
+/** Needs no vendor: a background task collects the message, and the phone itself raises it. */
 export const pushChannel: PushChannel = {
-  getPermission: () => Promise.resolve('unsupported'),
-  requestPermission: () => Promise.resolve('unsupported'),
-  getToken: () => Promise.resolve(null),
-  onOpen: () => () => undefined,
-  start: nothing,
-  stop: nothing,
-  openSettings: nothing,
+  getPermission,
+
+  async requestPermission(channelName) {
+    // Android 13 and later ask nothing until the app has a channel.
+    await nameChannel(channelName);
+    await Notifications.requestPermissionsAsync();
+    await AsyncStorage.setItem(ASKED_KEY, 'true');
+    return getPermission();
+  },
+
+  async getToken() {
+    const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? randomUUID();
+    await AsyncStorage.setItem(TOKEN_KEY, token);
+    return { token, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
+  },
+
+  onOpen(listener) {
+    const open = (): void => {
+      Notifications.clearLastNotificationResponse();
+      listener();
+    };
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
+    if (Notifications.getLastNotificationResponse()) open();
+    return () => subscription.remove();
+  },
+
+  async start(channelName) {
+    await nameChannel(channelName);
+    await registerTaskAsync(COLLECT_TASK, { minimumInterval: COLLECT_EVERY_MINUTES });
+  },
+
+  stop: () => unregisterTaskAsync(COLLECT_TASK),
+
+  async show(text, at) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: DIGEST,
+      content: { body: text },
+      trigger: at
+        ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: DIGEST }
+        : { channelId: DIGEST },
+    });
+  },
+
+  async withdraw() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
+
+  openSettings: () => Linking.openSettings(),
 };

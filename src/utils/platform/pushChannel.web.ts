@@ -10,5 +10,7 @@ export const pushChannel: PushChannel = {
   onOpen: () => () => undefined,
   start: nothing,
   stop: nothing,
+  show: nothing,
+  withdraw: nothing,
   openSettings: nothing,
 };

@@ -69,7 +69,7 @@ export function createAppStore({ send, platform, now }: Surroundings): AppStore 
     await rehydrated;
     subscriptions.push(
       store.subscribe(sync.watch),
-      platform.onConnectionChange((connected) => setOffline(!connected)),
+      platform.onConnectionChange(sync.onConnectionChange),
       platform.onForeground(() => void sync.run('foreground')),
     );
     await store.dispatch(resumeSession());

@@ -1,5 +1,5 @@
 import { checkHealth } from './connection/checkHealth';
-import { selectOffline } from './connection/connectionSlice';
+import { offlineChanged, selectOffline } from './connection/connectionSlice';
 import type { Syncing } from './feature';
 import type { AppDispatch, RootState, SyncReason } from './rootState';
 import { selectSignedIn } from './session/sessionSlice';
@@ -12,6 +12,7 @@ interface Sync {
   countUnsynced: () => number;
   /** To be called after each change of state. */
   watch: () => void;
+  onConnectionChange: (connected: boolean) => void;
   stop: () => void;
 }
 
@@ -21,7 +22,7 @@ export function createSync(
   store: { dispatch: AppDispatch; getState: () => RootState },
 ): Sync {
   const turns = new Map<Syncing, Promise<unknown>>();
-  let [owner, wasOffline] = [store.getState().session.owner, false];
+  let [owner, wasOffline, hadNetwork] = [store.getState().session.owner, false, true];
   let retry: ReturnType<typeof setTimeout> | undefined;
   let delay = FIRST_RETRY_MS;
 
@@ -69,8 +70,17 @@ export function createSync(
 
     if (!selectSignedIn(state) || (!offline && countUnsynced() === 0)) stop();
     else retry ??= setTimeout(() => void tryAgain(), delay);
+    // During a sync, its own successes and failures must not start another.
     if (reconnected && turns.size === 0) void run('reconnect');
   }
 
-  return { run, countUnsynced, watch, stop };
+  function onConnectionChange(connected: boolean): void {
+    const returned = connected && !hadNetwork;
+    hadNetwork = connected;
+    if (returned) wasOffline = false;
+    store.dispatch(offlineChanged(!connected));
+    if (returned) void run('reconnect');
+  }
+
+  return { run, countUnsynced, watch, onConnectionChange, stop };
 }

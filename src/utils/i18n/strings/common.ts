@@ -14,7 +14,7 @@ export const commonStrings = defineStrings({
     clear: 'Clear',
     sample: 'Sample: these articles are invented',
     disclaimer:
-      'For healthcare professionals. This app helps you follow the literature. It does not replace reading the original article or making clinical decisions.',
+      'For professional use. This app helps you follow the literature. It does not replace reading the original article or making clinical decisions.',
     storageFailed: 'This device could not store your latest changes. Free some space.',
     crashed: 'This screen could not be shown',
     tabs: { Feed: 'Feed', Search: 'Search', Saved: 'Saved', Settings: 'Settings' },
@@ -33,7 +33,7 @@ export const commonStrings = defineStrings({
     clear: 'Wissen',
     sample: 'Voorbeeld: deze artikelen zijn verzonnen',
     disclaimer:
-      'Voor zorgprofessionals. Deze app helpt u de literatuur bij te houden. Hij vervangt niet het lezen van het oorspronkelijke artikel of uw klinische oordeel.',
+      'Voor professioneel gebruik. Deze app helpt u de literatuur bij te houden. Hij vervangt niet het lezen van het oorspronkelijke artikel of uw klinische oordeel.',
     storageFailed: 'Dit apparaat kon uw laatste wijzigingen niet opslaan. Maak ruimte vrij.',
     crashed: 'Dit scherm kon niet worden getoond',
     tabs: { Feed: 'Overzicht', Search: 'Zoeken', Saved: 'Bewaard', Settings: 'Instellingen' },
@@ -52,7 +52,7 @@ export const commonStrings = defineStrings({
     clear: 'Borrar',
     sample: 'Muestra: estos artículos son inventados',
     disclaimer:
-      'Para profesionales sanitarios. Esta aplicación le ayuda a seguir la literatura. No sustituye la lectura del artículo original ni la toma de decisiones clínicas.',
+      'Para uso profesional. Esta aplicación le ayuda a seguir la literatura. No sustituye la lectura del artículo original ni la toma de decisiones clínicas.',
     storageFailed: 'Este dispositivo no pudo guardar sus últimos cambios. Libere espacio.',
     crashed: 'No se pudo mostrar esta pantalla',
     tabs: { Feed: 'Novedades', Search: 'Buscar', Saved: 'Guardados', Settings: 'Ajustes' },

@@ -1,5 +1,6 @@
 import { deleteAccount, signOut } from '../../../types/api/accounts';
 import type { Failure } from '../../../types/client';
+import { emptyLibrary } from '../articles/libraryThunks';
 import type { AppThunk } from '../rootState';
 import { readerLeft, sessionExpired } from './sessionSlice';
 
@@ -8,14 +9,17 @@ const dropSession =
   async (dispatch, _getState, { platform, setCredentials, flush }) => {
     setCredentials(null);
     dispatch(ending());
-    await Promise.allSettled([platform.credentials.clear(), platform.push.stop(), flush()]);
+    const { credentials, push } = platform;
+    await Promise.allSettled([credentials.clear(), push.stop(), push.withdraw(), flush()]);
   };
 
 /** Leads to sign-in, and keeps the reader's pending changes for when they return. */
 export const expireSession = (): AppThunk<Promise<void>> => dropSession(sessionExpired);
 
 /** Removes the reader from this device without telling the server. */
-export const forgetReader = (): AppThunk<Promise<void>> => dropSession(readerLeft);
+export const forgetReader = (): AppThunk<Promise<void>> => async (dispatch) => {
+  await Promise.all([dispatch(dropSession(readerLeft)), dispatch(emptyLibrary())]);
+};
 
 /** Sends what is pending, and gives the number of changes that still did not arrive. */
 export const sendUnsynced =
@@ -25,11 +29,11 @@ export const sendUnsynced =
     return countUnsynced();
   };
 
-/** Works offline too: the server's session then lapses by itself. */
+/** Waits for no answer. If the server cannot be told, its session lapses by itself. */
 export const leave =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { call }) => {
-    await call(signOut, {});
+    void call(signOut, {});
     await dispatch(forgetReader());
   };
 

@@ -5,7 +5,5 @@ import { selectReader } from './sessionSlice';
 
 /** The language of the interface and of the summaries. */
 export function selectLanguage(state: RootState): Language {
-  return (
-    selectChosenLanguage(state) ?? selectReader(state)?.locale ?? state.session.defaultLanguage
-  );
+  return selectChosenLanguage(state) ?? selectReader(state)?.locale ?? state.session.deviceLanguage;
 }

@@ -9,7 +9,7 @@ export interface SessionState {
   owner: { user: User; server: string } | null;
   onboarded: boolean;
   /** The interface's language until a reader has chosen one. */
-  defaultLanguage: Language;
+  deviceLanguage: Language;
 }
 
 declare module '../rootState' {
@@ -22,7 +22,7 @@ const initialState: SessionState = {
   status: 'starting',
   owner: null,
   onboarded: false,
-  defaultLanguage: 'en',
+  deviceLanguage: 'en',
 };
 
 export const sessionSlice = createSlice({
@@ -30,7 +30,7 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     started(state, { payload }: PayloadAction<{ signedIn: boolean; language: Language }>) {
-      state.defaultLanguage = payload.language;
+      state.deviceLanguage = payload.language;
       state.status = payload.signedIn ? 'signedIn' : state.owner ? 'expired' : 'signedOut';
     },
     signedIn(
@@ -52,20 +52,11 @@ export const sessionSlice = createSlice({
     onboardingFinished(state) {
       state.onboarded = true;
     },
-    defaultLanguageChosen(state, { payload }: PayloadAction<Language>) {
-      state.defaultLanguage = payload;
-    },
   },
 });
 
-export const {
-  started,
-  signedIn,
-  sessionExpired,
-  readerLeft,
-  onboardingFinished,
-  defaultLanguageChosen,
-} = sessionSlice.actions;
+export const { started, signedIn, sessionExpired, readerLeft, onboardingFinished } =
+  sessionSlice.actions;
 
 export const selectReader = (state: RootState): User | null => state.session.owner?.user ?? null;
 export const selectSignedIn = (state: RootState): boolean => state.session.status === 'signedIn';

@@ -1,10 +1,12 @@
 import { signIn, signUp, type Session } from '../../../types/api/accounts';
 import type { Failure } from '../../../types/client';
+import type { SignInForm } from '../../api/signInForm';
 import { checkHealth } from '../connection/checkHealth';
 import { serverChosen } from '../connection/connectionSlice';
 import type { AppThunk } from '../rootState';
+import { forgetReader } from './endSession';
 import { selectLanguage } from './selectLanguage';
-import { readerLeft, signedIn, started } from './sessionSlice';
+import { signedIn, started } from './sessionSlice';
 
 /** Picks up where the last launch left off. It waits for no network. */
 export const resumeSession =
@@ -24,25 +26,16 @@ export const resumeSession =
 
 const enter =
   (server: string, { token, user, onboarded }: Session): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { platform, setCredentials, sync, flush }) => {
+  async (dispatch, getState, { platform, setCredentials, sync }) => {
     const { owner } = getState().session;
-    if (owner?.user.id !== user.id || owner.server !== server) {
-      dispatch(readerLeft());
-      // The last reader's rows must be gone before the device names a new owner for them.
-      await flush();
-    }
-    await platform.credentials.write({ server, token });
+    // The last reader's rows must be gone before the device names a new owner for them.
+    if (owner?.user.id !== user.id || owner.server !== server) await dispatch(forgetReader());
+    // If the keychain refuses, the session still lasts until the app is closed.
+    await platform.credentials.write({ server, token }).catch(console.error);
     setCredentials({ server, token });
     dispatch(signedIn({ user, server, onboarded }));
     void sync('signIn');
   };
-
-export interface SignInForm {
-  mode: 'signIn' | 'signUp';
-  server: string;
-  email: string;
-  password: string;
-}
 
 /** Signs in or creates an account. Gives null on success. */
 export const authenticate =
@@ -53,7 +46,13 @@ export const authenticate =
       mode === 'signIn'
         ? await call(signIn, { body: { email, password } })
         : await call(signUp, { body: { email, password, locale: selectLanguage(getState()) } });
-    if (!result.ok) return result;
+    if (!result.ok) {
+      const { owner } = getState().session;
+      const ownerIsGone =
+        result.code === 'accountNotFound' && owner?.user.email === email && owner.server === server;
+      if (ownerIsGone) await dispatch(forgetReader());
+      return result;
+    }
     await dispatch(enter(server, result.data));
     return null;
   };

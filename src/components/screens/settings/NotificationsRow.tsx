@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNotifications } from '../../../hooks/useNotifications';
+import { usePreferences } from '../../../hooks/usePreferences';
+import { useStrings } from '../../../hooks/useStrings';
+import { Banner } from '../../ui/Banner';
+import { SwitchRow } from '../../ui/SwitchRow';
+
+/** The switch belongs to the account and the permission to this device, so they can disagree. */
+export function NotificationsRow(): ReactElement {
+  const [t, onboarding] = [useStrings('settings'), useStrings('onboarding')];
+  const { notifyEnabled, save } = usePreferences();
+  const { permission, requestPermission, openSystemSettings } = useNotifications();
+  const ask = (): void => void requestPermission();
+
+  const notice = {
+    granted: null,
+    denied: (
+      <Banner
+        inset
+        message={onboarding('blocked')}
+        action={{ label: t('openSystemSettings'), onPress: openSystemSettings }}
+      />
+    ),
+    undetermined: notifyEnabled && (
+      <Banner inset message={t('notAllowedYet')} action={{ label: t('allow'), onPress: ask }} />
+    ),
+    unsupported: notifyEnabled && <Banner inset tone="info" message={onboarding('phoneOnly')} />,
+  }[permission];
+
+  return (
+    <View>
+      <SwitchRow
+        label={onboarding('titles.notifications')}
+        description={onboarding('notificationsIntro')}
+        value={notifyEnabled}
+        onChange={(enabled) => {
+          save({ notifyEnabled: enabled });
+          if (enabled) ask();
+        }}
+      />
+      {notice && <View style={styles.notice}>{notice}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { paddingBottom: 8 } });
