@@ -1,8 +1,13 @@
 // `Intl.Segmenter` splits "12% vs. 18%", misses "mRS" at a sentence's start, and is far slower.
 
-/** The last form is a stop whose space was lost with the markup, as in "in mice.Methods: We". */
-const STOP =
-  /[.?!]["'”’)\]]?\s+|\n\s*|\.(?<=[\w)]{3}\.)(?=[A-Z][a-z]+[ :]|[A-Z]{6,}[ :]|ClinicalT|©)/g;
+/** Some publishers' headings lose their markup and their spaces: "in mice.MethodsWe". */
+const GLUED =
+  '(?:Background|Introduction|Objective|Purpose|Aim|Method|Result|Discussion|Conclusion)s?(?=[A-Z\\d])';
+const GLUED_HEADING = new RegExp(`^${GLUED}`);
+const STOP = new RegExp(
+  String.raw`[.?!]["'”’)\]]?\s+|\n\s*|\.(?<=[\w)]{3}\.)(?=[A-Z][a-z]+[ :]|[A-Z]{6,}[ :]|${GLUED}|ClinicalT|©)`,
+  'g',
+);
 /** Never ends a sentence. */
 const ABBREVIATION =
   /(?:^|[\s([])(?:[vV]s|v|e\.\s?g|i\.\s?e|eg|ie|cf|viz|ca|approx|incl|resp|Dr|Drs|Prof|St|Mr|Mrs|Ms|Figs?|Refs?|Suppl|Vol|p|c)$/;
@@ -17,17 +22,16 @@ const CAPITALISED = /^\p{Lu}(?:\p{Ll}|\s)/u;
 const START =
   /^["'“‘([¿¡]?(?:[\p{Lu}\d\p{Script=Greek}⁰¹²³⁴-⁹©]|\p{Ll}{1,5}(?:[\p{Lu}\d]|-[\p{Lu}\d])|\p{Ll}-)/u;
 
-function isInsideBrackets(text: string, start: number, at: number): boolean {
-  const before = text.slice(Math.max(start, at - 200), at + 2);
-  return (
-    before.lastIndexOf('(') > before.lastIndexOf(')') &&
-    /^[^(\n]{0,200}\)/.test(text.slice(at + 2, at + 204))
-  );
+function isInsideBrackets(text: string, at: number): boolean {
+  const after = text.slice(at, at + 200);
+  const close = after.indexOf(')');
+  if (close < 0 || after.slice(0, close).includes('(')) return false;
+  return /\([^()]*$/.test(text.slice(Math.max(0, at - 200), at));
 }
 
 function endsSentence(text: string, start: number, at: number, next: number): boolean {
   const after = text.slice(next, next + 10);
-  if (!START.test(after) || isInsideBrackets(text, start, at)) return false;
+  if (!START.test(after) || isInsideBrackets(text, next)) return false;
   if (text[at] !== '.') return true;
   const before = text.slice(Math.max(start, at - 8), at);
   // The number of a list's item, as in "1. Stop the drug."
@@ -50,7 +54,9 @@ export function splitSentences(text: string): string[] {
   let start = 0;
   const cut = (end: number): void => {
     const sentence = text.slice(start, end).trim();
-    if (sentence) sentences.push(sentence);
+    const heading = GLUED_HEADING.exec(sentence)?.[0];
+    if (heading) sentences.push(heading, sentence.slice(heading.length));
+    else if (sentence) sentences.push(sentence);
     start = end;
   };
   STOP.lastIndex = 0;

@@ -1,5 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { SummaryText } from '../../../../src/types/api/articles';
+import { insertRows } from '../../db/bulk';
 import type { Context } from '../../db/context';
 import type { Db } from '../../db/store';
 import { fromJson, type Json } from '../../db/tables/columns';
@@ -87,7 +89,7 @@ async function storeVerdicts(tx: Db, verdicts: Verdict[], generatedAt: string): 
   const summaries = current.flatMap(({ id, summary }) =>
     summary ? { articleId: id, lang: 'en' as const, generatedAt, ...summary } : [],
   );
-  if (summaries.length > 0) await tx.insertInto('summaries').values(summaries).execute();
+  await insertRows(tx, 'summaries', summaries);
   await queueTranslations(tx, idsOf(current));
   return current;
 }
@@ -105,6 +107,8 @@ export async function summarizePending(
 ): Promise<SummaryCounts> {
   const counts = { ready: 0, failed: 0, blocked: 0, errors: 0 };
   for (;;) {
+    // SQLite answers at once, so signals and requests get no turn unless they are given one.
+    await setImmediate();
     signal?.throwIfAborted();
     const batch = await readPending(context.store.db);
     if (batch.length === 0) return counts;

@@ -1,10 +1,18 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../../db/context';
 import { fromJson } from '../../db/tables/columns';
 import { describeError } from '../../runtime/describeError';
 import { checkedSummary } from './checkedSummary';
 import { TARGET_LANGUAGES, type Summarizer } from './summarizer';
 import type { Translation } from './translate/openTranslation';
-import { countWaiting, finishJob, nextJobs, postponeJob, type Job } from './translationQueue';
+import {
+  countWaiting,
+  dropMergedJobs,
+  finishJob,
+  nextJobs,
+  postponeJob,
+  type Job,
+} from './translationQueue';
 
 /** More than this means a broken model, not an odd article. */
 const MOST_ERRORS = 5;
@@ -45,6 +53,7 @@ async function workQueue(
   const keyOf = (job: Job): string => `${job.articleId} ${job.lang}`;
   const postponed = new Set<string>();
   for (let done = 1; postponed.size < MOST_ERRORS; done++) {
+    await setImmediate();
     signal?.throwIfAborted();
     // Asked anew each time, so that articles which arrive meanwhile go first.
     const jobs = await nextJobs(store.db, scope, direction, postponed.size + 1);
@@ -90,6 +99,7 @@ export async function translateBacklog(
     waiting: await count(articleIds),
     problem: null,
   };
+  if (config.translate && !articleIds) await store.write(dropMergedJobs);
   if (!config.translate || report.waiting === 0) return report;
 
   const lock = await store.tryLock('translate');

@@ -28,6 +28,21 @@ function waiting(db: Db, { languages, articleIds }: Scope) {
     .$if(articleIds !== undefined, (query) => query.where('queue.articleId', 'in', articleIds!));
 }
 
+/** A duplicate is never shown again, and its rows would make the queue look busy for good. */
+export async function dropMergedJobs(tx: Db): Promise<void> {
+  await tx
+    .deleteFrom('translationQueue')
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('articles')
+          .select('id')
+          .whereRef('id', '=', 'articleId')
+          .where('mergedInto', 'is not', null),
+      ),
+    )
+    .execute();
+}
+
 export async function countWaiting(db: Db, scope: Scope): Promise<number> {
   if (scope.articleIds?.length === 0) return 0;
   const { count } = await waiting(db, scope)

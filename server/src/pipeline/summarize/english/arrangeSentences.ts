@@ -1,5 +1,15 @@
 import type { Part } from '../summarizer';
-import { CLAIM, CONCLUDING, DEED, GAP, OWN_WORK, REMARK, SCOPE, STATED_AIM } from './cues';
+import {
+  ALLOCATION,
+  CLAIM,
+  CONCLUDING,
+  DEED,
+  GAP,
+  OWN_WORK,
+  REMARK,
+  SCOPE,
+  STATED_AIM,
+} from './cues';
 import type { Sentence } from './readSentences';
 import { NO_HEADING } from './sectionLabels';
 
@@ -35,9 +45,24 @@ function fitToProse(sentences: Sentence[], roles: Role[]): void {
   });
 }
 
+/** Under "Methods and results", the first sentence and the allocation are methods, numbers or not. */
+function fitToJointHeading(sentences: Sentence[], roles: Role[]): void {
+  sentences.forEach(({ text, heading }, i) => {
+    if (roles[i] !== 'results' || heading === NO_HEADING || !heading.parts.includes('methods'))
+      return;
+    const opens = sentences[i - 1]?.heading !== heading && roles[i - 1] !== 'methods';
+    if (
+      roles[i + 1] === 'results' &&
+      (opens || (roles[i - 1] === 'methods' && ALLOCATION.test(text)))
+    )
+      roles[i] = 'methods';
+  });
+}
+
 function findAims(sentences: Sentence[], roles: Role[]): number[] {
+  const indexes = roles.map((_, i) => i);
   const where = (role: Role, test: (sentence: Sentence) => boolean = () => true): number[] =>
-    sentences.flatMap((sentence, i) => (roles[i] === role && test(sentence) ? i : []));
+    indexes.filter((i) => roles[i] === role && test(sentences[i]!));
   const isAim = ({ text }: Sentence): boolean =>
     STATED_AIM.test(text) || OWN_WORK.test(text) || SCOPE.test(text);
 
@@ -64,6 +89,7 @@ function findAims(sentences: Sentence[], roles: Role[]): number[] {
 export function arrangeSentences(sentences: Sentence[], parts: Part[]): Role[] {
   const roles = parts.map((part): Role => (part === 'objective' ? 'background' : part));
   if (sentences.some(({ heading }) => heading === NO_HEADING)) fitToProse(sentences, roles);
+  fitToJointHeading(sentences, roles);
   for (const i of findAims(sentences, roles)) roles[i] = 'objective';
   return roles;
 }

@@ -13,9 +13,7 @@ const OPENING = new RegExp(
     '(?:ANN NEUROL|Ann Neurol|Muscle Nerve|Mov Disord|Hum Brain Mapp|Laryngoscope|GLIA),? (?:\\d|[A-Z]\\W)|' +
     `${REGISTRY})`,
 );
-const MENTION = new RegExp(
-  `${REGISTRY}|[Rr]egist(?:ered|ration)\\b|©|Wiley Periodicals|on behalf of`,
-);
+const MENTION = /[Rr]egist|Periodic|behalf/;
 const ABOUT_THE_PAPER =
   /^(?:Th(?:is|e|ese)|Our|A|Both) (?:[\w-]+ ){0,6}(?:is|was|are|were|been) (?:\w+ly |pre-?)?registered\b|^.{0,30}\bregistration (?:number|no|ID)|^.{0,60}published by .* on behalf of|^.{0,12}Wiley Periodicals/i;
 

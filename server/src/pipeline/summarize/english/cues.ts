@@ -20,9 +20,9 @@ export const OWN_WORK = new RegExp(
 
 /** A review's account of what it covers. */
 export const SCOPE = new RegExp(
-  `\\b(?:[Ww]e|I|${PAPER}|authors) (?:\\w+ )?(?:will |aims? to )?(?:review|discuss|summari[sz]e|outline)|` +
-    `\\b(?:review|Review|Seminar|article|chapter|overview|paper),? (?:we )?(?:\\w+ly |also |will |aims? to )?${SURVEY}(?:e?s)?\\b|` +
-    '\\b(?:is|are|be) (?:also |\\w+ly )?(?:reviewed|discussed|summari[sz]ed|outlined)\\b',
+  // Each form starts at its rarest word and looks back from there, which is several times faster.
+  `(?:review|discuss|summari[sz]e|outline)(?:(?<=\\b(?:[Ww]e|I|${PAPER}|authors) (?:\\w+ )?(?:will |aims? to )?\\w+)|e?d\\b(?<=\\b(?:is|are|be) (?:also |\\w+ly )?\\w+))|` +
+    `(?:[Rr]eview|Seminar|article|chapter|overview|paper),? (?:we )?(?:\\w+ly |also |will |aims? to )?${SURVEY}(?:e?s)?\\b`,
 );
 
 /** "Here we show that": the main finding of a laboratory paper. */
@@ -62,7 +62,7 @@ export const STATISTIC =
 export const NULL_RESULT =
   /\b(?:[Nn]o (?:\w+ ){0,2}(?:differen|benefit|effect|evidence)|not (?:\w+ ){0,2}(?:differ|signific)|(?:was|were) (?:\w+ )?(?:similar|the same|comparable))/;
 export const FINDING =
-  /\b(?:signific|associat|compared|than\b|v(?:s|ersus)\b|differ|correlat|predict|improve|reduc|increas|decreas|higher|lower|greater|similar|the same|should|recommend|[Ww]e (?:show|f[iou]+nd|demonstr|identif))/;
+  /\b(?:[Ss]ignific|associat|[Cc]ompared|than\b|v(?:s|ersus)\b|differ|correlat|predict|improve|reduc|increas|decreas|higher|lower|greater|similar|the same|should|recommend|[Ww]e (?:show|f[iou]+nd|demonstr|identif))/;
 /** Who took part, which is no finding. */
 export const BASELINE =
   /\b(?:(?:were|was|[Ww]e) (?:\w+ )?(?:enrolled|included|screened|recruited|random|assigned|analy[sz]ed|eligible)|underwent random|met (?:the )?(?:inclusion|eligib)|(?:[Mm]ean|[Mm]edian) (?:\S+ )?age|[Bb]aseline characteristics)/;

@@ -77,7 +77,14 @@ export function rankResults(sentences: Sentence[], subject: string[], isTrial: b
   for (const i of named.slice(0, 2)) raise(ranks, i);
   const first = kinds.findIndex(({ finding }) => finding);
   if (first <= (named[0] ?? Infinity)) raise(ranks, first);
-  if (named.length === 0) raise(ranks, best);
+  if (named.length === 0) {
+    raise(ranks, best);
+    if (!kinds.some(({ statistic }, i) => statistic && ranks[i]! > ESSENTIAL / 2))
+      raise(
+        ranks,
+        kinds.findIndex(({ statistic }) => statistic),
+      );
+  }
   if (isTrial) {
     // Without these, a trial's summary would look better than the trial.
     raise(

@@ -14,7 +14,9 @@ export interface Sentence {
 
 /** Some publishers leave their headings in the text: "Methods: We…", "(2) Methods:", "METHODS We…". */
 const INLINE_LABEL =
-  /^(?:\(\d\) ?|\*\*)?(?:([A-Z][A-Za-z.,&/()' -]{2,45}?) ?(?::\**|\.?[-—–] (?=[A-Z]))\s*|([A-Z][A-Z,&/ ]{2,45}[A-Z]) (?=[A-Z][a-z ])|(Background|Introduction|Objectives?|Purpose|Aims?|(?:Materials and )?Methods?|Results|Conclusions?|Discussion)(?:\.$|\.? (?=[A-Z][a-z ])))/;
+  /^(?:\(\d\) ?|\*\*)?(?:([A-Z][A-Za-z.,&/()' -]{2,45}?) ?(?::\**|\.?[-—–] (?=[A-Z]))\s*|([A-Z][A-Z,&/ ]{2,45}[A-Z]) (?=[A-Z][a-z ])|(Background|Introduction|Objectives?|Purpose|Aims?|(?:Materials and )?Methods?|Results|Conclusions?|Discussion)(?:\.?$|\.? (?=[A-Z][a-z ])))/;
+/** What is left in the text when "CONCLUSIONS AND RELEVANCE" was cut after its first word. */
+const LABEL_REST = /^AND [A-Z]{4,20}:? /;
 /** Shows that the words before a colon are the start of a sentence. */
 const PROSE =
   /\b(?:the|this|these|our|we|is|are|was|were|had|has|have|in|with|for|to|as|by|two|three|four|following|includ\w+|show\w*|reveal\w*)\b/i;
@@ -48,7 +50,7 @@ export function readSentences(abstract: AbstractSection[]): Sentence[] {
   for (const section of abstract) {
     let label = section.label ?? '';
     let heading = (label && headingOf(label, section.category)) || NO_HEADING;
-    for (let text of splitSentences(section.text)) {
+    for (let text of splitSentences(section.text.replace(LABEL_REST, ''))) {
       const inline = INLINE_LABEL.exec(text);
       const name = inline && (inline[1] ?? inline[2] ?? inline[3]);
       const isCapitals = name === name?.toUpperCase();

@@ -17,11 +17,14 @@ function eachStem(text: string, visit: (stem: number) => void): void {
 /** For each sentence, how much it shares with `subject`. A word that all of them use counts little. */
 export function sharedWords(sentences: string[], subject: string[]): number[] {
   const users = new Map<number, number[]>();
-  for (const text of subject) eachStem(text, (stem) => users.set(stem, []));
+  const wanted = new Set<number>();
+  for (const text of subject) eachStem(text, (stem) => wanted.add(stem));
   sentences.forEach((text, i) =>
     eachStem(text, (stem) => {
+      if (!wanted.has(stem)) return;
       const list = users.get(stem);
-      if (list && list.at(-1) !== i) list.push(i);
+      if (!list) users.set(stem, [i]);
+      else if (list.at(-1) !== i) list.push(i);
     }),
   );
   const scores = sentences.map(() => 0);

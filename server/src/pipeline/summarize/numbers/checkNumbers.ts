@@ -5,10 +5,25 @@ import { readQuantities } from './readQuantities';
 
 const ORDERED_KINDS = ['percent', 'fraction', 'whole'] as const;
 
-/** Whether each sentence stands in the source word for word, as a sentence of its own. */
+const QUOTE_START = /(?<=^|\n|[.?!:]["'”’)\]]?\s+|[A-Z]{4} |:\**\s?)/y;
+const QUOTE_END = /\.\s|\.?(?:\n|$)/y;
+
+function matchesAt(pattern: RegExp, text: string, at: number): boolean {
+  pattern.lastIndex = at;
+  return pattern.test(text);
+}
+
+/** The quick way for English: all of it stands in the source word for word, from stop to stop. */
 function isQuoted(source: string, summary: string): boolean {
-  const quoted = new Set(splitSentences(source));
-  return splitSentences(summary).every((one) => quoted.has(one) || quoted.has(one.slice(0, -1)));
+  return summary.split(/\. |\.?\n|\.$/).every((quote) => {
+    const at = source.indexOf(quote);
+    return (
+      quote === '' ||
+      (at >= 0 &&
+        matchesAt(QUOTE_START, source, at) &&
+        matchesAt(QUOTE_END, source, at + quote.length))
+    );
+  });
 }
 
 function isSubsequence(keys: string[], of: Quantity[]): boolean {
@@ -33,9 +48,13 @@ export function findReordered(sentence: Quantity[], sources: Quantity[][]): stri
 /** Null when the English `source` bears out every number of `summary`, else the first fault. */
 export function checkNumbers(source: string, summary: string, lang: Language): string | null {
   if (lang === 'en' && isQuoted(source, summary)) return null;
-  const sources = splitSentences(source).map((sentence) => readQuantities(sentence, 'en'));
+  const originals = splitSentences(source);
+  const quoted = new Set(lang === 'en' ? originals : []);
+  const sentences = splitSentences(summary).filter((sentence) => !quoted.has(sentence));
+  if (sentences.length === 0) return null;
+  const sources = originals.map((sentence) => readQuantities(sentence, 'en'));
   const known = new Set(sources.flat().map(({ key }) => key));
-  for (const sentence of splitSentences(summary)) {
+  for (const sentence of sentences) {
     const quantities = readQuantities(sentence, lang);
     const stray = quantities.find(({ key, loose }) => !loose && !known.has(key));
     if (stray) return `"${sentence.slice(stray.start, stray.end)}" is not in the abstract`;

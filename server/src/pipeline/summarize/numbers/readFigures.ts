@@ -8,19 +8,22 @@ const DASH = '[-‐‑‒–—−]';
 const COMPARATORS: Record<string, string> = {
   '<=': '≤',
   '=<': '≤',
-  '</=': '≤',
   '⩽': '≤',
   '≦': '≤',
   '>=': '≥',
-  '>/=': '≥',
   '⩾': '≥',
   '≧': '≥',
 };
 
 const STAGE = String.raw`(?:IV|I{1,3}|[0-4])[abc]?(?![\p{L}\d%]|[.,·]\d)`;
 const PHASE = String.raw`(?<!\p{L})(?:ph|f)ases?[\s‐-]${STAGE}(?:(?:\/|${DASH}|\s(?:and|en|y|or|of|o)\s)${STAGE}){0,3}`;
-// The look-behind keeps the search linear in a long run of letters.
-const NAME = String.raw`(?<!\p{L})\p{L}+(?:[-‐‑]?\d[\p{L}\d]*(?:\.\d+)*|⁻?[${SUPERSCRIPTS}]+)`;
+/** In "day-90" or "type-2", the number is a number. */
+const COUNTED = String.raw`(?:days?|weeks?|months?|years?|type|grade|dag|dagen|weken|maand|maanden|jaar|graad)-`;
+// The look-behinds keep the search linear in a long run of letters or digits.
+const WORD_WITH_DIGITS = String.raw`(?<!\p{L})(?!${COUNTED})\p{L}+(?:[-‐‑]?\d[\p{L}\d]*(?:\.\d+)*|⁻?[${SUPERSCRIPTS}]+)`;
+/** A date, a version or an enzyme's number, as opposed to "1.234.567". */
+const DOTTED = String.raw`(?<![\d.])(?!\d{1,3}(?:\.\d{3})+(?!\.?\d))\d+(?:\.\d+){2,}`;
+const NAME = `${WORD_WITH_DIGITS}|${DOTTED}`;
 // After a word or a number, a dash joins or spans; "5 - 7" is a range and "by - 7" a loss.
 const SIGN = String.raw`(?<![\p{L}\d%)\]])${DASH}|(?<![\p{L}\d%)\]]|[\d%)\]]\s)${DASH}\s`;
 const RAISED = String.raw`[⁻⁺]?[${SUPERSCRIPTS}]+|\^\(?${DASH}?\d+\)?`;
@@ -29,7 +32,7 @@ const EXPONENT = String.raw`\s?[×x*]\s?10(?<times>${RAISED}|\(?${DASH}\d+\)?)|e
 const PATTERNS = perLanguage((lang) => {
   const scale = String.raw`(?<scale>(?:\s(?:${anyOf(NUMBER_WORDS[lang].scales)})(?!\p{L})){1,2})`;
   const figure =
-    String.raw`(?:(?<comparator>[<>]\/?=|=<|[<>≤≥⩽⩾≦≧])\s?)?(?<sign>${SIGN})?` +
+    String.raw`(?:(?<comparator>[<>](?:\/| ?or ?)?=|=<|[<>≤≥⩽⩾≦≧])\s?)?(?<sign>${SIGN})?` +
     `(?<numeral>${NUMERAL[lang]})(?:${EXPONENT}|(?<raised>${RAISED}))?${scale}?`;
   return new RegExp(`(?<phase>${PHASE})|(?<name>${NAME})|${figure}(?<percent>${PERCENT})?`, 'giu');
 });
@@ -73,7 +76,7 @@ function readValue(
     : read(`${whole}.${fraction}`, power);
   const suffix = (raised && !isPowerOfTen ? `^${readExponent(raised)}` : '') + (percent ? '%' : '');
   return {
-    key: `${COMPARATORS[comparator] ?? comparator}${sign ? '-' : ''}${value}${suffix}`,
+    key: `${COMPARATORS[comparator.replace(/[/ or]/gi, '')] ?? comparator}${sign ? '-' : ''}${value}${suffix}`,
     kind: kindOf(value, percent !== undefined),
   };
 }

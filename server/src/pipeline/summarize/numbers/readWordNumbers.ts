@@ -52,6 +52,8 @@ function addUp(run: string, lang: Language): Sum[] {
 export function readWordNumbers(text: string, lang: Language): Quantity[] {
   return [...text.matchAll(PATTERNS[lang].phrase)].flatMap(({ 0: phrase, index, groups }) => {
     const { run, ending, implying, percent } = groups!;
+    // An abbreviation, such as TEN for toxic epidermal necrolysis.
+    if (/^\p{Lu}{2}/u.test(phrase)) return [];
     const implied = NUMBER_WORDS[lang].implying.get(implying?.toLowerCase() ?? '') ?? NaN;
     const sums = run ? addUp(run, lang) : [{ value: implied, counted: false, start: 0, end: 0 }];
     return sums.map(({ value, counted, start, end }, i) => {

@@ -77,10 +77,12 @@ export function reversesDirection(source: string, output: string, lang: TargetLa
 
 /** Whether the model stopped early, repeated itself or handed the English back. */
 export function isGarbled(source: string, output: string): boolean {
-  if (output.length < 0.75 * source.length - 10 || output.length > 1.7 * source.length + 25)
+  if (output.length < 0.8 * source.length - 10 || output.length > 1.7 * source.length + 25)
     return true;
+  if (/ (?:de|het|een|van|en|el|la|los|las|del|y|que)\.$/.test(output)) return true;
   const stutter = /(?<!\p{L})(\p{L}[\p{L} ]{1,40}?)(?:,? \1){2}(?!\p{L})/u;
   if (stutter.test(output) && !stutter.test(source)) return true;
-  const english = words('the|and|were|with|that|which|from|this|these');
-  return count(english, output) >= Math.max(2, 0.6 * count(english, source));
+  const written = new Set(output.match(/\p{L}+/gu));
+  const plain = source.match(/(?<![\p{L}-])[a-z]{3,}(?![\p{L}-])/gu) ?? [];
+  return plain.length >= 6 && plain.filter((word) => written.has(word)).length > 0.6 * plain.length;
 }

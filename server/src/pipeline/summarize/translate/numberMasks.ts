@@ -91,7 +91,10 @@ export function numberMasks(sentence: string, lang: TargetLanguage, every: boole
 
   const inWords = readQuantities(sentence, 'en').filter(
     ({ kind, loose, start, end }) =>
-      !loose && kind !== 'phase' && !/[\d⁰¹²³⁴-⁹]/.test(sentence.slice(start, end)),
+      !loose &&
+      kind !== 'phase' &&
+      sentence[start - 1] !== '-' &&
+      !/[\d⁰¹²³⁴-⁹]/.test(sentence.slice(start, end)),
   );
   return [...masks, ...inWords.map(({ start, end, key }) => hide('number', start, end, key))];
 }
