@@ -43,6 +43,10 @@ const SIGNS: Signs[] = [
 ];
 
 const RETRACTED_TYPES = ['d016441', 'retracted publication'];
+const RETRACTED_TITLE = /^retracted(?: article)?:/i;
+
+// A whole article, though its title may begin with "Erratum" (PMID 10612833).
+const REPUBLISHED_TYPES = ['d016439', 'corrected and republished article'];
 
 /** What has been published about a record, and whether it is itself such a notice. */
 export function readCorrections(
@@ -55,14 +59,14 @@ export function readCorrections(
   const links = (wanted: string): CorrectionLink[] =>
     givenLinks.filter(({ type }) => type.replaceAll(' ', '').toLowerCase() === wanted);
 
+  const retracted = hasType(RETRACTED_TYPES) || RETRACTED_TITLE.test(title);
   const corrections = SIGNS.filter(
-    ({ kind, linkIn }) =>
-      links(linkIn).length > 0 || (kind === 'retraction' && hasType(RETRACTED_TYPES)),
+    ({ kind, linkIn }) => links(linkIn).length > 0 || (kind === 'retraction' && retracted),
   ).map(({ kind }) => kind);
   const signs =
     SIGNS.find(({ linkFor }) => links(linkFor).length > 0) ??
     SIGNS.find((candidate) => hasType(candidate.types) || candidate.title.test(title));
-  if (!signs) return { corrections, notice: null };
+  if (!signs || hasType(REPUBLISHED_TYPES)) return { corrections, notice: null };
   const pmids = links(signs.linkFor).flatMap(({ pmid }) => pmid ?? []);
   return { corrections, notice: { kind: signs.kind, pmids } };
 }

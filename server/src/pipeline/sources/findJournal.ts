@@ -1,3 +1,4 @@
+import { formatIssn, nlmIdSchema } from '../../../../src/types/api/admin/identifiers';
 import { fold } from '../../../../src/utils/text/fold';
 import type { Config } from '../../runtime/config';
 import { Refusal } from '../../runtime/refusal';
@@ -6,9 +7,6 @@ import { createEutils } from './pubmed/eutils';
 
 const RECORDS_TO_LOOK_AT = 100;
 const TITLES_TO_SHOW = 5;
-
-const ISSN = /^(\d{4})[-–\s]?(\d{3}[\dX])$/i;
-const NLM_ID = /^(?:\d{7}|\d{9,16}|\d{7,8}[AR])$/i;
 
 export interface FoundJournal {
   nlmId: string;
@@ -52,8 +50,8 @@ export async function findJournal(
   signal?: AbortSignal,
 ): Promise<FoundJournal> {
   const text = given.trim();
-  const issn = ISSN.exec(text.toUpperCase())?.slice(1).join('-');
-  const nlmId = NLM_ID.test(text) ? text.toUpperCase() : undefined;
+  const issn = formatIssn(text) ?? undefined;
+  const nlmId = issn ? undefined : nlmIdSchema.safeParse(text).data;
   const name = plainName(text);
   if (!name || name.length > 300)
     throw new Refusal('invalid', 'Give an ISSN, an NLM id or a PubMed abbreviation');

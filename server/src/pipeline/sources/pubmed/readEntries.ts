@@ -54,6 +54,7 @@ function entryParser(onEntry: (entry: Element) => void): SaxesParser<{ xmlns: fa
 export async function* readEntries(chunks: AsyncIterable<Uint8Array>): AsyncIterable<Element[]> {
   const entries: Element[] = [];
   let recordBytes = 0;
+  let started = false;
   // Within a comment or CDATA section, what looks like a tag is none.
   let plain = true;
   const parser = entryParser((entry) => {
@@ -65,7 +66,9 @@ export async function* readEntries(chunks: AsyncIterable<Uint8Array>): AsyncIter
       recordBytes += piece.length;
       if (recordBytes > MOST_RECORD_BYTES)
         throw tooLarge(`a record is larger than ${megabytes(MOST_RECORD_BYTES)}`);
-      const xml = decodeUtf8(piece);
+      // An XML declaration may have nothing before it, but a saved file often has.
+      const xml: string = started ? decodeUtf8(piece) : decodeUtf8(piece).trimStart();
+      started = true;
       plain &&= !/<![-[]/.test(xml);
       parser.write(plain ? withoutUnread(xml) : xml);
     }

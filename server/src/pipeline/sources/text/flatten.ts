@@ -68,7 +68,8 @@ function withScripts(element: Element, terms: string[]): string {
 
 function inline(element: Element): string {
   const name = localName(element);
-  if (name === 'sup') return superscript(contents(element));
+  // Older records mark raised text as `pre`.
+  if (name === 'sup' || name === 'pre') return superscript(contents(element));
   if (name === 'math') return formula(element);
   return BLOCKS.has(name) ? ` ${contents(element)} ` : contents(element);
 }

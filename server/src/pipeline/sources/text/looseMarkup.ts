@@ -4,8 +4,8 @@ import type { Element } from './element';
 import { flatten, tidy } from './flatten';
 
 const TEXT_TAGS =
-  'a|b|i|u|em|strong|italic|bold|underline|sc|scp|small|span|sub|sup|inf|p|br|div|ul|ol|li|sec|' +
-  'title|h[1-6]|ext-link|inline-formula|named-content|styled-content';
+  'a|b|i|u|em|strong|italic|bold|underline|sc|scp|small|span|sub|sup|inf|pre|p|br|div|ul|ol|li|sec|' +
+  'title|h[1-6]|citeref|ext-link|inline-formula|named-content|styled-content';
 const MATH_TAGS =
   'math|semantics|annotation|none|m(?:[inos]|text|row|space|style|padded|phantom|sup|sub|subsup|' +
   'frac|sqrt|root|fenced|over|under|underover|multiscripts|prescripts|table|tr|td)';
