@@ -1,11 +1,12 @@
+import type { FilterOption } from '../../types/api/catalog';
 import type { GroupKind } from '../../types/api/selection';
 import type { Choice, Offer } from './offerChoices';
 import { rankByHits, type Hits } from './searchChoices';
 
 /** Rows know nothing of ticks or counts, so neither can move one. */
 export type ChooserRow = { key: string } & (
-  | { type: 'group'; kind: GroupKind; open: boolean }
-  | { type: 'groupActions'; kind: GroupKind }
+  | { type: 'groupActions'; kind: GroupKind; explained: boolean }
+  | { type: 'hiddenNote'; kind: FilterOption['groupId'] }
   | { type: 'heading'; kind: GroupKind }
   /** `open` is null for a section that does not fold. */
   | { type: 'section'; choice: Choice; open: boolean | null }
@@ -14,7 +15,7 @@ export type ChooserRow = { key: string } & (
 );
 
 /** The keys of the open groups and sections, and `explainKey` of each explained group. */
-export type Unfolded = ReadonlySet<string>;
+type Unfolded = ReadonlySet<string>;
 
 export function explainKey(kind: GroupKind): string {
   return `explain/${kind}`;
@@ -68,17 +69,35 @@ function sectionRows(choice: Choice, unfolded: Unfolded, hits: Hits | null): Cho
   return [{ type: 'section', key, choice, open }, ...inside];
 }
 
-export function buildChooserRows(
+function noteRows(kind: GroupKind): ChooserRow[] {
+  return kind === 'journal' ? [] : [{ type: 'hiddenNote', key: `note/${kind}`, kind }];
+}
+
+/** What an open group holds. */
+export function buildGroupRows(offer: Offer, kind: GroupKind, unfolded: Unfolded): ChooserRow[] {
+  const explained = unfolded.has(explainKey(kind));
+  const actions: ChooserRow = { type: 'groupActions', key: `all/${kind}`, kind, explained };
+  const choices = choiceRows(offer.roots[kind], unfolded, null);
+  // Few articles lack a topic, so that note need not stand in the way.
+  return isFlatGroup(kind)
+    ? [actions, ...noteRows(kind), ...choices]
+    : [actions, ...choices, ...noteRows(kind)];
+}
+
+/** The hits under their group and parent. The group with the best hit comes first. */
+export function buildFoundRows(
   offer: Offer,
   groups: readonly GroupKind[],
   unfolded: Unfolded,
-  hits: Hits | null,
+  hits: Hits,
 ): ChooserRow[] {
-  return groups.flatMap((kind): ChooserRow[] => {
-    const open = unfolded.has(kind);
-    const rows = hits || open ? choiceRows(offer.roots[kind], unfolded, hits) : [];
-    if (hits) return rows.length > 0 ? [{ type: 'heading', key: `in/${kind}`, kind }, ...rows] : [];
-    const group: ChooserRow = { type: 'group', key: kind, kind, open };
-    return open ? [group, { type: 'groupActions', key: `all/${kind}`, kind }, ...rows] : [group];
-  });
+  const roots = rankByHits(
+    groups.flatMap((kind) => offer.roots[kind]),
+    hits,
+  );
+  return [...new Set(roots.map(({ kind }) => kind))].flatMap((kind): ChooserRow[] => [
+    { type: 'heading', key: `in/${kind}`, kind },
+    ...choiceRows(offer.roots[kind], unfolded, hits),
+    ...(isFlatGroup(kind) ? noteRows(kind) : []),
+  ]);
 }

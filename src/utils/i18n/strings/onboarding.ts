@@ -1,3 +1,71 @@
 import { defineStrings } from '../defineStrings';
 
-export const onboardingStrings = defineStrings({ en: {}, nl: {}, es: {} });
+export const onboardingStrings = defineStrings({
+  en: {
+    step: 'Step {{step}} of {{steps}}',
+    continue: 'Continue',
+    signOut: 'Sign out',
+    titles: {
+      language: 'Summary language',
+      choices: 'What do you follow?',
+      notifications: 'Notifications',
+    },
+    languageIntro: 'Summaries and the app itself use this language. Titles stay as published.',
+    changeLater: 'You can change this later in Settings.',
+    notificationsIntro: 'At most one a day, and only when new articles match your filters.',
+    sample: '3 new articles match your filters',
+    example: 'Example',
+    yourFeed: 'Your feed',
+    phoneOnly: 'Notifications arrive in the phone app, not in this browser.',
+    enable: 'Turn on notifications',
+    notNow: 'Not now',
+    blocked: 'Notifications blocked in system settings',
+    openSettings: 'Open settings',
+  },
+  nl: {
+    step: 'Stap {{step}} van {{steps}}',
+    continue: 'Verder',
+    signOut: 'Uitloggen',
+    titles: {
+      language: 'Taal van de samenvattingen',
+      choices: 'Wat wilt u volgen?',
+      notifications: 'Meldingen',
+    },
+    languageIntro:
+      'De samenvattingen en de app zelf gebruiken deze taal. Titels blijven zoals ze zijn gepubliceerd.',
+    changeLater: 'U kunt dit later wijzigen in Instellingen.',
+    notificationsIntro:
+      'Hooguit één per dag, en alleen als nieuwe artikelen bij uw filters passen.',
+    sample: '3 nieuwe artikelen passen bij uw filters',
+    example: 'Voorbeeld',
+    yourFeed: 'Uw overzicht',
+    phoneOnly: 'Meldingen komen in de app op uw telefoon, niet in deze browser.',
+    enable: 'Meldingen aanzetten',
+    notNow: 'Niet nu',
+    blocked: 'Meldingen geblokkeerd in de systeeminstellingen',
+    openSettings: 'Instellingen openen',
+  },
+  es: {
+    step: 'Paso {{step}} de {{steps}}',
+    continue: 'Continuar',
+    signOut: 'Cerrar sesión',
+    titles: {
+      language: 'Idioma de los resúmenes',
+      choices: '¿Qué quiere seguir?',
+      notifications: 'Notificaciones',
+    },
+    languageIntro:
+      'Los resúmenes y la propia aplicación usan este idioma. Los títulos quedan como se publicaron.',
+    changeLater: 'Puede cambiarlo más tarde en Ajustes.',
+    notificationsIntro:
+      'Una al día como máximo, y solo si hay artículos nuevos que coincidan con sus filtros.',
+    sample: '3 artículos nuevos coinciden con sus filtros',
+    example: 'Ejemplo',
+    yourFeed: 'Sus novedades',
+    phoneOnly: 'Las notificaciones llegan a la aplicación del teléfono, no a este navegador.',
+    enable: 'Activar notificaciones',
+    notNow: 'Ahora no',
+    blocked: 'Notificaciones bloqueadas en los ajustes del sistema',
+    openSettings: 'Abrir ajustes',
+  },
+});

@@ -1,3 +1,9 @@
 import type { Feature } from '../feature';
+import { catalogSlice, type CatalogState } from './catalogSlice';
+import { loadCatalog } from './loadCatalog';
 
-export const catalogFeature: Feature<object> = { reducer: (state = {}) => state };
+export const catalogFeature: Feature<CatalogState> = {
+  reducer: catalogSlice.reducer,
+  persist: { version: 1, fields: ['filters'] },
+  sync: loadCatalog,
+};

@@ -1,0 +1,100 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useChoiceSearch } from '../../hooks/useChoiceSearch';
+import { useCounts } from '../../hooks/useCounts';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
+import { useSelectionEditor } from '../../hooks/useSelectionEditor';
+import { useStrings } from '../../hooks/useStrings';
+import type { Filters } from '../../types/api/catalog';
+import { GROUP_KINDS, type GroupKind, type Selection } from '../../types/api/selection';
+import { listChosen } from '../../utils/filters/listChosen';
+import { GUTTER } from '../../utils/theme/metrics';
+import type { Action } from '../ui/Button';
+import { Segmented } from '../ui/Segmented';
+import { BrowseList } from './BrowseList';
+import { ChangedChoices } from './ChangedChoices';
+import { ChooserContext } from './ChooserContext';
+import { ChooserFooter } from './ChooserFooter';
+import { SearchField } from './SearchField';
+import { SearchResults } from './SearchResults';
+import { SelectedList } from './SelectedList';
+
+// A browser tells of its keyboard only by shrinking the window, as does a phone on its side.
+const SHORTEST_ROOMY_WINDOW = 500;
+
+export interface ChooserOptions {
+  groups?: readonly GroupKind[];
+  showCounts?: boolean;
+}
+
+interface Props extends ChooserOptions {
+  catalog: Filters;
+  value: Selection;
+  onChange: (selection: Selection) => void;
+  /** The footer's one button. */
+  action: Action;
+}
+
+/** The one chooser of topics, designs, phases and journals. It fills its parent, footer included. */
+export function Chooser(props: Props): ReactElement {
+  const { catalog, value, groups = GROUP_KINDS, showCounts = true } = props;
+  const t = useStrings('filters');
+  const editor = useSelectionEditor(catalog, value, props.onChange);
+  const { counts, stale } = useCounts(showCounts ? value : null);
+  const { query, setQuery, hits } = useChoiceSearch(editor.offer, groups);
+  const [view, setView] = useState<'browse' | 'selected'>('browse');
+  const { height } = useWindowDimensions();
+  const cramped = useKeyboardShown() || height < SHORTEST_ROOMY_WINDOW;
+
+  const state = useMemo(() => ({ ...editor, counts, showCounts }), [editor, counts, showCounts]);
+  const chosen = useMemo(
+    () => groups.flatMap((kind) => listChosen(value, catalog, kind)),
+    [groups, value, catalog],
+  );
+  const show = (next: typeof view): void => {
+    setQuery('');
+    setView(next);
+  };
+  const selected = chosen.length > 0 ? `${t('selected')} ${chosen.length}` : t('selected');
+
+  return (
+    <ChooserContext value={state}>
+      <View style={styles.pinned}>
+        <SearchField
+          label={t('search')}
+          placeholder={t('searchHint')}
+          value={query}
+          onChange={setQuery}
+        />
+        {!(cramped && hits) && (
+          <Segmented
+            label={t('view')}
+            options={[
+              { value: 'browse', label: t('browse') },
+              { value: 'selected', label: selected },
+            ]}
+            value={hits ? 'browse' : view}
+            onChange={show}
+          />
+        )}
+      </View>
+      <View style={styles.fill}>
+        {/* It stays mounted, so the reader comes back to the same open sections at once. */}
+        <View style={hits || view === 'selected' ? styles.away : styles.fill}>
+          <BrowseList offer={editor.offer} groups={groups} />
+        </View>
+        {hits && <SearchResults offer={editor.offer} groups={groups} query={query} hits={hits} />}
+        {!hits && view === 'selected' && <SelectedList groups={groups} chosen={chosen} />}
+      </View>
+      <ChooserFooter catalog={catalog} stale={stale} cramped={cramped} action={props.action}>
+        {view === 'browse' && <ChangedChoices chosen={chosen} onReview={() => show('selected')} />}
+      </ChooserFooter>
+    </ChooserContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  pinned: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: 8 },
+  fill: { flex: 1 },
+  away: { display: 'none' },
+});

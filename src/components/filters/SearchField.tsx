@@ -1,0 +1,45 @@
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { useStrings } from '../../hooks/useStrings';
+import { LONGEST_CHOICE_QUERY } from '../../utils/filters/searchChoices';
+import { IconButton } from '../ui/IconButton';
+import { TextField } from '../ui/TextField';
+
+interface Props {
+  label: string;
+  placeholder: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+/** Narrows a list on the device as the reader types. */
+export function SearchField({ label, placeholder, value, onChange }: Props): ReactElement {
+  const t = useStrings('common');
+  const input = useRef<TextInput>(null);
+  const clear = (): void => {
+    onChange('');
+    input.current?.focus();
+  };
+  return (
+    <TextField
+      ref={input}
+      role="searchbox"
+      label={label}
+      hideLabel
+      icon="search"
+      placeholder={placeholder}
+      value={value}
+      onChangeText={onChange}
+      maxLength={LONGEST_CHOICE_QUERY}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="done"
+      trailing={
+        value !== '' && (
+          <IconButton icon="close-circle" color="muted" label={t('clear')} onPress={clear} />
+        )
+      }
+    />
+  );
+}

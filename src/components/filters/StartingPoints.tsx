@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useStrings } from '../../hooks/useStrings';
+import type { StartingPoint } from '../../types/api/catalog';
+import { selectionKey, toSelection } from '../../utils/matching/selection';
+import { Chip } from '../ui/Chip';
+import { Text } from '../ui/Text';
+import { useChooser } from './ChooserContext';
+import { rowLayout } from './rowLayout';
+import { TextAction } from './TextAction';
+
+const SHOWN_AT_FIRST = 4;
+const EVERYTHING = toSelection({});
+
+/** One tap fills the chooser. A starting point is lit for as long as the choices equal it. */
+export function StartingPoints(): ReactElement | null {
+  const t = useStrings('filters');
+  const language = useLanguage();
+  const { offer, selection, perform } = useChooser();
+  const [allShown, setAllShown] = useState(false);
+  const points = offer.catalog.startingPoints;
+  if (points.length === 0) return null;
+
+  const key = selectionKey(selection);
+  const isLit = (point: StartingPoint): boolean => selectionKey(point.selection) === key;
+  const undoable = key !== selectionKey(EVERYTHING) && !points.some(isLit);
+  const more = points.length - SHOWN_AT_FIRST;
+  return (
+    <View style={styles.points}>
+      <Text variant="overline" color="muted" heading={2} style={rowLayout.heading}>
+        {t('startingPoints')}
+      </Text>
+      <View style={rowLayout.chips}>
+        {(allShown ? points : points.slice(0, SHOWN_AT_FIRST)).map((point) => (
+          <Chip
+            key={point.id}
+            label={point.labels[language]}
+            selected={isLit(point)}
+            onPress={() =>
+              perform({
+                type: 'fill',
+                selection: isLit(point) ? EVERYTHING : point.selection,
+                undoable,
+              })
+            }
+          />
+        ))}
+        {more > 0 && (
+          <TextAction
+            label={allShown ? t('fewerPoints') : t('morePoints', { count: more })}
+            aria-expanded={allShown}
+            onPress={() => setAllShown(!allShown)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ points: { paddingBottom: 12 } });

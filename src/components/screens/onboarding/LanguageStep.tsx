@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../../../hooks/makeStyles';
+import { useAccount } from '../../../hooks/useAccount';
+import { useLanguage } from '../../../hooks/useLanguage';
+import { useStrings } from '../../../hooks/useStrings';
+import { LANGUAGES, type Language } from '../../../types/api/common';
+import { LANGUAGE_NAMES } from '../../../utils/i18n/languageNames';
+import { Button } from '../../ui/Button';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { TextAction } from '../../filters/TextAction';
+import { StepScreen } from './StepScreen';
+
+interface Props {
+  onChange: (language: Language) => void;
+  onContinue: () => void;
+}
+
+export function LanguageStep({ onChange, onContinue }: Props): ReactElement {
+  const styles = useStyles();
+  const t = useStrings('onboarding');
+  const current = useLanguage();
+  const { owner, signOut } = useAccount();
+  return (
+    <StepScreen
+      step="language"
+      scroll
+      footer={<Button label={t('continue')} onPress={onContinue} />}
+    >
+      <View role="radiogroup" aria-label={t('titles.language')} style={styles.languages}>
+        {LANGUAGES.map((language) => (
+          <Touchable
+            key={language}
+            role="radio"
+            aria-checked={language === current}
+            onPress={() => onChange(language)}
+            style={styles.language}
+          >
+            <View style={[styles.ring, language === current && styles.chosen]} />
+            <Text lang={language} strong={language === current} style={styles.fill}>
+              {LANGUAGE_NAMES[language]}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      <Text variant="secondary" color="muted">
+        {t('languageIntro')} {t('changeLater')}
+      </Text>
+      <View style={styles.fill} />
+      <View style={styles.account}>
+        <Text variant="secondary" color="muted" style={styles.email}>
+          {owner?.email}
+        </Text>
+        <TextAction label={t('signOut')} onPress={() => void signOut()} />
+      </View>
+    </StepScreen>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  languages: { marginBottom: 16, borderTopWidth: 1, borderTopColor: colors.hairline },
+  language: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingVertical: 8,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  ring: { width: 22, height: 22, borderRadius: 11, borderWidth: 1, borderColor: colors.outline },
+  chosen: { borderWidth: 7, borderColor: colors.accent },
+  fill: { flexGrow: 1 },
+  account: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  email: { flexShrink: 1 },
+}));

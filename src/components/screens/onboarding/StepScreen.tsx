@@ -1,0 +1,40 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../../../hooks/makeStyles';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useStrings } from '../../../hooks/useStrings';
+import { ONBOARDING_STEPS, type OnboardingStep } from '../../../types/onboarding';
+import { Screen } from '../../ui/Screen';
+
+interface Props extends Omit<ComponentProps<typeof Screen>, 'title' | 'actions'> {
+  step: OnboardingStep;
+}
+
+/** A screen with its step's title, and three marks that show how far the reader is. */
+export function StepScreen({ step, ...screen }: Props): ReactElement {
+  const styles = useStyles();
+  const t = useStrings('onboarding');
+  const position = ONBOARDING_STEPS.indexOf(step);
+  const title = t(`titles.${step}`);
+  const progress = t('step', { step: position + 1, steps: ONBOARDING_STEPS.length });
+  useAnnouncement(`${title}, ${progress}`);
+  return (
+    <Screen
+      title={title}
+      actions={
+        <View accessible role="img" aria-label={progress} style={styles.marks}>
+          {ONBOARDING_STEPS.map((each, index) => (
+            <View key={each} style={[styles.mark, index <= position && styles.reached]} />
+          ))}
+        </View>
+      }
+      {...screen}
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  marks: { flexDirection: 'row', gap: 4, padding: 12 },
+  mark: { width: 14, height: 4, borderRadius: 2, backgroundColor: colors.hairline },
+  reached: { backgroundColor: colors.accent },
+}));

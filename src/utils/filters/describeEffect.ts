@@ -1,0 +1,61 @@
+import type { Filters } from '../../types/api/catalog';
+import type { Counts, Widening } from '../../types/api/feed';
+import type { Selection } from '../../types/api/selection';
+import type { Translate } from '../i18n/translator';
+import { SELECTION_FIELDS } from '../matching/selection';
+
+const FEW_PER_WEEK = 2;
+
+/** The server has no articles yet, so a zero says nothing about the reader's choices. */
+function awaitsArticles(counts: Counts, catalog: Filters): boolean {
+  const delivering = catalog.journals.some((journal) => journal.articlesPerWeek > 0);
+  return counts.total === 0 && !counts.widening && !delivering;
+}
+
+export function describeRate(perWeek: number, t: Translate<'filters'>): string {
+  return perWeek < 1 ? t('underOneAWeek') : t('perWeek', { count: Math.round(perWeek) });
+}
+
+/** The footer's two lines. */
+export function describeEffect(
+  counts: Counts | null,
+  loading: boolean,
+  catalog: Filters,
+  t: Translate<'filters'>,
+): { headline: string; detail: string } {
+  if (!counts)
+    return {
+      headline: t(loading ? 'counting' : 'noCounts'),
+      detail: loading ? ' ' : t('noCountsHint'),
+    };
+  if (awaitsArticles(counts, catalog)) {
+    return { headline: t('awaitingArticles'), detail: t('awaitingArticlesHint') };
+  }
+  return {
+    headline: counts.total === 0 ? t('noneRecently') : describeRate(counts.perWeek, t),
+    detail: t('inFourWeeks', { count: counts.total }),
+  };
+}
+
+/** The way out when little matches: one group to widen, or `several` when no single one helps. */
+export function suggestWidening(
+  counts: Counts,
+  selection: Selection,
+  catalog: Filters,
+): Widening | 'several' | null {
+  const { widening, total, perWeek } = counts;
+  if (perWeek >= FEW_PER_WEEK || awaitsArticles(counts, catalog)) return null;
+  if (widening) return selection[SELECTION_FIELDS[widening.group]].length > 0 ? widening : null;
+  const narrowed = Object.values(SELECTION_FIELDS).filter((field) => selection[field].length > 0);
+  return total === 0 && narrowed.length > 1 ? 'several' : null;
+}
+
+// Each is as wide as a digit.
+const [FIGURE_SPACE, FIGURE_DASH] = ['\u2007', '\u2012'];
+
+/** Always `digits` wide, so that a chip keeps its size whatever number arrives. */
+export function steadyCount(count: number | undefined, digits: number): string {
+  const exact = count?.toString() ?? FIGURE_DASH;
+  const fitting = exact.length > digits ? `${exact.slice(0, -3)}k` : exact;
+  return fitting.padStart(digits, FIGURE_SPACE);
+}
