@@ -16,8 +16,8 @@ export type SignInErrors = Partial<Record<'server' | 'email' | 'password' | 'for
 
 function passwordError({ password }: SignInForm, t: Translate<'welcome'>): string | undefined {
   const issue = passwordSchema.safeParse(password).error?.issues[0];
-  if (issue?.code === 'too_small') return t('passwordShort', { least: issue.minimum });
-  if (issue?.code === 'too_big') return t('passwordLong', { most: issue.maximum });
+  if (issue?.code === 'too_small') return t('passwordShort', { least: Number(issue.minimum) });
+  if (issue?.code === 'too_big') return t('passwordLong', { most: Number(issue.maximum) });
 }
 
 /** Checks the form by the contract's own rules. A page's origin is `fixedServer`, and not judged. */

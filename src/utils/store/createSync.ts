@@ -32,7 +32,8 @@ export function createSync(
   function takeTurn(feature: Syncing, reason: SyncReason): Promise<unknown> {
     const work = async (): Promise<unknown> =>
       feature.sync && selectSignedIn(store.getState()) && store.dispatch(feature.sync(reason));
-    const turn = (turns.get(feature)?.then(work) ?? work())
+    const turn = (turns.get(feature) ?? Promise.resolve())
+      .then(work)
       .catch(console.error)
       .finally(() => turns.get(feature) === turn && turns.delete(feature));
     turns.set(feature, turn);

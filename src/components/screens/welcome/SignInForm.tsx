@@ -53,7 +53,7 @@ export function SignInForm(): ReactElement {
       <TextField
         ref={passwordField}
         label={t('password')}
-        hint={isNew ? t('passwordHint', { least: passwordSchema.minLength }) : undefined}
+        hint={isNew ? t('passwordHint', { least: Number(passwordSchema.minLength) }) : undefined}
         error={errors.password}
         value={form.password}
         onChangeText={(password) => change({ password })}
