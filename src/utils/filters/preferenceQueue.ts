@@ -118,7 +118,7 @@ export function refuse(queue: PreferenceQueue, sent: PendingEdit, ids: string[])
     Array.isArray(value) && value.some((id) => ids.includes(id));
   const mendable = Object.values(sent.changes).some(named);
   const mend = (edit: PendingEdit): PendingEdit[] => {
-    const entries = Object.entries(edit.changes).flatMap(([field, value]) => {
+    const entries = Object.entries(edit.changes).flatMap(([field, value]): [string, unknown][] => {
       if (!named(value)) return [[field, value]];
       const known = value.filter((id) => !ids.includes(id));
       return known.length > 0 ? [[field, known]] : [];

@@ -1,0 +1,86 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { seedCatalog } from '../../../server/src/catalog/seedCatalog';
+import { GROUP_KINDS, type GroupKind } from '../../types/api/selection';
+import { toSelection } from '../matching/selection';
+import { buildFoundRows, buildGroupRows } from './buildChooserRows';
+import { offerChoices, withDescendants } from './offerChoices';
+import { optionLabel } from './optionLabels';
+import { indexChoices, searchChoices } from './searchChoices';
+
+const catalog = seedCatalog();
+const offer = offerChoices(catalog, toSelection({}));
+const roots = GROUP_KINDS.flatMap((kind) => offer.roots[kind]);
+const index = indexChoices(roots, catalog);
+
+const choicesIn = (rows) => rows.flatMap((row) => row.choices ?? row.choice ?? []);
+const rowsFor = (query, groups: readonly GroupKind[] = GROUP_KINDS) =>
+  buildFoundRows(offer, groups, new Set(), searchChoices(index, query));
+const found = (query) => choicesIn(rowsFor(query)).map(({ id }) => id);
+
+describe('searching the shipped catalog', () => {
+  it.each([
+    ['beroerte', 'stroke'],
+    ['ICTUS', 'stroke'],
+    ['MS', 'ms-neuroimmunology'],
+    ['epilépsia', 'epilepsy'],
+    ['rct', 'rct'],
+    ['phase 3', 'phase-3'],
+    ['neurooncology', 'neuro-oncology'],
+  ])('puts the right choice first for "%s"', (query, id) => {
+    expect(found(query)[0]).toBe(id);
+  });
+
+  it.each([
+    ['guillain barre', 'immune-neuropathies'],
+    ['parkinsons', 'parkinsons-disease'],
+    ['schudding', 'concussion'],
+    ['  N. Engl. J. Med ', 'n-engl-j-med'],
+    ['1474-4422', 'lancet-neurol'],
+  ])('finds "%s"', (query, id) => {
+    expect(found(query)).toContain(id);
+  });
+
+  it('keeps a hit under its group, category and field', () => {
+    expect(rowsFor('JNNP')[0]).toMatchObject({ type: 'heading', kind: 'journal' });
+    expect(found('JNNP')).toEqual([
+      'category:neurology',
+      'field:neurology:general-neurology',
+      'j-neurol-neurosurg-psychiatry',
+    ]);
+  });
+
+  it('does not find a short abbreviation inside a word', () => {
+    expect(found('MS')).not.toContain('subarachnoid-haemorrhage');
+  });
+
+  it('shows only the groups asked for', () => {
+    expect(rowsFor('phase 3', ['topic', 'journal'])).toEqual([]);
+  });
+
+  it('takes spaces for no query, and punctuation for one that finds nothing', () => {
+    expect(searchChoices(index, '  ')).toBeNull();
+    expect(found('(.*[')).toEqual([]);
+  });
+
+  it('finds every choice by its label in each language, in rows with keys of their own', () => {
+    const choices = fc.constantFrom(...withDescendants(roots));
+    fc.assert(
+      fc.property(choices, fc.constantFrom('nl', 'en', 'es'), (choice, language) => {
+        const rows = rowsFor(optionLabel(catalog, choice.kind, choice.id, language).toUpperCase());
+        expect(choicesIn(rows).includes(choice)).toBe(true);
+        expect(new Set(rows.map(({ key }) => key)).size).toBe(rows.length);
+      }),
+    );
+  });
+});
+
+describe('browsing', () => {
+  it('builds nothing for a closed section, and each choice once when all are open', () => {
+    expect(choicesIn(buildGroupRows(offer, 'journal', new Set()))).toHaveLength(3);
+    const all = withDescendants(offer.roots.journal);
+    const open = new Set(all.map(({ id }) => `journal/${id}`));
+    const shown = choicesIn(buildGroupRows(offer, 'journal', open));
+    expect(shown.map(({ id }) => id)).toEqual(all.map(({ id }) => id));
+  });
+});
