@@ -1,6 +1,58 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useArticle } from '../../../hooks/useArticle';
+import { useStrings } from '../../../hooks/useStrings';
+import type { StackProps } from '../../../types/navigation';
+import { isWhole } from '../../../utils/articles/knownArticle';
+import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
+import { Spinner } from '../../ui/Spinner';
+import { ArticleActions } from './ArticleActions';
+import { ArticleFooter } from './ArticleFooter';
+import { ArticleHead } from './ArticleHead';
+import { ArticleText } from './ArticleText';
+import { CardOnly } from './CardOnly';
+import { Identifiers } from './Identifiers';
+import { WhyThisArticle } from './WhyThisArticle';
 
 export function ArticleDetailScreen(): ReactElement {
-  return <Screen title="ArticleDetail" />;
+  const [t, common] = [useStrings('article'), useStrings('common')];
+  const failures = useStrings('failures');
+  const navigation = useNavigation();
+  const { params } = useRoute<StackProps<'Article'>['route']>();
+  const { article, failure, retry } = useArticle(params.id);
+  const back = (): void =>
+    navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs');
+
+  if (!article) {
+    const action = failure === 'notFound' ? undefined : { label: common('retry'), onPress: retry };
+    return (
+      <Screen onBack={back} scroll>
+        {failure ? (
+          <EmptyState title={t('notLoaded')} message={failures(failure)} action={action} />
+        ) : (
+          <Spinner />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      scroll
+      onBack={back}
+      actions={<ArticleActions article={article} />}
+      footer={<ArticleFooter article={article} />}
+    >
+      <ArticleHead article={article} />
+      {isWhole(article) ? (
+        <>
+          <ArticleText article={article} />
+          <WhyThisArticle article={article} />
+        </>
+      ) : (
+        <CardOnly teaser={article.teaser} failure={failure} onRetry={retry} />
+      )}
+      <Identifiers article={article} />
+    </Screen>
+  );
 }

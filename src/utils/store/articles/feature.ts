@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { articlesSlice, type ArticlesState } from './articlesSlice';
 
-export const articlesFeature: Feature<object> = { reducer: (state = {}) => state };
+export const articlesFeature: Feature<ArticlesState> = { reducer: articlesSlice.reducer };

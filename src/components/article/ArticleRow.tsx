@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useState, type ReactElement } from 'react';
+import { useListedArticle } from '../../hooks/useListedArticle';
+import { useReading } from '../../hooks/useReading';
+import type { KnownArticle } from '../../utils/articles/knownArticle';
+import { toCardData } from '../../utils/articles/toCardData';
+import { ArticleCard, type CardOptions } from './ArticleCard';
+import { CardFooter } from './CardFooter';
+import { StarButton } from './StarButton';
+import { useStar } from './useStar';
+
+interface Props extends CardOptions {
+  article: KnownArticle;
+  onOpen?: () => void;
+}
+
+/** A card in any list, wired to the star and to the article's screen. */
+export const ArticleRow = memo(function ArticleRow({
+  article: listed,
+  onOpen,
+  ...options
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const { article, hold } = useListedArticle(listed);
+  const data = toCardData(article, useReading());
+  const star = useStar(article);
+  // An id, since the list recycles this row for other articles.
+  const [unfoldedId, setUnfoldedId] = useState<string | null>(null);
+  const unfolded = unfoldedId === article.id;
+
+  function open(): void {
+    hold();
+    onOpen?.();
+    navigation.navigate('Article', { id: article.id });
+  }
+
+  return (
+    <ArticleCard
+      {...options}
+      data={data}
+      onOpen={open}
+      star={<StarButton star={star} color="outline" />}
+      footer={
+        <CardFooter
+          data={data}
+          unfolded={unfolded}
+          onToggle={() => setUnfoldedId(unfolded ? null : article.id)}
+        />
+      }
+    />
+  );
+});

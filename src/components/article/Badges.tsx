@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../../hooks/makeStyles';
+import type { CardData } from '../../utils/articles/toCardData';
+import { Text } from '../ui/Text';
+
+interface Props {
+  data: Pick<CardData, 'design' | 'phase' | 'topics'>;
+  /** The topics beyond these are counted: "+2". */
+  mostTopics?: number;
+}
+
+export function Badges({ data, mostTopics = Infinity }: Props): ReactElement | null {
+  const styles = useStyles();
+  const { design, phase, topics } = data;
+  if (!design && !phase && topics.length === 0) return null;
+  return (
+    <View style={styles.row}>
+      {!!design && (
+        <Text variant="meta" strong color="accent" style={styles.design}>
+          {design}
+        </Text>
+      )}
+      {!!phase && (
+        <Text variant="meta" strong style={styles.phase}>
+          {phase}
+        </Text>
+      )}
+      {/* Keyed by place, so that a recycled card reuses its chips. */}
+      {topics.slice(0, mostTopics).map((topic, place) => (
+        <Text key={place} variant="meta" color="muted" style={styles.topic}>
+          {topic}
+        </Text>
+      ))}
+      {topics.length > mostTopics && (
+        <Text variant="meta" color="muted">
+          {`+${topics.length - mostTopics}`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const badge = {
+  maxWidth: '100%',
+  overflow: 'hidden',
+  paddingHorizontal: 7,
+  paddingVertical: 1,
+  borderWidth: 1,
+  borderRadius: 4,
+} as const;
+
+const useStyles = makeStyles((colors) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, marginTop: 4 },
+  design: { ...badge, borderColor: colors.tint, backgroundColor: colors.tint },
+  phase: { ...badge, borderColor: colors.outline },
+  topic: { ...badge, borderColor: colors.hairline },
+}));

@@ -1,0 +1,34 @@
+import { useSaving } from '../../hooks/useSaving';
+import { useStrings } from '../../hooks/useStrings';
+import { MOST_SAVED_ARTICLES } from '../../types/api/saved';
+import type { KnownArticle } from '../../utils/articles/knownArticle';
+import { useToast } from '../ui/ToastProvider';
+
+export interface Star {
+  saved: boolean;
+  label: string;
+  toggle: () => void;
+}
+
+/** Saves and unsaves, with an undo for a removal and a word when a save falls short. */
+export function useStar(article: KnownArticle): Star {
+  const { saved, save, unsave } = useSaving(article);
+  const [t, common, toast] = [useStrings('saved'), useStrings('common'), useToast()];
+
+  async function keep(savedAt?: string): Promise<void> {
+    const outcome = await save(savedAt);
+    if (outcome !== 'saved') toast.show({ message: t(outcome, { most: MOST_SAVED_ARTICLES }) });
+  }
+
+  function remove(): void {
+    const savedAt = unsave();
+    const action = { label: common('undo'), onPress: () => void keep(savedAt) };
+    toast.show({ message: t('removed'), action });
+  }
+
+  return {
+    saved,
+    label: t(saved ? 'unsave' : 'save'),
+    toggle: () => (saved ? remove() : void keep()),
+  };
+}

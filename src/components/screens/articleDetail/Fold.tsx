@@ -1,0 +1,31 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from '../../ui/Divider';
+import { Icon } from '../../ui/Icon';
+import { RowLabel, rowStyles } from '../../ui/RowLabel';
+import { Touchable } from '../../ui/Touchable';
+
+interface Props {
+  title: string;
+  /** Shown also while it is closed. */
+  gist?: string;
+  children: ReactNode;
+}
+
+export function Fold({ title, gist, children }: Props): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <View>
+      <Divider />
+      <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={rowStyles.row}>
+        <RowLabel label={title} detail={gist} />
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} />
+      </Touchable>
+      {open && <View style={styles.content}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 16, paddingBottom: 20 },
+});

@@ -1,0 +1,37 @@
+import { useMemo } from 'react';
+import type { Selection } from '../types/api/selection';
+import { feedChanged } from '../utils/store/feed/feedSlice';
+import { filterForNow, noteScrolled } from '../utils/store/feed/readerInput';
+import { loadMore, loadTop, showWaiting } from '../utils/store/feed/loadFeed';
+import { markAllRead } from '../utils/store/feed/markAllRead';
+import { useAppDispatch } from './useAppStore';
+
+interface FeedActions {
+  refresh: () => void;
+  loadMore: () => void;
+  showWaiting: () => void;
+  /** Null returns to the saved preferences. */
+  filterForNow: (selection: Selection | null) => void;
+  setUnreadOnly: (unreadOnly: boolean) => void;
+  /** Gives the undo. */
+  markAllRead: () => (() => void) | null;
+  noteTouch: () => void;
+  noteScrolled: (scrolled: boolean) => void;
+}
+
+export function useFeedActions(): FeedActions {
+  const dispatch = useAppDispatch();
+  return useMemo(
+    () => ({
+      refresh: () => void dispatch(loadTop('refresh')),
+      loadMore: () => void dispatch(loadMore()),
+      showWaiting: () => dispatch(showWaiting()),
+      filterForNow: (selection) => dispatch(filterForNow(selection)),
+      setUnreadOnly: (unreadOnly) => dispatch(feedChanged({ unreadOnly })),
+      markAllRead: () => dispatch(markAllRead()),
+      noteTouch: () => dispatch(feedChanged({ touched: true })),
+      noteScrolled: (scrolled) => dispatch(noteScrolled(scrolled)),
+    }),
+    [dispatch],
+  );
+}

@@ -1,0 +1,43 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import type { KnownArticle } from '../utils/articles/knownArticle';
+import { savedList } from '../utils/articles/savedEntries';
+import { loadSaved } from '../utils/store/saved/savedThunks';
+import { countUnsentSaves } from '../utils/store/saved/savedSlice';
+import { useAppDispatch, useAppSelector } from './useAppStore';
+
+interface Saved {
+  /** Newest save first. */
+  articles: KnownArticle[];
+  /** `unknown`: this device has never had the server's list. */
+  state: 'loading' | 'ready' | 'unknown';
+  /** Saved, but neither on the device nor to be had from the server just now. */
+  missing: number;
+  unsent: number;
+  reload: () => Promise<void>;
+}
+
+/** The saved list, which is brought up to date whenever it becomes `visible`. */
+export function useSaved(visible: boolean): Saved {
+  const dispatch = useAppDispatch();
+  const { entries, known } = useAppSelector((state) => state.saved);
+  const byId = useAppSelector((state) => state.articles.byId);
+  const [loaded, setLoaded] = useState(false);
+  const reload = useCallback(() => dispatch(loadSaved()).then(() => setLoaded(true)), [dispatch]);
+  useEffect(() => {
+    if (visible) void reload();
+  }, [visible, reload]);
+
+  const list = useMemo(() => savedList(entries), [entries]);
+  const articles = useMemo(
+    () => list.flatMap((entry) => byId[entry.articleId] ?? []),
+    [list, byId],
+  );
+  const nothingSaved = known && list.length === 0;
+  return {
+    articles,
+    state: articles.length > 0 || nothingSaved ? 'ready' : loaded ? 'unknown' : 'loading',
+    missing: loaded ? list.length - articles.length : 0,
+    unsent: useAppSelector(countUnsentSaves),
+    reload,
+  };
+}

@@ -1,0 +1,19 @@
+import type { ArticleCard, ArticleDetail, Summary } from '../../types/api/articles';
+import type { Language } from '../../types/api/common';
+
+/** The summary in that language, or else the English one. A blocked article has none. */
+export function chooseSummary(
+  { summaries, summaryStatus }: Pick<ArticleDetail, 'summaries' | 'summaryStatus'>,
+  language: Language,
+): Summary | undefined {
+  return summaryStatus === 'ready' ? (summaries[language] ?? summaries.en) : undefined;
+}
+
+export function toTeaser(
+  article: Pick<ArticleDetail, 'summaries' | 'summaryStatus'>,
+  language: Language,
+): ArticleCard['teaser'] {
+  const summary = chooseSummary(article, language);
+  if (!summary) return null;
+  return { lang: summary.lang, objective: summary.objective, conclusion: summary.conclusion };
+}

@@ -1,0 +1,16 @@
+import type { ArticleCard, ArticleDetail } from '../../types/api/articles';
+
+/** What the device knows of an article: its card from a list, or all of it. */
+export type KnownArticle = ArticleCard | ArticleDetail;
+
+export function isWhole(article: KnownArticle | undefined): article is ArticleDetail {
+  return article !== undefined && 'summaries' in article;
+}
+
+/** The later revision. Of the same revision the whole article, which has every language. */
+export function fresher(article: KnownArticle, other: KnownArticle | undefined): KnownArticle {
+  if (!other || other.revision < article.revision) return article;
+  return other.revision > article.revision || (isWhole(other) && !isWhole(article))
+    ? other
+    : article;
+}
