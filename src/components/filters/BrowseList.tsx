@@ -7,7 +7,7 @@ import { GROUP_KINDS, type GroupKind } from '../../types/api/selection';
 import { buildGroupRows } from '../../utils/filters/buildChooserRows';
 import type { Offer } from '../../utils/filters/offerChoices';
 import { ChooserRowView } from './ChooserRowView';
-import { CountsLegend } from './CountsLegend';
+
 import { GroupRow } from './GroupRow';
 import { rowLayout } from './rowLayout';
 import { StartingPoints } from './StartingPoints';
@@ -28,6 +28,8 @@ export const BrowseList = memo(function BrowseList({ offer, groups }: Props): Re
   const list = useRef<ScrollView>(null);
   const opening = useRef<string | null>(null);
 
+  const startingPoints = groups.length === GROUP_KINDS.length;
+
   const foldGroup = (kind: string): void => {
     opening.current = unfolded.has(kind) ? null : kind;
     fold(kind);
@@ -35,7 +37,7 @@ export const BrowseList = memo(function BrowseList({ offer, groups }: Props): Re
   const reveal = (kind: GroupKind, y: number): void => {
     if (opening.current !== kind) return;
     opening.current = null;
-    list.current?.scrollTo({ y, animated });
+    list.current?.scrollTo({ y: y + 1, animated });
   };
 
   return (
@@ -44,19 +46,18 @@ export const BrowseList = memo(function BrowseList({ offer, groups }: Props): Re
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={rowLayout.list}
     >
-      {groups.length === GROUP_KINDS.length && <StartingPoints />}
-      {groups.map((kind) => (
+      {startingPoints && <StartingPoints />}
+      {groups.map((kind, index) => (
         <View
           key={kind}
           onLayout={({ nativeEvent }) => reveal(kind, nativeEvent.layout.y)}
-          style={[styles.group, unfolded.has(kind) && styles.open]}
+          style={[(startingPoints || index > 0) && styles.ruled, unfolded.has(kind) && styles.open]}
         >
           <GroupRow kind={kind} open={unfolded.has(kind)} onFold={foldGroup} />
           {unfolded.has(kind) &&
             buildGroupRows(offer, kind, unfolded).map((row) => (
               <ChooserRowView key={row.key} row={row} onFold={fold} />
             ))}
-          {unfolded.has(kind) && <CountsLegend />}
         </View>
       ))}
     </ScrollView>
@@ -64,6 +65,6 @@ export const BrowseList = memo(function BrowseList({ offer, groups }: Props): Re
 });
 
 const useStyles = makeStyles((colors) => ({
-  group: { borderTopWidth: 1, borderTopColor: colors.hairline },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.hairline },
   open: { paddingBottom: 16 },
 }));

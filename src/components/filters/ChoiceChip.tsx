@@ -6,8 +6,8 @@ import { steadyCount } from '../../utils/filters/describeEffect';
 import { describeChoice } from '../../utils/filters/describeChoice';
 import type { Choice } from '../../utils/filters/offerChoices';
 import { tickState } from '../../utils/filters/ticks';
-import { Chip } from '../ui/Chip';
 import { useChooser } from './ChooserContext';
+import { TickChip } from './TickChip';
 
 const COUNT_DIGITS = { topic: 3, design: 4, phase: 3, journal: 3 };
 
@@ -24,10 +24,10 @@ interface FaceProps {
 const Face = memo(function Face({ choice, catalog, ticked, count, ...props }: FaceProps) {
   const { label, spoken } = describeChoice(choice, catalog, useLanguage(), count);
   return (
-    <Chip
+    <TickChip
       label={label}
       aria-label={spoken}
-      selected={ticked}
+      ticked={ticked}
       count={props.showCounts ? steadyCount(count, COUNT_DIGITS[choice.kind]) : undefined}
       onPress={() => props.perform({ type: 'toggle', choice })}
     />

@@ -10,6 +10,7 @@ import { GROUP_KINDS, type GroupKind, type Selection } from '../../types/api/sel
 import { listChosen } from '../../utils/filters/listChosen';
 import { GUTTER } from '../../utils/theme/metrics';
 import type { Action } from '../ui/Button';
+import { Divider } from '../ui/Divider';
 import { Segmented } from '../ui/Segmented';
 import { BrowseList } from './BrowseList';
 import { ChangedChoices } from './ChangedChoices';
@@ -78,6 +79,7 @@ export function Chooser(props: Props): ReactElement {
           />
         )}
       </View>
+      <Divider />
       <View style={styles.fill}>
         {/* It stays mounted, so the reader comes back to the same open sections at once. */}
         <View style={hits || view === 'selected' ? styles.away : styles.fill}>
@@ -94,7 +96,7 @@ export function Chooser(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pinned: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: 8 },
+  pinned: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: 12 },
   fill: { flex: 1 },
   away: { display: 'none' },
 });

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useLanguage } from '../../hooks/useLanguage';
 import { useStrings } from '../../hooks/useStrings';
 import type { Filters } from '../../types/api/catalog';
 import { suggestWidening } from '../../utils/filters/describeEffect';
-import { groupLabel } from '../../utils/filters/optionLabels';
 import { toSelection } from '../../utils/matching/selection';
 import { Banner } from '../ui/Banner';
 import { useChooser } from './ChooserContext';
@@ -13,7 +11,7 @@ import { useChooser } from './ChooserContext';
 export function ChooserRemarks({ catalog }: { catalog: Filters }): ReactElement {
   const t = useStrings('filters');
   const common = useStrings('common');
-  const language = useLanguage();
+
   const { remark, counts, selection, perform } = useChooser();
   const widening = counts && suggestWidening(counts, selection, catalog);
   const said = remark?.type === 'backToAll' ? t(`backToAll.${remark.kind}`) : t('replaced');
@@ -38,7 +36,7 @@ export function ChooserRemarks({ catalog }: { catalog: Filters }): ReactElement 
       )}
       {widening && widening !== 'several' && (
         <Banner
-          message={t('narrowest', { group: groupLabel(catalog, widening.group, language) })}
+          message={t('tooNarrow')}
           action={{
             label: t(`allowAll.${widening.group}`, { count: widening.gain }),
             onPress: () => perform({ type: 'selectAll', kind: widening.group }),

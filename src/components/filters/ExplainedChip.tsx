@@ -24,5 +24,5 @@ export function ExplainedChip({ choice }: { choice: Choice }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', paddingHorizontal: GUTTER, paddingBottom: 12 },
+  row: { paddingHorizontal: GUTTER, paddingBottom: 8 },
 });

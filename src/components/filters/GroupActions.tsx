@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../hooks/useStrings';
 import type { GroupKind } from '../../types/api/selection';
 import { explainKey, isFlatGroup } from '../../utils/filters/buildChooserRows';
 import { SELECTION_FIELDS } from '../../utils/matching/selection';
-import { Chip } from '../ui/Chip';
+import { Text } from '../ui/Text';
 import { useChooser } from './ChooserContext';
 import { rowLayout } from './rowLayout';
 import { TextAction } from './TextAction';
+import { TickChip } from './TickChip';
 
 interface Props {
   kind: GroupKind;
@@ -17,13 +18,14 @@ interface Props {
 
 export function GroupActions({ kind, explained, onFold }: Props): ReactElement {
   const t = useStrings('filters');
-  const { selection, perform } = useChooser();
+  const { selection, showCounts, perform } = useChooser();
   return (
     <View style={rowLayout.chips}>
-      <Chip
+      <TickChip
+        snug
         label={t('selectAll')}
         aria-label={`${t('selectAll')}: ${t(`allOf.${kind}`)}`}
-        selected={selection[SELECTION_FIELDS[kind]].length === 0}
+        ticked={selection[SELECTION_FIELDS[kind]].length === 0}
         onPress={() => perform({ type: 'selectAll', kind })}
       />
       <TextAction
@@ -38,6 +40,13 @@ export function GroupActions({ kind, explained, onFold }: Props): ReactElement {
           onPress={() => onFold(explainKey(kind))}
         />
       )}
+      {showCounts && (
+        <Text variant="meta" color="muted" style={styles.legend}>
+          {t('countsLegend')}
+        </Text>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ legend: { width: '100%', paddingVertical: 4 } });

@@ -10,10 +10,18 @@ interface Props {
   placeholder: string;
   value: string;
   onChange: (value: string) => void;
+  maxLength?: number;
+  onSubmit?: () => void;
 }
 
-/** Narrows a list on the device as the reader types. */
-export function SearchField({ label, placeholder, value, onChange }: Props): ReactElement {
+export function SearchField({
+  label,
+  placeholder,
+  value,
+  onChange,
+  maxLength = LONGEST_CHOICE_QUERY,
+  onSubmit,
+}: Props): ReactElement {
   const t = useStrings('common');
   const input = useRef<TextInput>(null);
   const clear = (): void => {
@@ -30,11 +38,12 @@ export function SearchField({ label, placeholder, value, onChange }: Props): Rea
       placeholder={placeholder}
       value={value}
       onChangeText={onChange}
-      maxLength={LONGEST_CHOICE_QUERY}
+      maxLength={maxLength}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
-      enterKeyHint="done"
+      enterKeyHint={onSubmit ? 'search' : 'done'}
+      onSubmitEditing={onSubmit}
       trailing={
         value !== '' && (
           <IconButton icon="close-circle" color="muted" label={t('clear')} onPress={clear} />

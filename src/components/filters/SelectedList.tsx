@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useStrings } from '../../hooks/useStrings';
 import type { GroupKind } from '../../types/api/selection';
+import { isFlatGroup } from '../../utils/filters/buildChooserRows';
 import { describeChosen } from '../../utils/filters/describeSelection';
 import { widen } from '../../utils/filters/editSelection';
 import type { Chosen } from '../../utils/filters/listChosen';
@@ -50,7 +51,7 @@ export function SelectedList({ groups, chosen }: Props): ReactElement {
             );
           })}
         </View>
-        {own.length > 0 && kind !== 'journal' && <HiddenNote kind={kind} />}
+        {own.length > 0 && isFlatGroup(kind) && <HiddenNote kind={kind} />}
       </View>
     );
   };

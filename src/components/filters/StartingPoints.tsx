@@ -4,11 +4,12 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useStrings } from '../../hooks/useStrings';
 import type { StartingPoint } from '../../types/api/catalog';
 import { selectionKey, toSelection } from '../../utils/matching/selection';
-import { Chip } from '../ui/Chip';
+import { GUTTER, TARGET } from '../../utils/theme/metrics';
 import { Text } from '../ui/Text';
 import { useChooser } from './ChooserContext';
 import { rowLayout } from './rowLayout';
 import { TextAction } from './TextAction';
+import { TickChip } from './TickChip';
 
 const SHOWN_AT_FIRST = 4;
 const EVERYTHING = toSelection({});
@@ -28,15 +29,24 @@ export function StartingPoints(): ReactElement | null {
   const more = points.length - SHOWN_AT_FIRST;
   return (
     <View style={styles.points}>
-      <Text variant="overline" color="muted" heading={2} style={rowLayout.heading}>
-        {t('startingPoints')}
-      </Text>
+      <View style={styles.head}>
+        <Text variant="overline" color="muted" heading={2}>
+          {t('startingPoints')}
+        </Text>
+        {more > 0 && (
+          <TextAction
+            label={allShown ? t('fewerPoints') : t('morePoints', { count: more })}
+            aria-expanded={allShown}
+            onPress={() => setAllShown(!allShown)}
+          />
+        )}
+      </View>
       <View style={rowLayout.chips}>
         {(allShown ? points : points.slice(0, SHOWN_AT_FIRST)).map((point) => (
-          <Chip
+          <TickChip
             key={point.id}
             label={point.labels[language]}
-            selected={isLit(point)}
+            ticked={isLit(point)}
             onPress={() =>
               perform({
                 type: 'fill',
@@ -46,16 +56,20 @@ export function StartingPoints(): ReactElement | null {
             }
           />
         ))}
-        {more > 0 && (
-          <TextAction
-            label={allShown ? t('fewerPoints') : t('morePoints', { count: more })}
-            aria-expanded={allShown}
-            onPress={() => setAllShown(!allShown)}
-          />
-        )}
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ points: { paddingBottom: 12 } });
+const styles = StyleSheet.create({
+  points: { paddingBottom: 16 },
+  head: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: GUTTER,
+    paddingRight: GUTTER - 4,
+  },
+});

@@ -22,11 +22,11 @@ export function explainKey(kind: GroupKind): string {
 }
 
 /** Designs and phases are few, flat and come with explanations. */
-export function isFlatGroup(kind: GroupKind): boolean {
+export function isFlatGroup(kind: GroupKind): kind is 'design' | 'phase' {
   return kind === 'design' || kind === 'phase';
 }
 
-// The list mounts whole rows, so a long section is cut into several.
+// A search mounts its rows a few at a time, so a long section is cut into several.
 const CHIPS_PER_ROW = { topic: 12, design: 24, phase: 24, journal: 4 };
 
 const keyOf = ({ kind, id }: Choice): string => `${kind}/${id}`;
@@ -57,15 +57,16 @@ function choiceRows(siblings: Choice[], unfolded: Unfolded, hits: Hits | null): 
   ];
 }
 
-/** In a search a section heads its hits; one that is the only hit folds open to all it holds. */
+/** In a search a closed section still shows its hits, and opens to all that it holds. */
 function sectionRows(choice: Choice, unfolded: Unfolded, hits: Hits | null): ChooserRow[] {
   const key = keyOf(choice);
   const found = hits ? choiceRows(choice.children, unfolded, hits) : [];
-  if (found.length > 0 || choice.children.length === 0) {
+  const holdsSections = choice.children.some((child) => child.children.length > 0);
+  if ((found.length > 0 && holdsSections) || choice.children.length === 0) {
     return [{ type: 'section', key, choice, open: null }, ...found];
   }
   const open = unfolded.has(key);
-  const inside = open ? choiceRows(choice.children, unfolded, null) : [];
+  const inside = open ? choiceRows(choice.children, unfolded, null) : found;
   return [{ type: 'section', key, choice, open }, ...inside];
 }
 

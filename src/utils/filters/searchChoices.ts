@@ -28,6 +28,8 @@ function namesOf({ kind, id }: Choice, catalog: Catalog): string[] {
   }
   const option = findOption(catalog, kind, id);
   if (!option) return [];
+  // Its short label is its topic's, which the topic itself answers to.
+  if (option.general) return Object.values(option.labels);
   return [option.labels, option.shortLabels, option.synonyms].flatMap((names) =>
     Object.values<string | string[]>(names).flat(),
   );

@@ -11,6 +11,7 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { TextAction } from '../../filters/TextAction';
 import { StepScreen } from './StepScreen';
+import { SummaryOutline } from './SummaryOutline';
 
 interface Props {
   onChange: (language: Language) => void;
@@ -47,6 +48,7 @@ export function LanguageStep({ onChange, onContinue }: Props): ReactElement {
       <Text variant="secondary" color="muted">
         {t('languageIntro')} {t('changeLater')}
       </Text>
+      <SummaryOutline />
       <View style={styles.fill} />
       <View style={styles.account}>
         <Text variant="secondary" color="muted" style={styles.email}>

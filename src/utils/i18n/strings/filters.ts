@@ -28,7 +28,7 @@ export const filtersStrings = defineStrings({
     selectAll: 'Select all',
     leaveSomeOut: 'All except…',
     explain: 'Explain',
-    countsLegend: 'Numbers are articles in the last 4 weeks, given your other choices.',
+    countsLegend: 'Numbers: articles in 4 weeks, given your other choices.',
     withCount_one: '{{name}}, {{count}} article',
     withCount_other: '{{name}}, {{count, number}} articles',
     someOf: '{{ticked}} of {{count}}',
@@ -48,18 +48,18 @@ export const filtersStrings = defineStrings({
     nothingSelected: 'Nothing is narrowed',
     nothingSelectedHint: 'Every article shows. Tick what matters to you, or take a starting point.',
     hides: {
-      topic: 'Choosing here also hides articles without a topic.',
-      design: 'Choosing here also hides articles whose design is unknown.',
+      topic: 'Choosing also hides articles without a topic.',
+      design: 'Choosing also hides articles of unknown design.',
       phase:
-        'Choosing here also hides articles without a phase: guidelines, reviews and most device trials.',
+        'Choosing also hides articles without a phase: guidelines, reviews and most device trials.',
     },
     hidden: {
       topic_one: 'This also hides {{count}} article without a topic.',
       topic_other: 'This also hides {{count, number}} articles without a topic.',
-      design_one: 'This also hides {{count}} article whose design is unknown.',
-      design_other: 'This also hides {{count, number}} articles whose design is unknown.',
+      design_one: 'This also hides {{count}} article of unknown design.',
+      design_other: 'This also hides {{count, number}} articles of unknown design.',
       phase_one:
-        'This also hides {{count}} article without a phase, as are guidelines, reviews and most device trials.',
+        'This also hides {{count}} article without a phase. Guidelines, reviews and most device trials have none.',
       phase_other:
         'This also hides {{count, number}} articles without a phase: guidelines, reviews and most device trials.',
     },
@@ -82,7 +82,7 @@ export const filtersStrings = defineStrings({
     awaitingArticlesHint: 'Counts follow the first update.',
     latest: 'Latest titles',
     titles: 'Titles',
-    narrowest: '“{{group}}” hides the most.',
+    tooNarrow: 'Too few?',
     allowAll: {
       topic: 'Allow all topics (+{{count, number}})',
       design: 'Allow all designs (+{{count, number}})',
@@ -124,7 +124,7 @@ export const filtersStrings = defineStrings({
     selectAll: 'Alles kiezen',
     leaveSomeOut: 'Alles behalve…',
     explain: 'Uitleg',
-    countsLegend: 'De getallen zijn artikelen in de laatste 4 weken, bij uw overige keuzes.',
+    countsLegend: 'Getallen: artikelen in 4 weken, bij uw overige keuzes.',
     withCount_one: '{{name}}, {{count}} artikel',
     withCount_other: '{{name}}, {{count, number}} artikelen',
     someOf: '{{ticked}} van {{count}}',
@@ -179,7 +179,7 @@ export const filtersStrings = defineStrings({
     awaitingArticlesHint: 'Aantallen volgen na de eerste update.',
     latest: 'Nieuwste titels',
     titles: 'Titels',
-    narrowest: '‘{{group}}’ verbergt het meest.',
+    tooNarrow: 'Te weinig?',
     allowAll: {
       topic: 'Alle onderwerpen toestaan (+{{count, number}})',
       design: 'Alle opzetten toestaan (+{{count, number}})',
@@ -221,7 +221,7 @@ export const filtersStrings = defineStrings({
     selectAll: 'Elegir todo',
     leaveSomeOut: 'Todo salvo…',
     explain: 'Explicar',
-    countsLegend: 'Las cifras son artículos de las últimas 4 semanas, según sus demás elecciones.',
+    countsLegend: 'Cifras: artículos en 4 semanas, según el resto de filtros.',
     withCount_one: '{{name}}, {{count}} artículo',
     withCount_other: '{{name}}, {{count, number}} artículos',
     someOf: '{{ticked}} de {{count}}',
@@ -276,7 +276,7 @@ export const filtersStrings = defineStrings({
     awaitingArticlesHint: 'Habrá cifras tras la primera actualización.',
     latest: 'Últimos títulos',
     titles: 'Títulos',
-    narrowest: '«{{group}}» es lo que más oculta.',
+    tooNarrow: '¿Muy pocos?',
     allowAll: {
       topic: 'Admitir todos los temas (+{{count, number}})',
       design: 'Admitir todos los diseños (+{{count, number}})',

@@ -10,7 +10,8 @@ export const onboardingStrings = defineStrings({
       choices: 'What do you follow?',
       notifications: 'Notifications',
     },
-    languageIntro: 'Summaries and the app itself use this language. Titles stay as published.',
+    languageIntro:
+      'Summaries and the app itself use this language. Dutch and Spanish summaries are translated by machine.',
     changeLater: 'You can change this later in Settings.',
     notificationsIntro: 'At most one a day, and only when new articles match your filters.',
     sample: '3 new articles match your filters',
@@ -32,7 +33,7 @@ export const onboardingStrings = defineStrings({
       notifications: 'Meldingen',
     },
     languageIntro:
-      'De samenvattingen en de app zelf gebruiken deze taal. Titels blijven zoals ze zijn gepubliceerd.',
+      'De samenvattingen en de app zelf gebruiken deze taal. Nederlandse en Spaanse samenvattingen zijn automatisch vertaald.',
     changeLater: 'U kunt dit later wijzigen in Instellingen.',
     notificationsIntro:
       'Hooguit één per dag, en alleen als nieuwe artikelen bij uw filters passen.',
@@ -55,7 +56,7 @@ export const onboardingStrings = defineStrings({
       notifications: 'Notificaciones',
     },
     languageIntro:
-      'Los resúmenes y la propia aplicación usan este idioma. Los títulos quedan como se publicaron.',
+      'Los resúmenes y la propia aplicación usan este idioma. Los resúmenes en español y neerlandés se traducen automáticamente.',
     changeLater: 'Puede cambiarlo más tarde en Ajustes.',
     notificationsIntro:
       'Una al día como máximo, y solo si hay artículos nuevos que coincidan con sus filtros.',
