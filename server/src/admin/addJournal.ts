@@ -2,7 +2,7 @@ import { formatIssn, issnSchema } from '../../../src/types/api/admin/identifiers
 import type { JournalRequest, postJournal } from '../../../src/types/api/admin/journals';
 import type { RouteResponse } from '../../../src/types/api/route';
 import { editCatalog, type Editor } from '../catalog/editCatalog';
-import { sectionIdOf, type JournalEntry } from '../catalog/entries';
+import { sectionIdOf, slug, type JournalEntry } from '../catalog/entries';
 import { identifiersOf, nameOf } from '../catalog/journals/journalIndex';
 import { newJournal, newJournalId } from '../catalog/journals/journalValues';
 import { validated } from '../catalog/validated';
@@ -40,7 +40,10 @@ export async function addJournal(
 ): Promise<RouteResponse<typeof postJournal>> {
   const typed = formatIssn(query) ? validated(issnSchema, query) : query;
   const { journals } = await context.catalog();
-  refuseListed(journals, [typed.toUpperCase()]);
+  const abbreviated = journals.find(
+    ({ abbreviation }) => slug(abbreviation) === slug(typed) && slug(typed),
+  );
+  refuseListed(journals, [abbreviated?.nlmId ?? typed.toUpperCase()]);
   const { recentTitles, ...found } = await findJournal(context.config, typed, options.signal);
   const [issn] = found.issns;
   if (!issn) {

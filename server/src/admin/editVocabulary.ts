@@ -7,7 +7,7 @@ import type { Context } from '../db/context';
 
 function withAdvice(result: EditResult): EditResult {
   const reworded = result.changes.some(
-    ({ after }) => 'labels.en' in after || 'synonyms.en' in after,
+    ({ kind, after }) => kind === 'topic' && ('labels.en' in after || 'synonyms.en' in after),
   );
   const advice = 'Stored articles keep their tags until `neurodigest reclassify` is run.';
   return { ...result, notes: result.applied && reworded ? [advice] : [] };

@@ -32,6 +32,8 @@ interface Effect {
 }
 
 function leafIds(catalog: Catalog, kind: GroupKind): string[] {
+  // An emptied section has no children either.
+  if (kind === 'journal') return catalog.journals.map(({ id }) => id);
   return [...optionTree(catalog, kind).byId].flatMap(([id, node]) => (node.children[0] ? [] : id));
 }
 

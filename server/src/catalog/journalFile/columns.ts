@@ -1,5 +1,4 @@
-import type { JournalEntry } from '../entries';
-import { slug } from '../entries';
+import { slug, type JournalEntry } from '../entries';
 
 /** In the order of an export. */
 export const COLUMNS = [

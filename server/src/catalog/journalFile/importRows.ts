@@ -46,10 +46,10 @@ function findJournal(
     );
   }
   // An id that a copied row kept must not turn the original into another journal.
-  if (named && values.nlmId && !ownerOf(values.nlmId) && !byIssn) {
+  if (named && values.nlmId && !ownerOf(values.nlmId) && !ownerOf(values.issn)) {
     complain(
       'id',
-      `is that of ${nameOf(named)}, whose NLM id and ISSNs differ; leave it empty for a new journal`,
+      `is that of ${nameOf(named)}, whose NLM id and ISSN differ; leave it empty for a new journal`,
     );
   }
   return journal;

@@ -63,7 +63,7 @@ export function parseRow({ cells }: FileRow): ParsedRow {
       for (const { message, code } of error.issues) {
         row.problems.push([
           heading,
-          code === 'custom' ? message : `"${text.slice(0, 40)}" ${message}`,
+          code === 'custom' ? message : `${JSON.stringify(text.slice(0, 40))} ${message}`,
         ]);
       }
     } else if (property === 'issns') {

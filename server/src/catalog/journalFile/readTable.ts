@@ -10,6 +10,13 @@ const ROWS_BEFORE_HEADER = 30;
 const MOST_ROWS = 4 * MOST_JOURNALS;
 const MOST_COLUMNS = 200;
 
+function unclosedQuote(index: number): Refusal {
+  return new Refusal(
+    'invalid',
+    `Row ${index + 1}: a quotation mark is not closed where its cell ends`,
+  );
+}
+
 function parseRows(bytes: Buffer, delimiter: string, to: number, lenient = false): string[][] {
   try {
     return parse(bytes, {
@@ -17,7 +24,7 @@ function parseRows(bytes: Buffer, delimiter: string, to: number, lenient = false
       to,
       bom: true,
       record_delimiter: ['\r\n', '\n', '\r'],
-      ltrim: delimiter !== '\t',
+      trim: delimiter !== '\t',
       relax_column_count: true,
       relax_quotes: true,
       skip_records_with_error: lenient,
@@ -25,8 +32,7 @@ function parseRows(bytes: Buffer, delimiter: string, to: number, lenient = false
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    const row = Number(error.records) + 1;
-    throw new Refusal('invalid', `Row ${row}: a quotation mark is not closed where its cell ends`);
+    throw unclosedQuote(Number(error.records));
   }
 }
 
@@ -48,7 +54,11 @@ function findHeader(bytes: Buffer): { delimiter: string; index: number } {
 /** A table with commas, semicolons or tabs, and perhaps a title above its header. */
 export function readTable(bytes: Buffer): JournalFile {
   const { delimiter, index } = findHeader(bytes);
-  const table = parseRows(bytes, delimiter, MOST_ROWS + 1).map((cells) => cells.map(tidy));
+  const raw = parseRows(bytes, delimiter, MOST_ROWS + 1);
+  // A stray quotation mark swallows the rows up to the next one, and is then kept as text.
+  const swallowing = raw.findIndex((cells) => cells.some((c) => c[0] === '"' && /[\r\n]/.test(c)));
+  if (swallowing >= 0) throw unclosedQuote(swallowing);
+  const table = raw.map((cells) => cells.map(tidy));
   if (table.length > MOST_ROWS) {
     throw new Refusal(
       'tooLarge',

@@ -21,7 +21,7 @@ export const issnSchema = z
     context.addIssue(
       issn
         ? `ISSN ${issn} has a wrong check digit; look for a typing mistake`
-        : `"${text}" is not an ISSN, which looks like 0028-3878`,
+        : `${JSON.stringify(text)} is not an ISSN, which looks like 0028-3878`,
     );
     return z.NEVER;
   });

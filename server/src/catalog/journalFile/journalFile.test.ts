@@ -1,0 +1,173 @@
+import { readFileSync } from 'node:fs';
+import { parse } from 'csv-parse/sync';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { describeWithShared, sharedFile } from '../../../test/support/shared';
+import { Refusal } from '../../runtime/refusal';
+import { parseSeed } from '../seed/parseSeed';
+import { readSeedFiles } from '../seed/seedFiles';
+import { importRows } from './importRows';
+import { LARGEST_FILE_BYTES, readJournalFile, writeJournalFile } from './journalFile';
+
+const stored = parseSeed(readSeedFiles()).journal;
+const read = (text, format = 'csv', into = stored) =>
+  importRows(into, readJournalFile(Buffer.from(text), format).rows);
+const find = (journals, id) => journals.find((one) => one.id === id);
+
+const HEADER = 'nlmId,title,issn,category';
+const CLEAN = `${HEADER}
+0401060,Neurology today,1526-632X,neurology
+2985213R,The Lancet,0140-6736,related
+9918317485806676,Evidence,2766-5526,general
+0376422,Pediatría,0031-4005,related
+`;
+
+describe('importing a journal file', () => {
+  const clean = read(CLEAN);
+
+  it('adds and updates, and keeps what the file leaves out', () => {
+    expect(clean).toHaveLength(stored.length + 1);
+    expect(find(clean, 'neurology')).toEqual({
+      ...find(stored, 'neurology'),
+      title: 'Neurology today',
+      issn: '1526-632X',
+    });
+    expect(find(clean, 'pediatria')).toMatchObject({ nlmId: '0376422', scope: 'neurology-only' });
+    expect(read(`${HEADER},reason\n0401060,,,,`)).toEqual(stored);
+  });
+
+  it.each(
+    Object.entries({
+      semicolons: CLEAN.replaceAll(',', ';'),
+      tabs: CLEAN.replaceAll(',', '\t'),
+      'a byte-order mark and Windows line ends': `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`,
+      "Excel's Unicode text": Buffer.from(`\ufeff${CLEAN.replaceAll(',', '\t')}`, 'utf16le'),
+      'other letter case': CLEAN.replace(HEADER, 'NLM ID,Title,ISSN,CATEGORY')
+        .replace(/X,neurology|3R/g, (text) => text.toLowerCase())
+        .replaceAll('related', 'Related'),
+      'stray spaces': CLEAN.replaceAll(',', ' ,\u00a0'),
+      'spaces around quoted cells': CLEAN.replace('The Lancet', ' "The Lancet" '),
+      'empty rows': CLEAN.replaceAll('\n', '\n,,,\n\n'),
+      'a title above the header': `Journals; title, issn to follow\n\n${CLEAN}`,
+      'ISSNs without a hyphen': CLEAN.replaceAll('-', ''),
+      'ISSNs turned into numbers': CLEAN.replace('0140-6736', '1406736').replace(
+        '0031-4005',
+        '314005',
+      ),
+      'ids without their leading zero': CLEAN.replaceAll('\n0', '\n'),
+      'an id in scientific notation': CLEAN.replace('9918317485806676', '9.91832E+15'),
+      'that with a decimal comma': CLEAN.replace('9918317485806676', '"9,92E+15"'),
+      'an id cut to 15 digits': CLEAN.replace('9918317485806676', '9918317485806670'),
+      'an id rounded to 15 digits': CLEAN.replace('9918317485806676', '9918317485806680'),
+      'a row given twice': CLEAN + CLEAN.split('\n')[4],
+    }),
+  )('reads %s as it reads the clean file', (_, text) => {
+    expect(read(text)).toEqual(clean);
+  });
+
+  it.each([
+    ['0401060,Neurology,0028-3879,neurology', /Row 2, column issn: .*wrong check digit/],
+    ['0401060,Neurology,0028-3878,neuro', /Row 2, column category: "neuro" must be/],
+    [
+      '0401060,Neurology,0140-6736,neurology',
+      /Row 2, column issn: ISSN 0140-6736 belongs to The Lancet/,
+    ],
+    [
+      '0401061,Neurology,0028-3878,neurology',
+      /belongs to Neurology \(neurology\), whose NLM id is 0401060/,
+    ],
+    ['9.91834E+15,New journal,1932-6203,general', /Row 2, column nlmId: .*has lost digits/],
+    ['9.91834E+15,Neurology,0028-3878,neurology', /Row 2, column nlmId: .*has lost digits/],
+    ['101285081,,1932-6203,general', /Row 2, column title: is needed/],
+    ['0401060,Brain, mind,0028-3878,neurology', /Row 2, column 5: has no heading/],
+    ['0401060,"Neurology,0028-3878,neurology\n0372537,Brain,,', /Row 2: a quotation mark/],
+    ['0401060,"Neurology,,\n0372537,"Brain",,', /Row 2: a quotation mark/],
+    ['0401060,One,,\n401060,Two,,', /Row 3, column nlmId: neurology is also in row 2/],
+    ['x,A,,\n\n0401060,B,12,', /Row 2, column nlmId: .*Row 4, column issn: /],
+  ])('refuses %j by naming the row and column', (rows, cause) => {
+    expect(() => read(`${HEADER}\n${rows}`)).toThrow(cause);
+  });
+
+  it('refuses letters from another encoding, and a file without a header', () => {
+    expect(() => read(Buffer.from(CLEAN, 'latin1'))).toThrow(/Row 5, column title: .*UTF-8/);
+    expect(() => read(CLEAN.replace(HEADER, ''))).toThrow(/names the columns/);
+  });
+
+  it('keeps the current record of a journal that the file names by its former one', () => {
+    const journal = find(read(`${HEADER}\n9005460,Neurología,0213-4853,neurology`), 'neurologia');
+    expect(journal).toMatchObject({ nlmId: '101778590', formerNlmIds: ['9005460'] });
+  });
+
+  it('moves a journal to a new record by its id, but not through a copied row', () => {
+    const row = (issn) => `id,${HEADER}\nbrain,101285081,Brain,${issn},neurology`;
+    expect(find(read(row('0006-8950')), 'brain').formerNlmIds).toEqual(['0372537']);
+    expect(() => read(row('1932-6203'))).toThrow(/Row 2, column id: .*leave it empty/);
+  });
+
+  it('gives a namesake an id of its own', () => {
+    expect(read(`${HEADER}\n101285081,Brain,1932-6203,related`).at(-1).id).toBe('brain-101285081');
+  });
+
+  it('names the entry of a fault in JSON', () => {
+    expect(() => read('[{"nlmId":"0401060","title":{"a":1}},7]', 'json')).toThrow(
+      /Entry 1, column title: is not text \| Entry 2/,
+    );
+    expect(() => read('[{', 'json')).toThrow(/not JSON/);
+  });
+
+  it('refuses what is past its limits', () => {
+    expect(() => read(Buffer.alloc(LARGEST_FILE_BYTES + 1))).toThrow(/at most 5 MB/);
+    expect(() => read(HEADER + '\n,,,'.repeat(20_001))).toThrow(/at most 20000 rows/);
+  });
+
+  it('reads or refuses any damaged file, and never makes a journal twice', () => {
+    const damage = fc.tuple(
+      fc.nat(CLEAN.length),
+      fc.nat(5),
+      fc.string({ unit: fc.constantFrom(...'",;\t\n 0E+.x'), maxLength: 4 }),
+    );
+    fc.assert(
+      fc.property(damage, ([at, length, text]) => {
+        let journals = [];
+        try {
+          journals = read(CLEAN.slice(0, at) + text + CLEAN.slice(at + length));
+        } catch (error) {
+          expect(error).toBeInstanceOf(Refusal);
+        }
+        expect(journals.length).toBeLessThanOrEqual(stored.length + 1);
+      }),
+      { numRuns: 300 },
+    );
+  });
+});
+
+describe.each(['csv', 'tsv', 'json'])('exporting %s', (format) => {
+  it('rebuilds the whole list from nothing', () => {
+    expect(read(writeJournalFile(stored, format), format, [])).toEqual(stored);
+  });
+
+  it('brings any text back as it was, and starts no cell with a formula', () => {
+    const text = fc
+      .string({ unit: fc.constantFrom(...`=+-@'",;|aé1 `), minLength: 1, maxLength: 8 })
+      .filter((title) => title === title.trim() && !title.includes('  '));
+    fc.assert(
+      fc.property(text, (title) => {
+        const journals = [{ ...stored[0], title, reason: title }];
+        const file = writeJournalFile(journals, format);
+        expect(read(file, format, [])).toEqual(journals);
+        if (format === 'json') return;
+        const cells = parse(file, { bom: true, delimiter: format === 'csv' ? ',' : '\t' }).flat();
+        expect(cells.filter((cell) => /^[=+\-@]/.test(cell))).toEqual([]);
+      }),
+    );
+  });
+});
+
+describeWithShared('the reference list', () => {
+  it('imports as it is, into the same journals', () => {
+    const journals = read(readFileSync(sharedFile('reference/journals.tsv')), 'tsv');
+    expect(journals.map((one) => ({ ...one, title: '' }))).toEqual(
+      stored.map((one) => ({ ...one, title: '' })),
+    );
+  });
+});
