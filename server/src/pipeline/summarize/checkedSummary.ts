@@ -4,6 +4,9 @@ import type { AbstractSection } from '../sourceRecord';
 import { checkNumbers } from './numbers/checkNumbers';
 import { PARTS, type Summarizer } from './summarizer';
 
+/** Twice what PubMed allows an abstract. Anything longer is a whole text, or a fault. */
+const MOST_CHARACTERS = 20_000;
+
 export type Outcome =
   | { kind: 'ready'; summary: SummaryText }
   | { kind: 'missing' }
@@ -26,6 +29,8 @@ export async function checkedSummary(
   abstract: AbstractSection[],
   lang: Language,
 ): Promise<Outcome> {
+  const length = abstract.reduce((sum, { text }) => sum + text.length, title.length);
+  if (length > MOST_CHARACTERS) return { kind: 'missing' };
   let fault: string | null = null;
   for (const attempt of [1, 2] as const) {
     const summary = await summarizer.summarize(title, abstract, lang, attempt);

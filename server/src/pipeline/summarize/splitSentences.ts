@@ -5,7 +5,7 @@ const GLUED =
   '(?:Background|Introduction|Objective|Purpose|Aim|Method|Result|Discussion|Conclusion)s?(?=[A-Z\\d])';
 const GLUED_HEADING = new RegExp(`^${GLUED}`);
 const STOP = new RegExp(
-  String.raw`[.?!]["'”’)\]]?\s+|\n\s*|\.(?<=[\w)]{3}\.)(?=[A-Z][a-z]+[ :]|[A-Z]{6,}[ :]|${GLUED}|ClinicalT|©)`,
+  String.raw`[.?!]["'”’)\]]?\s+|\n\s*|\.(?<=[\w)]{2}\.)(?=[A-Z][a-z]+[ :]|[A-Z]{6,}[ :]|${GLUED}|ClinicalT|©)`,
   'g',
 );
 /** Never ends a sentence. */

@@ -3,9 +3,9 @@ import { splitSentences } from '../splitSentences';
 import type { Quantity } from './quantity';
 import { readQuantities } from './readQuantities';
 
-const ORDERED_KINDS = ['percent', 'fraction', 'whole'] as const;
+const ORDERED_KINDS = ['percent', 'plain'] as const;
 
-const QUOTE_START = /(?<=^|\n|[.?!:]["'”’)\]]?\s+|[A-Z]{4} |:\**\s?)/y;
+const QUOTE_START = /(?<=^|\n|[.?!:]["'”’)\]]?\s+|[A-Z]{4} |[A-Za-z]:\**\s?)/y;
 const QUOTE_END = /\.\s|\.?(?:\n|$)/y;
 
 function matchesAt(pattern: RegExp, text: string, at: number): boolean {

@@ -3,7 +3,7 @@ export interface Quantity {
   /** The same for every notation of one value: comparator, value and percent sign, or the name. */
   key: string;
   /** Only quantities of one kind can be taken for each other, so only their order matters. */
-  kind: 'name' | 'phase' | 'percent' | 'fraction' | 'whole';
+  kind: 'name' | 'phase' | 'percent' | 'plain';
   /** "Both" or "one" bears out a number elsewhere, but may itself come and go in translation. */
   loose: boolean;
   start: number;
@@ -11,8 +11,3 @@ export interface Quantity {
 }
 
 export const PERCENT = String.raw`\s?%|\s(?:per\s?cent|procent|por\sciento)(?!\p{L})`;
-
-export function kindOf(value: number, percent: boolean): Quantity['kind'] {
-  if (percent) return 'percent';
-  return Number.isInteger(value) ? 'whole' : 'fraction';
-}

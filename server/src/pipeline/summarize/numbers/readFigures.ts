@@ -1,7 +1,7 @@
 import type { Language } from '../../../../../src/types/api/common';
 import { anyOf, NUMBER_WORDS, perLanguage } from './numberWords';
 import { NUMERAL, splitNumeral } from './numerals';
-import { kindOf, PERCENT, type Quantity } from './quantity';
+import { PERCENT, type Quantity } from './quantity';
 
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const DASH = '[-‐‑‒–—−]';
@@ -77,7 +77,7 @@ function readValue(
   const suffix = (raised && !isPowerOfTen ? `^${readExponent(raised)}` : '') + (percent ? '%' : '');
   return {
     key: `${COMPARATORS[comparator.replace(/[/ or]/gi, '')] ?? comparator}${sign ? '-' : ''}${value}${suffix}`,
-    kind: kindOf(value, percent !== undefined),
+    kind: percent ? 'percent' : 'plain',
   };
 }
 

@@ -1,6 +1,6 @@
 import type { Language } from '../../../../../src/types/api/common';
 import { anyOf, NUMBER_WORDS, perLanguage } from './numberWords';
-import { kindOf, PERCENT, type Quantity } from './quantity';
+import { PERCENT, type Quantity } from './quantity';
 
 const PATTERNS = perLanguage((lang) => {
   const { values, scales, and, implying, endings } = NUMBER_WORDS[lang];
@@ -61,7 +61,7 @@ export function readWordNumbers(text: string, lang: Language): Quantity[] {
       const isPercent = isLast && percent !== undefined;
       return {
         key: `${value}${isPercent ? '%' : ''}`,
-        kind: kindOf(value, isPercent),
+        kind: isPercent ? 'percent' : 'plain',
         loose: !isPercent && (!counted || ending !== undefined),
         start: index + start,
         end: index + (isLast ? phrase.length : end),

@@ -16,6 +16,8 @@ export type Translated = { sentences: string[] } | { sentence: string; damage: D
 const MOST_WORDS = 50;
 /** No sentence, but a list or a fault in the record; it would not fit the model's input. */
 const LONGEST_SENTENCE = 2000;
+/** Far more than a summary has. Such a list would keep the model busy for minutes. */
+const MOST_SENTENCES = 60;
 /** The first shows the model the most, which reads best. The last also works clause by clause. */
 const ROUNDS = 3;
 
@@ -52,7 +54,9 @@ export async function translateSentences(
   lang: TargetLanguage,
   attempt: Attempt,
 ): Promise<Translated> {
-  const overlong = sentences.find((sentence) => sentence.length > LONGEST_SENTENCE);
+  const overlong = sentences.find(
+    (sentence, i) => sentence.length > LONGEST_SENTENCE || i >= MOST_SENTENCES,
+  );
   if (overlong) return { sentence: overlong.slice(0, 200), damage: ['garbled'] };
   const drafts = sentences.map((source): Draft => ({
     source,
