@@ -40,3 +40,10 @@ export async function arriveSignedIn(page: Page, serverUrl: string, arrival: Arr
   await page.goto(origin + path);
   return { token: session.token, user: session.user };
 }
+
+/** Fills in the Welcome screen's form, in English, and sends it. */
+export async function signInByForm(page: Page, email = 'reader@example.org', password = PASSWORD) {
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Password').fill(password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+}

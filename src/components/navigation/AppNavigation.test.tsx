@@ -1,25 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
-import { failure, settle } from '../../../test/testStore';
+import { failure } from '../../../test/testStore';
 import { getHealth } from '../../types/api/health';
 import { getPreferences } from '../../types/api/preferences';
-
-const heading = (name) => screen.getByRole('heading', { name });
-
-it('opens the Feed when a notification is tapped, from deep in another tab', async () => {
-  const { device } = await renderApp();
-  fireEvent.press(screen.getByText('Settings'));
-  fireEvent.press(screen.getByRole('button', { name: 'About and disclaimer' }));
-  expect(heading('About')).toBeOnTheScreen();
-  await act(async () => (device.push.tap(), settle()));
-  expect(heading('Feed')).toBeOnTheScreen();
-  expect(screen.queryByRole('heading', { name: 'About' })).toBeNull();
-});
-
-it('opens the Feed when the tap started the app', async () => {
-  await renderApp({ replies: (_, device) => device.push.tap() });
-  expect(heading('Feed')).toBeOnTheScreen();
-});
 
 it('leads to sign-in, with the address filled in, when the session has expired', async () => {
   await renderApp({

@@ -43,6 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 strong={selected}
                 color={color}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.3}
               >
                 {t(`tabs.${name}`)}

@@ -58,7 +58,7 @@ const useStyles = makeStyles((colors) => ({
   },
   notice: { backgroundColor: colors.noticeGround },
   info: { backgroundColor: colors.tint },
-  danger: { backgroundColor: colors.noticeGround },
+  danger: { borderWidth: 1, borderColor: colors.danger, backgroundColor: colors.raised },
   inset: { paddingHorizontal: 12, borderRadius: RADIUS },
   words: {
     flexGrow: 1,

@@ -24,6 +24,14 @@ export function RowLabel({ label, detail, color }: Props): ReactElement {
 }
 
 export const rowStyles = StyleSheet.create({
-  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
+  // The padding, taken back by the margin, keeps a focus ring clear of the words.
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 8,
+    marginHorizontal: -8,
+  },
   words: { flex: 1 },
 });

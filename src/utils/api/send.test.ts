@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { expect, it, onTestFinished } from 'vitest';
+import { signOut } from '../../types/api/accounts';
 import { getArticle } from '../../types/api/articles';
 import { getFeed } from '../../types/api/feed';
 import { getHealth } from '../../types/api/health';
@@ -40,6 +41,16 @@ it('sends the token, keeps an id inside its path, and sends an empty list', asyn
     ['/api/articles/..%2Faccount%3Fx', 'Bearer secret'],
     ['/api/feed?topicIds=&cursor=a%2Bb%26c', undefined],
   ]);
+});
+
+it('names no content type for a POST without a body', async () => {
+  const seen = [];
+  const server = await listen(({ headers }, response) => {
+    seen.push(headers['content-type']);
+    response.end();
+  });
+  await send(signOut, {}, { server });
+  expect(seen).toEqual([undefined]);
 });
 
 it.each([

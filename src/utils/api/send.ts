@@ -37,7 +37,11 @@ export function createSend(timeout = 15_000): Send {
         url: `${server}/api${pathOf(route, parts)}`,
         params: parts.query,
         data: parts.body,
-        headers: token ? { Authorization: `Bearer ${token}` } : {},
+        // False drops a header. Left alone, axios calls a POST without a body a form.
+        headers: {
+          Authorization: token ? `Bearer ${token}` : false,
+          'Content-Type': parts.body ? 'application/json' : false,
+        },
         signal,
         timeout,
         transitional: { clarifyTimeoutError: true },
