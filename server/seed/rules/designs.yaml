@@ -17,7 +17,8 @@ protocol:
   title: >
     study|trial|research|review protocol; protocol for|of a|an|the? ... $study|review|RCT|analysis|cohort|evaluation; ^ protocol .; ^ a protocol .;
     ^ protocol for|of a|an; ^ a protocol for|of a|an; rationale and study|trial? design|protocol|methods|methodology; design and rationale|methods|methodology|protocol;
-    rationale design; statistical analysis plan; ^ study|trial design .; protocol paper|update; protocol and rationale|design; design of a|the ... trial .
+    rationale design; statistical analysis plan; ^ study|trial design .; protocol paper|update; protocol and rationale|design; design of a|the ... trial .;
+    protocol for|of ... $study!; study|trial # protocol; ^ study? rationale ... design; ^ design and? of the ... study! .; ^ $study ... protocol .
   abstract: >
     $people will be ... randomized|randomly|recruited|enrolled|allocated|assigned|included|followed; we will recruit|enrol|enroll|conduct|randomize|include|search;
     primary outcome|endpoint|end measure|point? will be; ethics and dissemination; this|the study|trial? protocol describe|outline|present|detail;
@@ -26,33 +27,40 @@ protocol:
 guideline:
   types: Practice Guideline; Guideline; Consensus Development Conference; Consensus Development Conference, NIH; Consensus Statement
   title: >
-    consensus|position|scientific|policy statement|paper|document; consensus recommendation|guideline|guidance|criteria|definition|report;
-    expert|international|Delphi|national consensus; practice advisory|parameter; ^ clinical? practice? guideline for|on; guideline update|summary;
-    society|association|academy|organization|college|federation|European|international|national|ESO|EAN|AAN|ILAE|EANO|EFNS|ASA ... guideline|recommendation for|on;
-    ^ a? clinical? practice? guideline from|by|of; ^ recommendation for|from|of|on; recommendation statement; appropriate use recommendation|criteria;
-    ^ # guideline; ^ consensus on; evidence based guideline|recommendation; ^ a? clinical? practice? guideline .
+    consensus|position|scientific|policy statement; consensus paper|document|recommendation|guideline|guidance|criteria|definition|report|conference;
+    expert|international|national|European consensus; practice advisory|parameter; guideline update|summary; ^ guideline for|on|from|of;
+    clinical|practice|practical|management|treatment|national|international|revised|updated|based guideline for|on|from|by|of|management;
+    clinical|practice|treatment|national|international|based|consensus guideline .; clinical practice update;
+    $society ... guideline|guidance for|on; $society ... guideline .; $society ... recommendation for|on; ^ # ... guideline for|on;
+    ^ recommendation for|from|of|on; expert|practical|practice|updated|based recommendation; recommendation statement; recommendation from|of|by ... $society;
+    appropriate use recommendation|criteria; consensus on; ^ $society ... recommendation .
   abstract: >
     this|these clinical? practice? guideline|statement; Delphi; consensus was reached|achieved; writing group|committee; task force;
     expert|consensus|multidisciplinary panel; panel of ... expert; recommendation were developed|formulated|graded|made; good practice statement|point
   unless: >
-    adherence|compliance|concordance|adherent|implementation|impact|validation|appraisal|quality|comparison|awareness|application|applying|evaluation|review|performance|analysis to|with|of ... guideline|recommendation|criteria|definition|statement for|on?
+    adherence|compliance|concordance|implementation|impact|validation|appraisal|quality|comparison|awareness|application|evaluation|review|performance|analysis|accuracy|effect|use|according to|with|of ... guideline|recommendation|criteria|definition|statement|consensus;
+    applying|implementing|using|following|after|before|no ... guideline|recommendation|criteria|consensus
 meta-analysis:
   types: Meta-Analysis; Network Meta-Analysis
   title: meta $analysis|analytic|regression; metaanalysis; metanalysis
   abstract: >
-    this|we|our ... meta $analysis; meta $analysis was|were; random|fixed effect meta|model; pooled prevalence|estimate|effect|odds|risk|sensitivity|proportion|incidence|mean|OR|RR
+    this|we|our ... meta $analysis; meta $analysis was|were; random|fixed effect meta|model; pooled prevalence|estimate|effect|odds|risk|sensitivity|proportion|incidence|mean|OR|RR;
+    I2|heterogeneity #; we pooled ... risk|odds|estimate|effect; standardized mean difference; RR|MD|SMD ... trial|study|participant
   unless: genome wide association? study? meta analysis; GWAS meta analysis; meta analysis of genome wide; without meta analysis
 systematic-review:
   types: Systematic Review; Scoping Review
   yieldsTo: protocol; meta-analysis
-  title: systematic ... review; scoping|umbrella|Cochrane literature? review; systematic overview
+  title: >
+    systematic ... review; scoping|umbrella|Cochrane literature? review; systematic overview;
+    systemic review
   abstract: >
     this|we|our ... systematic|scoping literature? review; systematically searched|reviewed; systematic literature? search; PRISMA; PROSPERO;
-    searched ... PubMed|MEDLINE|Embase|Cochrane; PubMed|MEDLINE|Embase|Cochrane ... searched; study|article met ... inclusion|eligibility; study|article|trial were included
+    searched ... PubMed|MEDLINE|Embase|Cochrane; PubMed|MEDLINE|Embase|Cochrane ... searched; study|article met ... inclusion|eligibility; study|article|trial were included;
+    selection criteria .; search method|strategy .; data sources .; database were|was searched; risk of bias; literature search
 trial-secondary-analysis:
   title: >
     post hoc; posthoc; secondary|subgroup|exploratory|prespecified|ancillary|mediation|pooled|integrated data? $analysis; subanalysis; substudy; sub study|analysis;
-    open label extension; extension $study|phase; $analysis of|from ... trial|RCT; insight|data|lesson|evidence from ... trial; term follow up of ... trial;
+    open label extension; extension $study|phase; $analysis of|from the|a|an|$few ... trial|RCT; insight|data|lesson|evidence from ... trial; term follow up of ... trial;
     ancillary study; economic evaluation ... trial; cost effectiveness|utility ... trial; alongside|within|nested ... trial
   abstract: >
     this|we|a|an ... post hoc $analysis|study of|from|using|included|evaluated|assessed|examined|aimed|used|we; this is|was? a? post hoc|posthoc;
@@ -62,29 +70,35 @@ trial-secondary-analysis:
 rct:
   types: Randomized Controlled Trial; Equivalence Trial; Pragmatic Clinical Trial
   yieldsTo: protocol; trial-secondary-analysis
-  title: randomized ... $study|comparison|pilot|experiment|investigation!; RCT!; placebo|sham controlled ... $study!; double blind ... $study!
+  title: randomized ... $study|comparison|pilot|experiment|investigation!; RCT!; placebo|sham controlled ... trial!; double blind ... trial!
   abstract: >
     $people ... randomized|randomly; were|was randomized; randomly assigned|allocated|divided; underwent randomization; we randomized;
-    this|we ... randomized ... $study; randomized ... double|single|open|placebo|sham|parallel|crossover|assessor; double blind ... randomized|placebo|crossover;
-    1 1 ratio; intention|intent to treat
+    this|we ... randomized ... $study!; a randomized ... $study! was; randomized ... double|single|open|placebo|sham|parallel|crossover|assessor; double blind ... randomized|placebo|crossover;
+    1 1 ratio; intention|intent to treat;
+    we ... assigned ... $people; randomization; random allocation|assignment|order; placebo|sham controlled; or matching|matched? placebo; randomized ... trial!; receive ... placebo
   unless: >
     non|not|quasi|mendelian randomized|randomization ... $study|comparison|pilot?; randomly selected|sampled|chosen|split|recruited;
-    $people ... randomly selected|sampled|chosen|split|recruited; emulating|emulation|emulated ... randomized ... trial
+    $people ... randomly selected|sampled|chosen|split|recruited; emulating|emulation|emulated ... randomized ... trial;
+    future|further|larger|previous|prior|recent|published|definitive|no|need|needed|warrant|warranted|supporting|support|lack ... randomized ... $study?; randomized ... is|are needed|warranted|required|lacking
 non-randomised-trial:
   types: >
     Controlled Clinical Trial; Clinical Trial; Adaptive Clinical Trial; Clinical Trial, Phase I; Clinical Trial, Phase II;
     Clinical Trial, Phase III; Clinical Trial, Phase IV
   yieldsTo: protocol; trial-secondary-analysis; rct
-  title: single arm ... $study; nonrandomized ... $study; non randomized ... $study; quasi experimental
-  abstract: single arm|group; open label; nonrandomized; non randomized; quasi experimental; dose escalation; first in human; uncontrolled $study|pilot
+  title: phase $phases ... $study!; open label ... $study!; first in human ... $study!; single arm ... $study; nonrandomized ... $study; non randomized ... $study; quasi experimental
+  abstract: >
+    single arm|group; open label; nonrandomized; non randomized; quasi experimental; dose escalation; first in human; uncontrolled $study|pilot;
+    this|we ... phase $phases; pilot|feasibility $study!; pre and? post intervention|treatment
 case-report:
   types: Case Reports
   title: >
-    case report|series; ^ a|an ... case of|with; report of a|one|$few ... case|patient|family; ^ $few case of; ^ a case study .; illustrative case;
-    year|month old ... $person; teaching video? neuroimage; clinical reasoning .; pearls oy; case illustration|presentation; a case based
+    case report|series; ^ a|an|first rare|unusual|atypical|unique|fatal|new|novel|challenging|rare? case of|with; $few rare? case of|with; in a|an ... $person! with; report of a|one|$few ... case|patient|family; ^ $few case of; ^ a case study .; illustrative case;
+    year|month old ... $person; teaching video? neuroimage; clinical reasoning .; pearls oy; case illustration|presentation; a case based;
+    in a|an ... $person! .
   abstract: >
     year|month|day|week old ... $person; we here|herein? $report ... case|patient|woman|man|boy|girl|sibling; case presentation|report|description|summary;
-    this case; in his|her; he|she was|had|presented|developed|underwent; our patient
+    this case; in his|her; he|she was|had|presented|developed|underwent; our patient;
+    $count year old; we $report a|an|$few ... with|who; the patient! was|had|presented|developed|underwent; proband!; first reported? case
 narrative-review:
   types: Review
   yieldsTo: protocol; guideline; meta-analysis; systematic-review; case-report
@@ -96,7 +110,7 @@ narrative-review:
     this article|paper review|discuss|summarize|provide|highlight; is|are reviewed|discussed|summarized; recent advance|progress|development
   unless: retrospective ... review; chart|record review
 preclinical:
-  title: $animals
+  title: $animals; in vitro
   abstract: $animals; in vitro|vivo; cell line|culture; cultured; knockout; transgenic; organoid; iPSC; Wistar; Sprague; C57BL
   headings: Disease Models, Animal; Drug Evaluation, Preclinical; In Vitro Techniques; Cells, Cultured
 diagnostic-accuracy:

@@ -22,14 +22,18 @@ movement:
     dystonia:
       phrases: dystonia; dystonic; blepharospasm; spasmodic torticollis|dysphonia; writer cramp; Meige
     huntington-chorea:
-      phrases: Huntington; huntingtin; chorea; mHTT; hemichorea; hemiballism|hemiballismus; neuroacanthocytosis
-      hints: polyglutamine; polyQ; HTT
+      phrases: Huntington; chorea; mHTT; hemichorea; hemiballism|hemiballismus; neuroacanthocytosis
+      hints: >
+        polyglutamine; polyQ; HTT;
+        huntingtin; CAG repeat
       abbreviations: HD
     ataxia:
       phrases: >
-        ataxia; spinocerebellar; Friedreich; Machado Joseph; frataxin; FXTAS; ARSACS; DRPLA; dentatorubral;
+        ataxia; spinocerebellar; Friedreich; Machado Joseph; FXTAS; ARSACS; 
         SCA1|SCA2|SCA3|SCA6|SCA7|SCA8|SCA10|SCA12|SCA17|SCA27B|SCA31|SCA36; omaveloxolone
-      hints: ataxic; ataxin; ATXN1|ATXN2|ATXN3|ATXN7; RFC1; cerebellar degeneration|atrophy
+      hints: >
+        ataxic; ataxin; ATXN1|ATXN2|ATXN3|ATXN7; RFC1; cerebellar degeneration|atrophy;
+        frataxin; DRPLA; dentatorubral; dentatorubropallidoluysian; FGF14; Purkinje
       abbreviations: CANVAS
     tics:
       phrases: Tourette; tic disorder|severity; motor|vocal|phonic tic
@@ -42,11 +46,15 @@ dementia:
   journalFields: dementia and cognition
   phrases: >
     dementia; demented; cognitive|neurocognitive impairment|decline|dysfunction|disorder; tauopathy; amnesia; Korsakoff;
-    memory clinic|impairment|disorder|loss; Creutzfeldt; corticobasal degeneration; limbic predominant age related
+    memory clinic|impairment|disorder|loss; Creutzfeldt; corticobasal degeneration; limbic predominant age related;
+    AIDS|HIV 1? encephalopathy
   hints: >
     cognitive deficit|function|performance|symptom|complaint|outcome|aging|ageing|frailty|reserve|screening|status|impaired; cognitively;
-    memory deficit|decline|dysfunction; cognition; brain fog; tau; MMSE; MoCA; neuropsychological; neurocognitive
-  unless: AD HIES; amyloid cardiomyopathy|neuropathy|polyneuropathy
+    memory deficit|decline|dysfunction; cognition; brain fog; tau; MMSE; MoCA; neuropsychological; neurocognitive;
+    cognitive; memory; argyrophilic grain
+  unless: >
+    AD HIES; amyloid cardiomyopathy|neuropathy|polyneuropathy;
+    cognitive behavior|behavioral|therapy|processing|load|interview; memory T|B|cell|CD4|CD8; shape|immune|immunological memory; serum amyloid
   subspecialties:
     alzheimers-disease:
       phrases: >
@@ -54,7 +62,8 @@ dementia:
         amyloid related imaging; anti amyloid; antiamyloid; 5xFAD; APP PS1; 3xTg
       hints: >
         amyloid beta|β|plaque|precursor|pathology|deposition; beta|β amyloid; Abeta; Aβ; Aβ42; neurofibrillary; presenilin;
-        PSEN1; donepezil; memantine; APOE; APOE4; cholinesterase inhibitor
+        PSEN1; donepezil; memantine; APOE; APOE4; cholinesterase inhibitor;
+        amyloid; APP; BACE1; secretase; TREM2; Aβ40; Abeta42; senile plaque
       abbreviations: AD
     mild-cognitive-impairment:
       phrases: mild cognitive impairment; subjective cognitive|memory decline|complaint|impairment; aMCI
@@ -85,12 +94,14 @@ neuromuscular:
   unless: >
     optic|auditory|autonomic neuropathy; neuromuscular block|blockade|blocking|electrical|training|control|fatigue;
     atrial myopathy; trigeminal|postherpetic|herpetic|glossopharyngeal neuralgia; ALS inhibitor|inhibiting|herbicide;
-    BLS and? ALS; ALS provider|ambulance|training|course|algorithm|unit|crew; alpha|α SMA
+    BLS and? ALS; ALS provider|ambulance|training|course|algorithm|unit|crew; alpha|α SMA;
+    optic|vestibular neuritis
   subspecialties:
     motor-neuron-disease:
       phrases: >
         amyotrophic|primary lateral sclerosis; motor neuron|neurone disease|disorder; motoneuron disease; ALSFRS; tofersen;
-        bulbar muscular atrophy; Kennedy disease; progressive muscular atrophy; with ALS; C9ALS; ALS FTD; FTD ALS; Hirayama
+        bulbar muscular atrophy; Kennedy disease; progressive muscular atrophy; with ALS; C9ALS; ALS FTD; FTD ALS; Hirayama;
+        spinobulbar
       hints: motor neuron|neurone; riluzole; C9orf72; TDP 43; SOD1
       abbreviations: ALS; MND; SBMA
     spinal-muscular-atrophy:
@@ -118,10 +129,12 @@ neuromuscular:
       hints: brachial plexus
     muscular-dystrophies:
       phrases: >
-        muscular|myotonic dystrophy; Duchenne; dystrophinopathy; facioscapulohumeral; FSHD; LGMD; Pompe; myotonia; McArdle;
+        muscular|myotonic dystrophy; Duchenne; dystrophinopathy; facioscapulohumeral; FSHD; LGMD; Pompe; myotonia; 
         dysferlinopathy; periodic paralysis; oculopharyngodistal; mdx;
         congenital|distal|nemaline|myofibrillar|metabolic|mitochondrial|centronuclear|myotubular|GNE|hereditary myopathy
-      hints: dystrophin; DMPK
+      hints: >
+        dystrophin; DMPK;
+        McArdle; DM2; CUG repeat
       abbreviations: DMD; DM1
     myositis:
       phrases: myositis; dermatomyositis; polymyositis; inflammatory|necrotizing myopathy; antisynthetase

@@ -2,8 +2,11 @@ ms-neuroimmunology:
   journalFields: multiple sclerosis and neuroimmunology
   phrases: >
     neuroimmunology; neuroimmunological; demyelinating disease|disorder|syndrome|event; optic neuritis; Guillain Barre; CIDP;
-    myasthenia gravis; Lambert Eaton; inflammatory demyelinating; autoimmune neurological|neurologic|neurology|nodopathy|neuropathy
-  hints: demyelination; demyelinating; remyelination; oligoclonal; cuprizone; neuronal|neural antibody|autoantibody
+    myasthenia gravis; Lambert Eaton; inflammatory demyelinating; autoimmune neurological|neurologic|neurology|nodopathy|neuropathy;
+    Bickerstaff; Miller Fisher; CNS autoimmunity|autoimmune
+  hints: >
+    demyelination; demyelinating; remyelination; oligoclonal; cuprizone; neuronal|neural antibody|autoantibody;
+    ganglioside antibody; neuroinflammatory disease|disorder
   unless: >
     LC|GC|HPLC|UPLC|UHPLC|ICP|ESI|TOF|MALDI|CE|tandem|MS MS; MS MS|spectra|analysis|based|Excel|Word|Access; # MS
   subspecialties:
@@ -39,9 +42,11 @@ ms-neuroimmunology:
 neuro-infectious:
   journalFields: neuro-infectious disease
   phrases: >
-    neuroinfection; neuroinfectious; CNS|intracranial|brain|system infection; neurocysticercosis; cerebral malaria;
-    encephalitis; meningoencephalitis; tetanus; botulism; rabies; trypanosomiasis ... neurological|brain|sleep
-  hints: neurotropic; neuroinvasive; neuroinvasion; Zika; encephalomyelitis; myelitis; leprosy
+    neuroinfection; neuroinfectious; CNS|intracranial|brain|system infection; 
+    encephalitis; meningoencephalitis; tetanus; botulism; rabies;
+  hints: >
+    neurotropic; neuroinvasive; neuroinvasion; Zika; encephalomyelitis; myelitis; leprosy;
+    epidural abscess; neuro COVID; neurocovid; brain|CNS|neurological|encephalopathy ... HIV|AIDS; HIV|AIDS ... brain|CNS|neurological|neurologic|encephalopathy
   unless: >
     autoimmune|limbic|paraneoplastic|NMDAR|LGI1|CASPR2|antibody|receptor|mediated|Rasmussen|Bickerstaff|seronegative encephalitis;
     anti|antibody ... encephalitis; myalgic|autoimmune|allergic|disseminated encephalomyelitis; transverse myelitis; prion like;
@@ -49,7 +54,7 @@ neuro-infectious:
   subspecialties:
     meningitis:
       phrases: >
-        meningitis; $brain|epidural abscess; neuroborreliosis; neurosyphilis; ventriculitis; subdural empyema; tuberculoma;
+        meningitis; $brain abscess; neuroborreliosis; neurosyphilis; ventriculitis; subdural empyema; tuberculoma;
         neurobrucellosis; neurolisteriosis; CNS|system tuberculosis
     viral-encephalitis:
       phrases: >
@@ -59,26 +64,31 @@ neuro-infectious:
     hiv-opportunistic:
       phrases: >
         progressive multifocal leukoencephalopathy; HIV 1? associated neurocognitive|dementia; neuroHIV; neuroAIDS;
-        cryptococcal meningitis|meningoencephalitis; cerebral toxoplasmosis|aspergillosis
+        cryptococcal meningitis|meningoencephalitis; cerebral toxoplasmosis|aspergillosis;
+        AIDS|HIV 1? dementia|encephalopathy|encephalitis
       hints: JC virus|polyomavirus
       within: HIV
       abbreviations: PML
     prion-disease:
       phrases: prion disease|disorder|infection|strain; Creutzfeldt; sCJD; CJD; Gerstmann Straussler; fatal familial insomnia; spongiform
-      hints: prion; PRNP
-    neuro-covid:
+      hints: >
+        prion; PRNP;
+        PrP; PrPSc; PrPC; Creutzfeld; RT QuIC
+    parasitic-infections:
       phrases: >
-        neuro COVID|PASC; neurocovid; neurological|neurologic|neuropathology|neuroinvasion|encephalopathy ... COVID|SARS;
-        COVID|SARS ... neurological|neurologic|neuropathology|neuroinvasion|encephalopathy
-      within: COVID; SARS CoV
+        neurocysticercosis; cerebral malaria|toxoplasmosis|schistosomiasis; neuroschistosomiasis; sleeping sickness;
+        amoebic|amebic encephalitis|meningoencephalitis; eosinophilic meningitis
 
 neuro-oncology:
   journalFields: neuro-oncology
   phrases: >
     neuro oncology|oncological|oncologic; neurooncology; $brain $tumour; nervous system $tumour; spinal cord $tumour;
     intramedullary|intradural|pineal|glioneuronal|neuroepithelial|fossa $tumour; ependymoma; hemangioblastoma; ganglioglioma;
-    intracranial germinoma|germ
-  hints: temozolomide; awake craniotomy; stereotactic radiosurgery; IDH mutant|wildtype; MGMT; gross total resection
+    intracranial germinoma|germ;
+    subependymoma; gangliocytoma; neurocytoma; choroid plexus papilloma|carcinoma|tumour; pineoblastoma; embryonal tumour with
+  hints: >
+    temozolomide; awake craniotomy; stereotactic radiosurgery; IDH mutant|wildtype; MGMT; gross total resection;
+    tumour ... brain|intracranial|cerebral|craniotomy; cranial irradiation|radiotherapy
   unless: Morton neuroma; brain tumour necrosis
   subspecialties:
     glioma:

@@ -2,7 +2,9 @@ epilepsy:
   journalFields: epilepsy
   phrases: >
     epilepsy; epileptic; epileptogenesis; epileptogenic; epileptiform; seizure; epilepsia; ictal; postictal; ictogenesis
-  hints: convulsion; convulsive; interictal; kindling; pentylenetetrazole|pentylenetetrazol; pilocarpine; kainic; ILAE; hippocampal sclerosis; cortical dysplasia
+  hints: >
+    convulsion; convulsive; interictal; kindling; pentylenetetrazole|pentylenetetrazol; pilocarpine; kainic; ILAE; hippocampal sclerosis; cortical dysplasia;
+    DRPLA; dentatorubral; dentatorubropallidoluysian; FAME|BAFME; cortical myoclonic tremor
   abbreviations: TLE; JME
   unless: drug|police|customs|cocaine|heroin|fentanyl|asset seizure; seizure of drug|power|asset|illicit
   subspecialties:
@@ -64,8 +66,12 @@ headache:
 sleep:
   journalFields: sleep
   phrases: sleep; polysomnography; polysomnographic
-  hints: sleepiness; actigraphy; circadian; NREM; somnolence; dream; chronotype; wakefulness; nap; napping
-  unless: sleep deprived EEG
+  hints: >
+    sleepiness; actigraphy; circadian; NREM; somnolence; dream; chronotype; wakefulness; nap; napping;
+    sleeping; bruxism; hypnotic; melatonin
+  unless: >
+    sleep deprived EEG;
+    sleeping sickness|beauty
   subspecialties:
     narcolepsy:
       phrases: narcolepsy; narcoleptic; cataplexy; hypersomnia; hypersomnolence; Kleine Levin; excessive daytime sleepiness
@@ -75,7 +81,9 @@ sleep:
       phrases: restless leg; Willis Ekbom; periodic limb|leg movement
       abbreviations: RLS
     sleep-apnoea:
-      phrases: sleep apnea; sleep disordered breathing; apnea hypopnea; OSAS; OSAHS
+      phrases: >
+        sleep apnea; sleep disordered breathing; apnea hypopnea; OSAS; OSAHS;
+        central|obesity hypoventilation; Ondine
       within: CPAP; positive airway pressure
       abbreviations: OSA
     insomnia:

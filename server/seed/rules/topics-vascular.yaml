@@ -5,16 +5,19 @@ stroke:
     $brain infarct|infarction|ischemia; ischemic brain injury|damage; cerebral artery occlusion;
     MCAO; tMCAO; cerebral ischemic; intracranial hemorrhage; large|medium vessel occlusion;
     basilar|vertebrobasilar artery? occlusion|insufficiency; pontine|thalamic|medullary infarct|infarction;
-    cerebral vasoconstriction; spinal cord infarction|ischemia; cerebral embolism|vasculopathy|arteriopathy
+    cerebral vasoconstriction; spinal cord infarction|ischemia; cerebral embolism|vasculopathy|arteriopathy;
+    Binswanger; vascular dementia; multi infarct; cerebral arterial|artery? gas|air embolism; cerebral arteriosclerosis|atherosclerosis
   hints: >
     cerebrovascular; NIHSS; Rankin; penumbra; oxygen glucose deprivation; infarct volume|size|core;
     carotid; cerebral artery|arteries; hemorrhagic transformation; neurointerventional;
-    retinal artery occlusion
+    retinal artery occlusion;
+    cerebral|chronic hypoperfusion; superficial siderosis; vascular cognitive; oral anticoagulant|anticoagulation; thrombectomy
   abbreviations: AIS; CVA; LVO
   unless: >
     stroke volume|work|index; heat|sun|swim|swimming|pen|brush|power|two|four|crawl|tennis stroke;
     stroke like; Stroke Scale; Disorders and Stroke; stroke of genius|luck;
-    traumatic intracranial|intracerebral|subarachnoid hemorrhage; hypoxic ischemic brain injury|damage
+    traumatic intracranial|intracerebral|subarachnoid hemorrhage; hypoxic ischemic brain injury|damage;
+    CAG CAA; CAA CAG|interruption|repeat|codon
   subspecialties:
     acute-reperfusion:
       within: >
@@ -104,7 +107,9 @@ neurocritical:
 neurotrauma:
   journalFields: neurotrauma
   phrases: neurotrauma; peripheral? nerve injury; brachial plexus injury|avulsion; skull fracture
-  hints: brain injury; nerve regeneration|repair|transection|crush; Glasgow Coma|Outcome
+  hints: >
+    brain injury; nerve regeneration|repair|transection|crush; Glasgow Coma|Outcome;
+    brain damage; spinal cord regeneration|repair
   unless: >
     ischemic|hypoxic|anoxic|early|neonatal|perinatal|preterm|reperfusion|induced brain injury;
     spared nerve injury

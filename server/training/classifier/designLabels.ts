@@ -1,18 +1,18 @@
 import type { CorpusRecord } from './corpus';
 
-export const NONE = 'none';
-const OBSERVATIONAL = ['diagnostic-accuracy', 'case-control', 'cohort', 'cross-sectional'];
-const UNTYPED = [...OBSERVATIONAL, 'non-randomised-trial', NONE];
+/** None of a model's outputs. */
+export const OTHER = 'other';
 
 const BY_STUDY_TYPE: [RegExp, string[]][] = [
+  [/^Human-RCT-non-intervention/, ['rct', OTHER]],
   [/^Human-RCT/, ['rct']],
   [/^Human-systematic/, ['systematic-review', 'meta-analysis']],
   [/^Non-systematic/, ['narrative-review', 'guideline']],
   [/case-report$/, ['case-report']],
   [/protocol$/, ['protocol']],
   [/^(Animal|In-vitro)/, ['preclinical']],
-  [/^Human-non-RCT/, ['non-randomised-trial', 'cohort', 'case-control']],
-  [/^Remaining/, [...OBSERVATIONAL, NONE]],
+  [/^Human-non-RCT/, ['non-randomised-trial', OTHER]],
+  [/^Remaining/, [OTHER]],
 ];
 
 const BY_TYPE: [RegExp, string[]][] = [
@@ -30,46 +30,54 @@ const BY_TYPE: [RegExp, string[]][] = [
 const BY_HEADING: [RegExp, string][] = [
   [/^(Sensitivity and Specificity|ROC Curve)$/, 'diagnostic-accuracy'],
   [/^Case-Control Studies$/, 'case-control'],
-  [/^(Cohort|Longitudinal|Follow-Up) Studies$/, 'cohort'],
+  [/^(Cohort|Longitudinal|Follow-Up|Prospective|Retrospective) Studies$/, 'cohort'],
   [/^Cross-Sectional Studies$/, 'cross-sectional'],
 ];
 
-function byHeadings({ mesh, abstract }: CorpusRecord): string[] {
-  const has = (pattern: RegExp): boolean => mesh.some(({ name }) => pattern.test(name));
-  if (has(/^Animals$/) && !has(/^Humans$/)) return ['preclinical'];
-  const designs = BY_HEADING.flatMap(([pattern, id]) => (has(pattern) ? id : []));
-  const followed = has(/^(Pro|Retro)spective Studies$/);
-  if (designs.length > 0)
-    return followed && !designs.includes('cohort') && designs[0] === 'diagnostic-accuracy'
-      ? [...designs, 'cohort']
-      : designs;
-  if (followed) return ['cohort', 'non-randomised-trial'];
-  if (abstract.length === 0) return [];
-  const laboratory = has(
-    /^(Mice|Rats|Disease Models, Animal|Cells, Cultured|Cell Line.*|HEK293 Cells|HeLa Cells|Induced Pluripotent Stem Cells)$/,
-  );
-  if (has(/^(Infant|Child|Adolescent|Adult|Middle Aged|Aged)$/))
-    return laboratory ? [...UNTYPED, 'preclinical'] : UNTYPED;
-  return laboratory ? ['preclinical'] : [...UNTYPED, 'preclinical'];
+const AGE_GROUP = /^(Infant|Child|Adolescent|Adult|Middle Aged|Aged)$/;
+const LABORATORY =
+  /^(Mice|Rats|Disease Models, Animal|Cells, Cultured|Cell Line.*|HEK293 Cells|HeLa Cells|Induced Pluripotent Stem Cells)$/;
+
+const has = ({ mesh }: CorpusRecord, heading: RegExp): boolean =>
+  mesh.some(({ name }) => heading.test(name));
+
+const observed = (record: CorpusRecord): string[] =>
+  BY_HEADING.flatMap(([heading, id]) => (has(record, heading) ? id : []));
+
+function byHeadings(record: CorpusRecord): string[] {
+  if (has(record, /^Animals$/) && !has(record, /^Humans$/)) return ['preclinical'];
+  if (record.mesh.length === 0 || record.abstract.length === 0) return [];
+  const people = has(record, AGE_GROUP) || observed(record).length > 0;
+  if (has(record, LABORATORY)) return people ? ['preclinical', OTHER] : ['preclinical'];
+  return people ? [OTHER] : [OTHER, 'preclinical'];
 }
 
 /** The designs of which a record's is one, by its label or NLM's indexing; empty when unknown. */
 export function designLabels(record: CorpusRecord): string[] {
-  const { studyType, publicationTypes, mesh, title } = record;
-  if (studyType) return BY_STUDY_TYPE.find(([pattern]) => pattern.test(studyType))?.[1] ?? [];
-  if (mesh.length === 0) return [];
-  const typed = BY_TYPE.find(([pattern]) =>
-    publicationTypes.some(({ name }) => pattern.test(name)),
-  )?.[1];
-  // NLM's protocol type dates from 2019, and its systematic review type is missing from many.
+  const { studyType, publicationTypes, title } = record;
+  if (studyType) return BY_STUDY_TYPE.find(([label]) => label.test(studyType))?.[1] ?? [];
+  const typed = BY_TYPE.find(([type]) => publicationTypes.some(({ name }) => type.test(name)))?.[1];
+  const [first = OTHER] = typed ?? [];
+  // NLM's types are missing from many records whose title leaves no doubt, the older ones above all.
+  if (/\bprotocol\b|rationale and design|design and rationale/i.test(title) && first !== 'protocol')
+    return [];
   if (
-    /\bprotocol\b|rationale and design|design and rationale/i.test(title) &&
-    typed?.[0] !== 'protocol'
+    /systematic|scoping|meta-?analys|guideline|consensus|recommendations/i.test(title) &&
+    [OTHER, 'narrative-review'].includes(first)
   )
     return [];
-  if (/systematic|meta-?analys/i.test(title) && (!typed || typed[0] === 'narrative-review'))
-    return [];
-  if (typed?.[0] === 'non-randomised-trial' && record.pubDate < '2010')
-    return ['non-randomised-trial', 'rct', 'cohort'];
+  if (first === 'non-randomised-trial' && record.pubDate < '2010') return [first, 'rct', OTHER];
   return typed ?? byHeadings(record);
+}
+
+/** Among records of no other design: by NLM's headings, and none where no people were studied. */
+export function observationLabels(record: CorpusRecord): string[] {
+  if (record.studyType || !designLabels(record).includes(OTHER)) return [];
+  const designs = observed(record);
+  // Case-control and cross-sectional studies are also indexed as prospective or retrospective.
+  const stated = has(record, /^(Cohort|Longitudinal|Follow-Up) Studies$/)
+    ? designs
+    : designs.filter((id) => id !== 'cohort');
+  if (designs.length > 0) return stated.length > 0 ? stated : designs;
+  return has(record, AGE_GROUP) ? [] : [OTHER];
 }

@@ -30,29 +30,34 @@ interface Row extends Omit<Example, 'features'> {
   values: Float32Array;
 }
 
-function valuesOf({ features }: Example): Map<number, number> {
-  const values = new Map<number, number>();
+/** Each feature once, with the value of the first group that lists it, as the model reads them. */
+function eachFeature({ features }: Example, visit: (id: number, value: number) => void): void {
+  const seen = new Set<number>();
   for (const { ids, value } of features)
-    for (const id of ids) if (!values.has(id)) values.set(id, value);
-  return values;
+    for (const id of ids) if (seen.size < seen.add(id).size) visit(id, value);
 }
 
 function toRows(examples: Example[], leastExamples: number): { ids: number[]; rows: Row[] } {
-  const counts = new Map<number, number>();
-  for (const example of examples)
-    for (const id of valuesOf(example).keys()) counts.set(id, (counts.get(id) ?? 0) + 1);
-  const ids = [...counts].flatMap(([id, count]) => (count >= leastExamples ? id : []));
-  const placeOf = new Map(ids.map((id, place) => [id, place]));
+  // Millions of word pairs occur once; a table of counts by hash spares a map of them.
+  const counts = new Uint8ClampedArray(2 ** 26);
+  for (const example of examples) eachFeature(example, (id) => (counts[id >>> 4]! += 1));
+  const placeOf = new Map<number, number>();
   const rows = examples.map((example) => {
-    const known = [...valuesOf(example)].filter(([id]) => placeOf.has(id));
+    const [places, values]: [number[], number[]] = [[], []];
+    eachFeature(example, (id, value) => {
+      if (counts[id >>> 4]! < leastExamples) return;
+      if (!placeOf.has(id)) placeOf.set(id, placeOf.size);
+      places.push(placeOf.get(id)!);
+      values.push(value);
+    });
     return {
       allowed: example.allowed,
       weight: example.weight,
-      places: new Int32Array(known.map(([id]) => placeOf.get(id) as number)),
-      values: new Float32Array(known.map(([, value]) => value)),
+      places: new Int32Array(places),
+      values: new Float32Array(values),
     };
   });
-  return { ids, rows };
+  return { ids: [...placeOf.keys()], rows };
 }
 
 function descend(
@@ -63,31 +68,32 @@ function descend(
   const weights = new Float32Array(size * outputs);
   const mean = new Float32Array(size * outputs);
   const averaged = Math.ceil(epochs / 2);
+  const [starts, values] = [new Int32Array(size), new Float32Array(size)];
   let random = 1;
   for (let epoch = 0; epoch < epochs; epoch += 1) {
     const order = rows
       .map((row, at) => ({ row, key: mix(mix(epoch, at), at) }))
       .sort((one, other) => one.key - other.key);
     for (const { row } of order) {
-      const values = row.values.map((value) => {
-        random = (Math.imul(random, 1664525) + 1013904223) >>> 0;
-        return random < dropout * 2 ** 32 ? 0 : value / (1 - dropout);
-      });
       const scores = new Array<number>(outputs).fill(0);
-      row.places.forEach((place, at) => {
-        const value = values[at]!;
-        if (value !== 0)
-          for (let output = 0; output < outputs; output += 1)
-            scores[output]! += weights[place * outputs + output]! * value;
-      });
+      let shown = 0;
+      for (let at = 0; at < row.places.length; at += 1) {
+        random = (Math.imul(random, 1664525) + 1013904223) | 0;
+        if (random >>> 16 < dropout * 2 ** 16) continue;
+        const start = (starts[shown] = row.places[at]! * outputs);
+        const value = (values[shown] = row.values[at]! / (1 - dropout));
+        for (let output = 0; output < outputs; output += 1)
+          scores[output]! += weights[start + output]! * value;
+        shown += 1;
+      }
       const chance = chances(scores);
       const right = row.allowed.reduce((sum, output) => sum + chance[output]!, 1e-12);
       const step = (rate * row.weight) / Math.sqrt(1 + epoch);
       for (let output = 0; output < outputs; output += 1) {
         const pull = (row.allowed.includes(output) ? chance[output]! / right : 0) - chance[output]!;
         if (Math.abs(pull) < 1e-3) continue;
-        for (let at = 0; at < values.length; at += 1)
-          weights[row.places[at]! * outputs + output]! += step * pull * values[at]!;
+        for (let at = 0; at < shown; at += 1)
+          weights[starts[at]! + output]! += step * pull * values[at]!;
       }
     }
     if (epoch >= epochs - averaged)

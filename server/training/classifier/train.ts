@@ -1,14 +1,14 @@
 // npx tsx server/training/classifier/train.ts
 import { writeFileSync } from 'node:fs';
 import { encodeWeights } from '../../src/pipeline/classify/models/linearModel';
-import { modelFile } from '../../src/pipeline/classify/models/seedModels';
+import { MODEL_NAMES, modelFile } from '../../src/pipeline/classify/models/seedModels';
 import { describeError } from '../../src/runtime/describeError';
 import { trainingRecords } from './corpus';
 import { trainModel } from './trainModels';
 
 async function train(): Promise<void> {
   const records = await trainingRecords();
-  for (const name of ['topic', 'design', 'relevance'] as const) {
+  for (const name of MODEL_NAMES) {
     const weights = trainModel(name, records);
     const file = encodeWeights(weights);
     writeFileSync(modelFile(name), file);

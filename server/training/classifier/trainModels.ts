@@ -1,5 +1,9 @@
 import type { Weights } from '../../src/pipeline/classify/models/linearModel';
-import { MODEL_DESIGNS, type ModelName } from '../../src/pipeline/classify/models/seedModels';
+import {
+  MODEL_DESIGNS,
+  OBSERVATIONAL_DESIGNS,
+  type ModelName,
+} from '../../src/pipeline/classify/models/seedModels';
 import { textFeatures } from '../../src/pipeline/classify/models/textFeatures';
 import { topicFeatures } from '../../src/pipeline/classify/models/topicFeatures';
 import type { Reading } from '../../src/pipeline/classify/reading';
@@ -7,7 +11,7 @@ import { readRecord } from '../../src/pipeline/classify/readRecord';
 import { seedRules } from '../../src/pipeline/classify/rules/seedRules';
 import type { MeshHeading } from '../../src/pipeline/sourceRecord';
 import { readTable, type CorpusRecord } from './corpus';
-import { designLabels, NONE } from './designLabels';
+import { designLabels, observationLabels, OTHER } from './designLabels';
 import { fitSoftmax, type Example, type Settings } from './fitSoftmax';
 
 const P = (k: string, d: number): number => Number(process.env[k] ?? d);
@@ -27,6 +31,14 @@ const SETTINGS: Record<ModelName, Settings> = {
     dropout: P('DD', 0.3),
     leastExamples: 4,
     leastWeight: P('DW', 0.06),
+  },
+  observation: {
+    outputs: OBSERVATIONAL_DESIGNS.length,
+    epochs: 10,
+    rate: 0.05,
+    dropout: 0.3,
+    leastExamples: 4,
+    leastWeight: 0.04,
   },
   relevance: {
     outputs: 1,
@@ -57,12 +69,15 @@ const topicExamples: Examples = ({ mesh }, reading) => {
   }));
 };
 
-const designExamples: Examples = (record, reading) => {
-  const allowed = designLabels(record).map((id) => [...MODEL_DESIGNS, NONE].indexOf(id));
-  // StudyTypeTeller's labels were made by reading the abstract, and have fewer gaps than NLM's.
-  const weight = record.studyType ? P('STW', 3) : 1;
-  return allowed.length > 0 ? [{ features: textFeatures(reading), allowed, weight }] : [];
-};
+function labelled(outputs: string[], labelsOf: (record: CorpusRecord) => string[]): Examples {
+  return (record, reading) => {
+    const labels = labelsOf(record);
+    const allowed = labels.map((id) => [...outputs, OTHER].indexOf(id));
+    // StudyTypeTeller's labels have fewer gaps than NLM's, where a missing type proves little.
+    const weight = record.studyType ? P('STW', 2) : labels.includes(OTHER) ? P('OW', 0.6) : 1;
+    return allowed.length > 0 ? [{ features: textFeatures(reading), allowed, weight }] : [];
+  };
+}
 
 /** Right with a major heading of the nervous system; wrong with no such heading at all. */
 function relevanceExamples(): Examples {
@@ -79,8 +94,12 @@ function relevanceExamples(): Examples {
 
 /** Trains on the text alone. Every fourth record also counts as a bare title, as letters arrive. */
 export function trainModel(name: ModelName, records: CorpusRecord[]): Weights {
-  const examplesOf =
-    name === 'topic' ? topicExamples : name === 'design' ? designExamples : relevanceExamples();
+  const examplesOf = {
+    topic: topicExamples,
+    design: labelled(MODEL_DESIGNS, designLabels),
+    observation: labelled(OBSERVATIONAL_DESIGNS, observationLabels),
+    relevance: relevanceExamples(),
+  }[name];
   const { index } = seedRules();
   const examples = records.flatMap((record, at) => {
     const views = at % 4 === 0 ? [record, { ...record, abstract: [], keywords: [] }] : [record];

@@ -25,11 +25,7 @@ export function createClassifier(catalog: Catalog, models: Models = seedModels()
     const reading = readRecord(input, index, journal.neurology);
     const features = textFeatures(reading);
     const topics = chooseTopics(reading, input.mesh, rules, models.topic);
-    const design = chooseDesign(
-      input,
-      designFromText(reading, chances(models.design(features)), rules),
-      rules,
-    );
+    const design = chooseDesign(input, designFromText(reading, features, models, rules), rules);
     const phase = choosePhase(input, reading, design, rules);
     const relevance = judgeRelevance(
       reading,

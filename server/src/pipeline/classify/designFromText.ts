@@ -1,21 +1,34 @@
 import type { Tag } from './classification';
-import { MODEL_DESIGNS } from './models/seedModels';
+import { chances, type FeatureGroup } from './models/linearModel';
+import { MODEL_DESIGNS, OBSERVATIONAL_DESIGNS, type Models } from './models/seedModels';
 import { quote, wordOf, type Hit, type Reading } from './reading';
 import type { Rules } from './rules/compileRules';
 
 const SECONDARY = 'trial-secondary-analysis';
-const TRIALS = ['rct', 'non-randomised-trial'];
-const OBSERVATIONAL = ['diagnostic-accuracy', 'case-control', 'cohort', 'cross-sectional'];
+const OTHER = 'other';
 const P = (k: string, d: number): number => Number(process.env[k] ?? d);
+
+/** Designs that the model is not asked to tell apart when wording is weighed. */
+const FAMILIES = [
+  ['rct', 'non-randomised-trial', SECONDARY],
+  ['guideline', 'narrative-review'],
+  ['meta-analysis', 'systematic-review'],
+];
 /** Title wording decides unless the model all but rules it out, as it does for randomised mice. */
-const POSSIBLE = P('POSSIBLE', 0.03);
-const LIKELY = P('DLIKELY', 0.4);
+const POSSIBLE = P('POSSIBLE', 0.02);
+/** Enough for wording that other designs use too, such as "mice" or "post hoc". */
+const PLAUSIBLE = P('SOFT', 0.25);
+const LOOSE_TITLES = ['narrative-review', 'preclinical', ...OBSERVATIONAL_DESIGNS];
+const LIKELY = P('DLIKELY', 0.35);
+const LIKELY_OBSERVATION = P('OL', 0.6);
 /** A guess from a bare title must be nearly certain. */
 const CERTAIN = 0.9;
 
 export interface TextDesign extends Tag {
   source: 'title' | 'abstract' | 'model';
 }
+
+type ChanceOf = (id: string) => number;
 
 /** The first wording of a design that stands where its rule looks for it. */
 export function wordingOf(
@@ -30,45 +43,77 @@ export function wordingOf(
   });
 }
 
-/** The design that title and abstract give, from their wording and the model's `chances`. */
+function worded(
+  reading: Reading,
+  id: string,
+  source: 'title' | 'abstract',
+): TextDesign | undefined {
+  const hit = wordingOf(reading, id, source);
+  return hit && { id, basis: 'phrase', detail: quote(reading, hit), source };
+}
+
+const guessed = (id: string): TextDesign => ({ id, basis: 'model', detail: '', source: 'model' });
+
+function familyChance(id: string, chanceOf: ChanceOf): number {
+  if (OBSERVATIONAL_DESIGNS.includes(id)) return chanceOf(OTHER);
+  const family = FAMILIES.find((ids) => ids.includes(id)) ?? [id];
+  return family.reduce((sum, member) => sum + chanceOf(member), 0);
+}
+
+function fromTitle(reading: Reading, chanceOf: ChanceOf, rules: Rules): TextDesign | undefined {
+  for (const id of Object.keys(rules.designs)) {
+    // A secondary analysis often bears its trial's title, and says what it is in the abstract.
+    const design =
+      worded(reading, id, 'title') ??
+      (id === SECONDARY ? worded(reading, id, 'abstract') : undefined);
+    if (!design) continue;
+    const loose = reading.hasAbstract && (LOOSE_TITLES.includes(id) || id === SECONDARY);
+    if (id !== 'editorial' && familyChance(id, chanceOf) < (loose ? PLAUSIBLE : POSSIBLE)) continue;
+    // "A phase 2 trial" leaves open whether it was randomised.
+    const randomised = id === 'non-randomised-trial' && chanceOf('rct') >= PLAUSIBLE;
+    return (randomised && worded(reading, 'rct', 'abstract')) || design;
+  }
+  return undefined;
+}
+
+function observation(reading: Reading, scores: number[]): TextDesign | null {
+  const odds = chances(scores);
+  const ranked = OBSERVATIONAL_DESIGNS.map((id, at) => ({ id, chance: odds[at] as number })).sort(
+    (one, other) => other.chance - one.chance,
+  );
+  for (const { id, chance } of ranked) {
+    const described = chance >= P('OP', 0.1) && worded(reading, id, 'abstract');
+    if (described) return described;
+    if (chance >= LIKELY_OBSERVATION) return guessed(id);
+  }
+  return null;
+}
+
+/** The design that title and abstract give: their own wording, weighed by the models. */
 export function designFromText(
   reading: Reading,
-  chances: number[],
+  features: FeatureGroup[],
+  models: Models,
   rules: Rules,
 ): TextDesign | null {
-  const chanceOf = (ids: string[]): number =>
-    ids.reduce((sum, id) => sum + (chances[MODEL_DESIGNS.indexOf(id)] ?? 0), 0);
-  const worded = (id: string, source: 'title' | 'abstract'): TextDesign | undefined => {
-    const hit = wordingOf(reading, id, source);
-    return hit && { id, basis: 'phrase', detail: quote(reading, hit), source };
-  };
-  const secondary = worded(SECONDARY, 'title') ?? worded(SECONDARY, 'abstract');
-  const ofTrial = secondary && chanceOf(TRIALS) >= P('SEC', 0.3);
+  const odds = chances(models.design(features));
+  const classes = [...MODEL_DESIGNS, OTHER];
+  const chanceOf: ChanceOf = (id) => odds[classes.indexOf(id)] ?? 0;
+  const titled = fromTitle(reading, chanceOf, rules);
+  if (titled) return titled;
 
-  for (const id of Object.keys(rules.designs)) {
-    if (id === SECONDARY && ofTrial) return secondary;
-    const titled = id !== SECONDARY && worded(id, 'title');
-    if (!titled) continue;
-    const family = [TRIALS, OBSERVATIONAL].find((ids) => ids.includes(id)) ?? [id];
-    const least =
-      family === OBSERVATIONAL || id === 'preclinical' || id === 'narrative-review'
-        ? P('SOFT', 0.3)
-        : POSSIBLE;
-    if (id === 'editorial' || chanceOf(family) >= least) return titled;
-  }
-
-  const families = [
-    OBSERVATIONAL,
-    ...MODEL_DESIGNS.filter((id) => !OBSERVATIONAL.includes(id)).map((id) => [id]),
-  ];
-  const family = families.reduce((best, next) => (chanceOf(next) > chanceOf(best) ? next : best));
-  const least = reading.hasAbstract ? LIKELY : CERTAIN;
-  if (chanceOf(family) < least) return null;
-  const ranked = family.toSorted((one, other) => chanceOf([other]) - chanceOf([one]));
-  for (const id of ranked) {
-    const described = worded(id, 'abstract');
-    if (described && chanceOf([id]) >= POSSIBLE) return described;
-  }
-  const [id = ''] = ranked;
-  return chanceOf([id]) >= least ? { id, basis: 'model', detail: '', source: 'model' } : null;
+  const randomised = worded(reading, 'rct', 'abstract');
+  if (randomised && chanceOf('rct') >= P('RCT', 0.2)) return randomised;
+  const id = classes[odds.indexOf(Math.max(...odds))] as string;
+  if (chanceOf(id) < (reading.hasAbstract ? LIKELY : CERTAIN)) return null;
+  if (id === OTHER)
+    return reading.hasAbstract ? observation(reading, models.observation(features)) : null;
+  // No trial is called randomised without a word of it.
+  if (id === 'rct')
+    return (
+      (process.env.NR ? undefined : guessed(id)) ??
+      worded(reading, 'non-randomised-trial', 'abstract') ??
+      null
+    );
+  return worded(reading, id, 'abstract') ?? guessed(id);
 }

@@ -37,7 +37,7 @@ function definitions(words: Word[], hits: Hit[]): Map<number, Hit[]> {
 
 /**
  * Counts "MS" as what the record says it is. An abbreviation that the record leaves undefined
- * counts when the topic is named elsewhere, or else only if `vouched` for.
+ * counts when the topic is named elsewhere, or else only in a title, if `vouched` for.
  */
 export function resolveAbbreviations(words: Word[], hits: Hit[], vouched: boolean): Hit[] {
   const defined = definitions(words, hits);
@@ -48,7 +48,11 @@ export function resolveAbbreviations(words: Word[], hits: Hit[], vouched: boolea
   const resolved = hits.filter(({ rule, from }) => {
     if (rule.kind !== 'abbreviations') return true;
     const word = words[from] as Word;
-    return word.capitals && !defined.has(word.stem) && (vouched || named.has(rule.owner));
+    return (
+      word.capitals &&
+      !defined.has(word.stem) &&
+      (named.has(rule.owner) || (vouched && word.zone === 'title'))
+    );
   });
   if (defined.size === 0) return resolved;
   words.forEach((word, at) => {

@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import { packageFile } from '../../../runtime/packageFile';
 import { decodeWeights, linearModel, type LinearModel } from './linearModel';
 
-export type ModelName = 'topic' | 'design' | 'relevance';
+export const MODEL_NAMES = ['topic', 'design', 'observation', 'relevance'] as const;
+export type ModelName = (typeof MODEL_NAMES)[number];
 export type Models = Record<ModelName, LinearModel>;
 
 /** The design model's outputs, in order. It takes a trial's secondary analysis for the trial. */
@@ -16,6 +17,10 @@ export const MODEL_DESIGNS = [
   'case-report',
   'narrative-review',
   'preclinical',
+];
+
+/** The observation model's outputs. It is asked about records that are none of the above. */
+export const OBSERVATIONAL_DESIGNS = [
   'diagnostic-accuracy',
   'case-control',
   'cohort',
@@ -32,9 +37,5 @@ let models: Models | undefined;
 
 /** The trained models in `server/seed/models`, read once per process. */
 export function seedModels(): Models {
-  return (models ??= {
-    topic: load('topic'),
-    design: load('design'),
-    relevance: load('relevance'),
-  });
+  return (models ??= Object.fromEntries(MODEL_NAMES.map((name) => [name, load(name)])) as Models);
 }

@@ -1,17 +1,48 @@
 import { wordOf, type Reading } from '../reading';
-import { hashOf, mix } from '../text/splitWords';
+import { hashOf, mix, NUMBER_STEMS, splitWords, type Word } from '../text/splitWords';
 import type { FeatureGroup } from './linearModel';
 
-const [TITLE, BODY, OPENING, LENGTH, REPEATED, BARE] = [
-  'title',
-  'body',
-  'opening',
-  'length',
-  'repeated',
-  'bare',
-].map(hashOf) as [number, number, number, number, number, number];
+const TITLE = hashOf('title');
+const BODY = hashOf('body');
+const KEYWORDS = hashOf('keywords');
+const OPENING = hashOf('opening');
+const MOST_REPEATS = 4;
+const P = (k: string, d: number): number => Number(process.env[k] ?? d);
+const [VH, VP, VT, VB, VS] = [P('VH', 1), P('VP', 0.7), P('VT', 0.4), P('VB', 5), P('VS', 0.5)];
 
-/** What the design and relevance models see: words, word pairs and rule hits. No journal or date. */
+const stemsOf = (text: string): number[] => splitWords(text, 'body').map(({ stem }) => stem);
+
+/** A study is told in the past tense and in numbers, a review in the present and in general. */
+const STYLES = [
+  NUMBER_STEMS,
+  stemsOf('was were had showed did'),
+  stemsOf('is are has have been'),
+  stemsOf('may can should often might such'),
+  stemsOf('we our'),
+  stemsOf('he she his her'),
+];
+const STYLE_OF = new Map(STYLES.flatMap((stems, style) => stems.map((stem) => [stem, style])));
+
+function styleFeatures(words: Word[]): number[] {
+  const counts = STYLES.map(() => 0);
+  for (const { stem } of words) {
+    const style = STYLE_OF.get(stem);
+    if (style !== undefined) (counts[style] as number) += 1;
+  }
+  const levels = [
+    words.length / 32,
+    ...counts.map((count) => (200 * count) / (words.length + 20)),
+  ].map((amount) => Math.round(Math.log2(1 + amount)));
+  // Every level up to the one reached, so that neighbouring levels share their weights.
+  const ids: number[] = [];
+  levels.forEach((level, style) => {
+    ids.push(mix(OPENING + style, -1 - level));
+    for (let step = 1; step <= level; step += 1) ids.push(mix(OPENING + style, step));
+  });
+  return ids;
+}
+
+/** What the models of design and relevance see: words, word pairs and rule hits. No journal or date. */
 export function textFeatures(reading: Reading): FeatureGroup[] {
   const title: number[] = [];
   const body: number[] = [];
@@ -23,25 +54,23 @@ export function textFeatures(reading: Reading): FeatureGroup[] {
     else body.push(word, mix(before, word));
     before = word;
   }
-  const hits = [
-    reading.hasAbstract ? BODY : BARE,
-    mix(LENGTH, Math.round(Math.log2(1 + body.length))),
-  ];
+  const hits = [reading.hasAbstract ? BODY : TITLE];
   const phrases: number[] = [];
   const counts = new Map<number, number>();
   for (const cue of reading.cues) {
     const { zone } = wordOf(reading, cue);
-    const place = zone === 'title' ? TITLE : zone === 'keywords' ? OPENING : BODY;
+    const place = zone === 'title' ? TITLE : zone === 'keywords' ? KEYWORDS : BODY;
     const kind = mix(place, cue.rule.kindKey);
     const count = (counts.get(kind) ?? 0) + 1;
     counts.set(kind, count);
-    if (count <= 4) hits.push(mix(kind, REPEATED + count));
+    if (count <= MOST_REPEATS) hits.push(mix(kind, count));
     phrases.push(mix(place, cue.rule.key));
   }
   return [
-    { value: 1, ids: hits },
-    { value: 0.7, ids: phrases },
-    { value: 0.4, ids: title },
-    { value: 5 / Math.sqrt(body.length + 100), ids: body },
+    { value: VH, ids: hits },
+    { value: VS, ids: reading.hasAbstract ? styleFeatures(reading.words) : [] },
+    { value: VP, ids: phrases },
+    { value: VT, ids: title },
+    { value: VB / Math.sqrt(body.length + 100), ids: body },
   ];
 }
