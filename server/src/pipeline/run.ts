@@ -8,8 +8,9 @@ import { indexPending } from '../search/indexPending';
 import { currentRules } from './currentRules';
 import type { Fetching } from './fetch/intake';
 import { FIRST_FILL_DAYS } from './fetch/planWindows';
-import { readFiles } from './fetch/readFiles';
 import { readSources } from './fetch/readSources';
+import { readFiles } from './importing/readFiles';
+import type { Stage } from './importing/stageThreads';
 import { listRuns } from './listRuns';
 import { failRun, openRun, saveRun } from './runs/runRecord';
 import { withRunLock } from './runs/withRunLock';
@@ -33,7 +34,7 @@ function withReports(run: PipelineRun, { sources = [], files = [] }: Reports): P
   const sum = (count: 'fetched' | 'errors'): number =>
     [...sources, ...files].reduce((total, intake) => total + intake[count], 0);
   const details = { ...run.details, sources, files };
-  return { ...run, fetched: sum('fetched'), errors: sum('errors'), details };
+  return { ...run, fetched: sum('fetched'), errors: run.errors + sum('errors'), details };
 }
 
 function endState({ details: { sources, files } }: PipelineRun): 'done' | 'failed' {
@@ -132,9 +133,11 @@ export function importFiles(
   files: readonly string[],
   options: RunOptions = {},
 ): Promise<PipelineRun> {
+  // A summarizer that was handed in cannot go to another thread.
+  const alongside: Stage[] = options.summarizer ? ['indexing'] : ['summarizing', 'indexing'];
   return withRunLock(context.store, { ...options, whenBusy: 'wait' }, (signal) =>
     runStages(context, 'import', { ...options, signal }, async (fetching) => ({
-      files: await readFiles(fetching, files),
+      files: await readFiles(fetching, files, alongside),
     })),
   );
 }
