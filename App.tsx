@@ -7,6 +7,7 @@ import { AppNavigation } from './src/components/navigation/AppNavigation';
 import { AppProviders } from './src/components/navigation/AppProviders';
 import { createSend } from './src/utils/api/send';
 import { createPlatform } from './src/utils/platform/createPlatform';
+import { whenShown } from './src/utils/platform/whenShown';
 import { createAppStore } from './src/utils/store/createAppStore';
 import { FONTS } from './src/utils/theme/typography';
 
@@ -15,7 +16,7 @@ export function App(): ReactElement | null {
     createAppStore({ send: createSend(), platform: createPlatform(), now: () => new Date() }),
   );
   useEffect(() => {
-    void app.start();
+    void whenShown().then(app.start);
     return app.stop;
   }, [app]);
 

@@ -1,7 +1,7 @@
 import { registerDevice } from '../../../types/api/devices';
 import type { NotificationPermission } from '../../../types/platform';
 import { translator } from '../../i18n/translator';
-import type { AppThunk, RootState } from '../rootState';
+import type { AppThunk, RootState, SyncReason } from '../rootState';
 import { selectLanguage } from '../session/selectLanguage';
 import { permissionRead } from './notificationsSlice';
 
@@ -9,17 +9,23 @@ const channelName = (state: RootState): string =>
   translator(selectLanguage(state), 'common')('notificationChannel');
 
 /** Reads the permission, which the reader may have changed outside the app, and acts on it. */
-export const syncDevice =
+const registerIfAllowed =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { call, platform: { push } }) => {
     const permission = await push.getPermission();
     dispatch(permissionRead(permission));
-    // The reader is here, so there is nothing left to call them for.
-    await push.withdraw();
     const device = permission === 'granted' ? await push.getToken() : null;
     if (!device) return;
     const result = await call(registerDevice, { body: device });
     if (result.ok) await push.start(channelName(getState()));
+  };
+
+export const syncDevice =
+  (reason: SyncReason): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { platform }) => {
+    await dispatch(registerIfAllowed());
+    // A reader who has opened the app needs no calling to it.
+    if (reason === 'start' || reason === 'foreground') await platform.push.withdraw();
   };
 
 export const askPermission =
@@ -27,6 +33,6 @@ export const askPermission =
   async (dispatch, getState, { platform: { push } }) => {
     const permission = await push.requestPermission(channelName(getState()));
     dispatch(permissionRead(permission));
-    dispatch(syncDevice()).catch(console.error);
+    dispatch(registerIfAllowed()).catch(console.error);
     return permission;
   };
