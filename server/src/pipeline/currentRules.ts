@@ -1,21 +1,34 @@
 import type { Catalog } from '../../../src/types/api/catalog';
 import type { Context } from '../db/context';
+import { describeError } from '../runtime/describeError';
 import type { Classifier } from './classify/classification';
 import { createClassifier } from './classify/createClassifier';
 import type { Rules } from './store/decide';
 
 const built = new WeakMap<Catalog, Rules>();
 
+function buildRules(catalog: Catalog, log: Context['log']): Rules {
+  let classifier: Classifier | undefined;
+  return {
+    journals: new Map(catalog.journals.map((journal) => [journal.id, journal])),
+    afresh: false,
+    classify(input) {
+      // Loading takes a while, and a run that finds nothing new never needs it.
+      classifier ??= createClassifier(catalog);
+      try {
+        return classifier(input);
+      } catch (error) {
+        // The same record comes again each night, so failing on it would stop all others for good.
+        log.error({ title: input.title }, `Could not classify: ${describeError(error)}`);
+        return { neurological: true, topicIds: [], designId: null, phaseId: null, evidence: [] };
+      }
+    },
+  };
+}
+
 /** The classifier and the journals under the catalog as it stands. */
 export async function currentRules(context: Context): Promise<Rules> {
   const catalog = await context.catalog();
-  // Loading the classifier takes a while, and a run with nothing new never asks it.
-  let classifier: Classifier | undefined;
-  const rules: Rules = built.get(catalog) ?? {
-    classify: (input) => (classifier ??= createClassifier(catalog))(input),
-    journals: new Map(catalog.journals.map((journal) => [journal.id, journal])),
-    afresh: false,
-  };
-  built.set(catalog, rules);
-  return rules;
+  if (!built.has(catalog)) built.set(catalog, buildRules(catalog, context.log));
+  return built.get(catalog)!;
 }
