@@ -4,6 +4,7 @@ import { version } from '../../package.json';
 import { addAccountCommands } from './cli/accountCommands';
 import { addClassifyCommands } from './cli/classifyCommands';
 import { addCuratorCommands } from './cli/curatorCommands';
+import { addDemoCommands } from './cli/demoCommands';
 import { addPipelineCommands } from './cli/pipelineCommands';
 import { addServeCommands } from './cli/serveCommands';
 import { addStoreCommands } from './cli/storeCommands';
@@ -20,6 +21,7 @@ const program = new Command('neurodigest')
   .description('The server of Neurology Literature Digest')
   .version(version);
 addServeCommands(program);
+addDemoCommands(program);
 addPipelineCommands(program);
 addClassifyCommands(program);
 addTranslateCommands(program);
