@@ -1,6 +1,91 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useSearch } from '../../../hooks/useSearch';
+import { useSelectionSummary } from '../../../hooks/useSelectionSummary';
+import { useStrings } from '../../../hooks/useStrings';
+import { LONGEST_QUERY, searchScopeSchema } from '../../../types/api/search';
+import { toSelection } from '../../../utils/matching/selection';
+import { GUTTER } from '../../../utils/theme/metrics';
+import { ChooserSheet } from '../../filters/ChooserSheet';
+import { SearchField } from '../../filters/SearchField';
+import { Banner } from '../../ui/Banner';
+import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { Segmented } from '../../ui/Segmented';
+import { NoResults } from './NoResults';
+import { ResultList } from './ResultList';
 
 export function SearchScreen(): ReactElement {
-  return <Screen title="Search" />;
+  const t = useStrings('search');
+  const search = useSearch();
+  const { text, scope, facets, results } = search;
+  const [choosing, setChoosing] = useState(false);
+  const narrowed = Object.values(facets).some((ids) => ids.length > 0);
+  const summary = useSelectionSummary(facets);
+  const choose = (): void => {
+    Keyboard.dismiss();
+    setChoosing(true);
+  };
+
+  return (
+    <Screen
+      title={t('title')}
+      actions={<IconButton icon="options-outline" label={t('filters')} onPress={choose} />}
+      header={
+        <View style={styles.header}>
+          <View style={styles.controls}>
+            <SearchField
+              label={t('field')}
+              placeholder={t('placeholder')}
+              value={text}
+              maxLength={LONGEST_QUERY}
+              onChange={search.type}
+              onSubmit={() => search.submit(text, scope)}
+            />
+            <Segmented
+              label={t('scope')}
+              options={searchScopeSchema.options.map((value) => ({
+                value,
+                label: t(`scopes.${value}`),
+              }))}
+              value={scope}
+              onChange={search.setScope}
+            />
+          </View>
+          {narrowed && (
+            <Banner
+              tone="info"
+              message={summary}
+              action={{
+                label: t('clearFilters'),
+                onPress: () => search.setFacets(toSelection({})),
+              }}
+            />
+          )}
+        </View>
+      }
+    >
+      {results?.found?.total ? (
+        <ResultList {...results} found={results.found} onOpen={search.keep} />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+          <NoResults search={search} />
+        </ScrollView>
+      )}
+      {choosing && (
+        <ChooserSheet
+          title={t('filters')}
+          value={facets}
+          showCounts={false}
+          onApply={search.setFacets}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: 8, paddingBottom: 8 },
+  controls: { gap: 8, paddingHorizontal: GUTTER },
+});

@@ -1,3 +1,7 @@
 import type { Feature } from '../feature';
+import { searchSlice, type SearchState } from './searchSlice';
 
-export const searchFeature: Feature<object> = { reducer: (state = {}) => state };
+export const searchFeature: Feature<SearchState> = {
+  reducer: searchSlice.reducer,
+  persist: { version: 1 },
+};

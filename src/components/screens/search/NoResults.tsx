@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useOffline } from '../../../hooks/useOffline';
+import type { Search } from '../../../hooks/useSearch';
+import { useStrings } from '../../../hooks/useStrings';
+import { SkeletonRows } from '../../article/SkeletonRows';
+import { Banner } from '../../ui/Banner';
+import { EmptyState } from '../../ui/EmptyState';
+import { RecentList } from './RecentList';
+import { SearchFailure } from './SearchFailure';
+
+/** What stands in place of the list: before a search, during a first one, and after a vain one. */
+export function NoResults({ search }: { search: Search }): ReactElement {
+  const t = useStrings('search');
+  const offline = useOffline();
+  const { results, recent, scope } = search;
+
+  if (!results) {
+    return (
+      <>
+        {offline && <Banner icon="cloud-offline-outline" message={t('offline')} />}
+        {recent.list.length > 0 ? (
+          <RecentList recent={recent} onPick={search.submit} />
+        ) : (
+          <EmptyState icon="search" title={t('start')} message={t('startHint')} />
+        )}
+      </>
+    );
+  }
+  if (results.failure) return <SearchFailure failure={results.failure} onRetry={results.retry} />;
+  if (results.loading) return <SkeletonRows />;
+  const widen = { label: t('searchAll'), onPress: () => search.setScope('all') };
+  return (
+    <EmptyState icon="search" title={t('none')} action={scope === 'all' ? undefined : widen} />
+  );
+}

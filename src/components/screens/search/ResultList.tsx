@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import type { Found, SearchResults } from '../../../hooks/useSearchResults';
+import { useStrings } from '../../../hooks/useStrings';
+import { GUTTER } from '../../../utils/theme/metrics';
+import { Spinner } from '../../ui/Spinner';
+import { Text } from '../../ui/Text';
+import { ResultRow } from './ResultRow';
+import { SearchFailure } from './SearchFailure';
+
+interface Props extends SearchResults {
+  found: Found;
+  onOpen: () => void;
+}
+
+export function ResultList({ found, loading, failure, ...on }: Props): ReactElement {
+  const t = useStrings('search');
+  const count = t('found', { count: found.total });
+  const names = found.filedUnder.join('; ');
+  const summary = names ? `${count}, ${t('filedUnder', { names })}` : count;
+  useAnnouncement(summary);
+  return (
+    <FlashList
+      // Another search starts at the top.
+      key={JSON.stringify(found.request)}
+      data={found.items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <ResultRow item={item} onOpen={on.onOpen} />}
+      onEndReached={on.loadMore}
+      onEndReachedThreshold={1}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <Text role="status" aria-live="polite" variant="meta" color="muted" style={styles.summary}>
+          {loading === 'first' ? t('searching') : summary}
+        </Text>
+      }
+      ListFooterComponent={
+        <>
+          {loading === 'more' && <Spinner />}
+          {failure && <SearchFailure failure={failure} onRetry={on.retry} />}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ summary: { paddingTop: 4, paddingHorizontal: GUTTER } });
