@@ -1,4 +1,5 @@
 import { addRecord, emptyBatch, type RecordBatch } from '../recordBatch';
+import type { Element } from '../text/element';
 import { adaptArticle, entryPmid } from './adaptArticle';
 import { readEntries } from './readEntries';
 
@@ -9,15 +10,15 @@ export async function* parsePubmedXml(
   chunks: AsyncIterable<Uint8Array>,
 ): AsyncIterable<RecordBatch> {
   let batch = emptyBatch();
-  for await (const entries of readEntries(chunks)) {
-    for (const entry of entries) {
-      const key = entryPmid(entry);
-      if (entry.name === 'PubmedArticle') addRecord(batch, key, () => adaptArticle(entry));
-      if (entry.name === 'PubmedBookArticle') batch.skipped.push({ key, problem: null });
-      if (batch.records.length + batch.skipped.length < BATCH_SIZE) continue;
-      yield batch;
-      batch = emptyBatch();
-    }
+  const add = (entry: Element): void => {
+    const key = entryPmid(entry);
+    if (entry.name === 'PubmedArticle') addRecord(batch, key, () => adaptArticle(entry));
+    if (entry.name === 'PubmedBookArticle') batch.skipped.push({ key, problem: null });
+  };
+  for await (const _ of readEntries(chunks, add)) {
+    if (batch.records.length + batch.skipped.length < BATCH_SIZE) continue;
+    yield batch;
+    batch = emptyBatch();
   }
   yield batch;
 }

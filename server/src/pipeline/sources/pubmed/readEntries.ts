@@ -50,15 +50,20 @@ function entryParser(onEntry: (entry: Element) => void): SaxesParser<{ xmlns: fa
   return parser;
 }
 
-/** The children of a `PubmedArticleSet`, in groups as the bytes arrive. */
-export async function* readEntries(chunks: AsyncIterable<Uint8Array>): AsyncIterable<Element[]> {
-  const entries: Element[] = [];
+/**
+ * Hands over the children of a `PubmedArticleSet` one by one, so that each tree is short-lived.
+ * Pauses after each chunk of bytes.
+ */
+export async function* readEntries(
+  chunks: AsyncIterable<Uint8Array>,
+  onEntry: (entry: Element) => void,
+): AsyncIterable<void> {
   let recordBytes = 0;
   let started = false;
   // Within a comment or CDATA section, what looks like a tag is none.
   let plain = true;
   const parser = entryParser((entry) => {
-    entries.push(entry);
+    onEntry(entry);
     recordBytes = 0;
   });
   for await (const pieces of xmlPieces(chunks)) {
@@ -69,10 +74,10 @@ export async function* readEntries(chunks: AsyncIterable<Uint8Array>): AsyncIter
       // An XML declaration may have nothing before it, but a saved file often has.
       const xml: string = started ? decodeUtf8(piece) : decodeUtf8(piece).trimStart();
       started = true;
-      plain &&= !/<![-[]/.test(xml);
+      plain &&= !xml.includes('![') && !xml.includes('!--');
       parser.write(plain ? withoutUnread(xml) : xml);
     }
-    yield entries.splice(0);
+    yield;
   }
   parser.close();
 }

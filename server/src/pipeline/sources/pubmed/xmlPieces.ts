@@ -2,8 +2,10 @@ import { MOST_RECORD_BYTES } from '../limits';
 
 const BOUNDARY = Buffer.from('<Pubmed');
 
-// Much of a record's bulk, never read, and never nested in their own kind.
-const UNREAD = /<(Reference|AffiliationInfo|Grant|Chemical|Investigator)(?: [^<>/]*)?>/g;
+// Most of a record's bulk. They are never read, and never nested in their own kind.
+const UNREAD_ELEMENTS =
+  'Reference|AffiliationInfo|ForeName|Identifier|Investigator|Grant|Chemical|CoiStatement';
+const UNREAD = new RegExp(`<(${UNREAD_ELEMENTS})(?: [^<>/]*)?>`, 'g');
 
 /** Cuts what is never read by a plain search, which is many times quicker than parsing it. */
 export function withoutUnread(xml: string): string {

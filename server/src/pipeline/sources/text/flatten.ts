@@ -16,7 +16,7 @@ const BLOCKS = new Set([
   'h6',
 ]);
 const MATH_TOKENS = new Set(['mi', 'mn', 'mo', 'mtext', 'ms']);
-const UNTIDY = /[\p{Cc}\p{Cs}\u2028\u2029]| {2}/u;
+const UNUSUAL = /[^ -~\xa0-\u2027\u202a-\ud7ff]/;
 
 const localName = ({ name }: Element): string => name.slice(name.indexOf(':') + 1);
 const grouped = (term: string): string => (/^[\p{L}\d.]*$/u.test(term) ? term : `(${term})`);
@@ -82,7 +82,7 @@ function contents(element: Element): string {
 
 /** One line without control characters. Thin and no-break spaces stay, as figures hold them. */
 export function tidy(text: string): string {
-  if (!UNTIDY.test(text)) return text.trim();
+  if (!UNUSUAL.test(text) && !text.includes('  ')) return text.trim();
   return text
     .replace(/[\t-\r\u0085\u2028\u2029]/g, ' ')
     .replace(/[\p{Cc}\p{Cs}]/gu, '')
