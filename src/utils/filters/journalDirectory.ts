@@ -1,5 +1,5 @@
 import type { Filters } from '../../types/api/catalog';
-import { leavesOf, type Choice } from './offerChoices';
+import type { Choice } from './offerChoices';
 import { rankByHits, type Hits } from './searchChoices';
 
 type ListedJournal = Filters['journals'][number];
@@ -11,6 +11,12 @@ export type DirectoryRow = { key: string } & (
   | { type: 'journal'; journal: ListedJournal }
 );
 
+/** The children that a search found. A section found only by its own name gives them all. */
+function foundIn(section: Choice, hits: Hits | null): Choice[] {
+  const found = hits ? rankByHits(section.children, hits) : [];
+  return found.length > 0 ? found : section.children;
+}
+
 /** Categories, their fields and the journals of the open fields; or else what a search found. */
 export function buildDirectoryRows(
   categories: Choice[],
@@ -19,26 +25,22 @@ export function buildDirectoryRows(
   hits: Hits | null,
 ): DirectoryRow[] {
   const byId = new Map(journals.map((journal) => [journal.id, journal]));
-  const rowsOf = (siblings: Choice[], within: Hits | null): DirectoryRow[] =>
-    (within ? rankByHits(siblings, within) : siblings).flatMap((choice): DirectoryRow[] => {
-      const key = choice.id;
-      const journal = byId.get(key);
-      if (journal) return [{ type: 'journal', key, journal }];
-      const isField = choice.parent !== null;
-      // A field that is found by its own name lists all its journals.
-      const wholly = within?.has(choice) && (isField || !choice.children.some(holdsHit(within)));
-      const inside = rowsOf(choice.children, wholly ? null : within);
-      const count = hits
-        ? inside.filter(({ type }) => type === 'journal').length
-        : leavesOf(choice).length;
-      if (!isField) return [{ type: 'category', key, count }, ...inside];
-      const open = hits ? null : unfolded.has(key);
-      return [{ type: 'field', key, count, open }, ...(open === false ? [] : inside)];
-    });
-  return rowsOf(categories, hits);
-}
 
-const holdsHit =
-  (hits: Hits) =>
-  (choice: Choice): boolean =>
-    rankByHits([choice], hits).length > 0;
+  const fieldRows = (field: Choice): DirectoryRow[] => {
+    const key = field.id;
+    const open = hits ? null : unfolded.has(key);
+    const whole = !hits || hits.has(field);
+    const listed = (whole ? field.children : foundIn(field, hits)).flatMap(
+      ({ id }) => byId.get(id) ?? [],
+    );
+    if (whole) listed.sort((a, b) => Number(b.tier === 1) - Number(a.tier === 1));
+    const rows = listed.map((journal) => ({ type: 'journal' as const, key: journal.id, journal }));
+    return [{ type: 'field', key, count: rows.length, open }, ...(open === false ? [] : rows)];
+  };
+
+  return (hits ? rankByHits(categories, hits) : categories).flatMap((category) => {
+    const rows = foundIn(category, hits).flatMap(fieldRows);
+    const count = rows.reduce((sum, row) => sum + (row.type === 'field' ? row.count : 0), 0);
+    return [{ type: 'category', key: category.id, count }, ...rows];
+  });
+}

@@ -40,8 +40,7 @@ export function JournalDirectory({ catalog }: { catalog: Filters }): ReactElemen
   const renderRow = (row: DirectoryRow): ReactElement => {
     const { key } = row;
     if (row.type === 'journal') {
-      const leftOut = followed !== null && !followed.has(key);
-      return <JournalRow key={key} journal={row.journal} leftOut={leftOut} />;
+      return <JournalRow key={key} journal={row.journal} chosen={!!followed?.has(key)} />;
     }
     const label = optionLabel(catalog, 'journal', key, language);
     return row.type === 'field' ? (

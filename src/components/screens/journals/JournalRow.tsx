@@ -10,11 +10,11 @@ import { Text } from '../../ui/Text';
 
 interface Props {
   journal: Filters['journals'][number];
-  /** The reader's own choice of journals does not include it. */
-  leftOut: boolean;
+  /** The reader has narrowed their journals, and this is one of them. */
+  chosen: boolean;
 }
 
-export function JournalRow({ journal, leftOut }: Props): ReactElement {
+export function JournalRow({ journal, chosen }: Props): ReactElement {
   const styles = useStyles();
   const t = useStrings('journals');
   const filters = useStrings('filters');
@@ -43,9 +43,9 @@ export function JournalRow({ journal, leftOut }: Props): ReactElement {
           {facts.join(' · ')}
         </Text>
       )}
-      {(!active || leftOut) && (
-        <Text variant="meta" strong color={active ? 'muted' : 'notice'}>
-          {t(active ? 'notInFeed' : 'inactive')}
+      {(!active || chosen) && (
+        <Text variant="meta" strong color={active ? 'ink' : 'notice'}>
+          {t(active ? 'chosen' : 'inactive')}
         </Text>
       )}
     </View>

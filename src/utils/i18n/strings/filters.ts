@@ -89,7 +89,7 @@ export const filtersStrings = defineStrings({
       phase: 'Allow all phases (+{{count, number}})',
       journal: 'Allow all journals (+{{count, number}})',
     },
-    widenSeveral: 'More than one group needs widening.',
+    widenSeveral: 'Widen two groups or more.',
     apply: 'Apply',
     discardTitle: 'Discard your changes?',
     discardMessage: 'The choices you just made will be lost.',
@@ -145,16 +145,16 @@ export const filtersStrings = defineStrings({
     nothingSelectedHint:
       'U ziet elk artikel. Vink aan wat u belangrijk vindt, of neem een startpunt.',
     hides: {
-      topic: 'Een keuze hier verbergt ook artikelen zonder onderwerp.',
-      design: 'Een keuze hier verbergt ook artikelen met een onbekende opzet.',
+      topic: 'Kiezen verbergt ook artikelen zonder onderwerp.',
+      design: 'Kiezen verbergt ook artikelen zonder opzet.',
       phase:
-        'Een keuze hier verbergt ook artikelen zonder fase: richtlijnen, reviews en de meeste studies naar hulpmiddelen.',
+        'Kiezen verbergt ook artikelen zonder fase: richtlijnen, reviews en de meeste studies naar hulpmiddelen.',
     },
     hidden: {
       topic_one: 'Dit verbergt ook {{count}} artikel zonder onderwerp.',
       topic_other: 'Dit verbergt ook {{count, number}} artikelen zonder onderwerp.',
-      design_one: 'Dit verbergt ook {{count}} artikel met een onbekende opzet.',
-      design_other: 'Dit verbergt ook {{count, number}} artikelen met een onbekende opzet.',
+      design_one: 'Dit verbergt ook {{count}} artikel zonder opzet.',
+      design_other: 'Dit verbergt ook {{count, number}} artikelen zonder opzet.',
       phase_one:
         'Dit verbergt ook {{count}} artikel zonder fase, zoals richtlijnen, reviews en de meeste studies naar hulpmiddelen.',
       phase_other:
@@ -242,10 +242,10 @@ export const filtersStrings = defineStrings({
     nothingSelectedHint:
       'Verá todos los artículos. Marque lo que le interese o use un punto de partida.',
     hides: {
-      topic: 'Elegir aquí también oculta los artículos sin tema.',
-      design: 'Elegir aquí también oculta los artículos de diseño desconocido.',
+      topic: 'Elegir también oculta artículos sin tema.',
+      design: 'Elegir también oculta artículos de diseño desconocido.',
       phase:
-        'Elegir aquí también oculta los artículos sin fase: guías, revisiones y la mayoría de los ensayos de dispositivos.',
+        'Elegir también oculta artículos sin fase: guías, revisiones y la mayoría de los ensayos de dispositivos.',
     },
     hidden: {
       topic_one: 'Esto también oculta {{count}} artículo sin tema.',

@@ -10,7 +10,7 @@ export const journalsStrings = defineStrings({
     notListed: 'We read no journal by that name. Your server’s curator can add it.',
     leading: 'Leading',
     neurologyOnly: 'Neurology articles only',
-    notInFeed: 'Not in your selection',
+    chosen: 'In your selection',
     inactive: 'No longer read',
   },
   nl: {
@@ -23,7 +23,7 @@ export const journalsStrings = defineStrings({
       'We lezen geen tijdschrift met die naam. De beheerder van uw server kan het toevoegen.',
     leading: 'Toonaangevend',
     neurologyOnly: 'Alleen neurologische artikelen',
-    notInFeed: 'Niet in uw selectie',
+    chosen: 'In uw selectie',
     inactive: 'Niet meer gevolgd',
   },
   es: {
@@ -36,7 +36,7 @@ export const journalsStrings = defineStrings({
       'No leemos ninguna revista con ese nombre. El responsable de su servidor puede añadirla.',
     leading: 'De referencia',
     neurologyOnly: 'Solo artículos de neurología',
-    notInFeed: 'Fuera de su selección',
+    chosen: 'En su selección',
     inactive: 'Ya no se sigue',
   },
 });

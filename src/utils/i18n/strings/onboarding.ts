@@ -28,7 +28,7 @@ export const onboardingStrings = defineStrings({
     continue: 'Verder',
     signOut: 'Uitloggen',
     titles: {
-      language: 'Taal van de samenvattingen',
+      language: 'Uw taal',
       choices: 'Wat wilt u volgen?',
       notifications: 'Meldingen',
     },
@@ -51,7 +51,7 @@ export const onboardingStrings = defineStrings({
     continue: 'Continuar',
     signOut: 'Cerrar sesión',
     titles: {
-      language: 'Idioma de los resúmenes',
+      language: 'Su idioma',
       choices: '¿Qué quiere seguir?',
       notifications: 'Notificaciones',
     },
