@@ -20,3 +20,17 @@ export function shownTitles(page: Page) {
         .map((each) => each.querySelector('[data-testid=title]')?.textContent),
     );
 }
+
+/** How many articles the device holds for reading offline. */
+export function storedArticles(page: Page) {
+  return page.evaluate(async () => {
+    if ((await indexedDB.databases()).length === 0) return 0;
+    const done = (request) => new Promise((resolve) => (request.onsuccess = resolve));
+    const opening = indexedDB.open('keyval-store');
+    await done(opening);
+    const counting = opening.result.transaction('keyval').objectStore('keyval').count();
+    await done(counting);
+    opening.result.close();
+    return counting.result;
+  });
+}

@@ -14,7 +14,7 @@ import { useServices } from './useServices';
 
 const STALE_CHECK_MS = 60_000;
 
-export interface Feed extends Omit<FeedState, 'cached' | 'scrolled' | 'touched'> {
+export interface Feed extends Omit<FeedState, 'cached' | 'scrolled' | 'place' | 'touched'> {
   /** Lately opened on this device, of which the list's own flags may not know yet. */
   readHere: ReadonlySet<string>;
   news: ReturnType<typeof feedNews>;
@@ -26,7 +26,7 @@ export function useFeed(onScreen: boolean): Feed {
   const { platform } = useServices();
   const language = useLanguage();
   const feed = useAppSelector(
-    ({ feed: { cached, scrolled, touched, ...rest } }) => rest,
+    ({ feed: { cached, scrolled, place, touched, ...rest } }) => rest,
     shallowEqual,
   );
   const { temporary, unreadOnly, shown, since, leftAt } = feed;
@@ -64,5 +64,6 @@ export function useFeed(onScreen: boolean): Feed {
   }, [dispatch, cached, reachedServer]);
 
   const readHere = useAppSelector(selectReadHere);
-  return { ...feed, readHere, news: shown && feedNews(shown, readHere, feed.returning) };
+  const visit = { returning: feed.returning, upToDate: reachedServer && !feed.waiting };
+  return { ...feed, readHere, news: shown && feedNews(shown, readHere, visit) };
 }

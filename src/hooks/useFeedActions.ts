@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import type { Selection } from '../types/api/selection';
 import { feedChanged } from '../utils/store/feed/feedSlice';
-import { filterForNow, noteScrolled } from '../utils/store/feed/readerInput';
+import { filterForNow } from '../utils/store/feed/filterForNow';
+import { noteScroll } from '../utils/store/feed/followReader';
 import { loadMore, loadTop, showWaiting } from '../utils/store/feed/loadFeed';
 import { markAllRead } from '../utils/store/feed/markAllRead';
 import { useAppDispatch } from './useAppStore';
@@ -16,7 +17,7 @@ interface FeedActions {
   /** Gives the undo. */
   markAllRead: () => (() => void) | null;
   noteTouch: () => void;
-  noteScrolled: (scrolled: boolean) => void;
+  noteScroll: (scrolled: boolean, firstVisible: number) => void;
 }
 
 export function useFeedActions(): FeedActions {
@@ -30,7 +31,7 @@ export function useFeedActions(): FeedActions {
       setUnreadOnly: (unreadOnly) => dispatch(feedChanged({ unreadOnly })),
       markAllRead: () => dispatch(markAllRead()),
       noteTouch: () => dispatch(feedChanged({ touched: true })),
-      noteScrolled: (scrolled) => dispatch(noteScrolled(scrolled)),
+      noteScroll: (scrolled, firstVisible) => dispatch(noteScroll(scrolled, firstVisible)),
     }),
     [dispatch],
   );

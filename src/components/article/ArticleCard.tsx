@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../../hooks/makeStyles';
 import { useStrings } from '../../hooks/useStrings';
 import type { CardData } from '../../utils/articles/toCardData';
-import { GUTTER, TARGET } from '../../utils/theme/metrics';
+import { GUTTER } from '../../utils/theme/metrics';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Badges } from './Badges';
@@ -39,14 +39,7 @@ export function ArticleCard({ data, mark, title, excerpt, ...parts }: Props): Re
         onPress={parts.onOpen}
         style={styles.body}
       >
-        <SourceLine data={data} style={styles.source}>
-          {!!mark && ' · '}
-          {!!mark && (
-            <Text strong={mark !== 'read'} color={mark === 'read' ? 'muted' : 'ink'}>
-              {markLabel}
-            </Text>
-          )}
-        </SourceLine>
+        <SourceLine data={data} mark={markLabel} markStandsOut={mark !== 'read'} />
         {!!warning && (
           <Text variant="overline" color={data.warning === 'retracted' ? 'danger' : 'notice'}>
             {warning}
@@ -80,7 +73,6 @@ export function ArticleCard({ data, mark, title, excerpt, ...parts }: Props): Re
 const useStyles = makeStyles((colors) => ({
   card: { backgroundColor: colors.page },
   body: { gap: 6, paddingTop: 16, paddingHorizontal: GUTTER },
-  source: { paddingRight: TARGET - 12 },
   title: { lineHeight: 23 },
   dot: {
     position: 'absolute',

@@ -1,25 +1,32 @@
-import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, TextStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { CardData } from '../../utils/articles/toCardData';
+import { TARGET } from '../../utils/theme/metrics';
 import { Text } from '../ui/Text';
 
 interface Props {
   data: Pick<CardData, 'journal' | 'date'>;
-  variant?: 'meta' | 'secondary';
-  style?: StyleProp<TextStyle>;
-  /** Follows the date. */
-  children?: ReactNode;
+  mark: string | undefined;
+  markStandsOut: boolean;
 }
 
-/** The journal and the publication date, which is kept on one line. */
-export function SourceLine({ data, variant = 'meta', style, children }: Props): ReactElement {
+const DOT = '\u00a0· ';
+
+/** A card's first line, which leaves room for the star and never breaks within the date. */
+export function SourceLine({ data: { journal, date }, mark, markStandsOut }: Props): ReactElement {
   return (
-    <Text variant={variant} color="muted" style={style}>
+    <Text variant="meta" color="muted" style={styles.line}>
       <Text strong color="accent">
-        {data.journal}
+        {journal}
       </Text>
-      {`${data.journal ? '\u00a0· ' : ''}${data.date.replaceAll(' ', '\u00a0')}`}
-      {children}
+      {`${journal ? DOT : ''}${date.replaceAll(' ', '\u00a0')}${mark ? DOT : ''}`}
+      {!!mark && (
+        <Text strong={markStandsOut} color={markStandsOut ? 'ink' : 'muted'}>
+          {mark}
+        </Text>
+      )}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ line: { paddingRight: TARGET - 12 } });

@@ -1,5 +1,4 @@
-import type { FeedItem } from '../../types/api/feed';
-import type { FeedList } from './feedList';
+import type { FeedEntry, FeedList } from './feedList';
 
 const DAY_MS = 86_400_000;
 
@@ -13,10 +12,10 @@ export type FeedSection = (typeof SECTIONS)[number]['id'];
 
 export type FeedRow =
   | { type: 'section'; key: string; section: FeedSection }
-  | { type: 'article'; key: string; item: FeedItem }
+  | { type: 'article'; key: string; item: FeedEntry }
   | { type: 'endOfNew'; key: string };
 
-const utcDay = (item: FeedItem | undefined): string | undefined => item?.listedAt.slice(0, 10);
+const utcDay = (item: FeedEntry | undefined): string | undefined => item?.listedAt.slice(0, 10);
 
 /** The index of the last new article, or -1 while a later page may hold another. */
 function lastNewIndex({ items, newCount, nextCursor, query, sifted }: FeedList): number {
@@ -45,7 +44,7 @@ export function buildFeedRows(list: FeedList, now: number): FeedRow[] {
       reached = position;
       rows.push({ type: 'section', key: section.id, section: section.id });
     }
-    rows.push({ type: 'article', key: `article ${item.id}`, item });
+    rows.push({ type: 'article', key: item.id, item });
     if (index === lastNew) rows.push({ type: 'endOfNew', key: 'endOfNew' });
   });
   return rows;

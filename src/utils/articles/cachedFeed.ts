@@ -1,7 +1,7 @@
 import type { Catalog } from '../../types/api/catalog';
 import { toCriteria } from '../matching/criteria';
 import { matches } from '../matching/matches';
-import type { FeedList, FeedQuery } from './feedList';
+import { hasCard, type FeedList, type FeedQuery } from './feedList';
 
 export const MOST_CACHED_CARDS = 200;
 
@@ -29,10 +29,12 @@ export function siftCache(
   readHere: ReadonlySet<string>,
 ): FeedList {
   const criteria = toCriteria(query.selection, catalog);
-  const items = cached.items.filter(
-    (item) =>
-      matches(item, criteria) && !(query.unreadOnly && (item.read || readHere.has(item.id))),
-  );
+  const items = cached.items
+    .filter(hasCard)
+    .filter(
+      (item) =>
+        matches(item, criteria) && !(query.unreadOnly && (item.read || readHere.has(item.id))),
+    );
   const newCount = items.filter((item) => item.isNew).length;
   return { ...cached, query, items, newCount, nextCursor: null, emptiedBy: null, sifted: true };
 }

@@ -9,8 +9,17 @@ export interface FeedQuery {
   unreadOnly: boolean;
 }
 
+/** An article's place in the feed. Far from the reader it is without its card. */
+export type FeedEntry =
+  FeedItem | Pick<FeedItem, 'id' | 'listedAt' | 'newlyMatched' | 'isNew' | 'read'>;
+
+export function hasCard(entry: FeedEntry): entry is FeedItem {
+  return 'title' in entry;
+}
+
 /** The pages loaded so far of one query at one point in history. */
-export interface FeedList extends Omit<FeedPage, 'preferenceVersion'> {
+export interface FeedList extends Omit<FeedPage, 'items' | 'preferenceVersion'> {
+  items: FeedEntry[];
   query: FeedQuery;
   /** Sifted from the cache of another query, so it may lack articles. */
   sifted: boolean;
@@ -48,11 +57,12 @@ export function bringsArticles(list: FeedList, fresh: FeedList): boolean {
 
 /** What `fresh` says of the articles on show, each of which keeps its place. */
 export function updateInPlace(list: FeedList, fresh: FeedList): FeedList {
-  const updates = new Map(fresh.items.map((item) => [item.id, item]));
-  const update = (item: FeedItem): FeedItem => {
+  const updates = new Map(fresh.items.filter(hasCard).map((item) => [item.id, item]));
+  const update = (item: FeedEntry): FeedEntry => {
     const { listedAt, isNew, newlyMatched } = item;
     const updated = updates.get(item.id);
-    if (!updated || (updated.revision === item.revision && updated.read === item.read)) return item;
+    if (!updated || !hasCard(item)) return item;
+    if (updated.revision === item.revision && updated.read === item.read) return item;
     return { ...updated, listedAt, isNew, newlyMatched };
   };
   const sifted = list.sifted && bringsArticles(list, fresh);

@@ -1,4 +1,5 @@
 import { fold } from '../text/fold';
+import { chooseSummary } from './chooseSummary';
 import { isWhole, type KnownArticle } from './knownArticle';
 import { toCardData, type Reading } from './toCardData';
 
@@ -9,7 +10,7 @@ function searchableText(article: KnownArticle, reading: Reading): string {
     const { journal, design, phase, topics } = toCardData(article, reading, length);
     return [journal, design, phase, ...topics];
   });
-  const summary = isWhole(article) ? article.summaries[reading.language] : undefined;
+  const summary = isWhole(article) ? chooseSummary(article, reading.language) : undefined;
   const texts = isWhole(article)
     ? [
         article.abstract,

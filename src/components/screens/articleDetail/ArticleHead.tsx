@@ -5,7 +5,6 @@ import { useStrings } from '../../../hooks/useStrings';
 import type { KnownArticle } from '../../../utils/articles/knownArticle';
 import { toCardData } from '../../../utils/articles/toCardData';
 import { Badges } from '../../article/Badges';
-import { SourceLine } from '../../article/SourceLine';
 import { Banner } from '../../ui/Banner';
 import { Text } from '../../ui/Text';
 import { Authors } from './Authors';
@@ -23,9 +22,14 @@ export function ArticleHead({ article }: { article: KnownArticle }): ReactElemen
           message={t(`warningNotices.${data.warning}`)}
         />
       )}
-      <SourceLine data={data} variant="secondary">
-        {data.freeFullText && ` · ${t('freeFullText')}`}
-      </SourceLine>
+      <View style={styles.source}>
+        <Text variant="secondary" strong color="accent">
+          {data.journal}
+        </Text>
+        <Text variant="secondary" color="muted">
+          {data.freeFullText ? `${data.date} · ${t('freeFullText')}` : data.date}
+        </Text>
+      </View>
       <Text variant="articleTitle" heading={1} selectable lang="en">
         {data.title}
       </Text>
@@ -36,4 +40,7 @@ export function ArticleHead({ article }: { article: KnownArticle }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ head: { gap: 8, marginBottom: 20 } });
+const styles = StyleSheet.create({
+  head: { gap: 8, marginBottom: 20 },
+  source: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+});

@@ -7,8 +7,10 @@ import { useFeedActions } from '../../../hooks/useFeedActions';
 import { useTheme } from '../../../hooks/useTheme';
 import type { FeedItem } from '../../../types/api/feed';
 import { buildFeedRows, type FeedRow } from '../../../utils/articles/buildFeedRows';
+import { hasCard } from '../../../utils/articles/feedList';
 import type { CardOptions } from '../../article/ArticleCard';
 import { ArticleRow } from '../../article/ArticleRow';
+import { SkeletonRows } from '../../article/SkeletonRows';
 import { EndOfNew } from './EndOfNew';
 import { FeedEnd } from './FeedEnd';
 import { SectionHeading } from './SectionHeading';
@@ -33,7 +35,7 @@ function markOf(item: FeedItem, readHere: ReadonlySet<string>): CardOptions['mar
 
 export function FeedArticles({ feed, heading, empty }: Props): ReactElement {
   const { shown, checkedAt, request, readHere, news } = feed;
-  const { refresh, loadMore, noteTouch, noteScrolled } = useFeedActions();
+  const { refresh, loadMore, noteTouch, noteScroll } = useFeedActions();
   const { colors } = useTheme();
   const list = useRef<FlashListRef<FeedRow>>(null);
   useScrollToTop(list);
@@ -49,6 +51,7 @@ export function FeedArticles({ feed, heading, empty }: Props): ReactElement {
       if (row.type === 'section') {
         return <SectionHeading section={row.section} copy={target === 'StickyHeader'} />;
       }
+      if (!hasCard(row.item)) return <SkeletonRows count={1} />;
       return <ArticleRow article={row.item} mark={markOf(row.item, readHere)} />;
     },
     [readHere, news],
@@ -70,7 +73,9 @@ export function FeedArticles({ feed, heading, empty }: Props): ReactElement {
       onEndReached={loadMore}
       onEndReachedThreshold={SCREENS_AHEAD}
       onTouchStart={noteTouch}
-      onScroll={({ nativeEvent }) => noteScrolled(nativeEvent.contentOffset.y > 0)}
+      onScroll={({ nativeEvent }) =>
+        noteScroll(nativeEvent.contentOffset.y > 0, list.current?.getFirstVisibleIndex() ?? 0)
+      }
       refreshControl={
         Platform.OS === 'web' ? undefined : (
           <RefreshControl

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Feed } from '../../../hooks/useFeed';
+import { useOffline } from '../../../hooks/useOffline';
 import { useSelectionSummary } from '../../../hooks/useSelectionSummary';
 import { useStrings } from '../../../hooks/useStrings';
 import { GUTTER, TARGET } from '../../../utils/theme/metrics';
@@ -20,6 +21,8 @@ export function FeedHeading({ feed, onChoose }: Props): ReactElement {
   const { query, temporary, shown } = feed;
   const summary = useSelectionSummary(query && !temporary ? query.selection : null);
   const run = shown?.status.state;
+  // Offline, what the cache says of the last run is itself out of date.
+  const offline = useOffline();
   return (
     <View>
       {!!summary && (
@@ -29,7 +32,7 @@ export function FeedHeading({ feed, onChoose }: Props): ReactElement {
           </Text>
         </Touchable>
       )}
-      {run && run !== 'current' && run !== 'awaitingFirstRun' && (
+      {!offline && run && run !== 'current' && run !== 'awaitingFirstRun' && (
         <View style={styles.notice}>
           <Banner inset icon="alert-circle-outline" message={t(`runs.${run}`)} />
         </View>
@@ -42,6 +45,6 @@ export function FeedHeading({ feed, onChoose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  selection: { minHeight: TARGET - 4, justifyContent: 'center', paddingHorizontal: GUTTER },
+  selection: { minHeight: TARGET - 4, paddingBottom: 8, paddingHorizontal: GUTTER },
   notice: { paddingHorizontal: GUTTER, paddingVertical: 4 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { makeStyles } from '../../../hooks/makeStyles';
@@ -15,12 +15,19 @@ const SWIPE_TO_REMOVE = 96;
 export function SavedRow({ article }: { article: KnownArticle }): ReactElement {
   const styles = useStyles();
   const star = useStar(article);
+  // With a mouse, the end of a swipe would also be a click on the card.
+  const [swipedId, setSwipedId] = useState<string | null>(null);
   return (
     // Keyed, or the list would recycle a row that is swiped open for the next article.
     <Swipeable
       key={article.id}
       rightThreshold={SWIPE_TO_REMOVE}
-      onSwipeableOpen={() => star.saved && star.toggle()}
+      onSwipeableOpenStartDrag={() => setSwipedId(article.id)}
+      onSwipeableClose={() => setSwipedId(null)}
+      onSwipeableOpen={() => {
+        setSwipedId(null);
+        if (star.saved) star.toggle();
+      }}
       renderRightActions={() => (
         <View aria-hidden style={styles.behind}>
           <Icon name="trash-outline" color="page" />
@@ -30,12 +37,15 @@ export function SavedRow({ article }: { article: KnownArticle }): ReactElement {
         </View>
       )}
     >
-      <ArticleRow article={article} />
+      <View style={swipedId === article.id && styles.inert}>
+        <ArticleRow article={article} />
+      </View>
     </Swipeable>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
+  inert: { pointerEvents: 'none' },
   behind: {
     flex: 1,
     flexDirection: 'row',

@@ -1,5 +1,6 @@
 import { getArticles } from '../../../types/api/articles';
 import { libraryIn } from '../../articles/articleLibrary';
+import { hasCard } from '../../articles/feedList';
 import { savedList } from '../../articles/savedEntries';
 import { inTurns } from '../inTurns';
 import type { AppThunk, RootState } from '../rootState';
@@ -17,7 +18,7 @@ function batches(ids: string[]): string[][] {
 function wantedOffline({ saved, feed }: RootState): { id: string; revision: number }[] {
   return [
     ...savedList(saved.entries).map(({ articleId, revision }) => ({ id: articleId, revision })),
-    ...(feed.cached?.items ?? []),
+    ...(feed.cached?.items.filter(hasCard) ?? []),
   ];
 }
 

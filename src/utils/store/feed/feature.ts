@@ -1,5 +1,6 @@
 import type { Feature } from '../feature';
 import { feedSlice, type FeedState } from './feedSlice';
+import { followReader } from './followReader';
 import { loadTop } from './loadFeed';
 import { resumeApp } from './visits';
 
@@ -9,6 +10,8 @@ export const feedFeature: Feature<FeedState> = {
   // The screen makes a session's first request, as soon as it knows the reader's selection.
   sync: (reason) => (dispatch) => {
     if (reason === 'foreground') return dispatch(resumeApp());
-    if (reason === 'reconnect') return dispatch(loadTop('background'));
+    if (reason === 'reconnect') {
+      return Promise.all([dispatch(loadTop('background')), dispatch(followReader())]);
+    }
   },
 };

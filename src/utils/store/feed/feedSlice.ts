@@ -33,6 +33,8 @@ export interface FeedState {
   /** When the top of the feed was last asked for. Sections are dated from this moment. */
   checkedAt: number;
   scrolled: boolean;
+  /** Roughly the index of the first card in view. */
+  place: number;
   /** Since `checkedAt`. */
   touched: boolean;
 }
@@ -57,6 +59,7 @@ const initialState: FeedState = {
   leftAt: null,
   checkedAt: 0,
   scrolled: false,
+  place: 0,
   touched: false,
 };
 
@@ -71,7 +74,7 @@ export const feedSlice = createSlice({
       const before = original(state)?.shown?.items;
       const sameTop = shown?.items.every(({ id }, place) => before?.[place]?.id === id);
       if (state.scrolled || !sameTop) state.edition += 1;
-      Object.assign(state, { shown, waiting: null, scrolled: false });
+      Object.assign(state, { shown, waiting: null, scrolled: false, place: 0 });
     },
   },
 });

@@ -4,6 +4,7 @@ import { sweepChanged } from '../reads/readsSlice';
 import { sendReads } from '../reads/readsThunks';
 import type { AppThunk } from '../rootState';
 import { feedChanged } from './feedSlice';
+import { followReader } from './followReader';
 import { loadTop } from './loadFeed';
 import { cancelRequest } from './requestPage';
 
@@ -33,6 +34,6 @@ export const markAllRead = (): AppThunk<(() => void) | null> => (dispatch, getSt
     const { feed } = getState();
     const sameList = feed.edition === edition && sameQuery(feed.query, query);
     dispatch(feedChanged({ cached, ...(sameList && { shown, waiting }) }));
-    if (!sameList) void dispatch(loadTop('query'));
+    void dispatch(sameList ? followReader() : loadTop('query'));
   };
 };

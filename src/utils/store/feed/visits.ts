@@ -36,7 +36,8 @@ export const resumeApp =
   (): AppThunk<Promise<void>> =>
   (dispatch, getState, { now }) => {
     const { leftAt } = getState().feed;
-    if (leftAt !== null && now().getTime() - leftAt >= VISIT_GAP_MS) dispatch(beginVisit());
+    if (leftAt !== null && Math.abs(now().getTime() - leftAt) >= VISIT_GAP_MS)
+      dispatch(beginVisit());
     dispatch(feedChanged({ leftAt: null }));
     return dispatch(loadTop('background'));
   };

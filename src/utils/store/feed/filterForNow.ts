@@ -12,10 +12,3 @@ export const filterForNow =
     const same = selection && saved && selectionKey(selection) === selectionKey(saved);
     dispatch(feedChanged({ temporary: same ? null : selection }));
   };
-
-/** Called on every scroll event, so it dispatches only a change. */
-export const noteScrolled =
-  (scrolled: boolean): AppThunk =>
-  (dispatch, getState) => {
-    if (getState().feed.scrolled !== scrolled) dispatch(feedChanged({ scrolled }));
-  };
