@@ -1,6 +1,5 @@
 import type { Counts } from '../../../src/types/api/feed';
 import { GROUP_KINDS } from '../../../src/types/api/selection';
-import { optionTree } from '../../../src/utils/matching/optionTree';
 import { mapGroups } from '../../../src/utils/matching/selection';
 import {
   countBits,
@@ -10,7 +9,6 @@ import {
   withBit,
   type Bits,
 } from '../articles/matchIndex/bits';
-import type { GroupIndex } from '../articles/matchIndex/groupIndex';
 import { dayOf, type GroupBits, type MatchIndex } from '../articles/matchIndex/matchIndex';
 import { DAY_MS } from '../runtime/time';
 import { bestWidening } from './widening';
@@ -47,22 +45,6 @@ function windowOf(index: MatchIndex, firstDay: number): Window {
   return window;
 }
 
-function tally(group: GroupIndex, articles: Bits, optionIds: Iterable<string>) {
-  const byCode = new Int32Array(group.idsByCode.length);
-  forEachBit(articles, 0, group.codeAt.length, (position) => {
-    byCode[group.codeAt[position]!]! += 1;
-  });
-  const options = new Map([...optionIds].map((id) => [id, 0]));
-  let untagged = 0;
-  byCode.forEach((count, code) => {
-    if (count === 0) return;
-    const ids = group.idsByCode[code]!;
-    if (ids.length === 0) untagged += count;
-    for (const id of ids) options.set(id, (options.get(id) ?? 0) + count);
-  });
-  return { options: Object.fromEntries(options), untagged, total: countBits(articles) };
-}
-
 /** What a selection brought in the last four weeks, and what each option would, given the rest. */
 export function countOptions(
   index: MatchIndex,
@@ -73,8 +55,8 @@ export function countOptions(
   const within = (kinds: readonly (keyof GroupBits)[]): Bits =>
     intersect([articles, ...kinds.map((kind) => groups[kind])], index.versions.length);
   const tallies = mapGroups((kind) => {
-    const others = GROUP_KINDS.filter((other) => other !== kind);
-    return tally(index.groups[kind], within(others), optionTree(index.catalog, kind).byId.keys());
+    const positions = within(GROUP_KINDS.filter((other) => other !== kind));
+    return { ...index.groups[kind].countWithin(positions), total: countBits(positions) };
   });
   const total = countBits(within(GROUP_KINDS));
   // A young store has fewer weeks to go by, and less than one is not multiplied up.

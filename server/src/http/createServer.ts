@@ -7,7 +7,8 @@ import Fastify, {
   type FastifyInstance,
   type FastifyRequest,
 } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { Context } from '../db/context';
 import { Refusal } from '../runtime/refusal';
 import { sendError } from './errors';
@@ -19,6 +20,12 @@ function isFromAnotherSite({ headers, host }: FastifyRequest): boolean {
   const site = headers['sec-fetch-site'];
   if (site) return site !== 'same-origin' && site !== 'none';
   return headers.origin !== undefined && URL.parse(headers.origin)?.host !== host;
+}
+
+/** Sends only what the contract names. Compiled on first use, it is much faster than encoding. */
+function serializerOf(schema: z.ZodType): (reply: unknown) => string {
+  let compiled: z.ZodType | undefined;
+  return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
 }
 
 /** Fastify with what every route shares: limits, headers, validation and the error shape. */
@@ -34,7 +41,7 @@ export async function createServer({ config, log }: Context): Promise<FastifyIns
     frameworkErrors: sendError,
   });
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(({ schema }) => serializerOf(schema as z.ZodType));
   server.setErrorHandler(sendError);
 
   // Clients often declare JSON on a call that has no body, such as signing out.
@@ -59,7 +66,8 @@ export async function createServer({ config, log }: Context): Promise<FastifyIns
   });
   await server.register(compress, {
     encodings: ['gzip'],
-    zlibOptions: { level: 3 },
+    zlibOptions: { level: 1 },
+    syncThreshold: 256 * 1024,
     globalDecompression: false,
   });
   await server.register(rateLimit, {

@@ -13,7 +13,7 @@ export function hasBit(bits: Bits, position: number): boolean {
 export function withBit(bits: Bits, position: number): Bits {
   let target = bits;
   if (position >>> 5 >= bits.length) {
-    target = emptyBits(Math.ceil(position * 1.25) + 1);
+    target = emptyBits(Math.ceil(position * 1.5) + 1);
     target.set(bits);
   }
   target[position >>> 5]! |= 1 << position;
@@ -42,12 +42,29 @@ export function intersect(sets: (Bits | null)[], size: number): Bits {
   return result;
 }
 
+function countInWord(word: number): number {
+  const pairs = word - ((word >>> 1) & 0x55555555);
+  const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+}
+
 export function countBits(bits: Bits): number {
   let count = 0;
-  for (let word = 0; word < bits.length; word += 1) {
-    for (let rest = bits[word]!; rest !== 0; rest &= rest - 1) count += 1;
-  }
+  for (let word = 0; word < bits.length; word += 1) count += countInWord(bits[word]!);
   return count;
+}
+
+/** Counts what any set has in common with `bits`, looking only where `bits` holds something. */
+export function overlapCounter(bits: Bits): (other: Bits) => number {
+  const used: number[] = [];
+  for (let word = 0; word < bits.length; word += 1) if (bits[word] !== 0) used.push(word);
+  return (other) => {
+    let count = 0;
+    for (let i = 0; i < used.length && used[i]! < other.length; i += 1) {
+      count += countInWord(bits[used[i]!]! & other[used[i]!]!);
+    }
+    return count;
+  };
 }
 
 /** Visits the positions from `start` up to `end`, in order. */

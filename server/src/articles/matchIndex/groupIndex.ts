@@ -4,15 +4,16 @@ import type { Accepted } from '../../../../src/utils/matching/criteria';
 import { optionTree } from '../../../../src/utils/matching/optionTree';
 import { publicIds } from '../../../../src/utils/matching/tags';
 import type { TagColumns } from '../../db/tables/articles';
-import { addAll, emptyBits, withBit, type Bits } from './bits';
+import { addAll, emptyBits, overlapCounter, withBit, type Bits } from './bits';
 
 const NONE = emptyBits(0);
+const UNTAGGED = '';
 
 /** One group of the match index: a set of positions for each option and each section above one. */
 export class GroupIndex {
   /** Articles with the same stored value share a code, which is its place in `idsByCode`. */
-  readonly codeAt: number[] = [];
-  idsByCode: string[][] = [];
+  private readonly codeAt: number[] = [];
+  private idsByCode: string[][] = [];
   private readonly codes = new Map<string | null, number>();
   private bits = new Map<string, Bits>();
 
@@ -56,6 +57,15 @@ export class GroupIndex {
     return result;
   }
 
+  /** How many of these positions each option has, and how many have none. */
+  countWithin(positions: Bits): { options: Record<string, number>; untagged: number } {
+    const overlap = overlapCounter(positions);
+    const count = (id: string): number => overlap(this.bits.get(id) ?? NONE);
+    const options: Record<string, number> = {};
+    for (const [id, node] of optionTree(this.catalog, this.kind).byId) options[id] = count(node.id);
+    return { options, untagged: count(UNTAGGED) };
+  }
+
   private idsOf(stored: string | null): string[] {
     if (stored === null) return [];
     const storedIds = this.kind === 'topic' ? (JSON.parse(stored) as string[]) : [stored];
@@ -69,7 +79,8 @@ export class GroupIndex {
   }
 
   private mark(code: number, position: number): void {
-    for (const id of this.idsByCode[code]!) {
+    const ids = this.idsByCode[code]!;
+    for (const id of ids.length > 0 ? ids : [UNTAGGED]) {
       const before = this.bits.get(id) ?? NONE;
       const after = withBit(before, position);
       if (after !== before) this.bits.set(id, after);

@@ -26,7 +26,8 @@ export class MatchIndex {
   /** For each day, the versions that a feed may file under it, as pairs of start and end. */
   readonly rangesByDay = new Map<number, number[]>();
   private sortedDays: number[] = [];
-  private readonly latest = new Map<number, Version>();
+  /** By article id. */
+  private readonly latest: (Version | undefined)[] = [];
   private readonly duplicates = new Map<number, number[]>();
 
   constructor(public catalog: Catalog) {
@@ -49,14 +50,14 @@ export class MatchIndex {
   append(row: ArticleVersionRow): void {
     const { seq, articleId, mergedInto } = row;
     const position = this.versions.length;
-    const previous = this.latest.get(articleId);
+    const previous = this.latest[articleId];
     // Neighbours nearly always have the same run, and then share one copy of its id.
     const lastRunId = this.versions.at(-1)?.runId;
     const runId = row.runId === lastRunId ? lastRunId : row.runId;
     const [at, quiet, merged] = [Date.parse(row.at), row.quiet === 1, mergedInto !== null];
     const version = new Version(position, seq, articleId, at, runId, quiet, merged, previous);
     this.versions.push(version);
-    this.latest.set(articleId, version);
+    this.latest[articleId] = version;
     for (const kind of GROUP_KINDS) this.groups[kind].append(row);
 
     this.live = withBit(this.live, position);
@@ -92,7 +93,7 @@ export class MatchIndex {
   articleFilter(criteria: Criteria): (articleId: number) => boolean {
     const matching = this.select(criteria);
     return (articleId) => {
-      const version = this.latest.get(articleId);
+      const version = this.latest[articleId];
       return version !== undefined && !version.merged && hasBit(matching, version.position);
     };
   }

@@ -2,7 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Context } from '../../db/context';
 import { MatchIndex } from './matchIndex';
 
-const ROWS_PER_QUERY = 5000;
+const ROWS_PER_QUERY = 1000;
 
 /** Gives the index with everything that any process had committed when it was called. */
 export type OpenIndex = () => Promise<MatchIndex>;
