@@ -1,3 +1,4 @@
+/* global beforeEach */
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock(

@@ -21,9 +21,8 @@ export type StackParams = {
 export type StackProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type `useNavigation`
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation's way to type `useNavigation`
     interface RootParamList extends StackParams {}
   }
 }

@@ -9,28 +9,23 @@ import { Touchable } from './Touchable';
 
 interface Props extends Action {
   selected?: boolean;
-  count?: number | string;
-  role?: 'checkbox' | 'radio' | 'button';
   /** A button with a cross, for a choice that a tap takes away. */
   removable?: boolean;
-  disabled?: boolean;
   'aria-label'?: string;
 }
 
 export function Chip({
   label,
   selected = false,
-  count,
   removable = false,
-  role = removable ? 'button' : 'checkbox',
   ...props
 }: Props): ReactElement {
   const styles = useStyles();
-  const toggles = role !== 'button';
+  const toggles = !removable;
   const color = selected ? 'accent' : 'ink';
   return (
     <Touchable
-      role={role}
+      role={toggles ? 'checkbox' : 'button'}
       aria-checked={toggles ? selected : undefined}
       style={styles.target}
       {...props}
@@ -41,11 +36,6 @@ export function Chip({
         <Text variant="secondary" color={color} style={styles.label}>
           {label}
         </Text>
-        {count !== undefined && (
-          <Text variant="meta" color={selected ? 'accent' : 'muted'} style={styles.count}>
-            {count}
-          </Text>
-        )}
         {removable && <Icon name="close" size={TICK} color={color} />}
       </View>
     </Touchable>
@@ -70,5 +60,4 @@ const useStyles = makeStyles((colors) => ({
   on: { backgroundColor: colors.tint, borderColor: colors.accent },
   roomForTick: { paddingHorizontal: PADDING + (TICK + GAP) / 2 },
   label: { flexShrink: 1 },
-  count: { marginLeft: 2, fontVariant: ['tabular-nums'] },
 }));

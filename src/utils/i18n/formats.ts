@@ -6,8 +6,7 @@ export interface Formats {
   number(value: number): string;
   /** A `YYYY-MM-DD` date, which reads the same in every time zone. */
   calendarDate(date: string, precision?: Precision): string;
-  /** These three take a moment, and show it in the device's time zone. */
-  date(moment: string): string;
+  /** These two take a moment, and show it in the device's time zone. */
   dateTime(moment: string): string;
   time(moment: string): string;
 }
@@ -30,7 +29,6 @@ function createFormats(locale: string): Formats {
   return {
     number: (value) => numbers.format(value),
     calendarDate: (date, precision = 'day') => calendar[precision](date),
-    date: dates({ year: 'numeric', ...DAY }),
     dateTime: dates({ ...DAY, ...TIME }),
     time: dates(TIME),
   };

@@ -19,7 +19,7 @@ export function NotificationsRow(): ReactElement {
       <Banner
         inset
         message={onboarding('blocked')}
-        action={{ label: t('openSystemSettings'), onPress: openSystemSettings }}
+        action={{ label: onboarding('openSettings'), onPress: openSystemSettings }}
       />
     ),
     undetermined: notifyEnabled && (

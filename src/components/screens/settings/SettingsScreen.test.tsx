@@ -38,7 +38,7 @@ it("links to the system's settings while permission is denied", async () => {
   device.push.answer = 'denied';
   await press('switch', /Notifications/);
   expect(screen.getByText(BLOCKED)).toBeOnTheScreen();
-  await press('button', 'Open system settings');
+  await press('button', 'Open settings');
   expect([device.push.settingsOpened, server.calls(registerDevice)]).toEqual([1, []]);
 
   device.push.permission = 'granted';

@@ -5,6 +5,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { useSelectionSummary } from '../../../hooks/useSelectionSummary';
 import { useStrings } from '../../../hooks/useStrings';
+import { PreferenceNotice } from '../../filters/PreferenceNotice';
 import { LinkRow } from '../../ui/LinkRow';
 import { RowLabel, rowStyles } from '../../ui/RowLabel';
 import { Screen } from '../../ui/Screen';
@@ -20,7 +21,7 @@ export function SettingsScreen(): ReactElement {
   const { owner } = useAccount();
   const summary = useSelectionSummary(usePreferences().selection);
   return (
-    <Screen title={common('tabs.Settings')} scroll>
+    <Screen title={common('tabs.Settings')} header={<PreferenceNotice />} scroll>
       <Section title={t('reading')}>
         <LinkRow
           label={t('editPreferences')}
