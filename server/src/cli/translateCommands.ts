@@ -20,6 +20,7 @@ async function translate({ again, json }: Options): Promise<void> {
   const report = await withContext(async (context) => {
     if (again) await context.store.write((tx) => queueTranslations(tx));
     return translateBacklog(context, {
+      quiet: true,
       onProgress: (done, total) => progress.show(`Translated ${done} of ${total}`),
     });
   }).finally(progress.end);

@@ -25,6 +25,8 @@ export interface TranslateOptions {
   signal?: AbortSignal;
   summarizer?: Summarizer;
   onProgress?: (done: number, total: number) => void;
+  /** For a caller that shows the report's `problem` itself, so that it is not also logged. */
+  quiet?: boolean;
 }
 
 /** Each count is of one article in one language. */
@@ -37,7 +39,7 @@ export interface TranslationReport {
   blocked: number;
   /** Still in the queue. */
   waiting: number;
-  /** Why some are still waiting, for the operator. It has been logged. */
+  /** Why some are still waiting, for the operator. */
   problem: string | null;
 }
 
@@ -120,6 +122,6 @@ export async function translateBacklog(
     await lock?.release();
     await translation?.close?.();
   }
-  if (report.problem) log.warn(report.problem);
+  if (report.problem && !options.quiet) log.warn(report.problem);
   return { ...report, waiting: await count(articleIds) };
 }

@@ -9,6 +9,7 @@ import {
   REMARK,
   SCOPE,
   STATED_AIM,
+  STUDIED,
 } from './cues';
 import type { Sentence } from './readSentences';
 import { NO_HEADING } from './sectionLabels';
@@ -72,7 +73,9 @@ function findAims(sentences: Sentence[], roles: Role[]): number[] {
   if (headed.length === 1) return headed;
   const stated = where('background', isAim);
   if (stated.length > 0) return stated;
-  if (headed.length > 0) return headed.slice(-2);
+  if (headed.length > 0) return headed.slice(-1);
+  const passive = where('background', ({ text }) => STUDIED.test(text));
+  if (passive.length > 0) return passive.slice(-1);
 
   // "In this study, we assessed…" often opens the methods, which can spare it if more follows.
   const [first, second] = where('methods');

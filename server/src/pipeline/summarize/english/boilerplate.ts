@@ -21,3 +21,8 @@ const ABOUT_THE_PAPER =
 export function isBoilerplate(sentence: string): boolean {
   return OPENING.test(sentence) || (MENTION.test(sentence) && ABOUT_THE_PAPER.test(sentence));
 }
+
+/** Names without a verb. At the very end, they are the funders of an abstract that lost its headings. */
+export function isListOfNames(sentence: string): boolean {
+  return /^(?:(?:[^\sa-z]\S*|of|and|for|the|on|in|de|des|du|la|van)(?: |$))+$/.test(sentence);
+}

@@ -32,9 +32,13 @@ export const CLAIM =
 export const REMARK =
   /^(?:Strikingly|Interestingly|Surprisingly|Notably|Importantly|Unexpectedly),/;
 
+/** An aim in the passive, which only counts among the opening sentences. */
+export const STUDIED =
+  /\b(?:was|were) (?:\w+ly )?(?:studied|investigated|examined|evaluated|analy[sz]ed|assessed)/;
+
 /** The open question that leads up to a study. */
 export const GAP =
-  /\b(?:un(?:known|clear|certain|explored)|not (?:\w+ ){0,2}(?:known|understood|established|studied)|poorly|little|limited|lack|elusive|controvers|whether|remains? to)/i;
+  /\b(?:un(?:known|clear|certain|explored)|not (?:\w+ ){0,2}(?:known|clear|understood|established|studied)|poorly|little|limited|lack|elusive|controvers|whether|remains? to|yet to|no (?:\w+ ){0,3}stud)/i;
 
 export const CONCLUDING =
   /^(?:In (?:conclusion|summary)|Overall|Taken together|Together|Collectively|Altogether)\b|\b[Ww]e conclude|^(?:These|Our|The) (?:\w+ )?(?:results|findings|data|observations) (?:\w+ )?(?:suggest|indicate|support|highlight)/;
@@ -45,7 +49,7 @@ export const DEED =
 
 /** Cannot be understood without the sentence before it. */
 export const LEANING =
-  /^(?:(?:\w+ ){1,3}(?:also|then) |And|However|But|Yet|Nevertheless|Nonetheless|Conversely|Instead|Similarly|Likewise|Otherwise|(?:In|By) (?:contrast|comparison),|On the (?:other hand|contrary)|Th(?:is|ese|ose) (?!(?:[\w,/()-]+ ){0,9}(?:study|trial|review|Review|article|paper|report|work|analysis|cohort|survey)\b|(?:was|is) an? )|They|Their|Its|Such|Both (?:were|had|are)|The (?:latter|former|same|remaining|other|corresponding)|(?:Of|Among|In|For) (?:these|those|them|which)\b(?! with)|To (?:address|test|answer|overcome) th(?:is|ese)(?:,| \w+,)|Similar (?:results|findings)|[^.]{0,40}, (?:these|however)\b)/;
+  /^(?:(?:\w+ ){1,3}(?:also|then) |And|However|But|Yet|Nevertheless|Nonetheless|Conversely|Instead|Similarly|Likewise|Otherwise|(?:In|By) (?:contrast|comparison),|On the (?:other hand|contrary)|Th(?:is|ese|ose) (?!(?:[\w,/()-]+ ){0,9}(?:study|trial|review|Review|article|paper|report|work|analysis|cohort|survey)\b|(?:was|is) an? )|They|Their|Its|Such|Both (?:were|had|are)|The (?:latter|former|same|remaining|other|corresponding)|(?:Of|Among|In|For|Under) (?:these|those|them|which)\b(?! with)|To (?:address|test|answer|overcome) th(?:is|ese)(?:,| \w+,)|Similar (?:results|findings)|[^.]{0,40}, (?:these|however)\b)/;
 
 /** Takes back part of the sentence before it. */
 export const QUALIFYING =

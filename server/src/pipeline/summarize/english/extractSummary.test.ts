@@ -126,6 +126,11 @@ describe('an abstract without headings', () => {
     expect(summarize([background, AIM, DESIGN, RESULT, CONCLUSION].join(' '))).toEqual(STUDY);
   });
 
+  it('leaves out a closing list of funders', () => {
+    const funders = 'Example Foundation, and the Institute for Examples.';
+    expect(summarize([AIM, DESIGN, RESULT, CONCLUSION, funders].join(' '))).toEqual(STUDY);
+  });
+
   it("makes no methods or findings of a review's lead-up", () => {
     const scope = 'In this review, we discuss the causes and treatment of tremor.';
     const text = `Tremor is common. It affects about 5% of older adults. Its causes are poorly understood. ${scope}`;

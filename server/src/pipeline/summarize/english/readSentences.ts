@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import type { AbstractSection } from '../../sourceRecord';
 import { splitSentences } from '../splitSentences';
 import type { Part } from '../summarizer';
-import { isBoilerplate } from './boilerplate';
+import { isBoilerplate, isListOfNames } from './boilerplate';
 import { NO_HEADING, readHeading, type Heading } from './sectionLabels';
 
 export interface Sentence {
@@ -71,6 +71,9 @@ export function readSentences(abstract: AbstractSection[]): Sentence[] {
       }
     }
   }
+  const last = sentences.at(-1);
+  if (sentences.length > 3 && last?.heading === NO_HEADING && isListOfNames(last.text))
+    sentences.pop();
   findHiddenResults(sentences);
   return sentences;
 }

@@ -22,7 +22,7 @@ const COUNTED = String.raw`(?:days?|weeks?|months?|years?|type|grade|dag|dagen|w
 // The look-behinds keep the search linear in a long run of letters or digits.
 const WORD_WITH_DIGITS = String.raw`(?<!\p{L})(?!${COUNTED})\p{L}+(?:[-‐‑]?\d[\p{L}\d]*(?:\.\d+)*|⁻?[${SUPERSCRIPTS}]+)`;
 /** A date, a version or an enzyme's number, as opposed to "1.234.567". */
-const DOTTED = String.raw`(?<![\d.])(?!\d{1,3}(?:\.\d{3})+(?!\.?\d))\d+(?:\.\d+){2,}`;
+const DOTTED = String.raw`(?<!\d\.?)(?!\d{1,3}(?:\.\d{3})+(?!\.?\d))\d+(?:\.\d+){2,}`;
 const NAME = `${WORD_WITH_DIGITS}|${DOTTED}`;
 // After a word or a number, a dash joins or spans; "5 - 7" is a range and "by - 7" a loss.
 const SIGN = String.raw`(?<![\p{L}\d%)\]])${DASH}|(?<![\p{L}\d%)\]]|[\d%)\]]\s)${DASH}\s`;

@@ -110,14 +110,16 @@ export async function loadEngine(
         : (await Promise.all(texts.map((text) => translateBatch([text])))).flat();
     const criteria = new StoppingCriteriaList();
     criteria.push(new AllEnded());
-    const output = await model.generate({
+    const settings = {
       ...inputs,
       num_beams: 1,
       max_new_tokens: 2 * length + 10,
       // Would make a text that was cut off look finished.
       forced_eos_token_id: null,
       stopping_criteria: criteria,
-    } as object);
+    };
+    // The library reads its settings from this one object, though its types do not say so.
+    const output = await model.generate(settings as never);
     signal.throwIfAborted();
     return (output as { tolist(): bigint[][] }).tolist().map((ids) =>
       endOf(ids) < 0

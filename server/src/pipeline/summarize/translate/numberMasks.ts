@@ -20,7 +20,8 @@ const lookUp = (word: string) =>
   STATISTICS.get(word) ?? (/\p{Ll}/u.test(word) ? STATISTICS.get(word.toLowerCase()) : undefined);
 
 function render(text: string, lang: TargetLanguage): string {
-  return localizeNumbers(text, lang).replace(
+  const signs = text.replace(/< ?or ?=/g, '≤').replace(/> ?or ?=/g, '≥');
+  return localizeNumbers(signs, lang).replace(
     STATISTIC_WORD,
     (word) => lookUp(word)?.[lang] ?? word,
   );

@@ -39,8 +39,8 @@ describe('numbers', () => {
     ['nl', '(0.55, 0.94), (-1.5,-0.2), 1,2,3', '(0,55; 0,94), (-1,5; -0,2), 1, 2, 3'],
     [
       'es',
-      'Nav1.7, 22q11.2, EC 3.4.24.56, 5.1 × 10⁻⁸',
-      'Nav1.7, 22q11.2, EC 3.4.24.56, 5,1 × 10⁻⁸',
+      'B.1.1.7, Nav1.7, 22q11.2, EC 3.4.24.56, 5.1 × 10⁻⁸',
+      'B.1.1.7, Nav1.7, 22q11.2, EC 3.4.24.56, 5,1 × 10⁻⁸',
     ],
   ])('are written the %s way in "%s"', (lang, text, expected) => {
     expect(localizeNumbers(text, lang)).toBe(expected);
@@ -56,6 +56,10 @@ describe('numbers', () => {
     expect(engine.seen).toEqual([
       expect.stringMatching(/^Risk fell \d{3}% in \d{3} adults \d{3} \(\d{3}\)\.$/),
     ]);
+  });
+
+  it('keep a comparator that older records spell out', async () => {
+    expect(await translate(wordByWord(DUTCH), 'Risk fell > or =5.')).toBe('Risico daalde ≥5.');
   });
 
   it('keep their scale, which English names differently', async () => {
