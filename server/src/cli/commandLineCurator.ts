@@ -1,6 +1,5 @@
 /** Who the change log names for a command: the account that runs it, seen through `sudo`. */
 export function commandLineCurator(): string {
-  const { SUDO_USER, USER, USERNAME } = process.env;
-  const account = SUDO_USER || USER || USERNAME;
+  const account = process.env.SUDO_USER || process.env.USER || process.env.USERNAME;
   return account ? `${account} (command line)` : 'command line';
 }

@@ -59,6 +59,7 @@ describe('importing a journal file', () => {
       'that with a decimal comma': CLEAN.replace('9918317485806676', '"9,92E+15"'),
       'an id cut to 15 digits': CLEAN.replace('9918317485806676', '9918317485806670'),
       'an id rounded to 15 digits': CLEAN.replace('9918317485806676', '9918317485806680'),
+      'hundreds of empty columns': CLEAN.replaceAll('\n', `${','.repeat(300)}\n`),
       'a row given twice': CLEAN + CLEAN.split('\n')[4],
     }),
   )('reads %s as it reads the clean file', (_, text) => {

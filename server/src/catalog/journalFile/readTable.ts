@@ -36,6 +36,11 @@ function parseRows(bytes: Buffer, delimiter: string, to: number, lenient = false
   }
 }
 
+/** Past the last column that is read, a row's empty cells arrive as one run of delimiters. */
+function cellText(cell: string, at: number): string {
+  return at === MOST_COLUMNS - 1 && !/[^,;|]/.test(cell) ? '' : tidy(cell);
+}
+
 /** The header is the row that names the most columns, and that settles the delimiter too. */
 function findHeader(bytes: Buffer): { delimiter: string; index: number } {
   const candidates = DELIMITERS.flatMap((delimiter) =>
@@ -58,7 +63,7 @@ export function readTable(bytes: Buffer): JournalFile {
   // A stray quotation mark swallows the rows up to the next one, and is then kept as text.
   const swallowing = raw.findIndex((cells) => cells.some((c) => c[0] === '"' && /[\r\n]/.test(c)));
   if (swallowing >= 0) throw unclosedQuote(swallowing);
-  const table = raw.map((cells) => cells.map(tidy));
+  const table = raw.map((cells) => cells.map(cellText));
   if (table.length > MOST_ROWS) {
     throw new Refusal(
       'tooLarge',

@@ -48,8 +48,8 @@ function parseOptions(files: SeedFiles): FilterOption[] {
   return parseList(files, 'vocabulary', optionSchema).map((values) => {
     const { groupId, parentId, general, active, mergedInto } = values;
     const family = `${groupId} ${parentId ?? ''}`;
-    const order = siblings.get(family) ?? 0;
-    siblings.set(family, order + 1);
+    const order = (siblings.get(family) ?? 0) + 1;
+    siblings.set(family, order);
     const state = { general, mergedInto, active: active && !mergedInto };
     return { ...newOption(groupId, values), ...state, order };
   });

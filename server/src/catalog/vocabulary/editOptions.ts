@@ -58,13 +58,16 @@ function placed(others: FilterOption[], option: FilterOption, position?: number)
   const isSibling = (other: FilterOption): boolean =>
     other.parentId === option.parentId && !other.general && !other.mergedInto;
   if (position === undefined) {
-    const last = Math.max(-1, ...others.filter(isSibling).map(({ order }) => order));
+    const last = Math.max(0, ...others.filter(isSibling).map(({ order }) => order));
     return [...others, { ...option, order: last + 1 }];
   }
   const siblings = inTreeOrder([...others, option])
     .filter((other) => isSibling(other) && other.id !== option.id)
     .toSpliced(position - 1, 0, option);
-  return [...others.filter((o) => !isSibling(o)), ...siblings.map((o, order) => ({ ...o, order }))];
+  return [
+    ...others.filter((o) => !isSibling(o)),
+    ...siblings.map((o, at) => ({ ...o, order: at + 1 })),
+  ];
 }
 
 export function editOption(

@@ -14,6 +14,8 @@ export function describeValues(values: object): string[] {
 }
 
 export function describeChange({ kind, subjectId, before, after }: Change): string[] {
+  if (kind === 'field' && !before)
+    return [`New field "${shown(after.name)}" in ${shown(after.category)}`];
   const details = before
     ? Object.keys({ ...before, ...after }).map(
         (name) => `${name}: ${shown(before[name])} -> ${shown(after[name])}`,

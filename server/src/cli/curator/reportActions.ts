@@ -46,16 +46,15 @@ export async function health(options: Output & { flagged?: boolean }): Promise<v
   const flagged = report.filter(({ flags }) => flags.length > 0);
   const active = report.filter((journal) => journal.active);
   const waiting = active.filter(({ lastArticleAt, heldBack }) => !lastArticleAt && !heldBack);
-  const lastRead = report
-    .flatMap(({ lastReadAt }) => lastReadAt ?? [])
-    .sort()
-    .at(-1);
+  const [oldestRead] = active.flatMap(({ lastReadAt }) => lastReadAt ?? []).sort();
   const shown = options.flagged ? flagged : report;
   print(options, shown, () => [
     ...(shown.length > 0 ? [...healthTable(shown), ''] : []),
     ...flagged.flatMap(({ flags }) => flags.map(({ message }) => `Flag: ${message}`)),
     `${active.length} active journals: ${flagged.length} flagged, ${waiting.length} with no record yet.`,
-    lastRead ? `The sources were last read at ${lastRead}.` : 'The sources have never been read.',
+    oldestRead
+      ? `The least recent read of a journal was at ${oldestRead}.`
+      : 'The sources have never been read.',
   ]);
 }
 

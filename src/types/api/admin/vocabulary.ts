@@ -25,7 +25,7 @@ export const optionPatchSchema = z
     explanations: explanationsSchema.partial(),
     parentId: slugSchema.nullable(),
     /** Among its siblings, from 1. */
-    position: z.int().min(1),
+    position: z.int('must be a whole number').min(1, 'counts from 1'),
     /** False retires the option. True restores it, and undoes a merge. */
     active: z.boolean(),
     mergedInto: slugSchema,
