@@ -5,6 +5,7 @@ import { makeStyles } from '../../hooks/makeStyles';
 import { useAppStatus } from '../../hooks/useAppStatus';
 import { useStrings } from '../../hooks/useStrings';
 import { useTheme } from '../../hooks/useTheme';
+import { GUTTER } from '../../utils/theme/metrics';
 import { Banner } from '../ui/Banner';
 import { Text } from '../ui/Text';
 
@@ -33,5 +34,10 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
 
 const useStyles = makeStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  sample: { alignItems: 'center', padding: 4, backgroundColor: colors.noticeGround },
+  sample: {
+    alignItems: 'center',
+    paddingVertical: 4,
+    paddingHorizontal: GUTTER,
+    backgroundColor: colors.noticeGround,
+  },
 }));

@@ -10,6 +10,7 @@ import { PreferencesScreen } from '../screens/preferences/PreferencesScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { ScreenBoundary } from './ScreenBoundary';
+import { PRESENTATION, StackScene } from './StackScene';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -19,8 +20,8 @@ export function RootStack(): ReactElement {
   const { stage } = useAppStatus();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: useReducedMotion() ? 'none' : 'default' }}
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenOptions={{ headerShown: false, presentation: PRESENTATION, animation: useReducedMotion() ? 'none' : 'default' }}
+      screenLayout={({ children }) => <StackScene><ScreenBoundary>{children}</ScreenBoundary></StackScene>}
     >
       {stage === 'welcome' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
       {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}

@@ -71,5 +71,5 @@ const useStyles = makeStyles((colors) => ({
   },
   message: { flex: 1 },
   action: { minHeight: TARGET, minWidth: TARGET, maxWidth: '100%', justifyContent: 'center' },
-  actionLabel: { textDecorationLine: 'underline' },
+  actionLabel: { paddingVertical: 8, textDecorationLine: 'underline' },
 }));

@@ -92,7 +92,7 @@ export const welcomeStrings = defineStrings({
     accountNotFound: 'Cuenta no encontrada. Compruebe la dirección o cree una cuenta.',
     emailTaken: 'Esta dirección ya tiene una cuenta. Inicie sesión.',
     tooManyAttempts: 'Demasiados intentos. Inténtelo más tarde.',
-    offline: 'Está sin conexión; para iniciar sesión se necesita una.',
+    offline: 'Está sin conexión; debe conectarse para iniciar sesión.',
     notOurServer: 'La respuesta no procede de un servidor de Neurology Literature Digest.',
     expired:
       'Su sesión ha terminado. Vuelva a entrar como {{email}} para conservar los cambios sin sincronizar.',
