@@ -69,6 +69,20 @@ it('paging through 120 unread, reading on the way while a run adds more, skips a
   );
 });
 
+it('the feed keeps its place, and asks for no pages, while an article covers it', async () => {
+  const { page } = await readerOf(titled(200, 'Study'));
+  const pages = [];
+  page.on('request', (request) => request.url().includes('cursor=') && pages.push(request));
+  await card(page, 'Study 192').evaluate((each) => each.scrollIntoView());
+  const before = await card(page, 'Study 188').boundingBox();
+  await openArticle(page, 'Study 188');
+  await expect(page.getByText('This article has no abstract.')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Back');
+  await expect(card(page, 'Study 188')).toContainText('Read');
+  expect([await card(page, 'Study 188').boundingBox(), pages]).toEqual([before, []]);
+});
+
 it('an article that comes to match is listed once, at the top, as newly matched', async () => {
   const indexedAt = new Date(Date.now() - 20 * 864e5).toISOString();
   const articles = [

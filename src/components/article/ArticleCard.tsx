@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 import { makeStyles } from '../../hooks/makeStyles';
 import { useStrings } from '../../hooks/useStrings';
 import type { CardData } from '../../utils/articles/toCardData';
@@ -8,6 +8,9 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Badges } from './Badges';
 import { SourceLine } from './SourceLine';
+
+/** At the normal text size. Larger text gets more lines, and so shows as many words. */
+const TITLE_LINES = 4;
 
 export interface CardOptions {
   mark?: 'new' | 'newlyMatched' | 'read';
@@ -48,7 +51,7 @@ export function ArticleCard({ data, mark, title, excerpt, ...parts }: Props): Re
         <Text
           variant={mark === 'read' ? 'body' : 'cardTitle'}
           color={mark === 'read' ? 'muted' : 'ink'}
-          numberOfLines={4}
+          numberOfLines={Math.ceil(TITLE_LINES * Dimensions.get('window').fontScale)}
           testID="title"
           style={styles.title}
         >

@@ -20,8 +20,16 @@ export function RootStack(): ReactElement {
   const { stage } = useAppStatus();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, presentation: PRESENTATION, animation: useReducedMotion() ? 'none' : 'default' }}
-      screenLayout={({ children }) => <StackScene><ScreenBoundary>{children}</ScreenBoundary></StackScene>}
+      screenOptions={{
+        headerShown: false,
+        presentation: PRESENTATION,
+        animation: useReducedMotion() ? 'none' : 'default',
+      }}
+      screenLayout={({ children }) => (
+        <StackScene>
+          <ScreenBoundary>{children}</ScreenBoundary>
+        </StackScene>
+      )}
     >
       {stage === 'welcome' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
       {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}

@@ -14,3 +14,13 @@ export function fresher(article: KnownArticle, other: KnownArticle | undefined):
     ? other
     : article;
 }
+
+/**
+ * Like `fresher`, but a newer card does not cost the reader the text: it lends the older whole
+ * article its facts, such as a retraction, while the revision still says that the text is old.
+ */
+export function combine(article: KnownArticle, other: KnownArticle | undefined): KnownArticle {
+  const best = fresher(article, other);
+  const whole = [article, other].find(isWhole);
+  return whole && !isWhole(best) ? { ...whole, ...best, revision: whole.revision } : best;
+}

@@ -17,7 +17,11 @@ export function Fold({ title, gist, children }: Props): ReactElement {
   return (
     <View>
       <Divider />
-      <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={rowStyles.row}>
+      <Touchable
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        style={[rowStyles.row, styles.row]}
+      >
         <RowLabel label={title} detail={gist} />
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} />
       </Touchable>
@@ -27,5 +31,6 @@ export function Fold({ title, gist, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  row: { paddingVertical: 12 },
   content: { gap: 16, paddingBottom: 20 },
 });

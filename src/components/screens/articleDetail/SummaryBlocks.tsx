@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useStrings } from '../../../hooks/useStrings';
 import type { ArticleDetail } from '../../../types/api/articles';
-import { LANGUAGES, type Language } from '../../../types/api/common';
+import type { Language } from '../../../types/api/common';
 import { chooseSummary } from '../../../utils/articles/chooseSummary';
-import { LANGUAGE_NAMES } from '../../../utils/i18n/languageNames';
+import { LANGUAGE_OPTIONS } from '../../../utils/i18n/languageNames';
 import { translator } from '../../../utils/i18n/translator';
 import { Banner } from '../../ui/Banner';
 import { Segmented } from '../../ui/Segmented';
@@ -13,7 +13,6 @@ import { Text } from '../../ui/Text';
 import { TextBlock } from './TextBlock';
 
 const PARTS = ['objective', 'methods', 'results', 'conclusion'] as const;
-const OPTIONS = LANGUAGES.map((lang) => ({ value: lang, label: LANGUAGE_NAMES[lang], lang }));
 
 /** The four parts, in a language that is chosen for this article only. */
 export function SummaryBlocks({ article }: { article: ArticleDetail }): ReactElement | null {
@@ -27,7 +26,7 @@ export function SummaryBlocks({ article }: { article: ArticleDetail }): ReactEle
       <View style={styles.switcher}>
         <Segmented
           label={t('language')}
-          options={OPTIONS}
+          options={LANGUAGE_OPTIONS}
           value={language}
           onChange={setLanguage}
         />

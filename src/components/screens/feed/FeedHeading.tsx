@@ -45,6 +45,6 @@ export function FeedHeading({ feed, onChoose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  selection: { minHeight: TARGET - 4, paddingBottom: 8, paddingHorizontal: GUTTER },
+  selection: { minHeight: TARGET - 4, justifyContent: 'center', paddingHorizontal: GUTTER },
   notice: { paddingHorizontal: GUTTER, paddingVertical: 4 },
 });

@@ -1,5 +1,5 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import { fresher, type KnownArticle } from '../../articles/knownArticle';
+import { combine, type KnownArticle } from '../../articles/knownArticle';
 
 /** The opened and saved articles that are in memory. The article library keeps them on the device. */
 export interface ArticlesState {
@@ -20,7 +20,7 @@ export const articlesSlice = createSlice({
   reducers: {
     articlesHeld(state, { payload }: PayloadAction<KnownArticle[]>) {
       const held = original(state)?.byId;
-      for (const article of payload) state.byId[article.id] = fresher(article, held?.[article.id]);
+      for (const article of payload) state.byId[article.id] = combine(article, held?.[article.id]);
     },
   },
 });

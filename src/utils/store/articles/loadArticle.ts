@@ -1,5 +1,6 @@
 import { getArticle } from '../../../types/api/articles';
 import type { CallResult } from '../../../types/client';
+import { isWhole } from '../../articles/knownArticle';
 import type { AppThunk } from '../rootState';
 import { articlesHeld } from './articlesSlice';
 import { readLibrary } from './libraryThunks';
@@ -10,8 +11,8 @@ import { readLibrary } from './libraryThunks';
  */
 export const loadArticle =
   (id: string): AppThunk<Promise<CallResult<string>>> =>
-  async (dispatch, _getState, { call }) => {
-    const fromDevice = dispatch(readLibrary([id]));
+  async (dispatch, getState, { call }) => {
+    const fromDevice = dispatch(readLibrary(isWhole(getState().articles.byId[id]) ? [] : [id]));
     const result = await call(getArticle, { params: { id } });
     if (!result.ok) return fromDevice.then(() => result);
     dispatch(articlesHeld([result.data]));

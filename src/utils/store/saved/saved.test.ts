@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { readerReplies } from '../../../../test/readerReplies';
 import { testCard, testDetail, testFeedItem, testFeedPage } from '../../../../test/testArticles';
 import { settle, signedInStore } from '../../../../test/testStore';
@@ -6,7 +6,9 @@ import { getArticles } from '../../../types/api/articles';
 import { getSaved, putSaved } from '../../../types/api/saved';
 import { savedList } from '../../articles/savedEntries';
 import { toSelection } from '../../matching/selection';
+import { articlesHeld } from '../articles/articlesSlice';
 import { stockLibrary } from '../articles/libraryThunks';
+import { loadArticle } from '../articles/loadArticle';
 import { showQuery } from '../feed/loadFeed';
 import { forgetReader } from '../session/endSession';
 import { loadSaved, saveArticle, syncSaved, unsaveArticle } from './savedThunks';
@@ -79,6 +81,13 @@ test('a later retraction reaches the saved copy', async () => {
   expect((await app.restart()).held('1').retracted).toBe(true);
 });
 
+test('a newer card flags the saved copy without taking its text away', async () => {
+  const app = await (await launch({ savedIds: ['1'] })).restart();
+  app.dispatch(articlesHeld([testCard('1', { revision: 2, retracted: true })]));
+  await app.dispatch(loadArticle('1'));
+  expect(app.held('1')).toMatchObject(testDetail('1', { retracted: true }));
+});
+
 test('the library lets go of old feed articles, never of saved ones, and is emptied at sign-out', async () => {
   const showing = async (app) => {
     await app.dispatch(
@@ -102,6 +111,7 @@ test('the library lets go of old feed articles, never of saved ones, and is empt
 
 test('on a full device a save still reaches the server, and the reader is told', async () => {
   const app = await launch({});
+  vi.spyOn(console, 'warn').mockReturnValue();
   app.device.platform.articleStorage.setMany = () => Promise.reject(new Error('disk full'));
   expect(await app.dispatch(saveArticle(testCard('1')))).toBe('notOnDevice');
   await settle();
