@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import type { FileReport } from '../../../../src/types/api/runs';
 import { emptyIntake, noteBadRecord, takeIn, untilFailure, type Fetching } from '../fetch/intake';
 import { differs } from '../store/articleContent';
@@ -47,8 +48,10 @@ export async function readFiles(
 ): Promise<FileReport[]> {
   const { context, run, signal } = fetching;
   const large = (await Promise.all(files.map(isWorthAThread))).includes(true);
+  // One core each goes to reading and to storing.
+  const stages = large ? alongside.slice(0, Math.max(0, availableParallelism() - 2)) : [];
   const reports: FileReport[] = [];
-  run.errors += await withStageThreads(context, large ? alongside : [], signal, async () => {
+  run.errors += await withStageThreads(context, stages, signal, async () => {
     for (const file of files) reports.push(await readFile(fetching, file));
   });
   return reports;
