@@ -3,6 +3,7 @@
 #   yieldsTo  designs whose explicit wording outranks those types
 #   title     wording that decides when it stands in the title
 #   abstract  wording with which an abstract describes its own study
+#   firm      abstract wording that leaves no room for an observational study
 #   headings  MeSH headings that give the design when no type does
 #   weakHeadings  the same, but only when the text gives no design either
 editorial:
@@ -13,12 +14,15 @@ editorial:
     ^ a|invited|editorial comment|commentary; ^ editorial; ^ editor note; ^ correspondence; ^ viewpoint .; author reply .;
     ^ matters arising; ^ concerns regarding
 protocol:
+  firm: >
+    $people will be ... randomized|randomly; primary outcome|endpoint will be; ethics and dissemination
   types: Clinical Trial Protocol
   title: >
     study|trial|research|review protocol; protocol for|of a|an|the? ... $study|review|RCT|analysis|cohort|evaluation; ^ protocol .; ^ a protocol .;
     ^ protocol for|of a|an; ^ a protocol for|of a|an; rationale and study|trial? design|protocol|methods|methodology; design and rationale|methods|methodology|protocol;
     rationale design; statistical analysis plan; ^ study|trial design .; protocol paper|update; protocol and rationale|design; design of a|the ... trial .;
-    protocol for|of ... $study!; study|trial # protocol; ^ study? rationale ... design; ^ design and? of the ... study! .; ^ $study ... protocol .
+    protocol for|of ... $study!; study|trial # protocol; ^ study? rationale ... design; ^ design and? of the ... study! .; ^ $study ... protocol .;
+    protocol for|of ... systematic|scoping review
   abstract: >
     $people will be ... randomized|randomly|recruited|enrolled|allocated|assigned|included|followed; we will recruit|enrol|enroll|conduct|randomize|include|search;
     primary outcome|endpoint|end measure|point? will be; ethics and dissemination; this|the study|trial? protocol describe|outline|present|detail;
@@ -33,13 +37,15 @@ guideline:
     clinical|practice|treatment|national|international|based|consensus guideline .; clinical practice update;
     $society ... guideline|guidance for|on; $society ... guideline .; $society ... recommendation for|on; ^ # ... guideline for|on;
     ^ recommendation for|from|of|on; expert|practical|practice|updated|based recommendation; recommendation statement; recommendation from|of|by ... $society;
-    appropriate use recommendation|criteria; consensus on; ^ $society ... recommendation .
+    appropriate use recommendation|criteria; consensus on; ^ $society ... recommendation .;
+    $society ... guideline #
   abstract: >
     this|these clinical? practice? guideline|statement; Delphi; consensus was reached|achieved; writing group|committee; task force;
     expert|consensus|multidisciplinary panel; panel of ... expert; recommendation were developed|formulated|graded|made; good practice statement|point
   unless: >
     adherence|compliance|concordance|implementation|impact|validation|appraisal|quality|comparison|awareness|application|evaluation|review|performance|analysis|accuracy|effect|use|according to|with|of ... guideline|recommendation|criteria|definition|statement|consensus;
-    applying|implementing|using|following|after|before|no ... guideline|recommendation|criteria|consensus
+    applying|implementing|using|following|after|before|no ... guideline|recommendation|criteria|consensus;
+    quality|strength|level of evidence|recommendation in ... guideline
 meta-analysis:
   types: Meta-Analysis; Network Meta-Analysis
   title: meta $analysis|analytic|regression; metaanalysis; metanalysis
@@ -48,6 +54,8 @@ meta-analysis:
     I2|heterogeneity #; we pooled ... risk|odds|estimate|effect; standardized mean difference; RR|MD|SMD ... trial|study|participant
   unless: genome wide association? study? meta analysis; GWAS meta analysis; meta analysis of genome wide; without meta analysis
 systematic-review:
+  firm: >
+    PRISMA; PROSPERO; systematically searched; we $did a systematic|scoping review; this systematic|scoping review; selection criteria .
   types: Systematic Review; Scoping Review
   yieldsTo: protocol; meta-analysis
   title: >
@@ -58,16 +66,24 @@ systematic-review:
     searched ... PubMed|MEDLINE|Embase|Cochrane; PubMed|MEDLINE|Embase|Cochrane ... searched; study|article met ... inclusion|eligibility; study|article|trial were included;
     selection criteria .; search method|strategy .; data sources .; database were|was searched; risk of bias; literature search
 trial-secondary-analysis:
+  unless: >
+    without post hoc; post hoc test|comparison; pooled analysis of ... cohort|observational; genome wide ... analysis
   title: >
     post hoc; posthoc; secondary|subgroup|exploratory|prespecified|ancillary|mediation|pooled|integrated data? $analysis; subanalysis; substudy; sub study|analysis;
     open label extension; extension $study|phase; $analysis of|from the|a|an|$few ... trial|RCT; insight|data|lesson|evidence from ... trial; term follow up of ... trial;
-    ancillary study; economic evaluation ... trial; cost effectiveness|utility ... trial; alongside|within|nested ... trial
+    ancillary study; economic evaluation ... trial; cost effectiveness|utility ... trial; alongside|within a|an|the ... trial!
   abstract: >
     this|we|a|an ... post hoc $analysis|study of|from|using|included|evaluated|assessed|examined|aimed|used|we; this is|was? a? post hoc|posthoc;
     this is|was? a|an? prespecified|preplanned|planned|exploratory? secondary|subgroup|exploratory|pooled|ancillary $analysis|study;
     secondary data? $analysis of|using|was; this is|was? a? prespecified? substudy|subanalysis; this open label extension;
-    data from ... randomized ... were|was analyzed|used|pooled; we|were used|analyzed|pooled ... data from ... trial; data were pooled|drawn|derived from ... trial
+    data from ... randomized ... were|was analyzed|used|pooled; we|were used|analyzed|pooled ... data from ... trial; data were pooled|drawn|derived from ... trial;
+    post hoc $analysis of ... trial; as part of a|an ... randomized; in the context of a|an ... randomized; enrolled|participating|participated|embedded|nested in|within a|an|the ... randomized ... trial;
+    data|sample from a|an|the|$few ... randomized|phase ... trial; follow up of a|an|the ... randomized
 rct:
+  firm: >
+    $people were randomized|randomly; were randomly assigned|allocated|divided|separated; we randomly assigned|allocated; we randomized;
+    underwent randomization; block randomized; divided|assigned|allocated randomly; $few randomized group; were randomized to|into|in|#;
+    this was|is? a|an? ... randomized ... $study!; we $did a|an ... randomized; a|an ... randomized ... $study|design! was $did|used
   types: Randomized Controlled Trial; Equivalence Trial; Pragmatic Clinical Trial
   yieldsTo: protocol; trial-secondary-analysis
   title: randomized ... $study|comparison|pilot|experiment|investigation!; RCT!; placebo|sham controlled ... trial!; double blind ... trial!
@@ -79,17 +95,25 @@ rct:
   unless: >
     non|not|quasi|mendelian randomized|randomization ... $study|comparison|pilot?; randomly selected|sampled|chosen|split|recruited;
     $people ... randomly selected|sampled|chosen|split|recruited; emulating|emulation|emulated ... randomized ... trial;
-    future|further|larger|previous|prior|recent|published|definitive|no|need|needed|warrant|warranted|supporting|support|lack ... randomized ... $study?; randomized ... is|are needed|warranted|required|lacking
+    future|further|larger|previous|prior|recent|published|definitive|no|need|needed|warrant|warranted|supporting|support|lack ... randomized ... $study?; randomized ... is|are needed|warranted|required|lacking;
+    $animals ... randomized|randomly; will be ... randomized|randomly
 non-randomised-trial:
+  firm: >
+    this was|is? a|an? ... phase $phases; we $did a|an ... phase $phases; phase $phases ... $study! was $did; 
+    single arm|group ... $study!; open label ... $study!; first in human ... $study!; nonrandomized ... trial!; non randomized ... trial!
   types: >
     Controlled Clinical Trial; Clinical Trial; Adaptive Clinical Trial; Clinical Trial, Phase I; Clinical Trial, Phase II;
     Clinical Trial, Phase III; Clinical Trial, Phase IV
   yieldsTo: protocol; trial-secondary-analysis; rct
-  title: phase $phases ... $study!; open label ... $study!; first in human ... $study!; single arm ... $study; nonrandomized ... $study; non randomized ... $study; quasi experimental
+  title: >
+    phase $phases ... $study!; open label ... $study!; first in human ... $study!; single arm ... $study; nonrandomized ... $study; non randomized ... $study; quasi experimental;
+    feasibility|pilot trial!
   abstract: >
     single arm|group; open label; nonrandomized; non randomized; quasi experimental; dose escalation; first in human; uncontrolled $study|pilot;
-    this|we ... phase $phases; pilot|feasibility $study!; pre and? post intervention|treatment
+    pilot|feasibility $study!; pre and? post intervention|treatment
 case-report:
+  firm: >
+    we here|herein? $report a|an|the|one rare|unusual|unique|first? case! of; case presentation .; a # year old $person! presented|was|with|who
   types: Case Reports
   title: >
     case report|series; ^ a|an|first rare|unusual|atypical|unique|fatal|new|novel|challenging|rare? case of|with; $few rare? case of|with; in a|an ... $person! with; report of a|one|$few ... case|patient|family; ^ $few case of; ^ a case study .; illustrative case;
@@ -100,18 +124,24 @@ case-report:
     this case; in his|her; he|she was|had|presented|developed|underwent; our patient;
     $count year old; we $report a|an|$few ... with|who; the patient! was|had|presented|developed|underwent; proband!; first reported? case
 narrative-review:
+  firm: >
+    this narrative|mini|brief? review|seminar; purpose of review; we review the|recent|current
   types: Review
   yieldsTo: protocol; guideline; meta-analysis; systematic-review; case-report
   title: >
-    narrative|comprehensive|critical|mini|brief|updated|literature|clinical|focused review; ^ a|an? review|overview .; ^ a|an review|overview of;
+    narrative|comprehensive|critical|mini|brief|updated|literature|clinical|focused review; ^ a|an? review|overview .; ^ a|an review|overview of; trials update; ^ an? update on;
     state of the art review; minireview
   abstract: >
     this|present|current narrative|mini|brief|short? review|chapter|overview|perspective|seminar; we review|summarize|discuss|outline|highlight; purpose of review; recent findings .;
     this article|paper review|discuss|summarize|provide|highlight; is|are reviewed|discussed|summarized; recent advance|progress|development
-  unless: retrospective ... review; chart|record review
+  unless: >
+    retrospective ... review; chart|record review;
+    this ... retrospective review; we reviewed
 preclinical:
   title: $animals; in vitro
-  abstract: $animals; in vitro|vivo; cell line|culture; cultured; knockout; transgenic; organoid; iPSC; Wistar; Sprague; C57BL
+  abstract: >
+    $animals; in vitro|vivo; cell line|culture; cultured; knockout; transgenic; organoid; iPSC; Wistar; Sprague; C57BL;
+    primate; cat; wild type; knockdown; western blot; overexpression
   headings: Disease Models, Animal; Drug Evaluation, Preclinical; In Vitro Techniques; Cells, Cultured
 diagnostic-accuracy:
   title: diagnostic test? accuracy|performance|value|utility; sensitivity and specificity
@@ -119,7 +149,9 @@ diagnostic-accuracy:
   headings: Sensitivity and Specificity; ROC Curve; Predictive Value of Tests
 case-control:
   title: case control|controlled
-  abstract: case control|controlled; case and ... matched control
+  abstract: >
+    case control|controlled; case and ... matched control;
+    $people ... $count ... control; matched healthy? control; healthy control
   headings: Case-Control Studies
 cohort:
   title: >

@@ -54,7 +54,8 @@ dementia:
     cognitive; memory; argyrophilic grain
   unless: >
     AD HIES; amyloid cardiomyopathy|neuropathy|polyneuropathy;
-    cognitive behavior|behavioral|therapy|processing|load|interview; memory T|B|cell|CD4|CD8; shape|immune|immunological memory; serum amyloid
+    cognitive behavior|behavioral|therapy|processing|load|interview; memory T|B|cell|CD4|CD8; shape|immune|immunological memory; serum amyloid;
+    functional cognitive disorder
   subspecialties:
     alzheimers-disease:
       phrases: >
@@ -140,6 +141,7 @@ neuromuscular:
       phrases: myositis; dermatomyositis; polymyositis; inflammatory|necrotizing myopathy; antisynthetase
 
 neurogenetics:
+  notWith: neuro-oncology
   journalFields: neurogenetics
   phrases: >
     neurogenetic; CADASIL; Charcot Marie; Huntington; spinocerebellar ataxia; Friedreich; muscular|myotonic dystrophy;

@@ -46,7 +46,8 @@ neuro-infectious:
     encephalitis; meningoencephalitis; tetanus; botulism; rabies;
   hints: >
     neurotropic; neuroinvasive; neuroinvasion; Zika; encephalomyelitis; myelitis; leprosy;
-    epidural abscess; neuro COVID; neurocovid; brain|CNS|neurological|encephalopathy ... HIV|AIDS; HIV|AIDS ... brain|CNS|neurological|neurologic|encephalopathy
+    epidural abscess; neuro COVID; neurocovid; brain|CNS|neurological|encephalopathy ... HIV|AIDS; HIV|AIDS ... brain|CNS|neurological|neurologic|encephalopathy;
+    neurological|neurologic ... virus|infection
   unless: >
     autoimmune|limbic|paraneoplastic|NMDAR|LGI1|CASPR2|antibody|receptor|mediated|Rasmussen|Bickerstaff|seronegative encephalitis;
     anti|antibody ... encephalitis; myalgic|autoimmune|allergic|disseminated encephalomyelitis; transverse myelitis; prion like;

@@ -35,7 +35,7 @@ epilepsy:
       within: pregnancy; pregnant; prenatal; in utero; teratogenic; teratogenicity; breastfeeding; childbearing
     sudep:
       phrases: SUDEP; sudden unexpected death in epilepsy
-      within: premature? mortality in|among
+      within: mortality|death ... epilepsy; epilepsy ... mortality
 
 headache:
   journalFields: headache
@@ -132,7 +132,8 @@ functional:
     functional-movement:
       phrases: >
         functional|psychogenic movement|motor|gait disorder; functional|psychogenic tremor|dystonia|tic|parkinsonism|myoclonus;
-        functional limb? weakness|paralysis
+        functional limb? weakness|paralysis;
+        functional motor symptom
 
 neuropathic-pain:
   phrases: neuropathic pain; neuralgia; phantom limb; central post? poststroke|stroke pain; deafferentation pain; erythromelalgia

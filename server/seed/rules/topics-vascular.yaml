@@ -17,7 +17,8 @@ stroke:
     stroke volume|work|index; heat|sun|swim|swimming|pen|brush|power|two|four|crawl|tennis stroke;
     stroke like; Stroke Scale; Disorders and Stroke; stroke of genius|luck;
     traumatic intracranial|intracerebral|subarachnoid hemorrhage; hypoxic ischemic brain injury|damage;
-    CAG CAA; CAA CAG|interruption|repeat|codon
+    CAG CAA; CAA CAG|interruption|repeat|codon;
+    common carotid artery? stenosis|occlusion; CADASIL like
   subspecialties:
     acute-reperfusion:
       within: >
@@ -94,7 +95,8 @@ neurocritical:
       phrases: >
         neuroprognostication; postanoxic; anoxic brain|encephalopathy|coma; targeted temperature management;
         comatose|coma|brain|neurological|neurologic|EEG|hypothermia|neuroprotection ... cardiac arrest;
-        cardiac arrest ... coma|brain|neurological|neurologic|EEG
+        cardiac arrest ... coma|brain|neurological|neurologic|EEG;
+        post resuscitation care; post cardiac arrest care|syndrome
       within: cardiac arrest
     intracranial-pressure:
       phrases: >

@@ -4,7 +4,7 @@ import {
   type FeatureGroup,
   type Weights,
 } from '../../src/pipeline/classify/models/linearModel';
-import { mix } from '../../src/pipeline/classify/text/splitWords';
+import { mix } from '../../src/pipeline/classify/text/hash';
 
 export interface Example {
   features: FeatureGroup[];

@@ -22,7 +22,7 @@ const SETTINGS: Record<ModelName, Settings> = {
     rate: P('TR', 0.08),
     dropout: P('TD', 0.1),
     leastExamples: 2,
-    leastWeight: 0.03,
+    leastWeight: 0.04,
   },
   design: {
     outputs: MODEL_DESIGNS.length,
@@ -30,7 +30,7 @@ const SETTINGS: Record<ModelName, Settings> = {
     rate: P('DR', 0.1),
     dropout: P('DD', 0.3),
     leastExamples: 4,
-    leastWeight: P('DW', 0.06),
+    leastWeight: P('DW', 0.1),
   },
   observation: {
     outputs: OBSERVATIONAL_DESIGNS.length,
@@ -38,7 +38,7 @@ const SETTINGS: Record<ModelName, Settings> = {
     rate: 0.05,
     dropout: 0.3,
     leastExamples: 4,
-    leastWeight: 0.04,
+    leastWeight: 0.06,
   },
   relevance: {
     outputs: 1,
@@ -46,10 +46,13 @@ const SETTINGS: Record<ModelName, Settings> = {
     rate: 0.1,
     dropout: 0.3,
     leastExamples: 4,
-    leastWeight: 0.04,
+    leastWeight: 0.06,
   },
 };
 const [YES, NO] = [[0], [1]];
+
+/** Trials are scarce in the corpus and common in a night's harvest. */
+const WEIGHTS: Record<string, number> = { [OTHER]: 0.6, rct: 1.5, 'non-randomised-trial': 2 };
 
 type Examples = (record: CorpusRecord, reading: Reading) => Example[];
 
@@ -74,7 +77,7 @@ function labelled(outputs: string[], labelsOf: (record: CorpusRecord) => string[
     const labels = labelsOf(record);
     const allowed = labels.map((id) => [...outputs, OTHER].indexOf(id));
     // StudyTypeTeller's labels have fewer gaps than NLM's, where a missing type proves little.
-    const weight = record.studyType ? P('STW', 2) : labels.includes(OTHER) ? P('OW', 0.6) : 1;
+    const weight = record.studyType ? 2 : (WEIGHTS[labels.at(-1) ?? ''] ?? 1);
     return allowed.length > 0 ? [{ features: textFeatures(reading), allowed, weight }] : [];
   };
 }

@@ -5,7 +5,7 @@ import { inTitle, quote, wordOf, type Hit, type Reading } from './reading';
 import type { Rules } from './rules/compileRules';
 import type { MeshHeading } from '../sourceRecord';
 
-const LIKELY = Number(process.env.LIKELY ?? 0.5);
+const LIKELY = Number(process.env.LIKELY ?? 0.4);
 /** Enough for a topic that NLM lists among the minor headings. */
 const PLAUSIBLE = 0.15;
 const MENTIONS_OF_A_SUBJECT = 3;
@@ -16,12 +16,14 @@ const phraseTag = (reading: Reading, id: string, hit: Hit): Tag => ({
   detail: quote(reading, hit),
 });
 
+const sentencesOf = (reading: Reading, hits: Hit[]): number =>
+  new Set(hits.map((hit) => wordOf(reading, hit).sentence)).size;
+
 /** The first of the hits, if the title has it or the rest of the record keeps coming back to it. */
 function prominent(reading: Reading, hits: Hit[], least: number): Hit | undefined {
   const [first] = hits;
   if (!first || inTitle(reading, first)) return first;
-  const sentences = new Set(hits.map((hit) => wordOf(reading, hit).sentence));
-  return sentences.size >= least ? first : undefined;
+  return sentencesOf(reading, hits) >= least ? first : undefined;
 }
 
 function headingTags(mesh: MeshHeading[], rules: Rules): Tag[] {
@@ -66,15 +68,20 @@ function mainTopics(
   return topics;
 }
 
+/** Those that the title names, or that fill a good share of what is said about the topic. */
 function subspecialties(reading: Reading, topic: string): Tag[] {
-  const hits = reading.mentions.get(topic) ?? [];
-  const ids = new Set(hits.flatMap(({ rule }) => (rule.id === topic ? [] : rule.id)));
-  const isOnlyOne = ownMentions(hits).every(({ rule }, _, [first]) => rule.id === first?.rule.id);
-  return [...ids].flatMap((id) => {
-    const own = hits.filter(({ rule }) => rule.id === id);
+  const hits = (reading.mentions.get(topic) ?? []).filter(({ rule }) => rule.id !== topic);
+  const ids = [...new Set(hits.map(({ rule }) => rule.id))];
+  const groups = ids.map((id) => hits.filter(({ rule }) => rule.id === id));
+  const most = Math.max(...groups.map((own) => sentencesOf(reading, own)));
+  const isOnlyOne = ownMentions(reading.mentions.get(topic) ?? []).every(
+    ({ rule }) => rule.id === ids[0],
+  );
+  return groups.flatMap((own) => {
     const named = own.find(({ rule }) => rule.kind === 'phrases' || rule.kind === 'abbreviations');
-    const hit = prominent(reading, own, named && isOnlyOne ? 1 : MENTIONS_OF_A_SUBJECT);
-    return hit ? phraseTag(reading, id, named ?? hit) : [];
+    const least = named && isOnlyOne ? 1 : Math.max(MENTIONS_OF_A_SUBJECT, most / 2);
+    const hit = prominent(reading, own, least);
+    return hit ? phraseTag(reading, hit.rule.id, named ?? hit) : [];
   });
 }
 
@@ -89,8 +96,14 @@ export function chooseTopics(
   model: LinearModel,
 ): Tag[] {
   const topics = mainTopics(reading, mesh, rules, model);
-  // "Children" or "rehabilitation" makes a topic only in an article that already has another.
-  for (const [id, hits] of topics.size > 0 ? reading.mentions : []) {
+  // "Children" or "rehabilitation" makes a topic only in a study of people that already has another.
+  const others = reading.cues.some(
+    (cue) => cue.rule.id === 'preclinical' && cue.rule.kind === 'title' && inTitle(reading, cue),
+  )
+    ? []
+    : [...topics.keys()];
+  for (const [id, hits] of reading.mentions) {
+    if (others.every((other) => rules.topics[id]?.notWith.includes(other))) continue;
     const qualifiers = hits.filter(({ rule }) => rule.kind === 'within' && rule.id === id);
     const hit = prominent(reading, qualifiers, MENTIONS_OF_A_SUBJECT + 1);
     if (hit && !topics.has(id)) topics.set(id, phraseTag(reading, id, hit));

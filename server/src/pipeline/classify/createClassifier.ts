@@ -34,7 +34,11 @@ export function createClassifier(catalog: Catalog, models: Models = seedModels()
       () => chances(models.relevance(features))[0] as number,
     );
 
-    const topicTags = standingTags(catalog, 'topic', topics.length > 0 ? topics : journal.topics);
+    const topicTags = standingTags(
+      catalog,
+      'topic',
+      topics.length === 0 && (relevance || !reading.hasAbstract) ? journal.topics : topics,
+    );
     const [designTag] = standingTags(catalog, 'design', design ? [design] : []);
     const [phaseTag] = standingTags(catalog, 'phase', phase ? [phase] : []);
     return {

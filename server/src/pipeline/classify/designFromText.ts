@@ -21,6 +21,8 @@ const PLAUSIBLE = P('SOFT', 0.25);
 const LOOSE_TITLES = ['narrative-review', 'preclinical', ...OBSERVATIONAL_DESIGNS];
 const LIKELY = P('DLIKELY', 0.35);
 const LIKELY_OBSERVATION = P('OL', 0.6);
+/** What firm wording adds to a design's score: the corpus has too few trials to teach its worth. */
+const FIRM = P('FIRM', 2);
 /** A guess from a bare title must be nearly certain. */
 const CERTAIN = 0.9;
 
@@ -28,18 +30,20 @@ export interface TextDesign extends Tag {
   source: 'title' | 'abstract' | 'model';
 }
 
+type Kind = 'title' | 'firm' | 'abstract';
 type ChanceOf = (id: string) => number;
 
 /** The first wording of a design that stands where its rule looks for it. */
-export function wordingOf(
-  reading: Reading,
-  id: string,
-  kind: 'title' | 'abstract',
-): Hit | undefined {
+function wordingOf(reading: Reading, id: string, kind: Kind): Hit | undefined {
   return reading.cues.find((cue) => {
     if (cue.rule.id !== id || cue.rule.kind !== kind) return false;
     const { zone } = wordOf(reading, cue);
-    return kind === 'title' ? zone === 'title' : zone !== 'title' && zone !== 'keywords';
+    return kind === 'title'
+      ? zone === 'title'
+      : zone === 'body' ||
+          zone === 'label' ||
+          (zone === 'background' && id !== 'rct') ||
+          (zone === 'conclusion' && id !== SECONDARY);
   });
 }
 
@@ -48,7 +52,10 @@ function worded(
   id: string,
   source: 'title' | 'abstract',
 ): TextDesign | undefined {
-  const hit = wordingOf(reading, id, source);
+  const hit =
+    source === 'title'
+      ? wordingOf(reading, id, 'title')
+      : (wordingOf(reading, id, 'firm') ?? wordingOf(reading, id, 'abstract'));
   return hit && { id, basis: 'phrase', detail: quote(reading, hit), source };
 }
 
@@ -96,8 +103,11 @@ export function designFromText(
   models: Models,
   rules: Rules,
 ): TextDesign | null {
-  const odds = chances(models.design(features));
   const classes = [...MODEL_DESIGNS, OTHER];
+  const firm = MODEL_DESIGNS.map((id) => wordingOf(reading, id, 'firm') !== undefined);
+  const odds = chances(
+    models.design(features).map((score, at) => (firm[at] ? score + FIRM : score)),
+  );
   const chanceOf: ChanceOf = (id) => odds[classes.indexOf(id)] ?? 0;
   const titled = fromTitle(reading, chanceOf, rules);
   if (titled) return titled;

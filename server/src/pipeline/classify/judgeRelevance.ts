@@ -2,9 +2,9 @@ import type { Evidence } from '../../../../src/types/api/articles';
 import type { Tag } from './classification';
 import { inTitle, isSign, quote, type Reading } from './reading';
 
-const LIKELY = Number(process.env.REL ?? 0.5);
+const LIKELY = Number(process.env.REL ?? 0.3);
 /** A missed trial or guideline costs far more than a stray one. */
-const LIKELY_ENOUGH_FOR_EVIDENCE = Number(process.env.REL2 ?? 0.25);
+const LIKELY_ENOUGH_FOR_EVIDENCE = Number(process.env.REL2 ?? 0.15);
 const EVIDENCE_DESIGNS = ['guideline', 'rct', 'meta-analysis'];
 
 /** Why a record counts as neurological, if it does. */
@@ -23,7 +23,7 @@ export function judgeRelevance(
   const [topic] = topics;
   if (topic) return because(topic.basis, topic.detail);
   const general = reading.cues.find((cue) => isSign(cue, 'nervousSystem') && inTitle(reading, cue));
-  if (general && !reading.hasAbstract) return because('phrase', quote(reading, general));
+  if (general) return because('phrase', quote(reading, general));
   const least =
     design && EVIDENCE_DESIGNS.includes(design.id) ? LIKELY_ENOUGH_FOR_EVIDENCE : LIKELY;
   return chance() >= least ? because('model', '') : undefined;

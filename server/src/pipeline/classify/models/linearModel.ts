@@ -43,28 +43,47 @@ export function decodeWeights(file: Uint8Array): Weights {
   };
 }
 
+/** The ids in a table with open addressing: a slot holds an id and its row, or -1 when free. */
+function slotsOf(ids: Int32Array): { slots: Int32Array; mask: number } {
+  const mask = 2 ** Math.ceil(Math.log2(2 * ids.length + 2) + 1) - 2;
+  const slots = new Int32Array(mask + 2).fill(-1);
+  ids.forEach((id, row) => {
+    let slot = id & mask;
+    while (slots[slot] !== -1) slot = (slot + 2) & mask;
+    slots[slot] = id;
+    slots[slot + 1] = row;
+  });
+  return { slots, mask: mask | 0 };
+}
+
 export function linearModel({ outputs, ids, rows }: Weights): LinearModel {
-  const rowOf = new Map<number, number>();
-  ids.forEach((id, row) => rowOf.set(id, row));
-  const lastUse = new Float64Array(ids.length);
+  const { slots, mask } = slotsOf(ids);
+  const lastUse = new Int32Array(ids.length);
   const sums = new Int32Array(outputs);
   let use = 0;
+
+  function sum(features: number[]): void {
+    sums.fill(0);
+    for (let index = 0; index < features.length; index += 1) {
+      const id = features[index] as number;
+      let slot = id & mask;
+      while (slots[slot] !== id && slots[slot] !== -1) slot = (slot + 2) & mask;
+      const row = slots[slot + 1] as number;
+      if (row < 0 || lastUse[row] === use) continue;
+      lastUse[row] = use;
+      for (let output = 0; output < outputs; output += 1) {
+        (sums[output] as number) += rows[row * outputs + output] as number;
+      }
+    }
+  }
+
   return (features) => {
     const scores = new Array<number>(outputs).fill(0);
-    use += 1;
+    use = (use + 1) | 0;
     for (const group of features) {
-      sums.fill(0);
-      for (const id of group.ids) {
-        const row = rowOf.get(id);
-        if (row === undefined || lastUse[row] === use) continue;
-        lastUse[row] = use;
-        for (let output = 0, at = row * outputs; output < outputs; output += 1, at += 1) {
-          sums[output] = (sums[output] as number) + (rows[at] as number);
-        }
-      }
+      sum(group.ids);
       for (let output = 0; output < outputs; output += 1) {
-        scores[output] =
-          (scores[output] as number) + (sums[output] as number) * group.value * WEIGHT_STEP;
+        (scores[output] as number) += (sums[output] as number) * group.value * WEIGHT_STEP;
       }
     }
     return scores;

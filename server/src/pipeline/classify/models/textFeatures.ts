@@ -1,5 +1,6 @@
 import { wordOf, type Reading } from '../reading';
-import { hashOf, mix, NUMBER_STEMS, splitWords, type Word } from '../text/splitWords';
+import { hashOf, mix } from '../text/hash';
+import { NUMBER_STEMS, splitWords, type Word } from '../text/splitWords';
 import type { FeatureGroup } from './linearModel';
 
 const TITLE = hashOf('title');
@@ -7,8 +8,6 @@ const BODY = hashOf('body');
 const KEYWORDS = hashOf('keywords');
 const OPENING = hashOf('opening');
 const MOST_REPEATS = 4;
-const P = (k: string, d: number): number => Number(process.env[k] ?? d);
-const [VH, VP, VT, VB, VS] = [P('VH', 1), P('VP', 0.7), P('VT', 0.4), P('VB', 5), P('VS', 0.5)];
 
 const stemsOf = (text: string): number[] => splitWords(text, 'body').map(({ stem }) => stem);
 
@@ -67,10 +66,10 @@ export function textFeatures(reading: Reading): FeatureGroup[] {
     phrases.push(mix(place, cue.rule.key));
   }
   return [
-    { value: VH, ids: hits },
-    { value: VS, ids: reading.hasAbstract ? styleFeatures(reading.words) : [] },
-    { value: VP, ids: phrases },
-    { value: VT, ids: title },
-    { value: VB / Math.sqrt(body.length + 100), ids: body },
+    { value: 1, ids: hits },
+    { value: 0.5, ids: reading.hasAbstract ? styleFeatures(reading.words) : [] },
+    { value: 0.7, ids: phrases },
+    { value: 0.4, ids: title },
+    { value: 5 / Math.sqrt(body.length + 100), ids: body },
   ];
 }

@@ -1,11 +1,10 @@
 import { wordOf, type Hit, type Reading } from '../reading';
-import { hashOf, mix } from '../text/splitWords';
+import { hashOf, mix } from '../text/hash';
 import type { FeatureGroup } from './linearModel';
 
 type Place = 'title' | 'keywords' | 'first' | 'last' | 'middle';
 const STEPS = [1, 2, 3, 5, 8];
 const CONTEXT = 3;
-const VW = Number(process.env.VW ?? 2);
 
 /** The mentions that can tag a topic by themselves, one for each place in the text. */
 export function ownMentions(hits: Hit[]): Hit[] {
@@ -87,8 +86,8 @@ export function topicFeatures(reading: Reading): Map<string, FeatureGroup[]> {
         { value: 0.2, ids: context },
         { value: 0.2, ids: titleWords.map(({ stem }) => mix(topicKey, stem)) },
         {
-          value: VW / Math.sqrt(reading.words.length + 50),
-          ids: VW ? reading.words.map(({ stem }) => mix(topicKey + 1, stem)) : [],
+          value: 4 / Math.sqrt(reading.words.length + 50),
+          ids: reading.words.map(({ stem }) => mix(topicKey + 1, stem)),
         },
       ];
       return [topic, features];

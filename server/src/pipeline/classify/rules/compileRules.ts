@@ -2,7 +2,8 @@ import { describeError } from '../../../runtime/describeError';
 import { Refusal } from '../../../runtime/refusal';
 import { literalPhrase, parsePhrase } from '../text/parsePhrase';
 import { addPhrase, findPhrases, type PhraseIndex } from '../text/phraseIndex';
-import { hashOf, splitWords } from '../text/splitWords';
+import { hashOf } from '../text/hash';
+import { splitWords } from '../text/splitWords';
 import type { RuleFiles } from './readRuleFiles';
 
 const KINDS = [
@@ -12,6 +13,7 @@ const KINDS = [
   'within',
   'title',
   'abstract',
+  'firm',
   'unless',
 ] as const;
 type Kind = (typeof KINDS)[number];

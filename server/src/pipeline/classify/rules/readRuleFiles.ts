@@ -23,6 +23,7 @@ const topics = byId(
   subspecialty.extend({
     unless: list,
     journalFields: list,
+    notWith: list,
     subspecialties: byId(subspecialty).default({}),
   }),
 );
@@ -34,6 +35,7 @@ const designs = byId(
     weakHeadings: list,
     title: list,
     abstract: list,
+    firm: list,
     unless: list,
   }),
 );

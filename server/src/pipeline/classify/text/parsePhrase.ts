@@ -3,6 +3,8 @@ import { NUMBER_STEMS, splitWords, type Word } from './splitWords';
 
 export interface Step {
   stems: Set<number>;
+  /** A bit for each stem's last five bits, which turns most words away without a look-up. */
+  sieve: number;
   optional: boolean;
   /** How many other words may come before this one. */
   gap: number;
@@ -20,12 +22,10 @@ export type WordLists = Record<string, string>;
 
 const LONGEST_GAP = 7;
 
-const stepOf = (stems: number[]): Step => ({
-  stems: new Set(stems),
-  optional: false,
-  gap: 0,
-  singular: false,
-});
+function stepOf(stems: number[], mark = '', gap = 0): Step {
+  const sieve = stems.reduce((bits, stem) => bits | (1 << stem), 0);
+  return { stems: new Set(stems), sieve, optional: mark === '?', gap, singular: mark === '!' };
+}
 
 /** Words that stand for themselves, such as a label or the name of a heading. */
 export function literalPhrase(text: string): Phrase {
@@ -53,16 +53,11 @@ export function parsePhrase(text: string, lists: WordLists): Phrase {
   const opensClause = parts[0] === '^';
   const closesClause = parts.at(-1) === '.';
   const inner = parts.slice(Number(opensClause), parts.length - Number(closesClause));
-  const steps = inner.flatMap((part, at) =>
-    part === '...'
-      ? []
-      : {
-          ...stepOf(stemsOf(part.replace(/[?!]$/, ''), lists)),
-          optional: part.endsWith('?'),
-          singular: part.endsWith('!'),
-          gap: inner[at - 1] === '...' ? LONGEST_GAP : 0,
-        },
-  );
+  const steps = inner.flatMap((part, at) => {
+    if (part === '...') return [];
+    const gap = inner[at - 1] === '...' ? LONGEST_GAP : 0;
+    return stepOf(stemsOf(part.replace(/[?!]$/, ''), lists), part.at(-1), gap);
+  });
   if (steps.every((step) => step.optional)) throw new Refusal('invalid', 'it needs a word');
   return { steps, opensClause, closesClause };
 }

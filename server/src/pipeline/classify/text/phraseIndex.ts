@@ -43,6 +43,7 @@ function endOf(phrase: Phrase, next: number, words: Word[], last: number): numbe
   for (let at = last + 1; at <= farthest; at += 1) {
     const word = words[at] as Word;
     if (word.sentence !== sentence) break;
+    if ((step.sieve & (1 << word.stem)) === 0) continue;
     if (!step.stems.has(word.stem) || (step.singular && word.plural)) continue;
     const end = endOf(phrase, next + 1, words, at);
     if (end >= 0) return end;

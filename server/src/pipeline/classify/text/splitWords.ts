@@ -1,4 +1,5 @@
 import { fold } from '../../../../../src/utils/text/fold';
+import { mix } from './hash';
 
 /** Where in a record a word stands. An abstract without section labels is all `body`. */
 export type Zone = 'title' | 'keywords' | 'label' | 'background' | 'body' | 'conclusion';
@@ -18,118 +19,120 @@ export interface Word {
   end: number;
 }
 
-const code = (letter: string): number => letter.charCodeAt(0);
-const [A, E, I, O, R, S, U, Y, Z] = [...'aeiorsuyz'].map(code) as [
-  number,
-  number,
-  number,
-  number,
-  number,
-  number,
-  number,
-  number,
-  number,
+const code = (character: string): number => character.charCodeAt(0);
+const [A, E, I, O, R, S, U, Y] = [
+  code('a'),
+  code('e'),
+  code('i'),
+  code('o'),
+  code('r'),
+  code('s'),
+  code('u'),
+  code('y'),
 ];
-const [SPACE, HYPHEN, COLON, CAPITAL_S] = [...' -:S'].map(code);
-const SENTENCE_ENDS = [...'.?!'].map(code);
-const DASH = code('—');
-const APOSTROPHES = [..."'’"].map(code);
+const [ZERO, NINE, SPACE, CAPITAL_S] = [code('0'), code('9'), code(' '), code('S')];
+const [STOP, PAUSE, HYPHEN, APOSTROPHE] = [1, 2, 3, 4];
 
-/** Each character as its plain lower-case letter or digit; 0 for anything between words. */
-const LETTERS = Uint16Array.from({ length: 0x400 }, (_, unit) => {
+/** Latin and Greek letters and digits in plain lower case, with z as s; marks by their role. */
+const CHARACTERS = new Uint16Array(2 ** 16);
+for (let unit = 0; unit < 0x400; unit += 1) {
   const character = String.fromCharCode(unit);
-  return /[\p{L}0-9]/u.test(character) ? code(fold(character)) : 0;
-});
-const letterAt = (text: string, at: number): number =>
-  at < text.length ? (LETTERS[text.charCodeAt(at)] ?? 0) : 0;
-
-/** Mixes two numbers into one that stays a small integer, which maps look up fastest. */
-export function mix(left: number, right: number): number {
-  const mixed = Math.imul(left ^ (left >>> 13), 0x2c1b3c6d) + Math.imul(right, 0x297a2d39);
-  return (mixed ^ (mixed >>> 15)) & 0x3fffffff;
+  if (/[\p{L}0-9]/u.test(character)) CHARACTERS[unit] = code(fold(character).replace('z', 's'));
 }
-
-export function hashOf(text: string): number {
-  let hash = 1;
-  for (let at = 0; at < text.length; at += 1) hash = mix(hash, text.charCodeAt(at));
-  return hash;
+for (const [marks, role] of [
+  ['.?!', STOP],
+  [':—', PAUSE],
+  ['-–', HYPHEN],
+  ["'’", APOSTROPHE],
+] as const) {
+  for (const mark of marks) CHARACTERS[code(mark)] = role;
 }
 
 /** 0 to 4 stand for themselves, as in "phase 3"; larger numbers only by their size. */
-const NUMBER_LIMITS = [1, 2, 3, 4, 5, 10, 20, 100, 1000, 1900, 2100, Infinity];
+const NUMBER_LIMITS = [1, 2, 3, 4, 5, 10, 20, 100, 1000, 1900, 2100, 10_000];
 export const NUMBER_STEMS = NUMBER_LIMITS.map((_, size) => size);
 
-function endsInPluralS(text: string, start: number, end: number): boolean {
-  if (letterAt(text, end - 1) !== S || letterAt(text, end - 2) === S) return false;
-  // "ALS" and "PNES" are no plurals, but "TIAs" and "STROKES" are.
-  if (text.charCodeAt(end - 1) === CAPITAL_S) return end - start > 5;
-  return end - start > 3;
+function sizeOf(number: number): number {
+  let size = 0;
+  while (number >= (NUMBER_LIMITS[size] as number)) size += 1;
+  return size;
 }
 
-function stemOf(text: string, start: number, end: number, plural: boolean): number {
-  const ies = plural && letterAt(text, end - 2) === E && letterAt(text, end - 3) === I;
-  const last = ies ? end - 3 : plural ? end - 1 : end;
-  const long = end - start > 4;
-  let hash = 0x811c9dc5 | 0;
-  for (let at = start, before = 0; at < last; at += 1) {
-    const letter = letterAt(text, at);
+const extend = (hash: number, letter: number): number => Math.imul(hash ^ letter, 0x01000193);
+
+const characterAt = (text: string, at: number): number =>
+  at < text.length ? (CHARACTERS[text.charCodeAt(at)] as number) : 0;
+
+/** The word that starts at `start`. Hashing as it goes makes no string, which keeps imports fast. */
+function readWord(source: string, start: number, zone: Zone): Word {
+  let hash = 17;
+  // The hash as it stood one and three letters ago, to take back an ending or a silent vowel.
+  let hash1 = 0,
+    hash2 = 0,
+    hash3 = 0;
+  let last = 0,
+    last2 = 0,
+    last3 = 0;
+  let small = 0;
+  let number = 0;
+  let end = start;
+  for (; end < source.length; end += 1) {
+    const unit = source.charCodeAt(end);
+    const letter = CHARACTERS[unit] as number;
+    if (letter < ZERO) break;
+    if (unit >= A) small += 1;
+    if (letter > NINE) number = -1;
+    else if (number >= 0) number = Math.min(number * 10 + letter - ZERO, 9999);
     const silent =
-      long &&
-      (letter === A || letter === O
-        ? letterAt(text, at + 1) === E
-        : letter === U && before === O && at > start + 2 && letterAt(text, at + 1) === R);
-    if (!silent) hash = Math.imul(hash ^ (letter === Z ? S : letter), 0x01000193);
-    before = letter;
+      letter === E
+        ? last === A || last === O
+        : letter === R && last === U && last2 === O && end - start > 3;
+    if (silent) hash = hash1;
+    hash3 = hash2;
+    hash2 = hash1;
+    hash1 = hash;
+    hash = extend(hash, letter);
+    last3 = last2;
+    last2 = last;
+    last = letter;
   }
-  return mix(ies ? Math.imul(hash ^ Y, 0x01000193) : hash, 1);
+  const length = end - start;
+  // "ALS" and "PNES" are no plurals, but "TIAs" and "STROKES" are.
+  const plural =
+    last === S && last2 !== S && length > (source.charCodeAt(end - 1) === CAPITAL_S ? 5 : 3);
+  if (plural) hash = last2 === E && last3 === I ? extend(hash3, Y) : hash1;
+  const stem = number < 0 ? mix(hash, 1) : sizeOf(number);
+  const capitals = number < 0 && length > 1 && small * 2 < length;
+  return { stem, plural, capitals, opens: false, sentence: 0, zone, source, start, end };
 }
 
-/** Appends the words of `text` to `words`, as a new sentence. No string is made, for speed. */
+/** Appends the words of `text` to `words`, starting a new sentence. */
 export function splitWords(text: string, zone: Zone, words: Word[] = []): Word[] {
+  const first = words.length;
   let sentence = words.at(-1)?.sentence ?? -1;
-  let stopped = true;
-  let opens = true;
-  for (let at = 0; at < text.length; at += 1) {
-    if (letterAt(text, at) === 0) {
-      const mark = text.charCodeAt(at);
-      if (mark === SPACE) continue;
-      const spaced = at + 1 < text.length && text.charCodeAt(at + 1) === SPACE;
-      if (spaced && SENTENCE_ENDS.includes(mark)) stopped = true;
-      if (mark === COLON || mark === DASH || (spaced && mark === HYPHEN)) opens = true;
-      if (APOSTROPHES.includes(mark) && letterAt(text, at + 1) === S && !letterAt(text, at + 2))
-        at += 1;
+  let stopped = false;
+  let paused = false;
+  for (let at = 0; at < text.length;) {
+    const character = characterAt(text, at);
+    if (character >= ZERO) {
+      const word = readWord(text, at, zone);
+      // A full stop before a small letter ends an abbreviation, as in "vs. placebo".
+      const starts = words.length === first || (stopped && text.charCodeAt(at) < A);
+      if (starts) sentence += 1;
+      word.sentence = sentence;
+      word.opens = starts || paused;
+      words.push(word);
+      stopped = paused = false;
+      at = word.end;
       continue;
     }
-    const start = at;
-    let small = 0;
-    let value = 0;
-    for (; letterAt(text, at) !== 0; at += 1) {
-      const unit = text.charCodeAt(at);
-      if (unit >= A) small += 1;
-      value = value >= 0 && unit < 58 ? Math.min(value * 10 + unit - 48, 9999) : -1;
-    }
-    // A full stop before a word in lower case ends an abbreviation, as in "vs. placebo".
-    if (stopped && (start === 0 || sentence < 0 || small < at - start)) {
-      sentence += 1;
-      opens = true;
-    }
-    const plural = value < 0 && endsInPluralS(text, start, at);
-    words.push({
-      stem:
-        value < 0
-          ? stemOf(text, start, at, plural)
-          : NUMBER_LIMITS.findIndex((limit) => value < limit),
-      plural,
-      capitals: value < 0 && at - start > 1 && small * 2 < at - start,
-      opens,
-      sentence,
-      zone,
-      source: text,
-      start,
-      end: at,
-    });
-    stopped = opens = false;
-    at -= 1;
+    at += 1;
+    if (character === 0 || at === text.length) continue;
+    const spaced = text.charCodeAt(at) === SPACE;
+    if (character === STOP && spaced) stopped = true;
+    if (character === PAUSE || (character === HYPHEN && spaced)) paused = true;
+    if (character === APOSTROPHE && characterAt(text, at) === S && characterAt(text, at + 1) < ZERO)
+      at += 1;
   }
   return words;
 }
