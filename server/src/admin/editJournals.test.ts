@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { curatedServer, journalIn, PLOS_ONE } from '../../test/support/curating';
+import { BREAST_CANCER, curatedServer, journalIn, PLOS_ONE } from '../../test/support/curating';
 import { inventedRecord, LANCET, NEUROLOGY } from '../../test/support/inventedRecords';
 import { startSourceStandIn } from '../../test/support/sourceStandIn';
 import { runPipeline } from '../pipeline/run';
@@ -7,10 +7,6 @@ import { addDays, isoDay } from '../runtime/time';
 
 const daysAgo = (days) => isoDay(addDays(new Date(), -days));
 const record = (pmid, journal, more) => inventedRecord({ pmid, journal, ...more });
-const BREAST_CANCER = {
-  title: 'Adjuvant endocrine therapy in early breast cancer',
-  abstract: [[null, 'Women with breast cancer received tamoxifen after mastectomy.']],
-};
 
 async function withSources(records) {
   const sources = await startSourceStandIn(records);

@@ -5,7 +5,7 @@ import { hashToken, newToken } from '../runtime/tokens';
 import { logChanges } from './changeLog';
 import { validated } from './validated';
 
-export interface CuratorToken {
+interface CuratorToken {
   name: string;
   createdAt: string;
   revokedAt: string | null;

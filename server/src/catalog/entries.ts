@@ -13,7 +13,7 @@ export interface FieldEntry {
   order: number;
 }
 
-export type StartingPointEntry = StartingPoint & { order: number; active: boolean };
+type StartingPointEntry = StartingPoint & { order: number; active: boolean };
 
 /** The catalog as it is stored and edited. `buildCatalog` makes it what readers get. */
 export interface Entries {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { addArticles, addRun } from '../../test/support/addArticles';
-import { curatedServer, EDITOR } from '../../test/support/curating';
+import { BREAST_CANCER, curatedServer, EDITOR } from '../../test/support/curating';
 import { inventedRecord, LANCET } from '../../test/support/inventedRecords';
 import { startSourceStandIn } from '../../test/support/sourceStandIn';
 import { testContext } from '../../test/support/testContext';
@@ -60,7 +60,7 @@ describe('journalFlags', () => {
 
 describe('the health report', () => {
   it('puts a journal that PubMed does not know first, and in the result of the run', async () => {
-    const offTopic = { title: 'Tamoxifen in breast cancer', abstract: [], journal: LANCET };
+    const offTopic = { ...BREAST_CANCER, journal: LANCET };
     const sources = await startSourceStandIn([inventedRecord(offTopic)]);
     sources.unknownNlmIds.push('0372537');
     const { curator, context } = await curatedServer(sources.settings);

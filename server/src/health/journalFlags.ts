@@ -1,13 +1,13 @@
 import type { JournalFlag } from '../../../src/types/api/admin/health';
 import type { SourceId } from '../../../src/types/api/articles';
 import { nameOf } from '../catalog/journals/journalIndex';
+import { SOURCE_NAMES } from '../catalog/sourceNames';
 import { loadHistory } from '../catalog/storedEntries';
 import type { Context } from '../db/context';
 import { deliveryDays, firstFetch, lastReads } from './deliveries';
 import { allowedSilence, daysBetween, longestPause } from './rhythm';
 
 const DAYS_TO_JUDGE = 30;
-const SOURCE_NAMES: Record<SourceId, string> = { pubmed: 'PubMed', europepmc: 'Europe PMC' };
 
 export type Unrecognised = { journalId: string; source: SourceId }[];
 type Finding = Omit<JournalFlag, 'journalId'>;

@@ -13,6 +13,16 @@ export const PLOS_ONE = {
   essn: '1932-6203',
 };
 
+/** Changes that make an invented record one for `neurology-only` to hold back. */
+export const BREAST_CANCER = {
+  title: 'Adjuvant endocrine therapy in early breast cancer',
+  abstract: [
+    ['BACKGROUND', 'The best duration of endocrine therapy for breast cancer is unknown.'],
+    ['METHODS', 'Women with oestrogen receptor-positive tumours took tamoxifen after mastectomy.'],
+    ['RESULTS', 'Breast cancer recurred in 9% of women, and endometrial cancer arose in 1%.'],
+  ],
+};
+
 export const labelsOf = (text) => ({ nl: text, en: text, es: text });
 
 export const journalIn = async (context, id) =>

@@ -37,7 +37,7 @@ export function journalProblems(journals: JournalEntry[]): string[] {
 }
 
 /** The journals that a curator may mean by an id, an NLM id, an ISSN or any of their names. */
-export function journalsCalled<T extends JournalEntry>(journals: T[], typed: string): T[] {
+function journalsCalled<T extends JournalEntry>(journals: T[], typed: string): T[] {
   const identifier = formatIssn(typed) ?? typed.trim().toUpperCase();
   const exact = journals.filter((j) => j.id === typed || identifiersOf(j).includes(identifier));
   if (exact.length > 0) return exact;
