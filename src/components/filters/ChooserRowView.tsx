@@ -2,13 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ChooserRow } from '../../utils/filters/buildChooserRows';
 import { GUTTER } from '../../utils/theme/metrics';
+import { Divider } from '../ui/Divider';
 import { ChoiceChip } from './ChoiceChip';
 import { ExplainedChip } from './ExplainedChip';
 import { GroupActions } from './GroupActions';
 import { GroupHeading } from './GroupHeading';
+import { GroupRow } from './GroupRow';
 import { HiddenNote } from './HiddenNote';
 import { INDENT, rowLayout } from './rowLayout';
 import { SectionRow } from './SectionRow';
+import { StartingPoints } from './StartingPoints';
 
 interface Props {
   row: ChooserRow;
@@ -17,6 +20,17 @@ interface Props {
 
 export function ChooserRowView({ row, onFold }: Props): ReactElement {
   switch (row.type) {
+    case 'startingPoints':
+      return <StartingPoints />;
+    case 'group':
+      return (
+        <>
+          {!row.first && <Divider />}
+          <GroupRow kind={row.kind} open={row.open} onFold={onFold} />
+        </>
+      );
+    case 'groupEnd':
+      return <View style={styles.end} />;
     case 'heading':
       return <GroupHeading kind={row.kind} />;
     case 'groupActions':
@@ -38,4 +52,4 @@ export function ChooserRowView({ row, onFold }: Props): ReactElement {
   }
 }
 
-const styles = StyleSheet.create({ nested: { paddingLeft: GUTTER + INDENT } });
+const styles = StyleSheet.create({ nested: { paddingLeft: GUTTER + INDENT }, end: { height: 16 } });

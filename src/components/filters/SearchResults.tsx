@@ -1,8 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { useStrings } from '../../hooks/useStrings';
 import { useUnfolded } from '../../hooks/useUnfolded';
 import type { GroupKind } from '../../types/api/selection';
-import { buildFoundRows } from '../../utils/filters/buildChooserRows';
+import { buildFoundRows, type ChooserRow } from '../../utils/filters/buildChooserRows';
 import type { Offer } from '../../utils/filters/offerChoices';
 import type { Hits } from '../../utils/filters/searchChoices';
 import { ChooserRowView } from './ChooserRowView';
@@ -18,11 +18,15 @@ interface Props {
 export const SearchResults = memo(function SearchResults(props: Props): ReactElement {
   const t = useStrings('filters');
   const [unfolded, fold] = useUnfolded();
+  const renderRow = useCallback(
+    (row: ChooserRow) => <ChooserRowView row={row} onFold={fold} />,
+    [fold],
+  );
   return (
     <FoundRows
       query={props.query}
       rows={buildFoundRows(props.offer, props.groups, unfolded, props.hits)}
-      renderRow={(row) => <ChooserRowView row={row} onFold={fold} />}
+      renderRow={renderRow}
       advice={t('nothingFoundHint')}
     />
   );

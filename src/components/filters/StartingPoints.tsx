@@ -15,13 +15,12 @@ const SHOWN_AT_FIRST = 4;
 const EVERYTHING = toSelection({});
 
 /** One tap fills the chooser. A starting point is lit for as long as the choices equal it. */
-export function StartingPoints(): ReactElement | null {
+export function StartingPoints(): ReactElement {
   const t = useStrings('filters');
   const language = useLanguage();
   const { offer, selection, perform } = useChooser();
   const [allShown, setAllShown] = useState(false);
   const points = offer.catalog.startingPoints;
-  if (points.length === 0) return null;
 
   const key = selectionKey(selection);
   const isLit = (point: StartingPoint): boolean => selectionKey(point.selection) === key;

@@ -1,10 +1,13 @@
 import type { FilterOption } from '../../types/api/catalog';
-import type { GroupKind } from '../../types/api/selection';
+import { GROUP_KINDS, type GroupKind } from '../../types/api/selection';
 import type { Choice, Offer } from './offerChoices';
 import { rankByHits, type Hits } from './searchChoices';
 
 /** Rows know nothing of ticks or counts, so neither can move one. */
 export type ChooserRow = { key: string } & (
+  | { type: 'startingPoints' }
+  | { type: 'group'; kind: GroupKind; open: boolean; first: boolean }
+  | { type: 'groupEnd' }
   | { type: 'groupActions'; kind: GroupKind; explained: boolean }
   | { type: 'hiddenNote'; kind: FilterOption['groupId'] }
   | { type: 'heading'; kind: GroupKind }
@@ -26,8 +29,8 @@ export function isFlatGroup(kind: GroupKind): kind is 'design' | 'phase' {
   return kind === 'design' || kind === 'phase';
 }
 
-// A search mounts its rows a few at a time, so a long section is cut into several.
-const CHIPS_PER_ROW = { topic: 12, design: 24, phase: 24, journal: 4 };
+// A list mounts its rows a few at a time, so a long section is cut into several.
+const CHIPS_PER_ROW = { topic: 4, design: 6, phase: 6, journal: 4 };
 
 const keyOf = ({ kind, id }: Choice): string => `${kind}/${id}`;
 
@@ -74,8 +77,7 @@ function noteRows(kind: GroupKind): ChooserRow[] {
   return kind === 'journal' ? [] : [{ type: 'hiddenNote', key: `note/${kind}`, kind }];
 }
 
-/** What an open group holds. */
-export function buildGroupRows(offer: Offer, kind: GroupKind, unfolded: Unfolded): ChooserRow[] {
+function groupRows(offer: Offer, kind: GroupKind, unfolded: Unfolded): ChooserRow[] {
   const explained = unfolded.has(explainKey(kind));
   const actions: ChooserRow = { type: 'groupActions', key: `all/${kind}`, kind, explained };
   const choices = choiceRows(offer.roots[kind], unfolded, null);
@@ -83,6 +85,25 @@ export function buildGroupRows(offer: Offer, kind: GroupKind, unfolded: Unfolded
   return isFlatGroup(kind)
     ? [actions, ...noteRows(kind), ...choices]
     : [actions, ...choices, ...noteRows(kind)];
+}
+
+/** Starting points set all four groups, so they show only where all four do. */
+export function buildBrowseRows(
+  offer: Offer,
+  groups: readonly GroupKind[],
+  unfolded: Unfolded,
+): ChooserRow[] {
+  const rows: ChooserRow[] = [];
+  if (groups.length === GROUP_KINDS.length && offer.catalog.startingPoints.length > 0) {
+    rows.push({ type: 'startingPoints', key: 'startingPoints' });
+  }
+  for (const kind of groups) {
+    const open = unfolded.has(kind);
+    rows.push({ type: 'group', key: kind, kind, open, first: rows.length === 0 });
+    if (open)
+      rows.push(...groupRows(offer, kind, unfolded), { type: 'groupEnd', key: `end/${kind}` });
+  }
+  return rows;
 }
 
 /** The hits under their group and parent. The group with the best hit comes first. */

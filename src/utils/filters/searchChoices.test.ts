@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { seedCatalog } from '../../../server/src/catalog/seedCatalog';
 import { GROUP_KINDS, type GroupKind } from '../../types/api/selection';
 import { toSelection } from '../matching/selection';
-import { buildFoundRows, buildGroupRows } from './buildChooserRows';
+import { buildBrowseRows, buildFoundRows } from './buildChooserRows';
 import { offerChoices, withDescendants } from './offerChoices';
 import { optionLabel } from './optionLabels';
 import { indexChoices, searchChoices } from './searchChoices';
@@ -77,10 +77,10 @@ describe('searching the shipped catalog', () => {
 
 describe('browsing', () => {
   it('builds nothing for a closed section, and each choice once when all are open', () => {
-    expect(choicesIn(buildGroupRows(offer, 'journal', new Set()))).toHaveLength(3);
+    expect(choicesIn(buildBrowseRows(offer, ['journal'], new Set(['journal'])))).toHaveLength(3);
     const all = withDescendants(offer.roots.journal);
     const open = new Set(all.map(({ id }) => `journal/${id}`));
-    const shown = choicesIn(buildGroupRows(offer, 'journal', open));
+    const shown = choicesIn(buildBrowseRows(offer, ['journal'], open.add('journal')));
     expect(shown.map(({ id }) => id)).toEqual(all.map(({ id }) => id));
   });
 });

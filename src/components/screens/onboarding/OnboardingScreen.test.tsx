@@ -52,7 +52,7 @@ describe('onboarding', () => {
     for (const name of ['Verder', 'Verder', 'Niet nu']) await press(name);
     expect(store.getState().session.onboarded).toBe(true);
 
-    device.setConnected(true);
+    await act(async () => device.setConnected(true));
     await act(settle);
     expect(account.standing).toMatchObject({ designIds: ['rct', 'guideline'], locale: 'nl' });
     expect(device.push.permission).toBe('undetermined');
