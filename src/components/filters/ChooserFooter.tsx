@@ -1,17 +1,22 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStrings } from '../../hooks/useStrings';
 import type { Filters } from '../../types/api/catalog';
 import { Button, type Action } from '../ui/Button';
 import { Footer } from '../ui/Footer';
+import { Text } from '../ui/Text';
 import { useChooser } from './ChooserContext';
 import { ChooserRemarks } from './ChooserRemarks';
 import { EffectLine } from './EffectLine';
 import { LatestTitles } from './LatestTitles';
 
+// The most of the window that remarks, or the latest titles, take from the list.
+const SHARE_OF_WINDOW = { remarks: 0.2, titles: 0.34 };
+
 interface Props {
   catalog: Filters;
   stale: boolean;
-  /** Leaves only the button, for when the keyboard has taken the room. */
+  /** Keeps to one line, for when the keyboard has taken the room. */
   cramped: boolean;
   action: Action;
   /** Notices, shown among the footer's own. */
@@ -20,24 +25,47 @@ interface Props {
 
 /** Whatever comes and goes here grows upward and scrolls, so the button and the chips stay put. */
 export function ChooserFooter({ catalog, stale, cramped, action, children }: Props): ReactElement {
+  const t = useStrings('filters');
   const { counts, showCounts } = useChooser();
   const [open, setOpen] = useState(false);
   const { height } = useWindowDimensions();
+
+  if (cramped) {
+    return (
+      <Footer>
+        <View style={styles.line}>
+          <Text
+            variant="secondary"
+            strong
+            color={stale ? 'muted' : 'ink'}
+            numberOfLines={2}
+            style={styles.rate}
+          >
+            {counts &&
+              t('perWeekShort', {
+                rate: counts.perWeek < 1 ? counts.perWeek : Math.round(counts.perWeek),
+              })}
+          </Text>
+          <Button {...action} />
+        </View>
+      </Footer>
+    );
+  }
+
   const latest = open ? (counts?.latest ?? []) : [];
+  const maxHeight = height * SHARE_OF_WINDOW[latest.length > 0 ? 'titles' : 'remarks'];
   return (
     <>
-      {!cramped && (
-        <ScrollView
-          tabIndex={latest.length > 0 ? 0 : undefined}
-          style={[styles.above, { maxHeight: height * (open ? 0.34 : 0.22) }]}
-        >
-          <ChooserRemarks catalog={catalog} />
-          {children}
-          {latest.length > 0 && <LatestTitles latest={latest} />}
-        </ScrollView>
-      )}
+      <ScrollView
+        tabIndex={latest.length > 0 ? 0 : undefined}
+        style={[styles.above, { maxHeight }]}
+      >
+        <ChooserRemarks catalog={catalog} />
+        {children}
+        {latest.length > 0 && <LatestTitles latest={latest} />}
+      </ScrollView>
       <Footer>
-        {showCounts && !cramped && (
+        {showCounts && (
           <EffectLine
             counts={counts}
             stale={stale}
@@ -51,4 +79,8 @@ export function ChooserFooter({ catalog, stale, cramped, action, children }: Pro
   );
 }
 
-const styles = StyleSheet.create({ above: { flexGrow: 0 } });
+const styles = StyleSheet.create({
+  above: { flexGrow: 0 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  rate: { flex: 1 },
+});

@@ -46,7 +46,7 @@ export function ChooserSheet(props: Props): ReactElement {
       ) : (
         <AwaitingChoices />
       )}
-      <DiscardDialog visible={asking} onDiscard={onClose} onKeep={() => setAsking(false)} />
+      {asking && <DiscardDialog onDiscard={onClose} onKeep={() => setAsking(false)} />}
     </Sheet>
   );
 }

@@ -3,16 +3,15 @@ import { useStrings } from '../../hooks/useStrings';
 import { Dialog } from '../ui/Dialog';
 
 interface Props {
-  visible: boolean;
   onDiscard: () => void;
   onKeep: () => void;
 }
 
-export function DiscardDialog({ visible, onDiscard, onKeep }: Props): ReactElement {
+export function DiscardDialog({ onDiscard, onKeep }: Props): ReactElement {
   const t = useStrings('filters');
   return (
     <Dialog
-      visible={visible}
+      visible
       title={t('discardTitle')}
       message={t('discardMessage')}
       confirmLabel={t('discard')}

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useStrings } from '../../hooks/useStrings';
 import { LONGEST_CHOICE_QUERY } from '../../utils/filters/searchChoices';
@@ -14,7 +14,7 @@ interface Props {
   onSubmit?: () => void;
 }
 
-export function SearchField({
+export const SearchField = memo(function SearchField({
   label,
   placeholder,
   value,
@@ -51,4 +51,4 @@ export function SearchField({
       }
     />
   );
-}
+});

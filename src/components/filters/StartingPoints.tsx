@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useStrings } from '../../hooks/useStrings';
 import type { StartingPoint } from '../../types/api/catalog';
+import type { Gesture } from '../../utils/filters/applyGesture';
 import { selectionKey, toSelection } from '../../utils/matching/selection';
 import { GUTTER, TARGET } from '../../utils/theme/metrics';
 import { Text } from '../ui/Text';
@@ -14,18 +15,21 @@ import { TickChip } from './TickChip';
 const SHOWN_AT_FIRST = 4;
 const EVERYTHING = toSelection({});
 
-/** One tap fills the chooser. A starting point is lit for as long as the choices equal it. */
-export function StartingPoints(): ReactElement {
+interface FaceProps {
+  points: StartingPoint[];
+  lit: StartingPoint | undefined;
+  /** The choices are the reader's own work, so replacing them can be undone. */
+  undoable: boolean;
+  perform: (gesture: Gesture) => void;
+}
+
+const Face = memo(function Face({ points, lit, undoable, perform }: FaceProps) {
   const t = useStrings('filters');
   const language = useLanguage();
-  const { offer, selection, perform } = useChooser();
-  const [allShown, setAllShown] = useState(false);
-  const points = offer.catalog.startingPoints;
-
-  const key = selectionKey(selection);
-  const isLit = (point: StartingPoint): boolean => selectionKey(point.selection) === key;
-  const undoable = key !== selectionKey(EVERYTHING) && !points.some(isLit);
+  const [allShown, setAllShown] = useState(!!lit && points.indexOf(lit) >= SHOWN_AT_FIRST);
   const more = points.length - SHOWN_AT_FIRST;
+  const take = (point: StartingPoint): void =>
+    perform({ type: 'fill', selection: point === lit ? EVERYTHING : point.selection, undoable });
   return (
     <View style={styles.points}>
       <View style={styles.head}>
@@ -45,19 +49,23 @@ export function StartingPoints(): ReactElement {
           <TickChip
             key={point.id}
             label={point.labels[language]}
-            ticked={isLit(point)}
-            onPress={() =>
-              perform({
-                type: 'fill',
-                selection: isLit(point) ? EVERYTHING : point.selection,
-                undoable,
-              })
-            }
+            ticked={point === lit}
+            onPress={() => take(point)}
           />
         ))}
       </View>
     </View>
   );
+});
+
+/** One tap fills the chooser. A starting point is lit for as long as the choices equal it. */
+export function StartingPoints(): ReactElement {
+  const { offer, selection, perform } = useChooser();
+  const points = offer.catalog.startingPoints;
+  const key = selectionKey(selection);
+  const lit = points.find((point) => selectionKey(point.selection) === key);
+  const undoable = !lit && key !== selectionKey(EVERYTHING);
+  return <Face points={points} lit={lit} undoable={undoable} perform={perform} />;
 }
 
 const styles = StyleSheet.create({

@@ -52,7 +52,7 @@ export function PreferencesScreen(): ReactElement {
   return (
     <Screen title={t('title')} onBack={() => navigation.goBack()} header={<PreferenceNotice />}>
       {editor()}
-      <DiscardDialog visible={guard.asking} onDiscard={guard.leave} onKeep={guard.stay} />
+      {guard.asking && <DiscardDialog onDiscard={guard.leave} onKeep={guard.stay} />}
     </Screen>
   );
 }
