@@ -67,6 +67,12 @@ describe('readRecordFile', () => {
     ['deep XML', () => withinSet('<a>'.repeat(200)), /deeper than 100/],
     ['deep JSON', () => '['.repeat(200), /deeper than 100/],
     ['countless elements', () => withinSet('<a/>'.repeat(200_001)), /200000 elements/],
+    ['countless attributes', () => withinSet(`<a${' b=""'.repeat(200_001)}/>`), /and attributes/],
+    [
+      'countless records',
+      () => JSON_PAGE.replace('"result":[', `$&${'{},'.repeat(20_000)}`),
+      /20000 records/,
+    ],
     ['countless values', () => `[${'0,'.repeat(2_000_001)}0]`, /2000000 values/],
     ['a huge zipped record', () => gzipSync(withinSet(' '.repeat(17e6))), /larger than 16 MB/],
     ['huge zipped JSON', () => gzipSync(`[${' '.repeat(34e6)}]`), /larger than 32 MB/],

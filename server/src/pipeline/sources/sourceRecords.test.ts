@@ -173,6 +173,11 @@ describe('a Europe PMC result', () => {
     expect(records[0].title).toBe('A b c');
   });
 
+  it('is skipped when its markup has no end', () => {
+    const { skipped } = fromResults([{ ...europepmcResult(), title: '<i>a'.repeat(200_000) }]);
+    expect(skipped[0].problem).toContain('more than 500000 characters');
+  });
+
   it('survives any one field of a wrong shape', () => {
     const fields = Object.keys(europepmcResult()).filter((key) => key !== 'title');
     fc.assert(

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Refusal } from '../../../runtime/refusal';
+import { MOST_JSON_RECORDS } from '../limits';
 import { addRecord, emptyBatch, type RecordBatch } from '../recordBatch';
 import { adaptResult } from './adaptResult';
 import { resultSchema } from './resultSchema';
@@ -30,6 +31,8 @@ export function parsePage(json: unknown): Page {
       failure ? `it is an error message: ${failure}` : 'it holds no Europe PMC result list',
     );
   }
+  if (page.resultList.result.length > MOST_JSON_RECORDS)
+    throw new Refusal('tooLarge', `it holds more than ${MOST_JSON_RECORDS} records`);
   if (liteSchema.safeParse(page.resultList.result[0]).success)
     throw new Refusal('invalid', 'it holds "lite" results without abstracts; use resultType=core');
   const batch = emptyBatch();

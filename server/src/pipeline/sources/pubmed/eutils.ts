@@ -18,7 +18,7 @@ const answerSchema = z.object({
 });
 const failureSchema = z.object({ esearchresult: z.object({ ERROR: z.string() }) });
 
-export interface Hits {
+interface Hits {
   count: number;
   ids: string[];
   /** Terms that PubMed did not know. It runs the rest of the query without them. */

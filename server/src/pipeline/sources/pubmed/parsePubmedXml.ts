@@ -15,10 +15,12 @@ export async function* parsePubmedXml(
     if (entry.name === 'PubmedArticle') addRecord(batch, key, () => adaptArticle(entry));
     if (entry.name === 'PubmedBookArticle') batch.skipped.push({ key, problem: null });
   };
-  for await (const _ of readEntries(chunks, add)) {
-    if (batch.records.length + batch.skipped.length < BATCH_SIZE) continue;
+  let waiting = 0;
+  for await (const count of readEntries(chunks, add)) {
+    waiting += count;
+    if (waiting < BATCH_SIZE) continue;
     yield batch;
-    batch = emptyBatch();
+    [batch, waiting] = [emptyBatch(), 0];
   }
   yield batch;
 }

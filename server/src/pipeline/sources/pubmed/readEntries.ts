@@ -19,6 +19,11 @@ function entryParser(onEntry: (entry: Element) => void): SaxesParser<{ xmlns: fa
   let depth = 0;
   let elements = 0;
   const onText = (text: string): void => void current?.children.push(text);
+  const count = (): void => {
+    if (++elements > MOST_RECORD_ELEMENTS)
+      throw tooLarge(`a record has more than ${MOST_RECORD_ELEMENTS} elements and attributes`);
+  };
+  parser.on('attribute', count);
   parser.on('text', onText);
   parser.on('cdata', onText);
   parser.on('opentag', ({ name, attributes }) => {
@@ -27,8 +32,7 @@ function entryParser(onEntry: (entry: Element) => void): SaxesParser<{ xmlns: fa
       throw new Refusal('invalid', `it holds <${name.slice(0, 40)}>, not PubMed's <${ROOT}>`);
     }
     if (depth > MOST_NESTING) throw tooLarge(`it is nested deeper than ${MOST_NESTING} levels`);
-    if (++elements > MOST_RECORD_ELEMENTS)
-      throw tooLarge(`a record has more than ${MOST_RECORD_ELEMENTS} elements`);
+    count();
     const element: Element = { name, attributes, children: [] };
     if (current) {
       current.children.push(element);
@@ -52,18 +56,20 @@ function entryParser(onEntry: (entry: Element) => void): SaxesParser<{ xmlns: fa
 
 /**
  * Hands over the children of a `PubmedArticleSet` one by one, so that each tree is short-lived.
- * Pauses after each chunk of bytes.
+ * After each chunk of bytes it tells how many that chunk completed.
  */
 export async function* readEntries(
   chunks: AsyncIterable<Uint8Array>,
   onEntry: (entry: Element) => void,
-): AsyncIterable<void> {
+): AsyncIterable<number> {
+  let completed = 0;
   let recordBytes = 0;
   let started = false;
   // Within a comment or CDATA section, what looks like a tag is none.
   let plain = true;
   const parser = entryParser((entry) => {
     onEntry(entry);
+    completed += 1;
     recordBytes = 0;
   });
   for await (const pieces of xmlPieces(chunks)) {
@@ -77,7 +83,8 @@ export async function* readEntries(
       plain &&= !xml.includes('![') && !xml.includes('!--');
       parser.write(plain ? withoutUnread(xml) : xml);
     }
-    yield;
+    yield completed;
+    completed = 0;
   }
   parser.close();
 }

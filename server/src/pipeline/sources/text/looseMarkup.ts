@@ -1,5 +1,5 @@
 import { decodeHTMLStrict } from 'entities/decode';
-import { MOST_NESTING } from '../limits';
+import { MOST_MARKUP_CHARACTERS, MOST_NESTING } from '../limits';
 import type { Element } from './element';
 import { flatten, tidy } from './flatten';
 
@@ -20,6 +20,8 @@ const MARKUP = /<[a-z/]|&#?\w{1,32};/i;
  * Only known tag names count as tags; all else stays text.
  */
 export function parseLooseMarkup(markup: string): Element {
+  if (markup.length > MOST_MARKUP_CHARACTERS)
+    throw new Error(`it has a text of more than ${MOST_MARKUP_CHARACTERS} characters`);
   const text = decodeHTMLStrict(markup);
   const root: Element = { name: '', attributes: {}, children: [] };
   const open: Element[] = [];
