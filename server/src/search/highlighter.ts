@@ -3,7 +3,8 @@ import { leavesOf, type Field, type Phrase, type Query } from './query/query';
 import { authorWords, toWords } from './toWords';
 
 const WORD = /(?:[\p{L}\p{M}\p{N}]|(?<=\d)[.,·](?=\d))+(?:['’]s\b)?/giu;
-const SENTENCE_END = /(?<=[.!?])(?<!\b(?:vs|al|e\.g|i\.e|approx|St|[A-Z])\.) (?=\p{Lu})/u;
+const SENTENCE_END =
+  /(?<=[.!?])(?<!\b(?:vs|al|e\.g|i\.e|approx|St|[A-Z])\.) (?=\p{Lu})|(?<=[a-z)]{2}\.)(?=[A-Z][a-z])/u;
 const MOST_AUTHORS = 5;
 
 export interface Highlighter {

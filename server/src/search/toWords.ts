@@ -5,13 +5,13 @@ const BEYOND_ASCII = /[\u0080-\uffff]/;
 
 function plainSigns(folded: string): string {
   return folded
-    .replace(/(?<=\d)(?=[⁰¹²³⁴-⁹])/g, ' ')
+    .replace(/\d(?=[⁰¹²³⁴-⁹])/g, '$& ')
     .replace(/[™℠]/g, ' ')
     .replace(/[’ʼ′´]/g, "'")
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[αβγκ]/g, (letter) => SPELLED_OUT[letter] ?? letter)
-    .replace(/(?<=\d)·(?=\d)/g, '.')
+    .replace(/·(?<=\d.)(?=\d)/g, '.')
     .replace(/[^\0-\x7f\p{L}\p{N}]+/gu, ' ');
 }
 
@@ -22,8 +22,8 @@ function plainSigns(folded: string): string {
 export function toWordLine(text: string): string {
   const folded = fold(text);
   return (BEYOND_ASCII.test(folded) ? plainSigns(folded) : folded)
-    .replace(/(?<=\d),(?=\d)/g, '.')
-    .replace(/'s\b|[^ .a-z\d\u0080-\uffff]|\.(?!\d)|(?<!\d)\./g, ' ');
+    .replace(/,(?<=\d.)(?=\d)/g, '.')
+    .replace(/'s\b|[^ .a-z\d\u0080-\uffff]|\.(?!(?<=\d.)\d)/g, ' ');
 }
 
 export function toWords(text: string): string[] {

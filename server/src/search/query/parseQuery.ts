@@ -73,7 +73,7 @@ export function parseQuery(
     const before = terms.at(-1);
     const paired = before && pair(before, term, terms.length === 1);
     if (paired) terms.pop();
-    parts.push(paired ?? plain(term));
+    parts.unshift(paired ?? plain(term));
   }
   return parts.length > 0 ? combine('all', parts) : null;
 }

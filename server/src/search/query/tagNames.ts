@@ -15,10 +15,10 @@ function tagsByName({ options, journals }: Catalog): Map<string, Tag[]> {
   for (const { id, groupId: group, labels, shortLabels, synonyms, general } of options) {
     if (general) continue;
     const names = [labels, shortLabels, synonyms].flatMap((set) => Object.values(set).flat());
-    add({ kind: 'tag', group, id, labels }, names);
+    add({ kind: 'tag', group, id, labels: shortLabels }, names);
   }
   for (const { id, title, abbreviation, shortNames } of journals) {
-    const labels = { nl: title, en: title, es: title };
+    const labels = { nl: abbreviation, en: abbreviation, es: abbreviation };
     const names = [title, title.replace(/^the /i, ''), abbreviation, ...shortNames];
     add({ kind: 'tag', group: 'journal', id, labels }, names);
   }

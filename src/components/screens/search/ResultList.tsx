@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { Found, SearchResults } from '../../../hooks/useSearchResults';
@@ -12,13 +12,14 @@ import { SearchFailure } from './SearchFailure';
 
 interface Props extends SearchResults {
   found: Found;
+  header: ReactNode;
   onOpen: () => void;
 }
 
-export function ResultList({ found, loading, failure, ...on }: Props): ReactElement {
+export function ResultList({ found, loading, failure, header, ...on }: Props): ReactElement {
   const t = useStrings('search');
   const count = t('found', { count: found.total });
-  const names = found.filedUnder.join('; ');
+  const names = found.filedUnder.join(', ');
   const summary = names ? `${count}, ${t('filedUnder', { names })}` : count;
   useAnnouncement(summary);
   return (
@@ -33,9 +34,18 @@ export function ResultList({ found, loading, failure, ...on }: Props): ReactElem
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
-        <Text role="status" aria-live="polite" variant="meta" color="muted" style={styles.summary}>
-          {loading === 'first' ? t('searching') : summary}
-        </Text>
+        <>
+          {header}
+          <Text
+            role="status"
+            aria-live="polite"
+            variant="meta"
+            color="muted"
+            style={styles.summary}
+          >
+            {loading === 'first' ? t('searching') : summary}
+          </Text>
+        </>
       }
       ListFooterComponent={
         <>
@@ -47,4 +57,4 @@ export function ResultList({ found, loading, failure, ...on }: Props): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ summary: { paddingTop: 4, paddingHorizontal: GUTTER } });
+const styles = StyleSheet.create({ summary: { paddingTop: 8, paddingHorizontal: GUTTER } });

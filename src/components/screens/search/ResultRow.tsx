@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { SearchItem } from '../../../types/api/search';
 import { ArticleRow } from '../../article/ArticleRow';
 import { Text } from '../../ui/Text';
@@ -11,10 +11,7 @@ interface Props {
 
 export const ResultRow = memo(function ResultRow({ item, onOpen }: Props): ReactElement {
   // The card alone, since the device keeps what is opened or starred.
-  const { titleHits, authorHits, snippet, card } = useMemo(() => {
-    const { titleHits, authorHits, snippet, ...card } = item;
-    return { titleHits, authorHits, snippet, card };
-  }, [item]);
+  const { titleHits, authorHits, snippet, ...card } = item;
   const authors = authorHits.join(', ');
   const excerpt = (
     <>

@@ -26,49 +26,49 @@ export function SearchScreen(): ReactElement {
     Keyboard.dismiss();
     setChoosing(true);
   };
+  // It scrolls with the results, for which large text would otherwise leave no room.
+  const facetBar = narrowed && (
+    <Banner
+      tone="info"
+      message={summary}
+      action={{
+        label: t('clearFilters'),
+        onPress: () => search.setFacets(toSelection({})),
+      }}
+    />
+  );
 
   return (
     <Screen
       title={t('title')}
       actions={<IconButton icon="options-outline" label={t('filters')} onPress={choose} />}
       header={
-        <View style={styles.header}>
-          <View style={styles.controls}>
-            <SearchField
-              label={t('field')}
-              placeholder={t('placeholder')}
-              value={text}
-              maxLength={LONGEST_QUERY}
-              onChange={search.type}
-              onSubmit={() => search.submit(text, scope)}
-            />
-            <Segmented
-              label={t('scope')}
-              options={searchScopeSchema.options.map((value) => ({
-                value,
-                label: t(`scopes.${value}`),
-              }))}
-              value={scope}
-              onChange={search.setScope}
-            />
-          </View>
-          {narrowed && (
-            <Banner
-              tone="info"
-              message={summary}
-              action={{
-                label: t('clearFilters'),
-                onPress: () => search.setFacets(toSelection({})),
-              }}
-            />
-          )}
+        <View style={styles.controls}>
+          <SearchField
+            label={t('field')}
+            placeholder={t('placeholder')}
+            value={text}
+            maxLength={LONGEST_QUERY}
+            onChange={search.type}
+            onSubmit={() => search.submit(text, scope)}
+          />
+          <Segmented
+            label={t('scope')}
+            options={searchScopeSchema.options.map((value) => ({
+              value,
+              label: t(`scopes.${value}`),
+            }))}
+            value={scope}
+            onChange={search.setScope}
+          />
         </View>
       }
     >
       {results?.found?.total ? (
-        <ResultList {...results} found={results.found} onOpen={search.keep} />
+        <ResultList {...results} found={results.found} header={facetBar} onOpen={search.keep} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+          {facetBar}
           <NoResults search={search} />
         </ScrollView>
       )}
@@ -86,6 +86,5 @@ export function SearchScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 8, paddingBottom: 8 },
-  controls: { gap: 8, paddingHorizontal: GUTTER },
+  controls: { gap: 8, paddingBottom: 8, paddingHorizontal: GUTTER },
 });
