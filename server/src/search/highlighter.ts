@@ -4,7 +4,7 @@ import { authorWords, toWords } from './toWords';
 
 const WORD = /(?:[\p{L}\p{M}\p{N}]|(?<=\d)[.,·](?=\d))+(?:['’]s\b)?/giu;
 const SENTENCE_END =
-  /(?<=[.!?])(?<!\b(?:vs|al|e\.g|i\.e|approx|St|[A-Z])\.) (?=\p{Lu})|(?<=[a-z)]{2}\.)(?=[A-Z][a-z])/u;
+  /(?<=[.!?])(?<!\b(?:vs|al|e\.g|i\.e|approx|St|[A-Z])\.) (?=\p{Lu})|(?<=(?:[a-z]{2}|\))\.)(?=[A-Z][a-z])/u;
 const MOST_AUTHORS = 5;
 
 export interface Highlighter {

@@ -190,7 +190,8 @@ describe('searching', () => {
       {
         title: 'Guillain–Barré relapses, and a Barré sign',
         authors: ['Müller B', 'Müller A'],
-        abstract: 'Relapse is rare. After Guillain-Barré, relapse fell vs. Placebo (P<0.01). Good.',
+        abstract:
+          'Relapse is rare (RR).After Guillain-Barré, relapse fell vs. Placebo (P<0.01). Good.',
       },
     ]);
     const [item] = (await search('Muller A guillain-barre relapse')).items;
