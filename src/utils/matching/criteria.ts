@@ -8,25 +8,31 @@ export type Accepted = ReadonlySet<string> | null;
 export type Criteria = Record<GroupKind, Accepted>;
 
 /**
- * A ticked parent accepts all that lies beneath it today. Ticking everything does not narrow, which
- * lets an article without a value through. Retired options count towards "everything", so that
- * retiring the one option a reader left out does not widen their feed.
+ * The options that narrow a group, or null. Ticking everything does not narrow, which lets an
+ * article without a value through. Retired options count towards "everything", so that retiring the
+ * one option a reader left out does not widen their feed.
  */
-export function acceptedIds(ticked: string[], catalog: Catalog, kind: GroupKind): Accepted {
+export function narrowingNodes(
+  ticked: string[],
+  catalog: Catalog,
+  kind: GroupKind,
+): OptionNode[] | null {
   if (ticked.length === 0) return null;
   const { roots, byId } = optionTree(catalog, kind);
-  const accepted = new Set<string>();
-  const accept = (node: OptionNode): void => {
-    accepted.add(node.id);
-    node.children.forEach(accept);
-  };
-  for (const id of ticked) {
-    const node = byId.get(id);
-    if (node) accept(node);
-  }
+  const nodes = ticked.map((id) => byId.get(id)).filter((node) => node !== undefined);
   const covered = (node: OptionNode): boolean =>
-    accepted.has(node.id) || (node.children.length > 0 && node.children.every(covered));
-  return roots.every(covered) ? null : accepted;
+    nodes.includes(node) || (node.children.length > 0 && node.children.every(covered));
+  return roots.every(covered) ? null : nodes;
+}
+
+/** A ticked parent accepts all that lies beneath it today. */
+export function acceptedIds(ticked: string[], catalog: Catalog, kind: GroupKind): Accepted {
+  const withDescendants = (node: OptionNode): string[] => [
+    node.id,
+    ...node.children.flatMap(withDescendants),
+  ];
+  const nodes = narrowingNodes(ticked, catalog, kind);
+  return nodes && new Set(nodes.flatMap(withDescendants));
 }
 
 export function toCriteria(selection: Selection, catalog: Catalog): Criteria {
