@@ -47,12 +47,16 @@ guideline:
     applying|implementing|using|following|after|before|no ... guideline|recommendation|criteria|consensus;
     quality|strength|level of evidence|recommendation in ... guideline
 meta-analysis:
+  firm: >
+    we $did ... meta $analysis; meta $analysis was|were $did; random|fixed effect meta $analysis; we pooled ... study|trial|result|data; RR|MD|SMD ... CI ... study|trial|participant
   types: Meta-Analysis; Network Meta-Analysis
   title: meta $analysis|analytic|regression; metaanalysis; metanalysis
   abstract: >
     this|we|our ... meta $analysis; meta $analysis was|were; random|fixed effect meta|model; pooled prevalence|estimate|effect|odds|risk|sensitivity|proportion|incidence|mean|OR|RR;
     I2|heterogeneity #; we pooled ... risk|odds|estimate|effect; standardized mean difference; RR|MD|SMD ... trial|study|participant
-  unless: genome wide association? study? meta analysis; GWAS meta analysis; meta analysis of genome wide; without meta analysis
+  unless: >
+    genome wide association? study? meta analysis; GWAS meta analysis; meta analysis of genome wide; without meta analysis;
+    genome wide ... meta analysis; meta analysis was not; would have ... meta analysis; preclude|precluded|unable|prevented ... meta analysis
 systematic-review:
   firm: >
     PRISMA; PROSPERO; systematically searched; we $did a systematic|scoping review; this systematic|scoping review; selection criteria .

@@ -4,6 +4,7 @@ import {
   OBSERVATIONAL_DESIGNS,
   type ModelName,
 } from '../../src/pipeline/classify/models/seedModels';
+import { relevanceFeatures } from '../../src/pipeline/classify/models/relevanceFeatures';
 import { textFeatures } from '../../src/pipeline/classify/models/textFeatures';
 import { topicFeatures } from '../../src/pipeline/classify/models/topicFeatures';
 import type { Reading } from '../../src/pipeline/classify/reading';
@@ -66,7 +67,7 @@ const topicExamples: Examples = ({ mesh }, reading) => {
   if (mesh.length === 0) return [];
   const [major, any] = [topicsOf(mesh.filter((heading) => heading.major)), topicsOf(mesh)];
   return [...topicFeatures(reading)].map(([id, features]) => ({
-    features,
+    features: features(),
     allowed: any.has(id) ? YES : NO,
     weight: any.has(id) && !major.has(id) ? P('MINOR', 0.2) : 1,
   }));
@@ -77,21 +78,28 @@ function labelled(outputs: string[], labelsOf: (record: CorpusRecord) => string[
     const labels = labelsOf(record);
     const allowed = labels.map((id) => [...outputs, OTHER].indexOf(id));
     // StudyTypeTeller's labels have fewer gaps than NLM's, where a missing type proves little.
-    const weight = record.studyType ? 2 : (WEIGHTS[labels.at(-1) ?? ''] ?? 1);
+    const weight = record.studyType ? P('STW', 2) : (WEIGHTS[labels.at(-1) ?? ''] ?? 1);
     return allowed.length > 0 ? [{ features: textFeatures(reading), allowed, weight }] : [];
   };
 }
 
-/** Right with a major heading of the nervous system; wrong with no such heading at all. */
+/**
+ * Right with a major heading of the nervous system; wrong with no such heading at all. Studies of
+ * memory and other mental processes, and those with only a minor heading, could be either.
+ */
 function relevanceExamples(): Examples {
-  const rows = readTable('reference/mesh-tree.tsv').filter(({ treeNumber = '' }) =>
-    /^(C10|A08|E01\.370\.376|E04\.525|H02\.403\.600)/.test(treeNumber),
-  );
-  const nervous = new Set([...rows.map(({ name }) => name), ...seedRules().headings.keys()]);
+  const tree = readTable('reference/mesh-tree.tsv');
+  const under = (branch: RegExp): Set<string | undefined> =>
+    new Set(tree.filter(({ treeNumber = '' }) => branch.test(treeNumber)).map(({ name }) => name));
+  const nervous = under(/^(C10|A08|G11\.561|E01\.370\.376|E04\.525|H02\.403\.600)/);
+  const mental = under(/^F02\.463/);
   return ({ mesh }, reading) => {
-    const found = mesh.filter(({ name }) => nervous.has(name));
-    if (mesh.length === 0 || (found.length > 0 && !found.some(({ major }) => major))) return [];
-    return [{ features: textFeatures(reading), allowed: found.length > 0 ? YES : NO, weight: 1 }];
+    const found = mesh.filter(({ name }) => nervous.has(name) || seedRules().headings.has(name));
+    const major = found.filter((heading) => heading.major);
+    const unsure = found.length > 0 || mesh.some(({ name }) => mental.has(name));
+    if (mesh.length === 0 || (major.length === 0 && unsure)) return [];
+    const weight = major.length > 0 && topicsOf(major).size === 0 ? 0.3 : 1;
+    return [{ features: relevanceFeatures(reading), allowed: major.length > 0 ? YES : NO, weight }];
   };
 }
 

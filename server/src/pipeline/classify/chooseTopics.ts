@@ -57,7 +57,7 @@ function mainTopics(
       ? 1
       : !(id in rules.topics)
         ? Number(!!prominent(reading, own, 2))
-        : (chances(model(features))[0] as number);
+        : (chances(model(features()))[0] as number);
     const minor = listed.find((tag) => ownerOf(tag) === id);
     if (minor && chance >= PLAUSIBLE) topics.set(id, { ...minor, id });
     else if (named || (chance >= LIKELY && !(decidedByMesh && id in rules.topics)))

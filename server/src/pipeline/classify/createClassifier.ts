@@ -7,9 +7,7 @@ import type { Classifier } from './classification';
 import { designFromText } from './designFromText';
 import { journalHints } from './journalHints';
 import { judgeRelevance } from './judgeRelevance';
-import { chances } from './models/linearModel';
 import { seedModels, type Models } from './models/seedModels';
-import { textFeatures } from './models/textFeatures';
 import { readRecord } from './readRecord';
 import { seedRules } from './rules/seedRules';
 import { withCuratorTopics } from './rules/withCuratorTopics';
@@ -23,16 +21,10 @@ export function createClassifier(catalog: Catalog, models: Models = seedModels()
   return (input) => {
     const journal = hintsOf(input.journal);
     const reading = readRecord(input, index, journal.neurology);
-    const features = textFeatures(reading);
     const topics = chooseTopics(reading, input.mesh, rules, models.topic);
-    const design = chooseDesign(input, designFromText(reading, features, models, rules), rules);
+    const design = chooseDesign(input, designFromText(reading, models, rules), rules);
     const phase = choosePhase(input, reading, design, rules);
-    const relevance = judgeRelevance(
-      reading,
-      topics,
-      design,
-      () => chances(models.relevance(features))[0] as number,
-    );
+    const relevance = judgeRelevance(reading, topics, design, models.relevance);
 
     const topicTags = standingTags(
       catalog,

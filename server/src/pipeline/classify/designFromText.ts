@@ -1,6 +1,7 @@
 import type { Tag } from './classification';
-import { chances, type FeatureGroup } from './models/linearModel';
+import { chances } from './models/linearModel';
 import { MODEL_DESIGNS, OBSERVATIONAL_DESIGNS, type Models } from './models/seedModels';
+import { textFeatures } from './models/textFeatures';
 import { quote, wordOf, type Hit, type Reading } from './reading';
 import type { Rules } from './rules/compileRules';
 
@@ -97,12 +98,8 @@ function observation(reading: Reading, scores: number[]): TextDesign | null {
 }
 
 /** The design that title and abstract give: their own wording, weighed by the models. */
-export function designFromText(
-  reading: Reading,
-  features: FeatureGroup[],
-  models: Models,
-  rules: Rules,
-): TextDesign | null {
+export function designFromText(reading: Reading, models: Models, rules: Rules): TextDesign | null {
+  const features = textFeatures(reading);
   const classes = [...MODEL_DESIGNS, OTHER];
   const firm = MODEL_DESIGNS.map((id) => wordingOf(reading, id, 'firm') !== undefined);
   const odds = chances(

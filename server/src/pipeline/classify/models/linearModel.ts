@@ -43,47 +43,79 @@ export function decodeWeights(file: Uint8Array): Weights {
   };
 }
 
-/** The ids in a table with open addressing: a slot holds an id and its row, or -1 when free. */
-function slotsOf(ids: Int32Array): { slots: Int32Array; mask: number } {
-  const mask = 2 ** Math.ceil(Math.log2(2 * ids.length + 2) + 1) - 2;
-  const slots = new Int32Array(mask + 2).fill(-1);
-  ids.forEach((id, row) => {
-    let slot = id & mask;
-    while (slots[slot] !== -1) slot = (slot + 2) & mask;
-    slots[slot] = id;
-    slots[slot + 1] = row;
-  });
-  return { slots, mask: mask | 0 };
+/**
+ * A hash table with open addressing, in which a slot holds an id, the call that last used it and
+ * its weights side by side. Most of a look-up's time is the wait for memory, and this waits once.
+ */
+interface Table {
+  outputs: number;
+  /** Whether any id ends in these bits; small enough to stay in the cache. */
+  sieve: Uint8Array;
+  slotCount: number;
+  /** In 32-bit numbers. */
+  slotSize: number;
+  numbers: Int32Array;
+  bytes: Int8Array;
 }
 
-export function linearModel({ outputs, ids, rows }: Weights): LinearModel {
-  const { slots, mask } = slotsOf(ids);
-  const lastUse = new Int32Array(ids.length);
-  const sums = new Int32Array(outputs);
-  let use = 0;
+enum Layout {
+  Free = -1,
+  LastUse = 1,
+  WeightsAt = 8,
+  SieveMask = 0x7fff,
+}
 
-  function sum(features: number[]): void {
-    sums.fill(0);
-    for (let index = 0; index < features.length; index += 1) {
-      const id = features[index] as number;
-      let slot = id & mask;
-      while (slots[slot] !== id && slots[slot] !== -1) slot = (slot + 2) & mask;
-      const row = slots[slot + 1] as number;
-      if (row < 0 || lastUse[row] === use) continue;
-      lastUse[row] = use;
-      for (let output = 0; output < outputs; output += 1) {
-        (sums[output] as number) += rows[row * outputs + output] as number;
-      }
-    }
+function tableOf({ outputs, ids, rows }: Weights): Table {
+  const slotCount = (2 ** Math.ceil(Math.log2(1.5 * ids.length + 1))) | 0;
+  const slotSize = 2 + Math.ceil(outputs / 4);
+  const numbers = new Int32Array(slotCount * slotSize).fill(Layout.Free);
+  const bytes = new Int8Array(numbers.buffer);
+  const sieve = new Uint8Array(Layout.SieveMask + 1);
+  for (let row = 0; row < ids.length; row += 1) {
+    const id = ids[row] as number;
+    let slot = id & (slotCount - 1);
+    while (numbers[slot * slotSize] !== Layout.Free) slot = (slot + 1) & (slotCount - 1);
+    numbers[slot * slotSize] = id;
+    for (let output = 0; output < outputs; output += 1)
+      bytes[4 * slot * slotSize + Layout.WeightsAt + output] = rows[
+        row * outputs + output
+      ] as number;
+    (sieve[(id >> 3) & Layout.SieveMask] as number) |= 1 << (id & 7);
   }
+  return { outputs, sieve, slotCount, slotSize, numbers, bytes };
+}
 
+function addWeights(table: Table, ids: number[], use: number, sums: Int32Array): void {
+  const { outputs, sieve, slotCount, slotSize, numbers, bytes } = table;
+  for (let index = 0; index < ids.length; index += 1) {
+    const id = ids[index] as number;
+    if (((sieve[(id >> 3) & Layout.SieveMask] as number) & (1 << (id & 7))) === 0) continue;
+    let slot = id & (slotCount - 1);
+    let at = slot * slotSize;
+    while (numbers[at] !== id && numbers[at] !== Layout.Free) {
+      slot = (slot + 1) & (slotCount - 1);
+      at = slot * slotSize;
+    }
+    if (numbers[at] !== id || numbers[at + Layout.LastUse] === use) continue;
+    numbers[at + Layout.LastUse] = use;
+    const weights = 4 * at + Layout.WeightsAt;
+    for (let output = 0; output < outputs; output += 1)
+      (sums[output] as number) += bytes[weights + output] as number;
+  }
+}
+
+export function linearModel(weights: Weights): LinearModel {
+  const table = tableOf(weights);
+  const sums = new Int32Array(table.outputs);
+  let use = 0;
   return (features) => {
-    const scores = new Array<number>(outputs).fill(0);
-    use = (use + 1) | 0;
-    for (const group of features) {
-      sum(group.ids);
-      for (let output = 0; output < outputs; output += 1) {
-        (scores[output] as number) += (sums[output] as number) * group.value * WEIGHT_STEP;
+    const scores = new Array<number>(table.outputs).fill(0);
+    use = (use + 1) & 0x3fffffff;
+    for (const { ids, value } of features) {
+      addWeights(table, ids, use, sums);
+      for (let output = 0; output < sums.length; output += 1) {
+        (scores[output] as number) += (sums[output] as number) * value * WEIGHT_STEP;
+        sums[output] = 0;
       }
     }
     return scores;

@@ -41,7 +41,7 @@ function styleFeatures(words: Word[]): number[] {
   return ids;
 }
 
-/** What the models of design and relevance see: words, word pairs and rule hits. No journal or date. */
+/** What the models of design see: words, word pairs and rule hits. No journal or date. */
 export function textFeatures(reading: Reading): FeatureGroup[] {
   const title: number[] = [];
   const body: number[] = [];

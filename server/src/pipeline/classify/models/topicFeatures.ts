@@ -33,7 +33,7 @@ function placeFinder(reading: Reading): (hit: Hit) => Place {
  * For each topic that is mentioned: where, how often, in which company and against which rivals.
  * Most features are shared by all topics, so those that the corpus is thin in learn from the rest.
  */
-export function topicFeatures(reading: Reading): Map<string, FeatureGroup[]> {
+export function topicFeatures(reading: Reading): Map<string, () => FeatureGroup[]> {
   const placeOf = placeFinder(reading);
   const topics = [...reading.mentions]
     .map(([topic, hits]) => ({ topic, own: ownMentions(hits) }))
@@ -45,52 +45,54 @@ export function topicFeatures(reading: Reading): Map<string, FeatureGroup[]> {
   const most = Math.max(...topics.map(({ own }) => own.length));
   const titleWords = reading.words.filter(({ zone }) => zone === 'title');
   return new Map(
-    topics.map(({ topic, own }) => {
-      const rivals = topics.filter((other) => other.titled && other.topic !== topic);
-      const topicKey = hashOf(topic);
-      const counts = new Map<string, number>();
-      const phrases: number[] = [];
-      const context: number[] = [];
-      const facts = [
-        reading.hasAbstract ? 'abstract' : 'bare',
-        rivals.length > 0 ? 'rival' : 'alone',
-        `share ${Math.floor((4 * own.length) / most)}`,
-      ];
-      for (const hit of own) {
-        const strength = hit.rule.kind === 'phrases' ? 'named' : hit.rule.kind;
-        const place = placeOf(hit);
-        const count = (counts.get(strength) ?? 0) + 1;
-        counts.set(strength, count);
-        facts.push(`${strength} ${place}`);
-        if (STEPS.includes(count)) facts.push(`${strength} ${count}`);
-        phrases.push(hit.rule.key, mix(hit.rule.key, place === 'title' ? 1 : count > 2 ? 2 : 3));
-        if (own.length > 3 && place !== 'title') continue;
-        for (let step = 1; step <= CONTEXT; step += 1) {
-          const side = (place === 'title' ? 10 : 20) + Math.min(step, 2);
-          context.push(
-            mix(side, reading.words[hit.from - step]?.stem ?? 0),
-            mix(-side, reading.words[hit.to + step]?.stem ?? 0),
-          );
+    topics.map(({ topic, own }) => [
+      topic,
+      () => {
+        const rivals = topics.filter((other) => other.titled && other.topic !== topic);
+        const topicKey = hashOf(topic);
+        const counts = new Map<string, number>();
+        const phrases: number[] = [];
+        const context: number[] = [];
+        const facts = [
+          reading.hasAbstract ? 'abstract' : 'bare',
+          rivals.length > 0 ? 'rival' : 'alone',
+          `share ${Math.floor((4 * own.length) / most)}`,
+        ];
+        for (const hit of own) {
+          const strength = hit.rule.kind === 'phrases' ? 'named' : hit.rule.kind;
+          const place = placeOf(hit);
+          const count = (counts.get(strength) ?? 0) + 1;
+          counts.set(strength, count);
+          facts.push(`${strength} ${place}`);
+          if (STEPS.includes(count)) facts.push(`${strength} ${count}`);
+          phrases.push(hit.rule.key, mix(hit.rule.key, place === 'title' ? 1 : count > 2 ? 2 : 3));
+          if (own.length > 3 && place !== 'title') continue;
+          for (let step = 1; step <= CONTEXT; step += 1) {
+            const side = (place === 'title' ? 10 : 20) + Math.min(step, 2);
+            context.push(
+              mix(side, reading.words[hit.from - step]?.stem ?? 0),
+              mix(-side, reading.words[hit.to + step]?.stem ?? 0),
+            );
+          }
         }
-      }
-      const shared = facts.map(hashOf);
-      const features = [
-        { value: 1, ids: shared },
-        {
-          value: 0.5,
-          ids: [...shared, ...rivals.map((rival) => hashOf(rival.topic))].map((id) =>
-            mix(topicKey, id),
-          ),
-        },
-        { value: 0.7, ids: phrases },
-        { value: 0.2, ids: context },
-        { value: 0.2, ids: titleWords.map(({ stem }) => mix(topicKey, stem)) },
-        {
-          value: 4 / Math.sqrt(reading.words.length + 50),
-          ids: reading.words.map(({ stem }) => mix(topicKey + 1, stem)),
-        },
-      ];
-      return [topic, features];
-    }),
+        const shared = facts.map(hashOf);
+        return [
+          { value: 1, ids: shared },
+          {
+            value: 0.5,
+            ids: [...shared, ...rivals.map((rival) => hashOf(rival.topic))].map((id) =>
+              mix(topicKey, id),
+            ),
+          },
+          { value: 0.7, ids: phrases },
+          { value: 0.2, ids: context },
+          { value: 0.2, ids: titleWords.map(({ stem }) => mix(topicKey, stem)) },
+          {
+            value: 4 / Math.sqrt(reading.words.length + 50),
+            ids: reading.words.map(({ stem }) => mix(topicKey + 1, stem)),
+          },
+        ];
+      },
+    ]),
   );
 }

@@ -3,6 +3,8 @@ import type { Word } from './splitWords';
 
 interface Entry<T> extends Phrase {
   rule: T;
+  /** The second step's sieve, where that step must be the very next word; otherwise all bits. */
+  nextSieve: number;
 }
 
 /** Phrases by the stem of their first word, so that most words of a text cost one look-up. */
@@ -18,11 +20,13 @@ export interface Match<T> {
 export function addPhrase<T>(index: PhraseIndex<T>, phrase: Phrase, rule: T): void {
   const [first, ...rest] = phrase.steps;
   if (!first) return;
+  const [second] = rest;
   const entry = {
     steps: phrase.steps,
     opensClause: phrase.opensClause,
     closesClause: phrase.closesClause,
     rule,
+    nextSieve: second && !second.optional && second.gap === 0 ? second.sieve : -1,
   };
   for (const stem of first.stems) {
     const entries = index.get(stem);
@@ -58,7 +62,10 @@ export function findPhrases<T>(index: PhraseIndex<T>, words: Word[]): Match<T>[]
     const word = words[from] as Word;
     const entries = index.get(word.stem);
     if (!entries) continue;
-    for (const entry of entries) {
+    const nextBit = from + 1 < words.length ? 1 << (words[from + 1] as Word).stem : 1;
+    for (let at = 0; at < entries.length; at += 1) {
+      const entry = entries[at] as Entry<T>;
+      if ((entry.nextSieve & nextBit) === 0) continue;
       if (entry.opensClause && !word.opens) continue;
       if (word.plural && entry.steps[0]?.singular) continue;
       const to = endOf(entry, 1, words, from);

@@ -19,19 +19,29 @@ export interface Word {
   end: number;
 }
 
+// Enums, because the bundler writes their values into the loops below, which then run twice as fast.
+enum Unit {
+  Space = 32,
+  Zero = 48,
+  Nine = 57,
+  CapitalS = 83,
+  A = 97,
+  E = 101,
+  I = 105,
+  O = 111,
+  R = 114,
+  S = 115,
+  U = 117,
+  Y = 121,
+}
+enum Mark {
+  Stop = 1,
+  Pause,
+  Hyphen,
+  Apostrophe,
+}
+
 const code = (character: string): number => character.charCodeAt(0);
-const [A, E, I, O, R, S, U, Y] = [
-  code('a'),
-  code('e'),
-  code('i'),
-  code('o'),
-  code('r'),
-  code('s'),
-  code('u'),
-  code('y'),
-];
-const [ZERO, NINE, SPACE, CAPITAL_S] = [code('0'), code('9'), code(' '), code('S')];
-const [STOP, PAUSE, HYPHEN, APOSTROPHE] = [1, 2, 3, 4];
 
 /** Latin and Greek letters and digits in plain lower case, with z as s; marks by their role. */
 const CHARACTERS = new Uint16Array(2 ** 16);
@@ -40,10 +50,10 @@ for (let unit = 0; unit < 0x400; unit += 1) {
   if (/[\p{L}0-9]/u.test(character)) CHARACTERS[unit] = code(fold(character).replace('z', 's'));
 }
 for (const [marks, role] of [
-  ['.?!', STOP],
-  [':—', PAUSE],
-  ['-–', HYPHEN],
-  ["'’", APOSTROPHE],
+  ['.?!', Mark.Stop],
+  [':—', Mark.Pause],
+  ['-–', Mark.Hyphen],
+  ["'’", Mark.Apostrophe],
 ] as const) {
   for (const mark of marks) CHARACTERS[code(mark)] = role;
 }
@@ -58,13 +68,17 @@ function sizeOf(number: number): number {
   return size;
 }
 
-const extend = (hash: number, letter: number): number => Math.imul(hash ^ letter, 0x01000193);
+function extend(hash: number, letter: number): number {
+  return Math.imul(hash ^ letter, 0x01000193);
+}
 
-const characterAt = (text: string, at: number): number =>
-  at < text.length ? (CHARACTERS[text.charCodeAt(at)] as number) : 0;
+function characterAt(text: string, at: number): number {
+  return at < text.length ? (CHARACTERS[text.charCodeAt(at)] as number) : 0;
+}
 
 /** The word that starts at `start`. Hashing as it goes makes no string, which keeps imports fast. */
 function readWord(source: string, start: number, zone: Zone): Word {
+  const characters = CHARACTERS;
   let hash = 17;
   // The hash as it stood one and three letters ago, to take back an ending or a silent vowel.
   let hash1 = 0,
@@ -78,15 +92,15 @@ function readWord(source: string, start: number, zone: Zone): Word {
   let end = start;
   for (; end < source.length; end += 1) {
     const unit = source.charCodeAt(end);
-    const letter = CHARACTERS[unit] as number;
-    if (letter < ZERO) break;
-    if (unit >= A) small += 1;
-    if (letter > NINE) number = -1;
-    else if (number >= 0) number = Math.min(number * 10 + letter - ZERO, 9999);
+    const letter = characters[unit] as number;
+    if (letter < Unit.Zero) break;
+    if (unit >= Unit.A) small += 1;
+    if (letter > Unit.Nine) number = -1;
+    else if (number >= 0) number = Math.min(number * 10 + letter - Unit.Zero, 9999);
     const silent =
-      letter === E
-        ? last === A || last === O
-        : letter === R && last === U && last2 === O && end - start > 3;
+      letter === Unit.E
+        ? last === Unit.A || last === Unit.O
+        : letter === Unit.R && last === Unit.U && last2 === Unit.O && end - start > 3;
     if (silent) hash = hash1;
     hash3 = hash2;
     hash2 = hash1;
@@ -99,8 +113,10 @@ function readWord(source: string, start: number, zone: Zone): Word {
   const length = end - start;
   // "ALS" and "PNES" are no plurals, but "TIAs" and "STROKES" are.
   const plural =
-    last === S && last2 !== S && length > (source.charCodeAt(end - 1) === CAPITAL_S ? 5 : 3);
-  if (plural) hash = last2 === E && last3 === I ? extend(hash3, Y) : hash1;
+    last === Unit.S &&
+    last2 !== Unit.S &&
+    length > (source.charCodeAt(end - 1) === Unit.CapitalS ? 5 : 3);
+  if (plural) hash = last2 === Unit.E && last3 === Unit.I ? extend(hash3, Unit.Y) : hash1;
   const stem = number < 0 ? mix(hash, 1) : sizeOf(number);
   const capitals = number < 0 && length > 1 && small * 2 < length;
   return { stem, plural, capitals, opens: false, sentence: 0, zone, source, start, end };
@@ -114,10 +130,10 @@ export function splitWords(text: string, zone: Zone, words: Word[] = []): Word[]
   let paused = false;
   for (let at = 0; at < text.length;) {
     const character = characterAt(text, at);
-    if (character >= ZERO) {
+    if (character >= Unit.Zero) {
       const word = readWord(text, at, zone);
       // A full stop before a small letter ends an abbreviation, as in "vs. placebo".
-      const starts = words.length === first || (stopped && text.charCodeAt(at) < A);
+      const starts = words.length === first || (stopped && text.charCodeAt(at) < Unit.A);
       if (starts) sentence += 1;
       word.sentence = sentence;
       word.opens = starts || paused;
@@ -128,10 +144,14 @@ export function splitWords(text: string, zone: Zone, words: Word[] = []): Word[]
     }
     at += 1;
     if (character === 0 || at === text.length) continue;
-    const spaced = text.charCodeAt(at) === SPACE;
-    if (character === STOP && spaced) stopped = true;
-    if (character === PAUSE || (character === HYPHEN && spaced)) paused = true;
-    if (character === APOSTROPHE && characterAt(text, at) === S && characterAt(text, at + 1) < ZERO)
+    const spaced = text.charCodeAt(at) === Unit.Space;
+    if (character === Mark.Stop && spaced) stopped = true;
+    if (character === Mark.Pause || (character === Mark.Hyphen && spaced)) paused = true;
+    if (
+      character === Mark.Apostrophe &&
+      characterAt(text, at) === Unit.S &&
+      characterAt(text, at + 1) < Unit.Zero
+    )
       at += 1;
   }
   return words;
