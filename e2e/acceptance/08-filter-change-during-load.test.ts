@@ -28,8 +28,8 @@ it('Acceptance check 8: Filter change during load', async () => {
   await expect.poll(() => held.length).toBe(1);
   await expect(page.getByRole('progressbar')).toBeVisible();
 
-  await toggleTopics(page, /^Stroke/);
-  await toggleTopics(page, /^Epilepsy/, /^Stroke/);
+  await toggleTopics(page, /^Stroke and/);
+  await toggleTopics(page, /^Epilepsy and/, /^Stroke and/);
   await expect.poll(() => held.length).toBe(3);
   for (const route of held.toReversed()) await route.continue();
 

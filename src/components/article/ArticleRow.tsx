@@ -12,12 +12,15 @@ import { useStar } from './useStar';
 interface Props extends CardOptions {
   article: KnownArticle;
   onOpen?: () => void;
+  /** With a mouse, the end of a swipe is also a click on the card. */
+  swiping?: boolean;
 }
 
 /** A card in any list, wired to the star and to the article's screen. */
 export const ArticleRow = memo(function ArticleRow({
   article: listed,
   onOpen,
+  swiping,
   ...options
 }: Props): ReactElement {
   const navigation = useNavigation();
@@ -29,6 +32,7 @@ export const ArticleRow = memo(function ArticleRow({
   const unfolded = unfoldedId === article.id;
 
   function open(): void {
+    if (swiping) return;
     hold();
     onOpen?.();
     navigation.navigate('Article', { id: article.id });

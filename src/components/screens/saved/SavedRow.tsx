@@ -15,7 +15,6 @@ const SWIPE_TO_REMOVE = 96;
 export function SavedRow({ article }: { article: KnownArticle }): ReactElement {
   const styles = useStyles();
   const star = useStar(article);
-  // With a mouse, the end of a swipe would also be a click on the card.
   const [swipedId, setSwipedId] = useState<string | null>(null);
   return (
     // Keyed, or the list would recycle a row that is swiped open for the next article.
@@ -37,15 +36,12 @@ export function SavedRow({ article }: { article: KnownArticle }): ReactElement {
         </View>
       )}
     >
-      <View style={swipedId === article.id && styles.inert}>
-        <ArticleRow article={article} />
-      </View>
+      <ArticleRow article={article} swiping={swipedId === article.id} />
     </Swipeable>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  inert: { pointerEvents: 'none' },
   behind: {
     flex: 1,
     flexDirection: 'row',
