@@ -6,8 +6,9 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { openContext } from '../../src/openContext';
 import { listRuns } from '../../src/pipeline/listRuns';
 import { runPipeline } from '../../src/pipeline/run';
+import { addSubscribers } from '../support/addSubscribers';
 import { inventedRecords } from '../support/inventedRecords';
-import { IMPATIENT, pipelineRig } from '../support/pipelineRig';
+import { IMPATIENT, pipelineRig, rowsOf } from '../support/pipelineRig';
 import { startCli } from '../support/runCli';
 import { storeContents } from './storeContents';
 
@@ -88,6 +89,35 @@ describe('a run that is cut short', () => {
     );
     await expect(runPipeline(doomed)).rejects.toThrow(/connection/i);
     await expectCompletedByNextRun(rig);
+  });
+
+  it.each([
+    ['summarizing', { runId: 'run-000002', count: 3 }],
+    ['notifying', { runId: 'run-000003', count: 1 }],
+  ])('announces each article once after a stop while %s', async (state, message) => {
+    const { context, sources, night } = await pipelineRig();
+    await night('2026-03-09');
+    await addSubscribers(context, [{ topicIds: [], designIds: [], phaseIds: [], journalIds: [] }]);
+    sources.records = inventedRecords(2, { created: '2026-03-09' });
+    const stopping = new AbortController();
+    const onProgress = (text) =>
+      text === 'Summarizing' && state === 'summarizing' && stopping.abort();
+    await night('2026-03-10', { signal: stopping.signal, onProgress }).catch(() => undefined);
+    // A stop between the last message and the run's last write leaves just this.
+    await context.store.write((tx) =>
+      tx
+        .updateTable('runs')
+        .set({ state, finishedAt: null })
+        .where('id', '=', 'run-000002')
+        .execute(),
+    );
+
+    sources.records.push({ pmid: '90000003', created: '2026-03-10' });
+    await night('2026-03-11');
+    expect(await rowsOf(context, 'notifications')).toMatchObject([
+      { day: '2026-03-11', ...message },
+    ]);
+    expect((await listRuns(context, 9)).filter((run) => run.state !== 'done')).toEqual([]);
   });
 
   it('closes an import that was stopped', async () => {

@@ -2,12 +2,14 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { runPipeline } from '../../src/pipeline/run';
 import { addDays, isoDay } from '../../src/runtime/time';
+import { addSubscribers } from '../support/addSubscribers';
 import { inventedRecords, LANCET } from '../support/inventedRecords';
 import { EPILEPSY, NOT_NEUROLOGICAL, pipelineRig, RCT, rowsOf } from '../support/pipelineRig';
 import { runCli } from '../support/runCli';
 import { storeContents } from './storeContents';
 
 const KILLS_PER_SCENARIO = 10;
+const EVERYTHING = { topicIds: [], designIds: [], phaseIds: [], journalIds: [] };
 const KILLER = new URL('killAtWrite.mjs', import.meta.url).href;
 const [LAST_WEEK, YESTERDAY] = [-7, -1].map((days) => isoDay(addDays(new Date(), days)));
 
@@ -32,6 +34,7 @@ const SCENARIOS = {
   'an ordinary night': async () => {
     const rig = await pipelineRig(earlier());
     await runPipeline(rig.context);
+    await addSubscribers(rig.context, [EVERYTHING]);
     rig.sources.records = [
       ...earlier({ revised: YESTERDAY, mesh: EPILEPSY, types: RCT }),
       ...tonight,

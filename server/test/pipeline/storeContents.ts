@@ -19,6 +19,10 @@ export async function storeContents(context) {
       await rowsOf(context, table, ...order),
     ]),
   );
-  const text = JSON.stringify(Object.fromEntries(tables));
+  const notifications = (await rowsOf(context, 'notifications')).map(({ runId, count }) => ({
+    runId,
+    count,
+  }));
+  const text = JSON.stringify({ ...Object.fromEntries(tables), notifications });
   return JSON.parse(text.replace(/[\d-]{10}T(?!00:00:00\.000)[\d:.]{12}Z/g, 'the run'));
 }

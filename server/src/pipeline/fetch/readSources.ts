@@ -1,4 +1,5 @@
 import type { SourceReport } from '../../../../src/types/api/runs';
+import { SOURCE_NAMES } from '../../catalog/sourceNames';
 import { inChunks } from '../../db/bulk';
 import type { Db } from '../../db/store';
 import type { Source, SourceJournal } from '../sources/source';
@@ -19,8 +20,6 @@ import {
   type JournalWindow,
   type WindowPlan,
 } from './planWindows';
-
-export const SOURCE_NAMES = { pubmed: 'PubMed', europepmc: 'Europe PMC' } as const;
 
 async function storedPmids(db: Db, pmids: string[]): Promise<string[]> {
   const rows = await inChunks(pmids, (chunk) =>

@@ -1,10 +1,9 @@
 import { on } from 'node:events';
 import { stat } from 'node:fs/promises';
-import { Worker } from 'node:worker_threads';
 import type { Catalog } from '../../../../src/types/api/catalog';
-import { packageFile } from '../../runtime/packageFile';
 import { Refusal } from '../../runtime/refusal';
 import { preparedBatches, type PreparedBatch } from './preparedBatches';
+import { startThread } from './startThread';
 
 /** A smaller file is read before a thread has started. */
 const THREAD_FROM_BYTES = 500_000;
@@ -19,9 +18,7 @@ async function* readInThread(
   catalog: Catalog,
   signal: AbortSignal,
 ): AsyncIterable<PreparedBatch> {
-  const worker = new Worker(packageFile('dist/readAhead.worker.mjs'), {
-    workerData: { file, catalog },
-  });
+  const worker = startThread('readAhead', { file, catalog });
   try {
     for (let asked = 0; asked < BATCHES_AHEAD; asked += 1) worker.postMessage('next');
     for await (const [text] of on(worker, 'message', { signal })) {

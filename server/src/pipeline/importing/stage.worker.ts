@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { parentPort, workerData } from 'node:worker_threads';
 import { openContext } from '../../openContext';
 import type { Config } from '../../runtime/config';
+import { describeError } from '../../runtime/describeError';
 import { indexPending } from '../../search/indexPending';
 import { summarizePending } from '../summarize/summarizePending';
 import type { Stage, StageOrder } from './stageThreads';
@@ -27,7 +28,8 @@ try {
     else parentPort!.postMessage((await summarizePending(context, { signal })).errors);
   }
 } catch (error) {
-  if (!signal.aborted) throw error;
+  // SQLite's own error class loses its message on the way to another thread.
+  if (!signal.aborted) throw new Error(describeError(error));
 } finally {
   await context.store.close();
 }

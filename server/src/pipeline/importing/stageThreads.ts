@@ -1,7 +1,6 @@
-import { Worker } from 'node:worker_threads';
 import type { Context } from '../../db/context';
 import { describeError } from '../../runtime/describeError';
-import { packageFile } from '../../runtime/packageFile';
+import { startThread } from './startThread';
 
 export type Stage = 'summarizing' | 'indexing';
 export type StageOrder = 'finish' | 'stop';
@@ -18,7 +17,7 @@ export async function withStageThreads(
 ): Promise<number> {
   let errors = 0;
   const threads = stages.map((stage) =>
-    new Worker(packageFile('dist/stage.worker.mjs'), { workerData: { stage, config } })
+    startThread('stage', { stage, config })
       .on('message', (count: number) => (errors += count))
       .on('error', (error) => log.warn(`The ${stage} thread stopped: ${describeError(error)}`)),
   );

@@ -1,5 +1,5 @@
 import type { Intake, PipelineRun, RecordOutcome } from '../../../../src/types/api/runs';
-import { SOURCE_NAMES } from '../fetch/readSources';
+import { SOURCE_NAMES } from '../../catalog/sourceNames';
 
 const OUTCOMES: Record<RecordOutcome, string> = {
   added: 'added',

@@ -3,7 +3,7 @@ import type { Context } from '../../db/context';
 import { listRuns, toPipelineRun } from '../listRuns';
 
 /** Killed, or stopped by a fault of the machine: its articles may not have been announced. */
-export function wasCutShort(run: PipelineRun): boolean {
+function wasCutShort(run: PipelineRun): boolean {
   return run.finishedAt === null || run.details.failure !== null;
 }
 
