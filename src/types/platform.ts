@@ -3,7 +3,7 @@ import type { ArticleStorage } from './articleStorage';
 import type { Device } from './api/devices';
 import type { Credentials } from './client';
 
-export type Unsubscribe = () => void;
+type Unsubscribe = () => void;
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -37,7 +37,7 @@ export interface PushChannel {
   openSettings(): Promise<void>;
 }
 
-export type ShareOutcome = 'shared' | 'copied' | 'dismissed' | 'failed';
+type ShareOutcome = 'shared' | 'copied' | 'dismissed' | 'failed';
 
 /** Everything that the app asks of the device. */
 export interface Platform {

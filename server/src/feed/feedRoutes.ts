@@ -1,6 +1,5 @@
 import { getCounts, getFeed, putVisit } from '../../../src/types/api/feed';
-import { toSelection } from '../../../src/utils/matching/selection';
-import { checkedCriteria } from '../articles/checkedCriteria';
+import { checkedSelection } from '../articles/checkedSelection';
 import { loadCards } from '../articles/loadArticles';
 import type { OpenIndex } from '../articles/matchIndex/openIndex';
 import type { Context } from '../db/context';
@@ -18,7 +17,7 @@ export function addFeedRoutes(api: Api, context: Context, openIndex: OpenIndex):
 
   api.on(getCounts, async ({ query, caller: { joinedAtSeq } }) => {
     const index = await openIndex();
-    const groups = index.selectGroups(checkedCriteria(toSelection(query), index.catalog));
+    const groups = index.selectGroups(checkedSelection(query, index.catalog));
     const counts = countOptions(index, groups, context.clock());
     const view = { index, matching: index.intersect(groups), asOf: index.lastSeq, joinedAtSeq };
     const ids = listFeed(view, undefined, LATEST_TITLES).map(({ current }) => current.articleId);

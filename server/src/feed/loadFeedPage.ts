@@ -1,7 +1,7 @@
 import type { FeedPage, getFeed } from '../../../src/types/api/feed';
 import type { RouteInput } from '../../../src/types/api/route';
-import { SELECTION_FIELDS, toSelection } from '../../../src/utils/matching/selection';
-import { checkedCriteria } from '../articles/checkedCriteria';
+import { SELECTION_FIELDS } from '../../../src/utils/matching/selection';
+import { checkedSelection } from '../articles/checkedSelection';
 import { loadCards } from '../articles/loadArticles';
 import { countNew, isNew } from '../articles/matchIndex/listing';
 import type { MatchIndex } from '../articles/matchIndex/matchIndex';
@@ -30,8 +30,8 @@ export async function loadFeedPage(
 
   // No await from here to the page's end: the index may grow in between.
   const selected = Object.values(SELECTION_FIELDS).some((field) => query[field]);
-  const selection = toSelection(selected ? query : preferences);
-  const groups = index.selectGroups(checkedCriteria(selection, index.catalog));
+  const selection = selected ? checkedSelection(query, index.catalog) : preferences;
+  const groups = index.selectGroups(selection);
   const asOf = Math.min(cursor?.asOf ?? Infinity, index.lastSeq);
   const since = query.since ?? reader.seenSeq;
   const view = { index, matching: index.intersect(groups), asOf, joinedAtSeq: reader.joinedAtSeq };

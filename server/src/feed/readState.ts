@@ -1,5 +1,4 @@
 import type { Selection } from '../../../src/types/api/selection';
-import { toCriteria } from '../../../src/utils/matching/criteria';
 import { hasBit, type Bits } from '../articles/matchIndex/bits';
 import type { Listing } from '../articles/matchIndex/listing';
 import type { MatchIndex } from '../articles/matchIndex/matchIndex';
@@ -40,7 +39,7 @@ export async function loadReadState(
   return ({ current: { first, articleId } }) => {
     for (const sweep of sweeps) {
       if (sweep.asOf < first.seq) break;
-      sweep.matching ??= index.select(toCriteria(sweep.selection, index.catalog));
+      sweep.matching ??= index.select(sweep.selection);
       if (hasBit(sweep.matching, first.asOf(sweep.asOf).position)) return true;
     }
     return index.idsOf(articleId).some((id) => opened.has(id));

@@ -1,7 +1,8 @@
 import { getPreferences, putPreferences } from '../../../src/types/api/preferences';
 import { GROUP_KINDS } from '../../../src/types/api/selection';
-import { SELECTION_FIELDS, toSelection } from '../../../src/utils/matching/selection';
-import { checkedCriteria } from '../articles/checkedCriteria';
+import { toCriteria } from '../../../src/utils/matching/criteria';
+import { SELECTION_FIELDS } from '../../../src/utils/matching/selection';
+import { checkedSelection } from '../articles/checkedSelection';
 import type { Context } from '../db/context';
 import type { Api } from '../http/api';
 import { serverTime } from '../runtime/time';
@@ -11,7 +12,8 @@ export function addPreferenceRoutes(api: Api, { store, clock, catalog }: Context
   api.on(getPreferences, ({ caller }) => loadPreferences(store.db, caller.id));
 
   api.on(putPreferences, async ({ body: { updatedAt, sentAt, ...edit }, caller }) => {
-    const criteria = checkedCriteria(toSelection(edit), await catalog());
+    const known = await catalog();
+    const criteria = toCriteria(checkedSelection(edit, known), known);
     for (const kind of GROUP_KINDS) {
       const ticked = edit[SELECTION_FIELDS[kind]];
       if (ticked) edit[SELECTION_FIELDS[kind]] = criteria[kind] ? [...new Set(ticked)] : [];

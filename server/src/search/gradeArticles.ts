@@ -1,4 +1,3 @@
-import { toCriteria } from '../../../src/utils/matching/criteria';
 import { SELECTION_FIELDS, toSelection } from '../../../src/utils/matching/selection';
 import { forEachBit, intersect } from '../articles/matchIndex/bits';
 import type { MatchIndex } from '../articles/matchIndex/matchIndex';
@@ -32,7 +31,7 @@ export function joinGrades(kind: 'all' | 'any', parts: Grades[]): Grades {
 function taggedIds(index: MatchIndex, { group, id }: Tag): number[] {
   const selection = toSelection({ [SELECTION_FIELDS[group]]: [id] });
   const size = index.versions.length;
-  const tagged = intersect([index.select(toCriteria(selection, index.catalog)), index.live], size);
+  const tagged = intersect([index.select(selection), index.live], size);
   const ids: number[] = [];
   forEachBit(tagged, 0, size, (position) => ids.push(index.versions[position]!.articleId));
   return ids;

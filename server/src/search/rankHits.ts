@@ -1,4 +1,4 @@
-import type { Criteria } from '../../../src/utils/matching/criteria';
+import type { Selection } from '../../../src/types/api/selection';
 import { forEachBit, intersect } from '../articles/matchIndex/bits';
 import { dayOf, type MatchIndex } from '../articles/matchIndex/matchIndex';
 import type { Grades } from './gradeArticles';
@@ -12,7 +12,7 @@ const FIRST_DAY = dayOf(Date.UTC(1700, 0));
 export function rankHits(
   index: MatchIndex,
   grades: Grades,
-  facets: Criteria,
+  facets: Selection,
   start: number,
   end: number,
 ): { ids: number[]; total: number } {

@@ -1,6 +1,5 @@
 import { getSearch, RESULTS_PER_PAGE } from '../../../src/types/api/search';
-import { toSelection } from '../../../src/utils/matching/selection';
-import { checkedCriteria } from '../articles/checkedCriteria';
+import { checkedSelection } from '../articles/checkedSelection';
 import { loadCards } from '../articles/loadArticles';
 import type { OpenIndex } from '../articles/matchIndex/openIndex';
 import type { Context } from '../db/context';
@@ -28,7 +27,7 @@ export function addSearchRoutes(api: Api, context: Context, openIndex: OpenIndex
 
   api.on(getSearch, async ({ query: request, caller }) => {
     const index = await openIndex();
-    const facets = checkedCriteria(toSelection(request), index.catalog);
+    const facets = checkedSelection(request, index.catalog);
     const lang = request.lang ?? (await loadPreferences(store.db, caller.id)).locale;
     const { query, grades } = await findArticles(store, index, request.q, request.scope);
     const end = request.page * RESULTS_PER_PAGE;

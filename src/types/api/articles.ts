@@ -28,7 +28,7 @@ const summarySchema = summaryTextSchema.extend({
 export type Summary = z.infer<typeof summarySchema>;
 
 /** What one tag rests on. `detail` is NLM's heading or type, the matched phrase, or empty. */
-export const evidenceSchema = z.object({
+const evidenceSchema = z.object({
   group: z.enum([...groupKindSchema.exclude(['journal']).options, 'relevance']),
   id: z.string(),
   basis: z.enum(['mesh', 'publicationType', 'phrase', 'model', 'journal', 'curator']),

@@ -67,7 +67,7 @@ export const journalSchema = z.object({
 });
 export type Journal = z.infer<typeof journalSchema>;
 
-export const startingPointSchema = z.object({
+const startingPointSchema = z.object({
   id: idSchema,
   labels: labelsSchema,
   selection: selectionSchema,

@@ -19,7 +19,7 @@ export const momentSchema = z.iso.datetime({ offset: true });
 /** The device's clock at sending. The server uses it to correct the device's other times. */
 export const sentAtSchema = momentSchema.optional();
 
-export const errorCodeSchema = z.enum([
+const errorCodeSchema = z.enum([
   'invalid',
   'unknownIds',
   'unauthorized',

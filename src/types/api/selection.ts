@@ -25,4 +25,3 @@ export const selectionQuerySchema = z.object({
   phaseIds: idParameter,
   journalIds: idParameter,
 });
-export type SelectionQuery = z.output<typeof selectionQuerySchema>;

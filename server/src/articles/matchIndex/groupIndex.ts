@@ -1,6 +1,6 @@
 import type { Catalog } from '../../../../src/types/api/catalog';
 import type { GroupKind } from '../../../../src/types/api/selection';
-import type { Accepted } from '../../../../src/utils/matching/criteria';
+import { narrowingNodes } from '../../../../src/utils/matching/criteria';
 import { optionTree } from '../../../../src/utils/matching/optionTree';
 import { publicIds } from '../../../../src/utils/matching/tags';
 import type { TagColumns } from '../../db/tables/articles';
@@ -45,15 +45,12 @@ export class GroupIndex {
     return this.idsByCode[this.codeAt[position]!]!;
   }
 
-  /** The positions with an accepted value, or null for all. */
-  select(accepted: Accepted): Bits | null {
-    if (!accepted) return null;
-    const { byId } = optionTree(this.catalog, this.kind);
+  /** The positions that these ticks accept, or null for all. */
+  select(ticked: string[]): Bits | null {
+    const nodes = narrowingNodes(ticked, this.catalog, this.kind);
+    if (!nodes) return null;
     const result = emptyBits(this.codeAt.length);
-    for (const id of accepted) {
-      const parent = byId.get(id)?.parent;
-      if (!parent || !accepted.has(parent.id)) addAll(result, this.bits.get(id) ?? NONE);
-    }
+    for (const { id } of nodes) addAll(result, this.bits.get(id) ?? NONE);
     return result;
   }
 

@@ -1,10 +1,9 @@
 import type { Catalog } from '../../../../src/types/api/catalog';
-import { GROUP_KINDS, type GroupKind } from '../../../../src/types/api/selection';
-import type { Criteria } from '../../../../src/utils/matching/criteria';
-import { mapGroups } from '../../../../src/utils/matching/selection';
+import { GROUP_KINDS, type GroupKind, type Selection } from '../../../../src/types/api/selection';
+import { mapGroups, SELECTION_FIELDS } from '../../../../src/utils/matching/selection';
 import type { ArticleVersionRow } from '../../db/tables/articles';
 import { DAY_MS } from '../../runtime/time';
-import { clearBit, emptyBits, hasBit, intersect, withBit, type Bits } from './bits';
+import { clearBit, emptyBits, intersect, withBit, type Bits } from './bits';
 import { GroupIndex } from './groupIndex';
 import { Version } from './version';
 
@@ -76,8 +75,8 @@ export class MatchIndex {
     for (const kind of GROUP_KINDS) this.groups[kind].useCatalog(catalog);
   }
 
-  selectGroups(criteria: Criteria): GroupBits {
-    return mapGroups((kind) => this.groups[kind].select(criteria[kind]));
+  selectGroups(selection: Selection): GroupBits {
+    return mapGroups((kind) => this.groups[kind].select(selection[SELECTION_FIELDS[kind]]));
   }
 
   /** The versions, past and present, that every group accepts. */
@@ -85,17 +84,8 @@ export class MatchIndex {
     return intersect(Object.values(groups), this.versions.length);
   }
 
-  select(criteria: Criteria): Bits {
-    return this.intersect(this.selectGroups(criteria));
-  }
-
-  /** Whether an article matches now. A duplicate, or an article not yet indexed, never does. */
-  articleFilter(criteria: Criteria): (articleId: number) => boolean {
-    const matching = this.select(criteria);
-    return (articleId) => {
-      const version = this.latest[articleId];
-      return version !== undefined && !version.merged && hasBit(matching, version.position);
-    };
+  select(selection: Selection): Bits {
+    return this.intersect(this.selectGroups(selection));
   }
 
   /** An article's own id and those of the duplicates that were merged into it. */

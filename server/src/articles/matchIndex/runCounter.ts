@@ -1,5 +1,4 @@
 import type { Selection } from '../../../../src/types/api/selection';
-import { toCriteria } from '../../../../src/utils/matching/criteria';
 import type { Context } from '../../db/context';
 import { countNew } from './listing';
 import { MatchIndex } from './matchIndex';
@@ -28,7 +27,7 @@ export async function openRunCounter(context: Context, runId: string): Promise<R
   for (const row of rows) index.append(row);
 
   return (selection, { joinedAtSeq, seenSeq }) => {
-    const matching = index.select(toCriteria(selection, index.catalog));
+    const matching = index.select(selection);
     const view = { index, matching, asOf: index.lastSeq, joinedAtSeq };
     return countNew(view, seenSeq, runId);
   };
