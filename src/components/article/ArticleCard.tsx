@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Dimensions, View } from 'react-native';
+import { Dimensions, Platform, View } from 'react-native';
 import { makeStyles } from '../../hooks/makeStyles';
 import { useStrings } from '../../hooks/useStrings';
 import type { CardData } from '../../utils/articles/toCardData';
@@ -24,7 +24,8 @@ interface Props extends CardOptions {
   data: CardData;
   onOpen: () => void;
   star: ReactNode;
-  footer: ReactNode;
+  /** Controls of their own, below the part that opens the article. */
+  children: ReactNode;
 }
 
 export function ArticleCard({ data, mark, title, excerpt, ...parts }: Props): ReactElement {
@@ -67,15 +68,16 @@ export function ArticleCard({ data, mark, title, excerpt, ...parts }: Props): Re
       </Touchable>
       {mark && mark !== 'read' && <View style={styles.dot} />}
       <View style={styles.star}>{parts.star}</View>
-      {parts.footer}
+      {parts.children}
       <View style={styles.rule} />
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  card: { backgroundColor: colors.page },
-  body: { gap: 6, paddingTop: 16, paddingHorizontal: GUTTER },
+  // Lets a browser repaint only the card that was recycled. The focus ring must then lie inside.
+  card: { backgroundColor: colors.page, ...Platform.select({ web: { contain: 'content' } }) },
+  body: { gap: 6, paddingTop: 16, paddingHorizontal: GUTTER, outlineOffset: -2 },
   title: { lineHeight: 23 },
   dot: {
     position: 'absolute',
@@ -86,6 +88,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: 4,
     backgroundColor: colors.accent,
   },
-  star: { position: 'absolute', top: 0, right: 8 },
+  star: { position: 'absolute', top: 1, right: 8 },
   rule: { height: 1, marginHorizontal: GUTTER, backgroundColor: colors.hairline },
 }));

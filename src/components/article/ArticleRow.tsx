@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useListedArticle } from '../../hooks/useListedArticle';
 import { useReading } from '../../hooks/useReading';
 import type { KnownArticle } from '../../utils/articles/knownArticle';
 import { toCardData } from '../../utils/articles/toCardData';
 import { ArticleCard, type CardOptions } from './ArticleCard';
+import { CardConclusion } from './CardConclusion';
 import { CardFooter } from './CardFooter';
 import { StarButton } from './StarButton';
 import { useStar } from './useStar';
@@ -30,6 +32,8 @@ export const ArticleRow = memo(function ArticleRow({
   // An id, since the list recycles this row for other articles.
   const [unfoldedId, setUnfoldedId] = useState<string | null>(null);
   const unfolded = unfoldedId === article.id;
+  const toggleFold = useLatestCallback(() => setUnfoldedId(unfolded ? null : article.id));
+  const { teaser } = data;
 
   function open(): void {
     if (swiping) return;
@@ -43,14 +47,17 @@ export const ArticleRow = memo(function ArticleRow({
       {...options}
       data={data}
       onOpen={open}
-      star={<StarButton star={star} color="outline" />}
-      footer={
-        <CardFooter
-          data={data}
-          unfolded={unfolded}
-          onToggle={() => setUnfoldedId(unfolded ? null : article.id)}
-        />
-      }
-    />
+      star={<StarButton {...star} color="outline" />}
+    >
+      <CardFooter
+        hasConclusion={!!teaser?.conclusion}
+        freeFullText={data.freeFullText}
+        unfolded={unfolded}
+        onToggle={toggleFold}
+      />
+      {unfolded && !!teaser?.conclusion && (
+        <CardConclusion text={teaser.conclusion} lang={teaser.lang} />
+      )}
+    </ArticleCard>
   );
 });

@@ -43,7 +43,6 @@ export function Badges({ data, mostTopics = Infinity }: Props): ReactElement | n
 
 const badge = {
   maxWidth: '100%',
-  overflow: 'hidden',
   paddingHorizontal: 7,
   paddingVertical: 1,
   borderWidth: 1,

@@ -1,46 +1,44 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../hooks/useStrings';
-import type { CardData } from '../../utils/articles/toCardData';
 import { GUTTER, TARGET } from '../../utils/theme/metrics';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { CardConclusion } from './CardConclusion';
 
 interface Props {
-  data: Pick<CardData, 'teaser' | 'freeFullText'>;
+  hasConclusion: boolean;
+  freeFullText: boolean;
   unfolded: boolean;
   onToggle: () => void;
 }
 
 /** Unfolds the conclusion in the list, and marks free full text. */
-export function CardFooter({ data, unfolded, onToggle }: Props): ReactElement {
+export const CardFooter = memo(function CardFooter({
+  hasConclusion,
+  freeFullText,
+  unfolded,
+  onToggle,
+}: Props): ReactElement {
   const t = useStrings('article');
-  const { teaser, freeFullText } = data;
   return (
-    <>
-      <View style={styles.row}>
-        {!!teaser?.conclusion && (
-          <Touchable aria-expanded={unfolded} onPress={onToggle} style={styles.toggle}>
-            <Text variant="meta" strong color="accent">
-              {t('parts.conclusion')}
-            </Text>
-            <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={14} color="accent" />
-          </Touchable>
-        )}
-        {freeFullText && (
-          <Text variant="meta" color="muted" style={styles.free}>
-            {t('freeFullText')}
+    <View style={styles.row}>
+      {hasConclusion && (
+        <Touchable aria-expanded={unfolded} onPress={onToggle} style={styles.toggle}>
+          <Text variant="meta" strong color="accent">
+            {t('parts.conclusion')}
           </Text>
-        )}
-      </View>
-      {unfolded && !!teaser?.conclusion && (
-        <CardConclusion text={teaser.conclusion} lang={teaser.lang} />
+          <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={14} color="accent" />
+        </Touchable>
       )}
-    </>
+      {freeFullText && (
+        <Text variant="meta" color="muted" style={styles.free}>
+          {t('freeFullText')}
+        </Text>
+      )}
+    </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
@@ -55,6 +53,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
+    outlineOffset: -2,
     paddingHorizontal: GUTTER,
   },
   free: { paddingHorizontal: GUTTER, paddingVertical: 12 },

@@ -1,3 +1,4 @@
+import useLatestCallback from 'use-latest-callback';
 import { useSaving } from '../../hooks/useSaving';
 import { useStrings } from '../../hooks/useStrings';
 import { MOST_SAVED_ARTICLES } from '../../types/api/saved';
@@ -7,6 +8,7 @@ import { useToast } from '../ui/ToastProvider';
 export interface Star {
   saved: boolean;
   label: string;
+  /** Keeps its identity, so that a recycled card need not draw its star again. */
   toggle: () => void;
 }
 
@@ -29,6 +31,6 @@ export function useStar(article: KnownArticle): Star {
   return {
     saved,
     label: t(saved ? 'unsave' : 'save'),
-    toggle: () => (saved ? remove() : void keep()),
+    toggle: useLatestCallback(() => (saved ? remove() : void keep())),
   };
 }

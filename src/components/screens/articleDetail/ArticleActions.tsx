@@ -30,7 +30,7 @@ export function ArticleActions({ article }: { article: KnownArticle }): ReactEle
           onPress={() => void share(original.url)}
         />
       )}
-      <StarButton star={star} />
+      <StarButton {...star} />
     </>
   );
 }
