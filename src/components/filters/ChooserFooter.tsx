@@ -1,10 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStrings } from '../../hooks/useStrings';
 import type { Filters } from '../../types/api/catalog';
 import { Button, type Action } from '../ui/Button';
 import { Footer } from '../ui/Footer';
-import { Text } from '../ui/Text';
 import { useChooser } from './ChooserContext';
 import { ChooserRemarks } from './ChooserRemarks';
 import { EffectLine } from './EffectLine';
@@ -25,7 +23,6 @@ interface Props {
 
 /** Whatever comes and goes here grows upward and scrolls, so the button and the chips stay put. */
 export function ChooserFooter({ catalog, stale, cramped, action, children }: Props): ReactElement {
-  const t = useStrings('filters');
   const { counts, showCounts } = useChooser();
   const [open, setOpen] = useState(false);
   const { height } = useWindowDimensions();
@@ -34,18 +31,9 @@ export function ChooserFooter({ catalog, stale, cramped, action, children }: Pro
     return (
       <Footer>
         <View style={styles.line}>
-          <Text
-            variant="secondary"
-            strong
-            color={stale ? 'muted' : 'ink'}
-            numberOfLines={2}
-            style={styles.rate}
-          >
-            {counts &&
-              t('perWeekShort', {
-                rate: counts.perWeek < 1 ? counts.perWeek : Math.round(counts.perWeek),
-              })}
-          </Text>
+          <View style={styles.rate}>
+            {showCounts && <EffectLine brief counts={counts} stale={stale} catalog={catalog} />}
+          </View>
           <Button {...action} />
         </View>
       </Footer>

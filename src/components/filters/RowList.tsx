@@ -47,7 +47,7 @@ export function RowList<Row extends { key: string }>(props: Props<Row>): ReactEl
       renderItem={({ item }) => <Cell row={item} renderRow={renderRow} note={heights.note} />}
       getItemLayout={(data, index) => heights.layoutOf(data ?? [], index)}
       initialNumToRender={firstRows}
-      maxToRenderPerBatch={8}
+      maxToRenderPerBatch={4}
       updateCellsBatchingPeriod={16}
       windowSize={3}
       removeClippedSubviews={false}

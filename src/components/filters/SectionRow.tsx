@@ -8,7 +8,7 @@ import { describeChoice } from '../../utils/filters/describeChoice';
 import { steadyCount } from '../../utils/filters/describeEffect';
 import { leavesOf, type Choice } from '../../utils/filters/offerChoices';
 import { tickState, type TickState } from '../../utils/filters/ticks';
-import { GUTTER, TARGET } from '../../utils/theme/metrics';
+import { GUTTER } from '../../utils/theme/metrics';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -45,21 +45,26 @@ const Face = memo(function Face({ choice, open, state, ticked, count, ...props }
     'aria-label': spoken,
     onPress: () => props.perform({ type: 'toggle', choice }),
   } as const;
+  const color = ticked > 0 ? 'accent' : 'muted';
+  // The label has the whole width, which long Dutch words need at large text sizes.
   const words = (
     <>
-      <View style={styles.words}>
-        <Text style={styles.label}>{label}</Text>
+      <Text style={styles.label}>{label}</Text>
+      <View style={styles.details}>
         {size > 0 && (
-          <Text variant="meta" color={ticked > 0 ? 'accent' : 'muted'} numberOfLines={1}>
+          <Text variant="meta" color={color} numberOfLines={1} style={styles.detail}>
             {detail}
           </Text>
         )}
+        {open !== null && (
+          <Icon name={open ? 'chevron-up' : 'chevron-down'} size={16} color={color} />
+        )}
+        {props.showCounts && (
+          <Text variant="meta" color="muted" style={styles.count}>
+            {steadyCount(count, 4)}
+          </Text>
+        )}
       </View>
-      {props.showCounts && (
-        <Text variant="meta" color="muted" maxFontSizeMultiplier={1.5} style={styles.count}>
-          {steadyCount(count, 4)}
-        </Text>
-      )}
     </>
   );
   const row = [styles.row, choice.parent && styles.indented];
@@ -69,7 +74,7 @@ const Face = memo(function Face({ choice, open, state, ticked, count, ...props }
         <View style={styles.box}>
           <TickBox state={state} />
         </View>
-        <View style={[styles.rest, styles.withoutChevron]}>{words}</View>
+        <View style={styles.rest}>{words}</View>
       </Touchable>
     );
   }
@@ -85,7 +90,6 @@ const Face = memo(function Face({ choice, open, state, ticked, count, ...props }
         style={styles.rest}
       >
         {words}
-        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={CHEVRON} />
       </Touchable>
     </View>
   );
@@ -109,19 +113,13 @@ export function SectionRow(props: Props): ReactElement {
   );
 }
 
-const [CHEVRON, GAP] = [18, 8];
-
 const styles = StyleSheet.create({
   row: { minHeight: 56, flexDirection: 'row' },
   indented: { paddingLeft: INDENT },
-  box: {
-    width: Math.max(TARGET, GUTTER + TICK_BOX_SIZE + 14),
-    justifyContent: 'center',
-    paddingLeft: GUTTER,
-  },
-  rest: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: GAP, paddingRight: GUTTER },
-  withoutChevron: { paddingRight: GUTTER + CHEVRON + GAP },
-  words: { flex: 1, paddingVertical: 8 },
+  box: { width: GUTTER + TICK_BOX_SIZE + 14, justifyContent: 'center', paddingLeft: GUTTER },
+  rest: { flex: 1, justifyContent: 'center', paddingRight: GUTTER, paddingVertical: 8 },
   label: { lineHeight: 22 },
-  count: { fontVariant: ['tabular-nums'] },
+  details: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  detail: { flexShrink: 1 },
+  count: { flexShrink: 0, marginLeft: 'auto', paddingRight: 11, fontVariant: ['tabular-nums'] },
 });

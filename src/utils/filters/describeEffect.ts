@@ -16,13 +16,13 @@ export function describeRate(perWeek: number, t: Translate<'filters'>): string {
   return perWeek < 1 ? t('underOneAWeek') : t('perWeek', { count: Math.round(perWeek) });
 }
 
-/** The footer's two lines. */
+/** The footer's two lines, and a brief form for where they do not fit. */
 export function describeEffect(
   counts: Counts | null,
   loading: boolean,
   catalog: Filters,
   t: Translate<'filters'>,
-): { headline: string; detail: string } {
+): { headline: string; detail: string; brief?: string } {
   if (!counts)
     return {
       headline: t(loading ? 'counting' : 'noCounts'),
@@ -34,6 +34,9 @@ export function describeEffect(
   return {
     headline: counts.total === 0 ? t('noneRecently') : describeRate(counts.perWeek, t),
     detail: t('inFourWeeks', { count: counts.total }),
+    brief: t('perWeekShort', {
+      rate: counts.perWeek < 1 ? counts.perWeek : Math.round(counts.perWeek),
+    }),
   };
 }
 

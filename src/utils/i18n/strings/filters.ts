@@ -3,7 +3,7 @@ import { defineStrings } from '../defineStrings';
 export const filtersStrings = defineStrings({
   en: {
     search: 'Search topics, designs and journals',
-    searchHint: 'Search: MS, RCT, JNNP…',
+    searchHint: 'Search: MS, JNNP…',
     nothingFound: 'Nothing found for “{{query}}”',
     nothingFoundHint: 'Try another word, an abbreviation or a journal’s ISSN.',
     view: 'View',
@@ -100,11 +100,11 @@ export const filtersStrings = defineStrings({
   },
   nl: {
     search: 'Zoek onderwerpen, opzetten en tijdschriften',
-    searchHint: 'Zoek: MS, RCT, JNNP…',
+    searchHint: 'Zoek: MS, JNNP…',
     nothingFound: 'Niets gevonden voor ‘{{query}}’',
     nothingFoundHint: 'Probeer een ander woord, een afkorting of het ISSN van een tijdschrift.',
     view: 'Weergave',
-    browse: 'Bladeren',
+    browse: 'Lijst',
     selected: 'Gekozen',
     startingPoints: 'Startpunten',
     morePoints: 'Nog {{count}}',
@@ -198,11 +198,11 @@ export const filtersStrings = defineStrings({
   },
   es: {
     search: 'Buscar temas, diseños y revistas',
-    searchHint: 'Buscar: EM, ECA, JNNP…',
+    searchHint: 'Buscar: EM, JNNP…',
     nothingFound: 'Sin resultados para «{{query}}»',
     nothingFoundHint: 'Pruebe con otra palabra, una abreviatura o el ISSN de una revista.',
     view: 'Vista',
-    browse: 'Explorar',
+    browse: 'Lista',
     selected: 'Elegidos',
     startingPoints: 'Puntos de partida',
     morePoints: '{{count}} más',

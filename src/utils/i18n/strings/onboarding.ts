@@ -7,7 +7,7 @@ export const onboardingStrings = defineStrings({
     signOut: 'Sign out',
     titles: {
       language: 'Summary language',
-      choices: 'What do you follow?',
+      choices: 'Your interests',
       notifications: 'Notifications',
     },
     languageIntro:
@@ -29,7 +29,7 @@ export const onboardingStrings = defineStrings({
     signOut: 'Uitloggen',
     titles: {
       language: 'Uw taal',
-      choices: 'Wat wilt u volgen?',
+      choices: 'Uw interesses',
       notifications: 'Meldingen',
     },
     languageIntro:
@@ -52,7 +52,7 @@ export const onboardingStrings = defineStrings({
     signOut: 'Cerrar sesión',
     titles: {
       language: 'Su idioma',
-      choices: '¿Qué quiere seguir?',
+      choices: 'Sus intereses',
       notifications: 'Notificaciones',
     },
     languageIntro:
