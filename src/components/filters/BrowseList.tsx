@@ -45,5 +45,5 @@ export const BrowseList = memo(function BrowseList({ offer, groups }: Props): Re
     return () => cancelAnimationFrame(frame);
   }, [rows, animated]);
 
-  return <RowList ref={list} rows={rows} renderRow={renderRow} firstRows={5} />;
+  return <RowList ref={list} rows={rows} renderRow={renderRow} firstRows={10} />;
 });

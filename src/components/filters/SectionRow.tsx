@@ -116,8 +116,19 @@ export function SectionRow(props: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { minHeight: 56, flexDirection: 'row' },
   indented: { paddingLeft: INDENT },
-  box: { width: GUTTER + TICK_BOX_SIZE + 14, justifyContent: 'center', paddingLeft: GUTTER },
-  rest: { flex: 1, justifyContent: 'center', paddingRight: GUTTER, paddingVertical: 8 },
+  box: {
+    width: GUTTER + TICK_BOX_SIZE + 14,
+    justifyContent: 'center',
+    paddingLeft: GUTTER,
+    paddingTop: 6,
+  },
+  rest: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingRight: GUTTER,
+    paddingTop: 12,
+    paddingBottom: 6,
+  },
   label: { lineHeight: 22 },
   details: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   detail: { flexShrink: 1 },
