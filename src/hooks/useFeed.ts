@@ -5,7 +5,13 @@ import { feedNews } from '../utils/articles/feedNews';
 import { stockLibrary } from '../utils/store/articles/libraryThunks';
 import type { FeedState } from '../utils/store/feed/feedSlice';
 import { showQuery } from '../utils/store/feed/loadFeed';
-import { beginVisit, leaveApp, recordVisit, refreshIfStale } from '../utils/store/feed/visits';
+import {
+  beginVisit,
+  comeIntoView,
+  leaveApp,
+  recordVisit,
+  refreshIfStale,
+} from '../utils/store/feed/visits';
 import { selectSelection } from '../utils/store/preferences/preferencesSlice';
 import { selectReadHere } from '../utils/store/reads/readsSlice';
 import { useAppDispatch, useAppSelector } from './useAppStore';
@@ -14,7 +20,7 @@ import { useServices } from './useServices';
 
 const STALE_CHECK_MS = 60_000;
 
-export interface Feed extends Omit<FeedState, 'cached' | 'scrolled' | 'place' | 'touched'> {
+export interface Feed extends Omit<FeedState, 'cached' | 'scrolled' | 'place' | 'unnoticedUntil'> {
   /** Lately opened on this device, of which the list's own flags may not know yet. */
   readHere: ReadonlySet<string>;
   news: ReturnType<typeof feedNews>;
@@ -26,7 +32,7 @@ export function useFeed(onScreen: boolean): Feed {
   const { platform } = useServices();
   const language = useLanguage();
   const feed = useAppSelector(
-    ({ feed: { cached, scrolled, place, touched, ...rest } }) => rest,
+    ({ feed: { cached, scrolled, place, unnoticedUntil, ...rest } }) => rest,
     shallowEqual,
   );
   const { temporary, unreadOnly, shown, since, leftAt } = feed;
@@ -51,6 +57,7 @@ export function useFeed(onScreen: boolean): Feed {
 
   useEffect(() => {
     if (!onScreen) return;
+    dispatch(comeIntoView());
     dispatch(refreshIfStale());
     const timer = setInterval(() => dispatch(refreshIfStale()), STALE_CHECK_MS);
     return () => clearInterval(timer);

@@ -30,7 +30,7 @@ export function useFeedActions(): FeedActions {
       filterForNow: (selection) => dispatch(filterForNow(selection)),
       setUnreadOnly: (unreadOnly) => dispatch(feedChanged({ unreadOnly })),
       markAllRead: () => dispatch(markAllRead()),
-      noteTouch: () => dispatch(feedChanged({ touched: true })),
+      noteTouch: () => dispatch(feedChanged({ unnoticedUntil: 0 })),
       noteScroll: (scrolled, firstVisible) => dispatch(noteScroll(scrolled, firstVisible)),
     }),
     [dispatch],

@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from './useAppStore';
 interface Saved {
   /** Newest save first. */
   articles: KnownArticle[];
-  /** `unknown`: this device has never had the server's list. */
+  /** `unknown`: there is nothing to show, and no telling that nothing is saved. */
   state: 'loading' | 'ready' | 'unknown';
   /** Saved, but neither on the device nor to be had from the server just now. */
   missing: number;
@@ -21,8 +21,11 @@ export function useSaved(visible: boolean): Saved {
   const dispatch = useAppDispatch();
   const { entries, known } = useAppSelector((state) => state.saved);
   const byId = useAppSelector((state) => state.articles.byId);
-  const [loaded, setLoaded] = useState(false);
-  const reload = useCallback(() => dispatch(loadSaved()).then(() => setLoaded(true)), [dispatch]);
+  const [failed, setFailed] = useState(false);
+  const reload = useCallback(
+    () => dispatch(loadSaved()).then((complete) => setFailed(!complete)),
+    [dispatch],
+  );
   useEffect(() => {
     if (visible) void reload();
   }, [visible, reload]);
@@ -35,8 +38,8 @@ export function useSaved(visible: boolean): Saved {
   const nothingSaved = known && list.length === 0;
   return {
     articles,
-    state: articles.length > 0 || nothingSaved ? 'ready' : loaded ? 'unknown' : 'loading',
-    missing: loaded ? list.length - articles.length : 0,
+    state: articles.length > 0 || nothingSaved ? 'ready' : failed ? 'unknown' : 'loading',
+    missing: failed ? list.length - articles.length : 0,
     unsent: useAppSelector(countUnsentSaves),
     reload,
   };

@@ -6,7 +6,7 @@ import { hasCard, type FeedList, type FeedQuery } from './feedList';
 export const MOST_CACHED_CARDS = 200;
 
 // Android keeps at most 2 MB in a row. A character takes up to three bytes, or an escape.
-export const MOST_CACHED_CHARACTERS = 500_000;
+const MOST_CACHED_CHARACTERS = 500_000;
 
 export function fitsCache(list: FeedList): boolean {
   return (

@@ -25,7 +25,7 @@ export interface FeedList extends Omit<FeedPage, 'items' | 'preferenceVersion'> 
   sifted: boolean;
 }
 
-export function queryKey({ selection, language, unreadOnly }: FeedQuery): string {
+function queryKey({ selection, language, unreadOnly }: FeedQuery): string {
   return `${selectionKey(selection)}|${language}|${unreadOnly}`;
 }
 

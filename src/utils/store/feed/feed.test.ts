@@ -10,7 +10,7 @@ import { filterForNow } from './filterForNow';
 import { noteScroll } from './followReader';
 import { loadMore, loadTop, showQuery, showWaiting } from './loadFeed';
 import { markAllRead } from './markAllRead';
-import { beginVisit, leaveApp, recordVisit } from './visits';
+import { beginVisit, comeIntoView, leaveApp, recordVisit } from './visits';
 
 const query = (selection = {}, unreadOnly = false) => ({
   ...{ selection: toSelection(selection), language: 'en', unreadOnly },
@@ -28,6 +28,7 @@ async function launch(page, storage?) {
   const { dispatch, getState } = app.store;
   if (!page) app.device.setConnected(false);
   dispatch(beginVisit());
+  dispatch(comeIntoView());
   await dispatch(showQuery(query()));
   return {
     ...app,
@@ -96,6 +97,16 @@ describe('refreshing', () => {
     expect(app.store.getState().reads.visit.asOf).toBe(10);
     app.dispatch(showWaiting());
     expect(app.ids()).toBe('312');
+  });
+
+  test('they also wait when the line comes back while the reader is looking at the top', async () => {
+    const app = await launch(pageOf('1'));
+    app.device.setConnected(false);
+    app.clock.time = new Date(app.clock.time.getTime() + 5000);
+    app.serve(pageOf('21', { asOf: 11 }));
+    app.device.setConnected(true);
+    await settle();
+    expect([app.ids(), app.feed().waiting.asOf]).toEqual(['1', 11]);
   });
 
   test('they appear at once in an untouched list, and when the reader asks', async () => {

@@ -6,7 +6,7 @@ import type { FeedList, FeedQuery } from '../../articles/feedList';
 /** Why a page is asked for. A `background` load is one that the reader did not ask for. */
 export type LoadReason = 'query' | 'refresh' | 'background' | 'more';
 
-export type FeedRequest =
+type FeedRequest =
   | { state: 'idle' }
   | { state: 'loading'; reason: LoadReason }
   | { state: 'failed'; reason: LoadReason; failure: FailureKind };
@@ -35,8 +35,8 @@ export interface FeedState {
   scrolled: boolean;
   /** Roughly the index of the first card in view. */
   place: number;
-  /** Since `checkedAt`. */
-  touched: boolean;
+  /** Until this moment the list may change unasked: it has only just come into view. */
+  unnoticedUntil: number;
 }
 
 declare module '../rootState' {
@@ -60,7 +60,7 @@ const initialState: FeedState = {
   checkedAt: 0,
   scrolled: false,
   place: 0,
-  touched: false,
+  unnoticedUntil: 0,
 };
 
 export const feedSlice = createSlice({

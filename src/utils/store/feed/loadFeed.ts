@@ -14,9 +14,6 @@ import type { AppThunk, RootState } from '../rootState';
 import { feedChanged, listReplaced, type LoadReason } from './feedSlice';
 import { cancelRequest, requestPage } from './requestPage';
 
-// After this long the reader has begun to read, even without touching the list.
-const UNNOTICED_MS = 2000;
-
 /** What the device can show for a query without the server. */
 function fromCache(state: RootState, query: FeedQuery): FeedList | null {
   const [{ cached }, catalog, readHere] = [state.feed, selectCatalog(state), selectReadHere(state)];
@@ -30,9 +27,9 @@ function fromCache(state: RootState, query: FeedQuery): FeedList | null {
 const receiveTop =
   (fresh: FeedList, reason: LoadReason): AppThunk =>
   (dispatch, getState, { now }) => {
-    const { shown, temporary, scrolled, touched, checkedAt } = getState().feed;
+    const { shown, temporary, scrolled, unnoticedUntil } = getState().feed;
     dispatch(feedChanged({ since: fresh.since, ...(!temporary && { cached: cutToFit(fresh) }) }));
-    const engaged = scrolled || touched || now().getTime() - checkedAt > UNNOTICED_MS;
+    const engaged = scrolled || now().getTime() >= unnoticedUntil;
     const inUse = shown?.items.length && sameQuery(shown.query, fresh.query) && engaged;
     if (reason !== 'background' || !inUse) dispatch(listReplaced(fresh));
     else {
@@ -48,7 +45,7 @@ export const loadTop =
     const { query, since, request } = getState().feed;
     const busy = request.state === 'loading' && request.reason !== 'more';
     if (!query || (reason === 'background' && busy)) return;
-    dispatch(feedChanged({ checkedAt: now().getTime(), touched: false }));
+    dispatch(feedChanged({ checkedAt: now().getTime() }));
     await dispatch(
       requestPage({ query, reason, since }, (result) => {
         if (result.ok) dispatch(receiveTop(toFeedList(query, result.data), reason));

@@ -9,6 +9,15 @@ import { cancelRequest } from './requestPage';
 /** A shorter absence, such as reading an original in the browser, is part of the same visit. */
 const VISIT_GAP_MS = 30 * 60_000;
 
+// After this long the reader has begun to read, even without touching the list.
+const UNNOTICED_MS = 2000;
+
+export const comeIntoView =
+  (): AppThunk =>
+  (dispatch, _getState, { now }) => {
+    dispatch(feedChanged({ unnoticedUntil: now().getTime() + UNNOTICED_MS }));
+  };
+
 /** What the reader was shown in earlier visits is no longer new. */
 export const beginVisit = (): AppThunk => (dispatch, getState) => {
   const { feed, reads } = getState();
@@ -39,6 +48,7 @@ export const resumeApp =
     if (leftAt !== null && Math.abs(now().getTime() - leftAt) >= VISIT_GAP_MS)
       dispatch(beginVisit());
     dispatch(feedChanged({ leftAt: null }));
+    dispatch(comeIntoView());
     return dispatch(loadTop('background'));
   };
 

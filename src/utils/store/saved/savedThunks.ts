@@ -39,10 +39,15 @@ const readSavedFromDevice = (): AppThunk<Promise<void>> => (dispatch, getState) 
   return dispatch(readLibrary(ids.filter((id) => !isWhole(articles.byId[id]))));
 };
 
-/** Brings the saved articles into memory: the device's copies first, then what the server adds. */
-export const loadSaved = (): AppThunk<Promise<void>> => async (dispatch) => {
+/**
+ * Brings the saved articles into memory: the device's copies first, then what the server adds.
+ * Tells whether they are all there.
+ */
+export const loadSaved = (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
   await Promise.all([dispatch(readSavedFromDevice()), dispatch(syncSaved())]);
   await dispatch(stockLibrary());
+  const { saved, articles } = getState();
+  return saved.known && savedList(saved.entries).every(({ articleId }) => articles.byId[articleId]);
 };
 
 export type SaveOutcome = 'saved' | 'listFull' | 'notOnDevice';
