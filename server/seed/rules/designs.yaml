@@ -1,18 +1,20 @@
 # In order of precedence: the first design whose publication type, title wording or heading fits is taken.
-#   types     NLM publication types that give the design
+#   types     publication types that give the design: NLM's, and Europe PMC's own in lower case
 #   yieldsTo  designs whose explicit wording outranks those types
 #   title     wording that decides when it stands in the title
+#   hints     title wording that decides only when there is an abstract to check it against
 #   abstract  wording with which an abstract describes its own study
 #   firm      abstract wording that leaves no room for an observational study
 #   headings  MeSH headings that give the design when no type does
 #   weakHeadings  the same, but only when the text gives no design either
 editorial:
-  types: Editorial; Comment; News; Interview
+  types: Editorial; Comment; News; Interview; editorial; article-commentary; reply; news
   title: >
     ^ reply; ^ in reply|response; ^ author|reader reply|response; ^ response to ... letter|comment|commentary|al|correspondence;
     ^ response|letter by ... regarding; letter to the? editor; ^ letter; ^ re .; ^ comment|commentary .; ^ comment|commentary on|to|regarding;
     ^ a|invited|editorial comment|commentary; ^ editorial; ^ editor note; ^ correspondence; ^ viewpoint .; author reply .;
-    ^ matters arising; ^ concerns regarding
+    ^ matters arising; ^ concerns regarding;
+    ^ response to .; ^ response to ... et al
 protocol:
   firm: >
     $people will be ... randomized|randomly; primary outcome|endpoint will be; ethics and dissemination
@@ -22,7 +24,9 @@ protocol:
     ^ protocol for|of a|an; ^ a protocol for|of a|an; rationale and study|trial? design|protocol|methods|methodology; design and rationale|methods|methodology|protocol;
     rationale design; statistical analysis plan; ^ study|trial design .; protocol paper|update; protocol and rationale|design; design of a|the ... trial .;
     protocol for|of ... $study!; study|trial # protocol; ^ study? rationale ... design; ^ design and? of the ... study! .; ^ $study ... protocol .;
-    protocol for|of ... systematic|scoping review
+    protocol for|of ... systematic|scoping review;
+    randomized protocol .;
+    design and baseline characteristics
   abstract: >
     $people will be ... randomized|randomly|recruited|enrolled|allocated|assigned|included|followed; we will recruit|enrol|enroll|conduct|randomize|include|search;
     primary outcome|endpoint|end measure|point? will be; ethics and dissemination; this|the study|trial? protocol describe|outline|present|detail;
@@ -31,14 +35,15 @@ protocol:
 guideline:
   types: Practice Guideline; Guideline; Consensus Development Conference; Consensus Development Conference, NIH; Consensus Statement
   title: >
-    consensus|position|scientific|policy statement; consensus paper|document|recommendation|guideline|guidance|criteria|definition|report|conference;
+    consensus|position|scientific|policy statement; position paper; consensus paper|document|recommendation|guideline|guidance|criteria|definition|report|conference;
     expert|international|national|European consensus; practice advisory|parameter; guideline update|summary; ^ guideline for|on|from|of;
     clinical|practice|practical|management|treatment|national|international|revised|updated|based guideline for|on|from|by|of|management;
     clinical|practice|treatment|national|international|based|consensus guideline .; clinical practice update;
     $society ... guideline|guidance for|on; $society ... guideline .; $society ... recommendation for|on; ^ # ... guideline for|on;
     ^ recommendation for|from|of|on; expert|practical|practice|updated|based recommendation; recommendation statement; recommendation from|of|by ... $society;
     appropriate use recommendation|criteria; consensus on; ^ $society ... recommendation .;
-    $society ... guideline #
+    $society ... guideline #;
+    ^ revised|updated diagnostic? criteria for; # revision of the ... criteria
   abstract: >
     this|these clinical? practice? guideline|statement; Delphi; consensus was reached|achieved; writing group|committee; task force;
     expert|consensus|multidisciplinary panel; panel of ... expert; recommendation were developed|formulated|graded|made; good practice statement|point
@@ -56,11 +61,14 @@ meta-analysis:
     I2|heterogeneity #; we pooled ... risk|odds|estimate|effect; standardized mean difference; RR|MD|SMD ... trial|study|participant
   unless: >
     genome wide association? study? meta analysis; GWAS meta analysis; meta analysis of genome wide; without meta analysis;
-    genome wide ... meta analysis; meta analysis was not; would have ... meta analysis; preclude|precluded|unable|prevented ... meta analysis
+    genome wide ... meta analysis; meta analysis was not; would have ... meta analysis; preclude|precluded|unable|prevented ... meta analysis;
+    trial! and|with a|an? updated? meta analysis; trial! and|with a|an? updated? systematic review and meta analysis
 systematic-review:
+  unless: >
+    trial! and|with a|an? updated? systematic review
   firm: >
     PRISMA; PROSPERO; systematically searched; we $did a systematic|scoping review; this systematic|scoping review; selection criteria .
-  types: Systematic Review; Scoping Review
+  types: Systematic Review; Scoping Review; systematic-review
   yieldsTo: protocol; meta-analysis
   title: >
     systematic ... review; scoping|umbrella|Cochrane literature? review; systematic overview;
@@ -71,23 +79,28 @@ systematic-review:
     selection criteria .; search method|strategy .; data sources .; database were|was searched; risk of bias; literature search
 trial-secondary-analysis:
   unless: >
-    without post hoc; post hoc test|comparison; pooled analysis of ... cohort|observational; genome wide ... analysis
+    without post hoc; post hoc test|comparison; pooled analysis of ... cohort|observational; genome wide ... analysis;
+    with|and|plus|by a|an|its? open label extension; with|and|plus a|an? extension $study|phase
   title: >
     post hoc; posthoc; secondary|subgroup|exploratory|prespecified|ancillary|mediation|pooled|integrated data? $analysis; subanalysis; substudy; sub study|analysis;
     open label extension; extension $study|phase; $analysis of|from the|a|an|$few ... trial|RCT; insight|data|lesson|evidence from ... trial; term follow up of ... trial;
     ancillary study; economic evaluation ... trial; cost effectiveness|utility ... trial; alongside|within a|an|the ... trial!
+  firm: >
+    this is|was? a|an? ... post hoc $analysis|study; this is|was? a? posthoc; we $did a|an? post hoc $analysis of|using ... trial;
+    post hoc $analysis of ... trial; ^ a? post hoc $analysis of data; this is|was? a? prespecified? substudy|subanalysis;
+    this is|was? a|an? prespecified|preplanned|planned|exploratory? secondary|subgroup|pooled|ancillary $analysis|study;
+    secondary data? $analysis of|using ... trial|RCT|randomized|data; this open label extension;
+    this is|was? a|an? prespecified|preplanned? exploratory $analysis of
   abstract: >
-    this|we|a|an ... post hoc $analysis|study of|from|using|included|evaluated|assessed|examined|aimed|used|we; this is|was? a? post hoc|posthoc;
-    this is|was? a|an? prespecified|preplanned|planned|exploratory? secondary|subgroup|exploratory|pooled|ancillary $analysis|study;
-    secondary data? $analysis of|using|was; this is|was? a? prespecified? substudy|subanalysis; this open label extension;
-    data from ... randomized ... were|was analyzed|used|pooled; we|were used|analyzed|pooled ... data from ... trial; data were pooled|drawn|derived from ... trial;
-    post hoc $analysis of ... trial; as part of a|an ... randomized; in the context of a|an ... randomized; enrolled|participating|participated|embedded|nested in|within a|an|the ... randomized ... trial;
-    data|sample from a|an|the|$few ... randomized|phase ... trial; follow up of a|an|the ... randomized
+    we ... post hoc $analysis; we ... secondary $analysis; data|sample from ... randomized|phase ... trial; data were pooled|drawn|derived from ... trial;
+    we used|analyzed|pooled ... data from ... trial; as part of a|an ... randomized; in the context of a|an ... randomized;
+    participating|participated|embedded|nested in|within a|an|the ... randomized ... trial; follow up of a|an|the ... randomized
 rct:
   firm: >
     $people were randomized|randomly; were randomly assigned|allocated|divided|separated; we randomly assigned|allocated; we randomized;
     underwent randomization; block randomized; divided|assigned|allocated randomly; $few randomized group; were randomized to|into|in|#;
-    this was|is? a|an? ... randomized ... $study!; we $did a|an ... randomized; a|an ... randomized ... $study|design! was $did|used
+    this was|is? a|an? ... randomized ... $study!; we $did a|an ... randomized; a|an ... randomized ... $study|design! was $did|used;
+    $study randomized $count
   types: Randomized Controlled Trial; Equivalence Trial; Pragmatic Clinical Trial
   yieldsTo: protocol; trial-secondary-analysis
   title: randomized ... $study|comparison|pilot|experiment|investigation!; RCT!; placebo|sham controlled ... trial!; double blind ... trial!
@@ -97,10 +110,11 @@ rct:
     1 1 ratio; intention|intent to treat;
     we ... assigned ... $people; randomization; random allocation|assignment|order; placebo|sham controlled; or matching|matched? placebo; randomized ... trial!; receive ... placebo
   unless: >
-    non|not|quasi|mendelian randomized|randomization ... $study|comparison|pilot?; randomly selected|sampled|chosen|split|recruited;
-    $people ... randomly selected|sampled|chosen|split|recruited; emulating|emulation|emulated ... randomized ... trial;
-    future|further|larger|previous|prior|recent|published|definitive|no|need|needed|warrant|warranted|supporting|support|lack ... randomized ... $study?; randomized ... is|are needed|warranted|required|lacking;
-    $animals ... randomized|randomly; will be ... randomized|randomly
+    non|not|quasi|mendelian randomized|randomization; randomly selected|sampled|chosen|split|recruited;
+    $people ... randomly selected|sampled|chosen|split|recruited; emulating|emulation|emulated of? a|an|the? randomized;
+    future|further|larger|previous|prior|recent|published|definitive|no|supporting prospective|large|multicenter|multicentre|controlled? randomized; need|lack|absence for|of ... randomized; warrant|warranting|support|justify a|an ... randomized; randomized ... is|are needed|warranted|required|lacking;
+    $animals ... randomized|randomly; will be ... randomized|randomly;
+    $study ... in ... $animals; call|why ... randomized ... $study; basis|rationale for ... randomized ... $study
 non-randomised-trial:
   firm: >
     this was|is? a|an? ... phase $phases; we $did a|an ... phase $phases; phase $phases ... $study! was $did; 
@@ -109,16 +123,16 @@ non-randomised-trial:
     Controlled Clinical Trial; Clinical Trial; Adaptive Clinical Trial; Clinical Trial, Phase I; Clinical Trial, Phase II;
     Clinical Trial, Phase III; Clinical Trial, Phase IV
   yieldsTo: protocol; trial-secondary-analysis; rct
+  hints: phase $phases ... $study!; open label ... $study!; feasibility|pilot trial!
   title: >
-    phase $phases ... $study!; open label ... $study!; first in human ... $study!; single arm ... $study; nonrandomized ... $study; non randomized ... $study; quasi experimental;
-    feasibility|pilot trial!
+    phase 1|I|1a|1b|Ia|Ib ... $study!; first in human ... $study!; single arm ... $study; nonrandomized ... $study; non randomized ... $study; quasi experimental
   abstract: >
     single arm|group; open label; nonrandomized; non randomized; quasi experimental; dose escalation; first in human; uncontrolled $study|pilot;
     pilot|feasibility $study!; pre and? post intervention|treatment
 case-report:
   firm: >
     we here|herein? $report a|an|the|one rare|unusual|unique|first? case! of; case presentation .; a # year old $person! presented|was|with|who
-  types: Case Reports
+  types: Case Reports; case-report
   title: >
     case report|series; ^ a|an|first rare|unusual|atypical|unique|fatal|new|novel|challenging|rare? case of|with; $few rare? case of|with; in a|an ... $person! with; report of a|one|$few ... case|patient|family; ^ $few case of; ^ a case study .; illustrative case;
     year|month old ... $person; teaching video? neuroimage; clinical reasoning .; pearls oy; case illustration|presentation; a case based;
@@ -130,7 +144,7 @@ case-report:
 narrative-review:
   firm: >
     this narrative|mini|brief? review|seminar; purpose of review; we review the|recent|current
-  types: Review
+  types: Review; review-article
   yieldsTo: protocol; guideline; meta-analysis; systematic-review; case-report
   title: >
     narrative|comprehensive|critical|mini|brief|updated|literature|clinical|focused review; ^ a|an? review|overview .; ^ a|an review|overview of; trials update; ^ an? update on;
@@ -142,6 +156,8 @@ narrative-review:
     retrospective ... review; chart|record review;
     this ... retrospective review; we reviewed
 preclinical:
+  firm: >
+    $animals were|underwent|received
   title: $animals; in vitro
   abstract: >
     $animals; in vitro|vivo; cell line|culture; cultured; knockout; transgenic; organoid; iPSC; Wistar; Sprague; C57BL;

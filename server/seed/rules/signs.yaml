@@ -13,7 +13,8 @@ absence:
 otherStudy:
   phrases: >
     warrant|warranted|warranting; is|are needed|required|planned|underway|justified|necessary; is|are under way; is|are currently? ongoing; future; support ... further|development|evaluation|investigation|progression|initiation;
-    further|larger|subsequent|planned|upcoming|previous|earlier|prior|preceding|recent|definitive ... phase; recommended phase; phase # dose; inform|justify ... phase
+    further|larger|subsequent|planned|upcoming|previous|earlier|prior|preceding|recent|definitive ... phase; recommended phase; phase # dose; inform|justify ... phase;
+    support|supporting a|an ... phase; promising|promise|encouraging ... phase; based on ... phase; phase $phases $study showed|suggested|found|demonstrated|indicated|has|have
   unless: this ... phase
 
 # * General words of the nervous system, which also vouch for an abbreviation such as MS.
@@ -22,7 +23,7 @@ nervousSystem:
     neurological|neurologic|neurology|neurologist|neurosurgery|neurosurgical|neurodegenerative|neurodegeneration|neuropathology|neuroimaging;
     brain|cerebral|cerebellar|cerebellum|intracranial|brainstem|hippocampal|hippocampus|thalamic|striatal|neuron|neuronal|axonal|microglia|astrocyte;
     nervous system; spinal cord; cerebrospinal; white|grey|gray matter; encephalopathy|leukoencephalopathy|hydrocephalus|craniotomy;
-    neuroscience|EMG|neuroinflammation|neuroprotection|neuroprotective|neurotoxicity|neurofilament|neurophysiology|electroencephalography|EEG|transcranial; cranial nerve
+    neuroscience|neuroimage|EMG|neuroinflammation|neuroprotection|neuroprotective|neurotoxicity|neurofilament|neurophysiology|electroencephalography|EEG|transcranial; cranial nerve
   unless: brain natriuretic|drain
 
 people:

@@ -12,12 +12,12 @@ ms-neuroimmunology:
   subspecialties:
     multiple-sclerosis:
       phrases: >
-        multiple sclerosis; RRMS; pwMS; clinically|radiologically isolated syndrome; relapsing|remitting|progressive|onset MS;
+        multiple sclerosis; $msDrugs; RRMS; pwMS; clinically|radiologically isolated syndrome; relapsing|remitting|progressive|onset MS;
         autoimmune|allergic encephalomyelitis; McDonald criteria; paramagnetic rim; central vein sign
       hints: EDSS; expanded disability status; relapsing remitting
       abbreviations: MS; EAE
     ms-therapy:
-      phrases: ocrelizumab; natalizumab; glatiramer; teriflunomide; siponimod; ponesimod; ublituximab; tolebrutinib; evobrutinib; diroximel; frexalimab
+      phrases: $msDrugs
       hints: fingolimod; dimethyl fumarate; interferon beta|β; ofatumumab; alemtuzumab; cladribine; ozanimod; fenebrutinib
       within: disease modifying; DMT; high efficacy; anti CD20 ... multiple|MS; stem cell transplantation ... multiple|MS; rituximab ... multiple|MS
     progressive-ms:
@@ -90,7 +90,9 @@ neuro-oncology:
   hints: >
     temozolomide; awake craniotomy; stereotactic radiosurgery; IDH mutant|wildtype; MGMT; gross total resection;
     tumour ... brain|intracranial|cerebral|craniotomy; cranial irradiation|radiotherapy
-  unless: Morton neuroma; brain tumour necrosis
+  unless: >
+    Morton neuroma; brain tumour necrosis;
+    C6 glioma
   subspecialties:
     glioma:
       phrases: glioma; glioblastoma; astrocytoma; oligodendroglioma; gliosarcoma; vorasidenib; xanthoastrocytoma

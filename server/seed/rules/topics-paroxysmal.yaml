@@ -90,6 +90,8 @@ sleep:
       phrases: insomnia; circadian rhythm sleep; delayed sleep; shift work disorder
 
 neuro-ophthalmology-otology:
+  unless: >
+    vestibular schwannoma
   journalFields: neuro-ophthalmology and neuro-otology
   phrases: neuro ophthalmology|ophthalmic|ophthalmologic|ophthalmological|otology|otological; neurotology
   subspecialties:

@@ -11,14 +11,19 @@ stroke:
     cerebrovascular; NIHSS; Rankin; penumbra; oxygen glucose deprivation; infarct volume|size|core;
     carotid; cerebral artery|arteries; hemorrhagic transformation; neurointerventional;
     retinal artery occlusion;
-    cerebral|chronic hypoperfusion; superficial siderosis; vascular cognitive; oral anticoagulant|anticoagulation; thrombectomy
+    cerebral|chronic hypoperfusion; superficial siderosis; vascular cognitive; thrombectomy; cerebral embolic
   abbreviations: AIS; CVA; LVO
   unless: >
     stroke volume|work|index; heat|sun|swim|swimming|pen|brush|power|two|four|crawl|tennis stroke;
     stroke like; Stroke Scale; Disorders and Stroke; stroke of genius|luck;
     traumatic intracranial|intracerebral|subarachnoid hemorrhage; hypoxic ischemic brain injury|damage;
     CAG CAA; CAA CAG|interruption|repeat|codon;
-    common carotid artery? stenosis|occlusion; CADASIL like
+    common carotid artery? stenosis|occlusion; CADASIL like;
+    myocardial infarction and|or? nonfatal|ischemic? stroke; stroke and|or? nonfatal? myocardial infarction; MI and|or? nonfatal? stroke;
+    heart failure and|or? stroke; stroke and|or? heart failure; cardiac|cardiovascular and cerebrovascular event; death and|or? nonfatal|disabling? stroke;
+    non fatal stroke; TIA 1; CAA interrupted;
+    aortic aneurysm;
+    thrombectomy ... pulmonary|coronary|limb|myocardial|iliofemoral|portal|deep; pulmonary|coronary|limb|myocardial|iliofemoral|portal|deep ... thrombectomy
   subspecialties:
     acute-reperfusion:
       within: >

@@ -13,3 +13,4 @@ did: conducted|performed|undertook|did|designed|carried|completed|initiated|ran
 report: report|describe|present
 society: society|association|academy|organization|organisation|college|federation|committee|force|panel|group|European|American|international|national|ESO|EAN|AAN|AHA|ASA|ILAE|EANO|EFNS|PNS|EHF|IHS|MDS|ECTRIMS|MAGNIMS|AASM|NICE|EULAR|ESC
 phases: 1|2|3|4|I|II|III|IV|1a|1b|2a|2b|3a|3b|Ia|Ib|IIa|IIb|IIIa|IIIb
+msDrugs: ocrelizumab|natalizumab|glatiramer|teriflunomide|siponimod|ponesimod|ublituximab|tolebrutinib|evobrutinib|diroximel|frexalimab

@@ -1,9 +1,11 @@
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it } from 'vitest';
+import { EDITOR } from '../../test/support/curating';
 import { pubmedXml } from '../../test/support/pubmedXml';
 import { runCli } from '../../test/support/runCli';
-import { temporaryFolder } from '../../test/support/testContext';
+import { temporaryFolder, testContext } from '../../test/support/testContext';
+import { editVocabulary } from '../catalog/';
 
 function fileOf(records) {
   const path = join(temporaryFolder(), 'records.xml');
@@ -53,6 +55,18 @@ it('prints a line for each record of each file, notices too, and creates no stor
     },
   ]);
   expect([code, readdirSync(folder)]).toEqual([0, []]);
+});
+
+it("follows the curator's catalog where there is a store", async () => {
+  const context = await testContext();
+  await editVocabulary(
+    context,
+    EDITOR,
+    { group: 'topic', id: 'acute-reperfusion' },
+    { active: false },
+  );
+  const { stdout } = await runCli(context.settings, ['classify', fileOf([TRIAL])]);
+  expect(linesOf(stdout)[0].topicIds).toEqual(['stroke', 'stroke-general']);
 });
 
 it('names a file that it cannot read', async () => {

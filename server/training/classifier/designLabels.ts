@@ -1,7 +1,5 @@
+import { OTHER } from '../../src/pipeline/classify/models/seedModels';
 import type { CorpusRecord } from './corpus';
-
-/** None of a model's outputs. */
-export const OTHER = 'other';
 
 const BY_STUDY_TYPE: [RegExp, string[]][] = [
   [/^Human-RCT-non-intervention/, ['rct', OTHER]],

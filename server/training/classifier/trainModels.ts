@@ -2,36 +2,36 @@ import type { Weights } from '../../src/pipeline/classify/models/linearModel';
 import {
   MODEL_DESIGNS,
   OBSERVATIONAL_DESIGNS,
+  OTHER,
   type ModelName,
 } from '../../src/pipeline/classify/models/seedModels';
 import { relevanceFeatures } from '../../src/pipeline/classify/models/relevanceFeatures';
 import { textFeatures } from '../../src/pipeline/classify/models/textFeatures';
 import { topicFeatures } from '../../src/pipeline/classify/models/topicFeatures';
-import type { Reading } from '../../src/pipeline/classify/reading';
+import { ownMentions, type Reading } from '../../src/pipeline/classify/reading';
 import { readRecord } from '../../src/pipeline/classify/readRecord';
 import { seedRules } from '../../src/pipeline/classify/rules/seedRules';
 import type { MeshHeading } from '../../src/pipeline/sourceRecord';
 import { readTable, type CorpusRecord } from './corpus';
-import { designLabels, observationLabels, OTHER } from './designLabels';
+import { designLabels, observationLabels } from './designLabels';
 import { fitSoftmax, type Example, type Settings } from './fitSoftmax';
 
-const P = (k: string, d: number): number => Number(process.env[k] ?? d);
 const SETTINGS: Record<ModelName, Settings> = {
   topic: {
     outputs: 1,
-    epochs: P('TE', 12),
-    rate: P('TR', 0.08),
-    dropout: P('TD', 0.1),
+    epochs: 12,
+    rate: 0.08,
+    dropout: 0.1,
     leastExamples: 2,
     leastWeight: 0.04,
   },
   design: {
     outputs: MODEL_DESIGNS.length,
-    epochs: P('DE', 12),
-    rate: P('DR', 0.1),
-    dropout: P('DD', 0.3),
+    epochs: 16,
+    rate: 0.1,
+    dropout: 0.3,
     leastExamples: 4,
-    leastWeight: P('DW', 0.1),
+    leastWeight: 0.05,
   },
   observation: {
     outputs: OBSERVATIONAL_DESIGNS.length,
@@ -66,10 +66,11 @@ function topicsOf(mesh: MeshHeading[]): Set<string | undefined> {
 const topicExamples: Examples = ({ mesh }, reading) => {
   if (mesh.length === 0) return [];
   const [major, any] = [topicsOf(mesh.filter((heading) => heading.major)), topicsOf(mesh)];
-  return [...topicFeatures(reading)].map(([id, features]) => ({
-    features: features(),
+  const mentioned = [...reading.mentions].filter(([, hits]) => ownMentions(hits).length > 0);
+  return mentioned.map(([id]) => ({
+    features: topicFeatures(reading, id),
     allowed: any.has(id) ? YES : NO,
-    weight: any.has(id) && !major.has(id) ? P('MINOR', 0.2) : 1,
+    weight: any.has(id) && !major.has(id) ? 0.2 : 1,
   }));
 };
 
@@ -78,7 +79,7 @@ function labelled(outputs: string[], labelsOf: (record: CorpusRecord) => string[
     const labels = labelsOf(record);
     const allowed = labels.map((id) => [...outputs, OTHER].indexOf(id));
     // StudyTypeTeller's labels have fewer gaps than NLM's, where a missing type proves little.
-    const weight = record.studyType ? P('STW', 2) : (WEIGHTS[labels.at(-1) ?? ''] ?? 1);
+    const weight = record.studyType ? 2 : (WEIGHTS[labels.at(-1) ?? ''] ?? 1);
     return allowed.length > 0 ? [{ features: textFeatures(reading), allowed, weight }] : [];
   };
 }

@@ -1,10 +1,10 @@
 import type { MeshHeading } from '../sourceRecord';
 import type { ClassifierInput, Tag } from './classification';
-import type { TextDesign } from './designFromText';
+import type { TextDesign } from './designWording';
 import type { Rules } from './rules/compileRules';
 
 const NOTICE =
-  /^(Published Erratum|Retraction of Publication|Retraction Notice|Expression of Concern)$/;
+  /^(Published Erratum|Retraction of Publication|Retraction Notice|Expression of Concern|correction|retraction)$/;
 const AGE_GROUP = /^(Infant|Child|Adolescent|Young Adult|Adult|Middle Aged|Aged)\b(,|$)/;
 const STUDY_OF_PEOPLE =
   /^(Cohort|Case-Control|Cross-Sectional|Longitudinal|Follow-Up|Prospective|Retrospective) Studies$/;
@@ -24,7 +24,7 @@ function fromHeadings(mesh: MeshHeading[], text: TextDesign | null, rules: Rules
     )
       continue;
     // NLM gives the headings of accuracy to prognostic studies too.
-    if (id === 'diagnostic-accuracy' && text?.id !== id) continue;
+    if (id === 'diagnostic-accuracy' && text?.tag.id !== id) continue;
     return meshTag(id, heading);
   }
   return null;
@@ -46,8 +46,8 @@ export function chooseDesign(
 ): Tag | null {
   const types = publicationTypes.map(({ name }) => name);
   if (types.some((type) => NOTICE.test(type))) return null;
-  const fromText = text && { id: text.id, basis: text.basis, detail: text.detail };
-  const explicit = text?.source === 'model' ? null : fromText;
+  const fromText = text?.tag ?? null;
+  const explicit = text?.source === 'title' || text?.source === 'firm' ? fromText : null;
   for (const [id, rule] of Object.entries(rules.designs)) {
     const type = types.find((name) => rule.types.includes(name));
     if (!type) continue;
@@ -56,13 +56,11 @@ export function chooseDesign(
       : { id, basis: 'publicationType', detail: type };
   }
   // Headings name only laboratory and observational designs, and reviews and trials carry them too.
-  if (text?.source === 'title' && rules.designs[text.id]?.headings.length === 0) return fromText;
+  if (text?.source === 'title' && rules.designs[text.tag.id]?.headings.length === 0)
+    return fromText;
   const design = fromHeadings(mesh, text, rules) ?? fromText ?? fromWeakHeadings(mesh, rules);
-  // Last, so that a research letter keeps its study's design.
-  return (
-    design ??
-    (types.includes('Letter')
-      ? { id: 'editorial', basis: 'publicationType', detail: 'Letter' }
-      : null)
-  );
+  // A research letter keeps its study's design, but a letter that reads like a review is opinion.
+  const isOpinion =
+    types.some((type) => /^letter$/i.test(type)) && (!design || design.id === 'narrative-review');
+  return isOpinion ? { id: 'editorial', basis: 'publicationType', detail: 'Letter' } : design;
 }

@@ -1,11 +1,13 @@
 import type { ClassifierInput, Tag } from './classification';
-import { isSign, quote, wordOf, type Hit, type Reading } from './reading';
+import { TRIALS } from './designFromText';
+import { designWording } from './designWording';
+import { isSign, phraseTag, wordOf, type Hit, type Reading } from './reading';
 import type { Rules } from './rules/compileRules';
 
-const TRIAL_DESIGNS = ['rct', 'non-randomised-trial', 'trial-secondary-analysis', 'protocol'];
+const HAVE_A_PHASE = [...TRIALS, 'protocol'];
 
 /** The phase that the record gives its own study, not one that it calls for or looks back on. */
-export function phaseWording(reading: Reading): Hit | undefined {
+function phaseWording(reading: Reading): Hit | undefined {
   const aboutOthers = new Set(
     reading.cues
       .filter((cue) => isSign(cue, 'otherStudy'))
@@ -29,11 +31,14 @@ export function choosePhase(
   rules: Rules,
 ): Tag | null {
   if (design?.id === 'preclinical') return design;
-  if (!design || !TRIAL_DESIGNS.includes(design.id)) return null;
   for (const [id, { types }] of Object.entries(rules.phases)) {
     const type = publicationTypes.find(({ name }) => types.includes(name));
     if (type) return { id, basis: 'publicationType', detail: type.name };
   }
-  const hit = phaseWording(reading);
-  return hit ? { id: hit.rule.id, basis: 'phrase', detail: quote(reading, hit) } : null;
+  // A bare title can name a trial and its phase without saying how it was designed.
+  const isTrial = design
+    ? HAVE_A_PHASE.includes(design.id)
+    : !reading.hasAbstract && designWording(reading)('non-randomised-trial', 'hints');
+  const hit = isTrial && phaseWording(reading);
+  return hit ? phraseTag(reading, hit.rule.id, hit) : null;
 }

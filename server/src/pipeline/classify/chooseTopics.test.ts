@@ -32,6 +32,7 @@ describe('a title alone', () => {
     ['Thrombolysis for stroke in children', ['acute-reperfusion', 'child-neurology']],
     ['Functional cognitive disorder in the clinic', ['functional']],
     ['Outcome of Tay-Sachs disease', ['neurometabolic']],
+    ['Radiosurgery for vestibular schwannoma', ['meningioma-skull-base']],
     ['Stroke care in rural hospitals', ['stroke']],
   ])('%s', (title, topicIds) => {
     expect(classify(title)).toMatchObject({ neurological: true });
@@ -73,6 +74,7 @@ describe('words that only look neurological', () => {
     ['Ablation in Wolff-Parkinson-White syndrome', ''],
     ['Ciliary dyskinesia and bronchiectasis', ''],
     ['Cognitive behavioural therapy for obesity', ''],
+    ['Thrombectomy for intermediate-risk pulmonary embolism', ''],
     ['Growth of children with asthma', ''],
   ])('%s', (title, abstract) => {
     expect(classify(title, abstract)).toMatchObject({ neurological: false, topicIds: [] });

@@ -1,93 +1,71 @@
+import type { MeshHeading } from '../sourceRecord';
 import type { Tag } from './classification';
 import { chances, type LinearModel } from './models/linearModel';
-import { ownMentions, topicFeatures } from './models/topicFeatures';
-import { inTitle, quote, wordOf, type Hit, type Reading } from './reading';
+import { topicFeatures } from './models/topicFeatures';
+import { inTitle, ownMentions, phraseTag, prominent, type Hit, type Reading } from './reading';
 import type { Rules } from './rules/compileRules';
-import type { MeshHeading } from '../sourceRecord';
+import { subspecialties } from './subspecialties';
 
-const LIKELY = Number(process.env.LIKELY ?? 0.4);
+const LIKELY = 0.42;
 /** Enough for a topic that NLM lists among the minor headings. */
 const PLAUSIBLE = 0.15;
-const MENTIONS_OF_A_SUBJECT = 3;
-
-const phraseTag = (reading: Reading, id: string, hit: Hit): Tag => ({
-  id,
-  basis: 'phrase',
-  detail: quote(reading, hit),
-});
-
-const sentencesOf = (reading: Reading, hits: Hit[]): number =>
-  new Set(hits.map((hit) => wordOf(reading, hit).sentence)).size;
-
-/** The first of the hits, if the title has it or the rest of the record keeps coming back to it. */
-function prominent(reading: Reading, hits: Hit[], least: number): Hit | undefined {
-  const [first] = hits;
-  if (!first || inTitle(reading, first)) return first;
-  return sentencesOf(reading, hits) >= least ? first : undefined;
-}
+/** In how many sentences the words of a curator's topic, or words like "children", must come. */
+const SENTENCES = { curatorTopic: 2, qualifier: 4 };
 
 function headingTags(mesh: MeshHeading[], rules: Rules): Tag[] {
-  return mesh.flatMap(({ name }) =>
-    (rules.headings.get(name) ?? []).map((id) => ({ id, basis: 'mesh' as const, detail: name })),
-  );
+  const tags: Tag[] = [];
+  for (const { name } of mesh) {
+    for (const id of rules.headings.get(name) ?? []) tags.push({ id, basis: 'mesh', detail: name });
+  }
+  return tags;
 }
 
-function mainTopics(
+/** The topics that the text mentions and that are its subject, apart from those already `indexed`. */
+function mentionedTopics(
   reading: Reading,
-  mesh: MeshHeading[],
+  indexed: Tag[],
+  listed: Tag[],
   rules: Rules,
   model: LinearModel,
-): Map<string, Tag> {
-  const topics = new Map<string, Tag>();
-  const ownerOf = (tag: Tag): string => rules.ownerOf.get(tag.id) ?? tag.id;
-  for (const tag of headingTags(
-    mesh.filter(({ major }) => major),
-    rules,
-  ).reverse()) {
-    topics.set(ownerOf(tag), { ...tag, id: ownerOf(tag) });
+): Tag[] {
+  const tags: Tag[] = [];
+  for (const [id, hits] of reading.mentions) {
+    const own = ownMentions(hits);
+    const best = own.find(({ rule }) => rule.kind !== 'hints') ?? own[0];
+    if (!best || indexed.some((tag) => tag.id === id)) continue;
+    if (!rules.ownerOf.has(id)) {
+      if (prominent(reading, own, SENTENCES.curatorTopic)) tags.push(phraseTag(reading, id, best));
+    } else if (best.rule.kind !== 'hints' && inTitle(reading, best)) {
+      tags.push(phraseTag(reading, id, best));
+    } else {
+      const minor = listed.find((tag) => tag.id === id);
+      if (!minor && indexed.length > 0) continue;
+      const [chance = 0] = chances(model(topicFeatures(reading, id)));
+      if (chance >= (minor ? PLAUSIBLE : LIKELY)) tags.push(minor ?? phraseTag(reading, id, best));
+    }
   }
-  const listed = headingTags(mesh, rules);
-  const decidedByMesh = topics.size > 0;
-  for (const [id, features] of topicFeatures(reading)) {
-    if (topics.has(id)) continue;
-    const own = ownMentions(reading.mentions.get(id) ?? []);
-    const best = own.find(({ rule }) => rule.kind !== 'hints') ?? (own[0] as Hit);
-    const named = best.rule.kind !== 'hints' && inTitle(reading, best);
-    const chance = named
-      ? 1
-      : !(id in rules.topics)
-        ? Number(!!prominent(reading, own, 2))
-        : (chances(model(features()))[0] as number);
-    const minor = listed.find((tag) => ownerOf(tag) === id);
-    if (minor && chance >= PLAUSIBLE) topics.set(id, { ...minor, id });
-    else if (named || (chance >= LIKELY && !(decidedByMesh && id in rules.topics)))
-      topics.set(id, phraseTag(reading, id, best));
-  }
-  for (const tag of topics.size === 0 && !reading.hasAbstract ? listed : [])
-    topics.set(ownerOf(tag), { ...tag, id: ownerOf(tag) });
-  return topics;
+  return tags;
 }
 
-/** Those that the title names, or that fill a good share of what is said about the topic. */
-function subspecialties(reading: Reading, topic: string): Tag[] {
-  const hits = (reading.mentions.get(topic) ?? []).filter(({ rule }) => rule.id !== topic);
-  const ids = [...new Set(hits.map(({ rule }) => rule.id))];
-  const groups = ids.map((id) => hits.filter(({ rule }) => rule.id === id));
-  const most = Math.max(...groups.map((own) => sentencesOf(reading, own)));
-  const isOnlyOne = ownMentions(reading.mentions.get(topic) ?? []).every(
-    ({ rule }) => rule.id === ids[0],
-  );
-  return groups.flatMap((own) => {
-    const named = own.find(({ rule }) => rule.kind === 'phrases' || rule.kind === 'abbreviations');
-    const least = named && isOnlyOne ? 1 : Math.max(MENTIONS_OF_A_SUBJECT, most / 2);
-    const hit = prominent(reading, own, least);
-    return hit ? phraseTag(reading, hit.rule.id, named ?? hit) : [];
-  });
+/** "Children" or "rehabilitation" makes a topic only in a study of people that has another. */
+function qualifyingTopics(reading: Reading, topics: Tag[], rules: Rules): Tag[] {
+  const namesAnimals = (cue: Hit): boolean =>
+    cue.rule.kind === 'title' && cue.rule.id === 'preclinical' && inTitle(reading, cue);
+  if (topics.length === 0 || reading.cues.some(namesAnimals)) return [];
+  const tags: Tag[] = [];
+  for (const [id, hits] of reading.mentions) {
+    if (topics.every((topic) => rules.topics[id]?.notWith.includes(topic.id))) continue;
+    const qualifiers = hits.filter(({ rule }) => rule.kind === 'within' && rule.id === id);
+    const hit = prominent(reading, qualifiers, SENTENCES.qualifier);
+    if (hit) tags.push(phraseTag(reading, id, hit));
+  }
+  return tags;
 }
 
 /**
- * The topics that a record is about, and their subspecialties. NLM's major headings decide where
- * there are any; a topic that the title names always stays; the model weighs other mentions.
+ * The topics that a record is about, and their subspecialties, the best evidence for each first.
+ * NLM's major headings decide where there are any; a topic that the title names always stays;
+ * the model weighs other mentions.
  */
 export function chooseTopics(
   reading: Reading,
@@ -95,26 +73,21 @@ export function chooseTopics(
   rules: Rules,
   model: LinearModel,
 ): Tag[] {
-  const topics = mainTopics(reading, mesh, rules, model);
-  // "Children" or "rehabilitation" makes a topic only in a study of people that already has another.
-  const others = reading.cues.some(
-    (cue) => cue.rule.id === 'preclinical' && cue.rule.kind === 'title' && inTitle(reading, cue),
-  )
-    ? []
-    : [...topics.keys()];
-  for (const [id, hits] of reading.mentions) {
-    if (others.every((other) => rules.topics[id]?.notWith.includes(other))) continue;
-    const qualifiers = hits.filter(({ rule }) => rule.kind === 'within' && rule.id === id);
-    const hit = prominent(reading, qualifiers, MENTIONS_OF_A_SUBJECT + 1);
-    if (hit && !topics.has(id)) topics.set(id, phraseTag(reading, id, hit));
-  }
-  const indexed = headingTags(
-    mesh.filter(({ major }) => major),
+  const asTopic = (tag: Tag): Tag => ({ ...tag, id: rules.ownerOf.get(tag.id) ?? tag.id });
+  const major = headingTags(
+    mesh.filter((heading) => heading.major),
     rules,
   );
-  return [
-    ...indexed,
-    ...topics.values(),
-    ...[...topics.keys()].flatMap((id) => subspecialties(reading, id)),
-  ];
+  const listed = headingTags(mesh, rules);
+  // Without an abstract, nothing could bear a minor heading out.
+  const decisive = major.length > 0 || reading.hasAbstract ? major : listed;
+  const indexed = decisive.map(asTopic);
+  const topics = indexed.concat(
+    mentionedTopics(reading, indexed, listed.map(asTopic), rules, model),
+  );
+  topics.push(...qualifyingTopics(reading, topics, rules));
+  const tags = topics.concat(decisive);
+  for (const id of new Set(topics.map((topic) => topic.id)))
+    tags.push(...subspecialties(reading, id));
+  return tags;
 }

@@ -2,11 +2,13 @@ import type { Evidence } from '../../../../src/types/api/articles';
 import type { Tag } from './classification';
 import { chances, type LinearModel } from './models/linearModel';
 import { relevanceFeatures } from './models/relevanceFeatures';
-import { inTitle, isSign, quote, type Reading } from './reading';
+import { inTitle, isSign, ownMentions, quote, type Reading } from './reading';
 
-const LIKELY = Number(process.env.REL ?? 0.35);
+const LIKELY = 0.17;
 /** A missed trial or guideline costs far more than a stray one. */
-const LIKELY_ENOUGH_FOR_EVIDENCE = Number(process.env.REL2 ?? 0.2);
+const LIKELY_ENOUGH_FOR_EVIDENCE = 0.1;
+/** For a text without one word of the rules, where the model has little but the corpus's base rate. */
+const LIKELY_UNAIDED = 0.45;
 const EVIDENCE_DESIGNS = ['guideline', 'rct', 'meta-analysis'];
 
 /** Why a record counts as neurological, if it does. Any topic is reason enough. */
@@ -29,7 +31,10 @@ export function judgeRelevance(
   const worded = general && because('phrase', quote(reading, general));
   if (worded && (isEvidence || !reading.hasAbstract)) return worded;
   const [chance = 0] = chances(model(relevanceFeatures(reading)));
-  return chance >= (isEvidence ? LIKELY_ENOUGH_FOR_EVIDENCE : LIKELY)
-    ? (worded ?? because('model', ''))
-    : undefined;
+  const aided =
+    [...reading.mentions.values()].some((hits) => ownMentions(hits).length > 0) ||
+    reading.cues.some((cue) => isSign(cue, 'nervousSystem'));
+  if (!aided && reading.falseFriends.size > 0) return undefined;
+  const least = !aided ? LIKELY_UNAIDED : isEvidence ? LIKELY_ENOUGH_FOR_EVIDENCE : LIKELY;
+  return chance >= least ? (worded ?? because('model', '')) : undefined;
 }

@@ -2,6 +2,7 @@ import type { ClassifierInput } from './classification';
 import { isSign, wordOf, type Hit, type Reading } from './reading';
 import { resolveAbbreviations } from './resolveAbbreviations';
 import type { Rule } from './rules/compileRules';
+import { addTo } from './text/addTo';
 import { findPhrases, type PhraseIndex } from './text/phraseIndex';
 import { recordWords } from './text/recordWords';
 import type { Word } from './text/splitWords';
@@ -57,7 +58,8 @@ export function readRecord(
   inNeurologyJournal = false,
 ): Reading {
   const words = recordWords(input);
-  const hits = withoutExceptions(findPhrases(index, words));
+  const found = findPhrases(index, words);
+  const hits = withoutExceptions(found);
   const cues = hits.filter(({ rule }) => rule.group !== 'topic');
   const topicHits = hits.filter(({ rule }) => rule.group === 'topic');
   const hasAbstract = input.abstract.some(({ text }) => text !== '');
@@ -66,12 +68,14 @@ export function readRecord(
     cues.some((cue) => isSign(cue, 'nervousSystem')) ||
     topicHits.some(({ rule }) => rule.kind === 'phrases');
   const isExcluded = exclusionTest(words, cues);
+  const falseFriends = new Set<number>();
+  for (const { rule, from } of found)
+    if (rule.group === 'topic' && rule.kind !== 'unless') falseFriends.add(from);
   const mentions = new Map<string, Hit[]>();
   for (const hit of resolveAbbreviations(words, topicHits, vouched)) {
     if (isExcluded(hit)) continue;
-    const known = mentions.get(hit.rule.owner);
-    if (known) known.push(hit);
-    else mentions.set(hit.rule.owner, [hit]);
+    addTo(mentions, hit.rule.owner, hit);
+    falseFriends.delete(hit.from);
   }
-  return { words, hasAbstract, mentions, cues };
+  return { words, hasAbstract, mentions, cues, falseFriends };
 }

@@ -1,18 +1,24 @@
 import type { Hit } from './reading';
+import { addTo } from './text/addTo';
 import type { Word } from './text/splitWords';
 
 const textOf = ({ source, start, end }: Word): string => source.slice(start, end);
 
 function isDefinedAt({ source, start, end, capitals }: Word): boolean {
-  return capitals && /[([]/.test(source.charAt(start - 1)) && /[)\];,]/.test(source.charAt(end));
+  return (
+    capitals &&
+    start > 0 &&
+    end < source.length &&
+    '(['.includes(source.charAt(start - 1)) &&
+    ')];,'.includes(source.charAt(end))
+  );
 }
 
 /** What each abbreviation in brackets stands for: the topic phrases just before it, if any. */
 function definitions(words: Word[], hits: Hit[]): Map<number, Hit[]> {
   const endingAt = new Map<number, Hit[]>();
   for (const hit of hits) {
-    if (hit.rule.kind !== 'phrases' && hit.rule.kind !== 'hints') continue;
-    endingAt.set(hit.to, [...(endingAt.get(hit.to) ?? []), hit]);
+    if (hit.rule.kind === 'phrases' || hit.rule.kind === 'hints') addTo(endingAt, hit.to, hit);
   }
   const defined = new Map<number, Hit[]>();
   for (let at = 1; at < words.length; at += 1) {
@@ -40,6 +46,7 @@ function definitions(words: Word[], hits: Hit[]): Map<number, Hit[]> {
  * counts when the topic is named elsewhere, or else only in a title, if `vouched` for.
  */
 export function resolveAbbreviations(words: Word[], hits: Hit[], vouched: boolean): Hit[] {
+  if (hits.length === 0) return hits;
   const defined = definitions(words, hits);
   const spelledOut = hits.filter(({ rule }) => rule.kind !== 'abbreviations');
   const named = new Set(

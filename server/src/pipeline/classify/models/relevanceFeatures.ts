@@ -24,10 +24,11 @@ export function relevanceFeatures(reading: Reading): FeatureGroup[] {
   }
   const title: number[] = [];
   const body: number[] = [];
-  for (const { stem, zone } of reading.words) {
+  reading.words.forEach(({ stem, zone }, at) => {
+    if (reading.falseFriends.size > 0 && reading.falseFriends.has(at)) return;
     if (zone === 'title') title.push(mix(stem, 1));
     body.push(stem);
-  }
+  });
   return [
     { value: 0.7, ids: kinds },
     { value: 0.5, ids: phrases },

@@ -6,6 +6,9 @@ export const MODEL_NAMES = ['topic', 'design', 'observation', 'relevance'] as co
 export type ModelName = (typeof MODEL_NAMES)[number];
 export type Models = Record<ModelName, LinearModel>;
 
+/** The class of a record that fits none of a model's outputs. */
+export const OTHER = 'other';
+
 /** The design model's outputs, in order. It takes a trial's secondary analysis for the trial. */
 export const MODEL_DESIGNS = [
   'protocol',

@@ -1,98 +1,107 @@
-import { wordOf, type Hit, type Reading } from '../reading';
+import { inTitle, ownMentions, wordOf, type Hit, type Reading } from '../reading';
 import { hashOf, mix } from '../text/hash';
 import type { FeatureGroup } from './linearModel';
 
-type Place = 'title' | 'keywords' | 'first' | 'last' | 'middle';
-const STEPS = [1, 2, 3, 5, 8];
-const CONTEXT = 3;
-
-/** The mentions that can tag a topic by themselves, one for each place in the text. */
-export function ownMentions(hits: Hit[]): Hit[] {
-  const own: Hit[] = [];
-  for (const hit of hits) {
-    if (hit.rule.kind === 'within') continue;
-    const last = own.at(-1);
-    if (!last || hit.from > last.to) own.push(hit);
-    else if (last.rule.kind === 'hints' && hit.rule.kind !== 'hints') own[own.length - 1] = hit;
-  }
-  return own;
+enum Place {
+  Title = 1,
+  Keywords,
+  First,
+  Middle,
+  Last,
 }
+enum Fact {
+  Abstract = 1,
+  Rival,
+  Share,
+  Place,
+  Count,
+  Listed,
+}
+
+/** The numbers of mentions that each get a feature. */
+const STEPS = [1, 2, 3, 5, 8];
+const CONTEXT_WORDS = 3;
 
 function placeFinder(reading: Reading): (hit: Hit) => Place {
   const first = reading.words.find(({ zone }) => zone !== 'title' && zone !== 'label')?.sentence;
   const last = reading.words.findLast(({ zone }) => zone !== 'keywords')?.sentence;
   return (hit) => {
     const { zone, sentence } = wordOf(reading, hit);
-    if (zone === 'title' || zone === 'keywords') return zone;
-    if (sentence === first) return 'first';
-    return zone === 'conclusion' || sentence === last ? 'last' : 'middle';
+    if (zone === 'title') return Place.Title;
+    if (zone === 'keywords') return Place.Keywords;
+    if (sentence === first) return Place.First;
+    return zone === 'conclusion' || sentence === last ? Place.Last : Place.Middle;
   };
 }
 
-/**
- * For each topic that is mentioned: where, how often, in which company and against which rivals.
- * Most features are shared by all topics, so those that the corpus is thin in learn from the rest.
- */
-export function topicFeatures(reading: Reading): Map<string, () => FeatureGroup[]> {
+/** The words around a mention: "such as" or "including" marks one made in passing. */
+function addContext({ words }: Reading, hit: Hit, context: number[]): void {
+  for (let step = 1; step <= CONTEXT_WORDS; step += 1) {
+    const side = Math.min(step, 2);
+    context.push(
+      mix(side, words[hit.from - step]?.stem ?? 0),
+      mix(-side, words[hit.to + step]?.stem ?? 0),
+    );
+  }
+}
+
+function mentionFeatures(
+  reading: Reading,
+  own: Hit[],
+): Record<'facts' | 'phrases' | 'context', number[]> {
   const placeOf = placeFinder(reading);
-  const topics = [...reading.mentions]
-    .map(([topic, hits]) => ({ topic, own: ownMentions(hits) }))
-    .filter(({ own }) => own.length > 0)
-    .map((entry) => ({
-      ...entry,
-      titled: entry.own.some((hit) => hit.rule.kind !== 'hints' && placeOf(hit) === 'title'),
-    }));
-  const most = Math.max(...topics.map(({ own }) => own.length));
-  const titleWords = reading.words.filter(({ zone }) => zone === 'title');
-  return new Map(
-    topics.map(({ topic, own }) => [
-      topic,
-      () => {
-        const rivals = topics.filter((other) => other.titled && other.topic !== topic);
-        const topicKey = hashOf(topic);
-        const counts = new Map<string, number>();
-        const phrases: number[] = [];
-        const context: number[] = [];
-        const facts = [
-          reading.hasAbstract ? 'abstract' : 'bare',
-          rivals.length > 0 ? 'rival' : 'alone',
-          `share ${Math.floor((4 * own.length) / most)}`,
-        ];
-        for (const hit of own) {
-          const strength = hit.rule.kind === 'phrases' ? 'named' : hit.rule.kind;
-          const place = placeOf(hit);
-          const count = (counts.get(strength) ?? 0) + 1;
-          counts.set(strength, count);
-          facts.push(`${strength} ${place}`);
-          if (STEPS.includes(count)) facts.push(`${strength} ${count}`);
-          phrases.push(hit.rule.key, mix(hit.rule.key, place === 'title' ? 1 : count > 2 ? 2 : 3));
-          if (own.length > 3 && place !== 'title') continue;
-          for (let step = 1; step <= CONTEXT; step += 1) {
-            const side = (place === 'title' ? 10 : 20) + Math.min(step, 2);
-            context.push(
-              mix(side, reading.words[hit.from - step]?.stem ?? 0),
-              mix(-side, reading.words[hit.to + step]?.stem ?? 0),
-            );
-          }
-        }
-        const shared = facts.map(hashOf);
-        return [
-          { value: 1, ids: shared },
-          {
-            value: 0.5,
-            ids: [...shared, ...rivals.map((rival) => hashOf(rival.topic))].map((id) =>
-              mix(topicKey, id),
-            ),
-          },
-          { value: 0.7, ids: phrases },
-          { value: 0.2, ids: context },
-          { value: 0.2, ids: titleWords.map(({ stem }) => mix(topicKey, stem)) },
-          {
-            value: 4 / Math.sqrt(reading.words.length + 50),
-            ids: reading.words.map(({ stem }) => mix(topicKey + 1, stem)),
-          },
-        ];
-      },
-    ]),
+  const features = { facts: [] as number[], phrases: [] as number[], context: [] as number[] };
+  const counts = new Map<string, number>();
+  for (const hit of own) {
+    const { kind, key } = hit.rule;
+    const place = placeOf(hit);
+    const count = (counts.get(kind) ?? 0) + 1;
+    counts.set(kind, count);
+    features.facts.push(mix(mix(Fact.Place, place), hashOf(kind)));
+    if (STEPS.includes(count)) features.facts.push(mix(mix(Fact.Count, count), hashOf(kind)));
+    features.phrases.push(key, mix(key, place === Place.Title ? 1 : count > 2 ? 2 : 3));
+    if (own.length <= 3) addContext(reading, hit, features.context);
+  }
+  return features;
+}
+
+/**
+ * Where a topic is mentioned, how often, in which company and against which rivals. The weightiest
+ * features are shared by all topics, so those that the corpus is thin in learn from the rest.
+ */
+export function topicFeatures(reading: Reading, topic: string): FeatureGroup[] {
+  const own = ownMentions(reading.mentions.get(topic) ?? []);
+  const { facts, phrases, context } = mentionFeatures(reading, own);
+  const rivals: number[] = [];
+  let most = 0;
+  let listed = false;
+  for (const [id, hits] of reading.mentions) {
+    const theirs = ownMentions(hits);
+    most = Math.max(most, theirs.length);
+    if (id === topic) continue;
+    if (theirs.some((hit) => hit.rule.kind !== 'hints' && inTitle(reading, hit)))
+      rivals.push(hashOf(id));
+    listed ||= theirs.some((hit) => Math.abs(hit.from - (own[0]?.from ?? 0)) < 6);
+  }
+  facts.push(
+    mix(Fact.Abstract, Number(reading.hasAbstract)),
+    mix(Fact.Rival, Math.min(rivals.length, 1)),
+    mix(Fact.Listed, Number(listed) + 2 * Math.min(own.length, 3)),
+    mix(Fact.Share, Math.floor((4 * own.length) / most)),
   );
+  const topicKey = hashOf(topic);
+  const title: number[] = [];
+  const body: number[] = [];
+  for (const { stem, zone } of reading.words) {
+    if (zone === 'title') title.push(mix(topicKey, stem));
+    body.push(mix(topicKey + 1, stem));
+  }
+  return [
+    { value: 1, ids: facts },
+    { value: 0.5, ids: facts.concat(rivals).map((id) => mix(topicKey, id)) },
+    { value: 0.7, ids: phrases },
+    { value: 0.2, ids: context },
+    { value: 0.2, ids: title },
+    { value: 4 / Math.sqrt(body.length + 50), ids: body },
+  ];
 }

@@ -64,6 +64,16 @@ function addHeadingNames({ index, ownerOf, headings }: Rules): void {
   }
 }
 
+function checkReferences({ topics, designs }: Pick<RuleFiles, 'topics' | 'designs'>): void {
+  const check = (id: string, named: string[], known: object): void => {
+    const unknown = named.find((other) => !(other in known));
+    if (unknown)
+      throw new Refusal('invalid', `Bad rule: ${id} names ${unknown}, which has no rules`);
+  };
+  for (const [id, { notWith }] of Object.entries(topics)) check(id, notWith, topics);
+  for (const [id, { yieldsTo }] of Object.entries(designs)) check(id, yieldsTo, designs);
+}
+
 export function compileRules({ words, signs, headings, ...files }: RuleFiles): Rules {
   const rules: Rules = {
     ...files,
@@ -95,6 +105,7 @@ export function compileRules({ words, signs, headings, ...files }: RuleFiles): R
   for (const [id, lists] of Object.entries(files.designs)) add('design', id, id, lists);
   for (const [id, lists] of Object.entries(files.phases)) add('phase', id, id, lists);
   for (const [id, lists] of Object.entries(signs)) add('sign', id, id, lists);
+  checkReferences(files);
   addHeadingNames(rules);
   return rules;
 }

@@ -36,6 +36,7 @@ const designs = byId(
     title: list,
     abstract: list,
     firm: list,
+    hints: list,
     unless: list,
   }),
 );

@@ -1,3 +1,4 @@
+import { addTo } from './addTo';
 import type { Phrase, Step } from './parsePhrase';
 import type { Word } from './splitWords';
 
@@ -28,11 +29,7 @@ export function addPhrase<T>(index: PhraseIndex<T>, phrase: Phrase, rule: T): vo
     rule,
     nextSieve: second && !second.optional && second.gap === 0 ? second.sieve : -1,
   };
-  for (const stem of first.stems) {
-    const entries = index.get(stem);
-    if (entries) entries.push(entry);
-    else index.set(stem, [entry]);
-  }
+  for (const stem of first.stems) addTo(index, stem, entry);
   if (first.optional) addPhrase(index, { ...phrase, steps: rest }, rule);
 }
 
@@ -42,11 +39,10 @@ function endOf(phrase: Phrase, next: number, words: Word[], last: number): numbe
     return phrase.closesClause && words[last + 1]?.opens === false ? -1 : last;
   }
   const step = phrase.steps[next] as Step;
-  const { sentence } = words[last] as Word;
   const farthest = Math.min(last + 1 + step.gap, words.length - 1);
   for (let at = last + 1; at <= farthest; at += 1) {
     const word = words[at] as Word;
-    if (word.sentence !== sentence) break;
+    if (word.opens) break;
     if ((step.sieve & (1 << word.stem)) === 0) continue;
     if (!step.stems.has(word.stem) || (step.singular && word.plural)) continue;
     const end = endOf(phrase, next + 1, words, at);

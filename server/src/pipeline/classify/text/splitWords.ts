@@ -36,8 +36,8 @@ enum Unit {
 }
 enum Mark {
   Stop = 1,
+  Dash,
   Pause,
-  Hyphen,
   Apostrophe,
 }
 
@@ -51,8 +51,8 @@ for (let unit = 0; unit < 0x400; unit += 1) {
 }
 for (const [marks, role] of [
   ['.?!', Mark.Stop],
-  [':—', Mark.Pause],
-  ['-–', Mark.Hyphen],
+  ['—', Mark.Dash],
+  [':-–', Mark.Pause],
   ["'’", Mark.Apostrophe],
 ] as const) {
   for (const mark of marks) CHARACTERS[code(mark)] = role;
@@ -146,7 +146,7 @@ export function splitWords(text: string, zone: Zone, words: Word[] = []): Word[]
     if (character === 0 || at === text.length) continue;
     const spaced = text.charCodeAt(at) === Unit.Space;
     if (character === Mark.Stop && spaced) stopped = true;
-    if (character === Mark.Pause || (character === Mark.Hyphen && spaced)) paused = true;
+    if (character === Mark.Dash || (character === Mark.Pause && spaced)) paused = true;
     if (
       character === Mark.Apostrophe &&
       characterAt(text, at) === Unit.S &&
