@@ -55,6 +55,10 @@ async function buildServer() {
     outdir: 'dist',
     outExtension: { '.js': '.mjs' },
     chunkNames: 'chunks/[name]-[hash]',
+    // Bundled CommonJS code needs a `require` for Node's own modules.
+    banner: {
+      js: "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);",
+    },
     bundle: true,
     splitting: true,
     platform: 'node',
