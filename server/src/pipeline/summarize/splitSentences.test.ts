@@ -10,6 +10,7 @@ describe('splitting sentences', () => {
     ['As Müller et al. 2019 found, e.g. MRI helps.', 'It was approved by the U.S. Food agency.'],
     ['Risk fell (HR 0. 72; P = .03. Two-sided).', 'Why?', 'Nobody knows.'],
     ['The stay was 4. 8+/-1.4 days, with p = 0. 04 overall.'],
+    ['They were assigned to 1.0 or 2. 5 mg/day of the drug.'],
     ['It was caused by S. aureus in most.'],
   ])('keeps "%s" whole', (...sentences) => {
     expect(splitSentences(sentences.join(' '))).toEqual(sentences);

@@ -36,13 +36,8 @@ function endsSentence(text: string, start: number, at: number, next: number): bo
   const before = text.slice(Math.max(start, at - 8), at);
   // The number of a list's item, as in "1. Stop the drug."
   if (at - start <= 2 && /^\d+$/.test(before)) return false;
-  // Older records break decimals, as in "4. 8+/-1.4 days".
-  if (
-    /\d$/.test(before) &&
-    (/^\d+(?:[+±%),;]|\s±| to )/.test(after) ||
-      (/\b0$/.test(before) && /^\d/.test(after) && !/\.0$/.test(before)))
-  )
-    return false;
+  // Older records break decimals, as in "2. 5 mg", and half a number must never end a summary.
+  if (/\d$/.test(before) && /^\d/.test(after)) return false;
   if (ABBREVIATION.test(before)) return false;
   if (INITIAL.test(before)) return OPENER.test(after);
   return !DOUBTFUL.test(before) || CAPITALISED.test(after);
