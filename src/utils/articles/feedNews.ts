@@ -9,10 +9,10 @@ interface Visit {
 
 /**
  * What the top of the feed says. "Caught up" is a promise, so it is not made from the cache, after
- * a missed night, or to a reader who on a first visit has everything still to read.
+ * a missed night, on a first visit, or above a list that the reader has narrowed to the unread.
  */
 export function feedNews(
-  { items, newCount, sifted, status }: FeedList,
+  { items, newCount, sifted, status, query }: FeedList,
   readHere: ReadonlySet<string>,
   { returning, upToDate }: Visit,
 ): 'new' | 'caughtUp' | null {
@@ -20,5 +20,6 @@ export function feedNews(
   const unread = items.filter(({ id, read }) => !read && !readHere.has(id));
   if (unread.some(({ isNew }) => isNew)) return 'new';
   if (!upToDate || status.state === 'failed' || status.state === 'overdue') return null;
-  return returning || newCount > 0 || unread.length === 0 ? 'caughtUp' : null;
+  if (unread.length === 0) return 'caughtUp';
+  return !query.unreadOnly && (returning || newCount > 0) ? 'caughtUp' : null;
 }
