@@ -146,7 +146,9 @@ neurorehabilitation:
   within: >
     rehabilitation; telerehabilitation; physiotherapy; physical|occupational|exercise|mirror therapy;
     gait|balance|treadmill|resistance|exercise|aerobic|strength|locomotor training; motor recovery
-  unless: primary? progressive nonfluent? aphasia; hemiplegic migraine; alternating hemiplegia
+  unless: >
+    primary? progressive nonfluent? aphasia; hemiplegic migraine; alternating hemiplegia;
+    heat stroke; stroke volume
   subspecialties:
     stroke-rehabilitation:
       phrases: >

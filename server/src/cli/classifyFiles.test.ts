@@ -5,7 +5,7 @@ import { EDITOR } from '../../test/support/curating';
 import { pubmedXml } from '../../test/support/pubmedXml';
 import { runCli } from '../../test/support/runCli';
 import { temporaryFolder, testContext } from '../../test/support/testContext';
-import { editVocabulary } from '../catalog/';
+import { editVocabulary } from '../admin/editVocabulary';
 
 function fileOf(records) {
   const path = join(temporaryFolder(), 'records.xml');

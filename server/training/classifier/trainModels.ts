@@ -31,7 +31,7 @@ const SETTINGS: Record<ModelName, Settings> = {
     rate: 0.1,
     dropout: 0.3,
     leastExamples: 4,
-    leastWeight: 0.05,
+    leastWeight: 0.11,
   },
   observation: {
     outputs: OBSERVATIONAL_DESIGNS.length,

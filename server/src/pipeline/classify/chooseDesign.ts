@@ -1,66 +1,92 @@
-import type { MeshHeading } from '../sourceRecord';
 import type { ClassifierInput, Tag } from './classification';
-import type { TextDesign } from './designWording';
+import { designFromText } from './designFromText';
+import { designWording, type TextDesign, type WordingKind } from './designWording';
+import { firstIn, namesOf } from './indexingNames';
+import type { Models } from './models/seedModels';
+import type { Reading } from './reading';
 import type { Rules } from './rules/compileRules';
 
-const NOTICE =
-  /^(Published Erratum|Retraction of Publication|Retraction Notice|Expression of Concern|correction|retraction)$/;
-const AGE_GROUP = /^(Infant|Child|Adolescent|Young Adult|Adult|Middle Aged|Aged)\b(,|$)/;
-const STUDY_OF_PEOPLE =
-  /^(Cohort|Case-Control|Cross-Sectional|Longitudinal|Follow-Up|Prospective|Retrospective) Studies$/;
+const NOTICES = [
+  'Published Erratum',
+  'Retraction of Publication',
+  'Retraction Notice',
+  'Expression of Concern',
+  'correction',
+  'retraction',
+];
+const LETTERS = ['Letter', 'letter'];
+const STUDY_OF_PEOPLE = [
+  'Infant',
+  'Infant, Newborn',
+  'Child, Preschool',
+  'Child',
+  'Adolescent',
+  'Young Adult',
+  'Adult',
+  'Middle Aged',
+  'Aged',
+  ...[
+    'Cohort',
+    'Case-Control',
+    'Cross-Sectional',
+    'Longitudinal',
+    'Follow-Up',
+    'Prospective',
+    'Retrospective',
+  ].map((kind) => `${kind} Studies`),
+];
 
-const meshTag = (id: string, detail: string): Tag => ({ id, basis: 'mesh', detail });
+type FromText = () => TextDesign | null;
 
-function fromHeadings(mesh: MeshHeading[], text: TextDesign | null, rules: Rules): Tag | null {
-  const names = mesh.map(({ name }) => name);
-  if (names.includes('Animals') && !names.includes('Humans'))
-    return meshTag('preclinical', 'Animals');
-  for (const [id, { headings }] of Object.entries(rules.designs)) {
-    const heading = names.find((name) => headings.includes(name));
-    if (!heading) continue;
-    if (
-      id === 'preclinical' &&
-      names.some((name) => AGE_GROUP.test(name) || STUDY_OF_PEOPLE.test(name))
-    )
-      continue;
+function fromHeadings(mesh: Set<string>, fromText: FromText, rules: Rules): Tag | null {
+  if (mesh.has('Animals') && !mesh.has('Humans'))
+    return { id: 'preclinical', basis: 'mesh', detail: 'Animals' };
+  let weak: Tag | null = null;
+  for (const { id, headings, weakHeadings } of rules.designs) {
+    const weakHeading = firstIn(mesh, weakHeadings);
+    if (weakHeading) weak ??= { id, basis: 'mesh', detail: weakHeading };
+    const heading = firstIn(mesh, headings);
+    if (!heading || (id === 'preclinical' && firstIn(mesh, STUDY_OF_PEOPLE))) continue;
     // NLM gives the headings of accuracy to prognostic studies too.
-    if (id === 'diagnostic-accuracy' && text?.tag.id !== id) continue;
-    return meshTag(id, heading);
+    if (id !== 'diagnostic-accuracy' || fromText()?.tag.id === id)
+      return { id, basis: 'mesh', detail: heading };
   }
-  return null;
-}
-
-function fromWeakHeadings(mesh: MeshHeading[], rules: Rules): Tag | null {
-  for (const [id, { weakHeadings }] of Object.entries(rules.designs)) {
-    const heading = mesh.find(({ name }) => weakHeadings.includes(name));
-    if (heading) return meshTag(id, heading.name);
-  }
-  return null;
+  return fromText()?.tag ?? weak;
 }
 
 /** NLM's publication types decide, then its headings, then the text. Nothing fits a notice. */
 export function chooseDesign(
-  { publicationTypes, mesh }: ClassifierInput,
-  text: TextDesign | null,
+  input: ClassifierInput,
+  reading: Reading,
+  models: Models,
   rules: Rules,
 ): Tag | null {
-  const types = publicationTypes.map(({ name }) => name);
-  if (types.some((type) => NOTICE.test(type))) return null;
-  const fromText = text?.tag ?? null;
-  const explicit = text?.source === 'title' || text?.source === 'firm' ? fromText : null;
-  for (const [id, rule] of Object.entries(rules.designs)) {
-    const type = types.find((name) => rule.types.includes(name));
+  const types = namesOf(input.publicationTypes);
+  if (firstIn(types, NOTICES)) return null;
+  const worded = designWording(reading);
+  // The models are the dearest step, and an indexed record seldom needs them.
+  let text: TextDesign | null | undefined;
+  const fromText: FromText = () =>
+    text === undefined ? (text = designFromText(reading, worded, models, rules)) : text;
+  function stated(id: string, ...kinds: WordingKind[]): Tag | undefined {
+    const design = worded(id, ...kinds) && fromText();
+    return design?.tag.id === id && design.source !== 'model' ? design.tag : undefined;
+  }
+
+  for (const { id, types: own, yieldsTo } of rules.designs) {
+    const type = firstIn(types, own);
     if (!type) continue;
-    return explicit && rule.yieldsTo.includes(explicit.id)
-      ? explicit
-      : { id, basis: 'publicationType', detail: type };
+    const outranking = yieldsTo.map((other) => stated(other, 'title', 'firm')).find(Boolean);
+    return outranking ?? { id, basis: 'publicationType', detail: type };
   }
   // Headings name only laboratory and observational designs, and reviews and trials carry them too.
-  if (text?.source === 'title' && rules.designs[text.tag.id]?.headings.length === 0)
-    return fromText;
-  const design = fromHeadings(mesh, text, rules) ?? fromText ?? fromWeakHeadings(mesh, rules);
+  const titled = rules.designs.find(
+    ({ id, headings }) => headings.length === 0 && stated(id, 'title'),
+  );
+  const design = titled
+    ? (fromText()?.tag ?? null)
+    : fromHeadings(namesOf(input.mesh), fromText, rules);
   // A research letter keeps its study's design, but a letter that reads like a review is opinion.
-  const isOpinion =
-    types.some((type) => /^letter$/i.test(type)) && (!design || design.id === 'narrative-review');
-  return isOpinion ? { id: 'editorial', basis: 'publicationType', detail: 'Letter' } : design;
+  const letter = (!design || design.id === 'narrative-review') && firstIn(types, LETTERS);
+  return letter ? { id: 'editorial', basis: 'publicationType', detail: letter } : design;
 }

@@ -1,6 +1,7 @@
 import type { ClassifierInput, Tag } from './classification';
 import { TRIALS } from './designFromText';
 import { designWording } from './designWording';
+import { firstIn, namesOf } from './indexingNames';
 import { isSign, phraseTag, wordOf, type Hit, type Reading } from './reading';
 import type { Rules } from './rules/compileRules';
 
@@ -31,9 +32,10 @@ export function choosePhase(
   rules: Rules,
 ): Tag | null {
   if (design?.id === 'preclinical') return design;
-  for (const [id, { types }] of Object.entries(rules.phases)) {
-    const type = publicationTypes.find(({ name }) => types.includes(name));
-    if (type) return { id, basis: 'publicationType', detail: type.name };
+  const names = namesOf(publicationTypes);
+  for (const { id, types } of rules.phases) {
+    const type = firstIn(names, types);
+    if (type) return { id, basis: 'publicationType', detail: type };
   }
   // A bare title can name a trial and its phase without saying how it was designed.
   const isTrial = design

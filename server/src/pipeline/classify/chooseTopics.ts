@@ -1,6 +1,6 @@
 import type { MeshHeading } from '../sourceRecord';
 import type { Tag } from './classification';
-import { chances, type LinearModel } from './models/linearModel';
+import { chanceOfYes, type LinearModel } from './models/linearModel';
 import { topicFeatures } from './models/topicFeatures';
 import { inTitle, ownMentions, phraseTag, prominent, type Hit, type Reading } from './reading';
 import type { Rules } from './rules/compileRules';
@@ -12,49 +12,63 @@ const PLAUSIBLE = 0.15;
 /** In how many sentences the words of a curator's topic, or words like "children", must come. */
 const SENTENCES = { curatorTopic: 2, qualifier: 4 };
 
-function headingTags(mesh: MeshHeading[], rules: Rules): Tag[] {
-  const tags: Tag[] = [];
-  for (const { name } of mesh) {
-    for (const id of rules.headings.get(name) ?? []) tags.push({ id, basis: 'mesh', detail: name });
-  }
-  return tags;
+interface Indexing {
+  /** The topics of the headings that decide. */
+  decided: Map<string, Tag>;
+  subspecialties: Tag[];
+  /** The topics of the other headings. */
+  minor: Map<string, Tag>;
 }
 
-/** The topics that the text mentions and that are its subject, apart from those already `indexed`. */
-function mentionedTopics(
-  reading: Reading,
-  indexed: Tag[],
-  listed: Tag[],
-  rules: Rules,
-  model: LinearModel,
-): Tag[] {
-  const tags: Tag[] = [];
-  for (const [id, hits] of reading.mentions) {
-    const own = ownMentions(hits);
-    const best = own.find(({ rule }) => rule.kind !== 'hints') ?? own[0];
-    if (!best || indexed.some((tag) => tag.id === id)) continue;
-    if (!rules.ownerOf.has(id)) {
-      if (prominent(reading, own, SENTENCES.curatorTopic)) tags.push(phraseTag(reading, id, best));
-    } else if (best.rule.kind !== 'hints' && inTitle(reading, best)) {
-      tags.push(phraseTag(reading, id, best));
-    } else {
-      const minor = listed.find((tag) => tag.id === id);
-      if (!minor && indexed.length > 0) continue;
-      const [chance = 0] = chances(model(topicFeatures(reading, id)));
-      if (chance >= (minor ? PLAUSIBLE : LIKELY)) tags.push(minor ?? phraseTag(reading, id, best));
+function indexing(mesh: MeshHeading[], hasAbstract: boolean, rules: Rules): Indexing {
+  const found: Indexing = { decided: new Map(), subspecialties: [], minor: new Map() };
+  // Without an abstract, nothing could bear a minor heading out.
+  const allDecide =
+    !hasAbstract && !mesh.some(({ name, major }) => major && rules.headings.has(name));
+  for (const { name, major } of mesh) {
+    const ids = rules.headings.get(name);
+    if (!ids) continue;
+    for (const id of ids) {
+      const topic = rules.ownerOf.get(id) as string;
+      const topics = major || allDecide ? found.decided : found.minor;
+      if (!topics.has(topic)) topics.set(topic, { id: topic, basis: 'mesh', detail: name });
+      if (major || allDecide) found.subspecialties.push({ id, basis: 'mesh', detail: name });
     }
   }
-  return tags;
+  return found;
+}
+
+/** The tag for a topic that the text mentions, if it is a subject of the record. */
+function weighMentions(
+  reading: Reading,
+  id: string,
+  { decided, minor }: Indexing,
+  rules: Rules,
+  model: LinearModel,
+): Tag | undefined {
+  const own = ownMentions(reading.mentions.get(id) as Hit[]);
+  let best = own[0];
+  for (const hit of own) if (best?.rule.kind === 'hints' && hit.rule.kind !== 'hints') best = hit;
+  if (!best) return undefined;
+  if (!rules.ownerOf.has(id)) {
+    return prominent(reading, own, SENTENCES.curatorTopic) && phraseTag(reading, id, best);
+  }
+  if (best.rule.kind !== 'hints' && inTitle(reading, best)) return phraseTag(reading, id, best);
+  const listed = minor.get(id);
+  if (!listed && decided.size > 0) return undefined;
+  if (chanceOfYes(model(topicFeatures(reading, id))) < (listed ? PLAUSIBLE : LIKELY))
+    return undefined;
+  return listed ?? phraseTag(reading, id, best);
 }
 
 /** "Children" or "rehabilitation" makes a topic only in a study of people that has another. */
-function qualifyingTopics(reading: Reading, topics: Tag[], rules: Rules): Tag[] {
+function qualifyingTopics(reading: Reading, topics: string[], rules: Rules): Tag[] {
   const namesAnimals = (cue: Hit): boolean =>
     cue.rule.kind === 'title' && cue.rule.id === 'preclinical' && inTitle(reading, cue);
-  if (topics.length === 0 || reading.cues.some(namesAnimals)) return [];
+  if (reading.cues.some(namesAnimals)) return [];
   const tags: Tag[] = [];
   for (const [id, hits] of reading.mentions) {
-    if (topics.every((topic) => rules.topics[id]?.notWith.includes(topic.id))) continue;
+    if (topics.every((topic) => rules.topics[id]?.notWith.includes(topic))) continue;
     const qualifiers = hits.filter(({ rule }) => rule.kind === 'within' && rule.id === id);
     const hit = prominent(reading, qualifiers, SENTENCES.qualifier);
     if (hit) tags.push(phraseTag(reading, id, hit));
@@ -73,21 +87,17 @@ export function chooseTopics(
   rules: Rules,
   model: LinearModel,
 ): Tag[] {
-  const asTopic = (tag: Tag): Tag => ({ ...tag, id: rules.ownerOf.get(tag.id) ?? tag.id });
-  const major = headingTags(
-    mesh.filter((heading) => heading.major),
-    rules,
-  );
-  const listed = headingTags(mesh, rules);
-  // Without an abstract, nothing could bear a minor heading out.
-  const decisive = major.length > 0 || reading.hasAbstract ? major : listed;
-  const indexed = decisive.map(asTopic);
-  const topics = indexed.concat(
-    mentionedTopics(reading, indexed, listed.map(asTopic), rules, model),
-  );
-  topics.push(...qualifyingTopics(reading, topics, rules));
-  const tags = topics.concat(decisive);
-  for (const id of new Set(topics.map((topic) => topic.id)))
-    tags.push(...subspecialties(reading, id));
+  const indexed = indexing(mesh, reading.hasAbstract, rules);
+  const topics = new Map(indexed.decided);
+  for (const id of reading.mentions.keys()) {
+    const tag = topics.get(id) ?? weighMentions(reading, id, indexed, rules, model);
+    if (tag) topics.set(id, tag);
+  }
+  if (topics.size === 0) return [];
+  for (const tag of qualifyingTopics(reading, [...topics.keys()], rules)) {
+    if (!topics.has(tag.id)) topics.set(tag.id, tag);
+  }
+  const tags = [...topics.values(), ...indexed.subspecialties];
+  for (const id of topics.keys()) tags.push(...subspecialties(reading, id));
   return tags;
 }

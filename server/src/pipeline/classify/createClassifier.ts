@@ -4,7 +4,6 @@ import { chooseDesign } from './chooseDesign';
 import { choosePhase } from './choosePhase';
 import { chooseTopics } from './chooseTopics';
 import type { Classifier } from './classification';
-import { designFromText } from './designFromText';
 import { journalHints } from './journalHints';
 import { judgeRelevance } from './judgeRelevance';
 import { seedModels, type Models } from './models/seedModels';
@@ -22,7 +21,7 @@ export function createClassifier(catalog: Catalog, models: Models = seedModels()
     const journal = hintsOf(input.journal);
     const reading = readRecord(input, index, journal.neurology);
     const topics = chooseTopics(reading, input.mesh, rules, models.topic);
-    const design = chooseDesign(input, designFromText(reading, models, rules), rules);
+    const design = chooseDesign(input, reading, models, rules);
     const phase = choosePhase(input, reading, design, rules);
     const relevance = judgeRelevance(reading, topics, design, models.relevance);
 

@@ -1,4 +1,4 @@
-import { designWording, SECONDARY, type TextDesign, type Wording } from './designWording';
+import { SECONDARY, type TextDesign, type Wording } from './designWording';
 import { chances } from './models/linearModel';
 import { MODEL_DESIGNS, OBSERVATIONAL_DESIGNS, OTHER, type Models } from './models/seedModels';
 import { textFeatures } from './models/textFeatures';
@@ -65,7 +65,7 @@ function fromTitle(
   chanceOf: ChanceOf,
   rules: Rules,
 ): TextDesign | undefined {
-  for (const id in rules.designs) {
+  for (const { id } of rules.designs) {
     // These often bear their trial's title, and say what they are in the abstract.
     const told = id === SECONDARY || id === 'protocol';
     const design =
@@ -104,9 +104,13 @@ function observation(scores: number[], worded: Wording): TextDesign | null {
 }
 
 /** The design that title and abstract give: their own wording, weighed by the models. */
-export function designFromText(reading: Reading, models: Models, rules: Rules): TextDesign | null {
+export function designFromText(
+  reading: Reading,
+  worded: Wording,
+  models: Models,
+  rules: Rules,
+): TextDesign | null {
   const features = textFeatures(reading);
-  const worded = designWording(reading);
   const chanceOf = weigh(models.design(features), reading, worded);
   const stated = fromTitle(reading, worded, chanceOf, rules) ?? randomisedTrial(worded, chanceOf);
   if (stated) return stated;

@@ -6,15 +6,13 @@ export const SECONDARY = 'trial-secondary-analysis';
 
 export interface TextDesign {
   tag: Tag;
-  /** `title` and `firm` wording is explicit, and can outrank NLM's indexing. */
   source: 'title' | 'hints' | 'firm' | 'abstract' | 'model';
 }
 
+export type WordingKind = Exclude<TextDesign['source'], 'model'>;
+
 /** The first wording of a design, trying the kinds in the order given. */
-export type Wording = (
-  id: string,
-  ...kinds: Exclude<TextDesign['source'], 'model'>[]
-) => TextDesign | undefined;
+export type Wording = (id: string, ...kinds: WordingKind[]) => TextDesign | undefined;
 
 function isInPlace(reading: Reading, cue: Hit): boolean {
   const { zone } = wordOf(reading, cue);
@@ -34,8 +32,9 @@ export function designWording(reading: Reading): Wording {
     const cues = byDesign.get(id);
     if (!cues) return undefined;
     for (const source of kinds) {
-      const cue = cues.find(({ rule }) => rule.kind === source);
-      if (cue) return { tag: phraseTag(reading, id, cue), source };
+      for (const cue of cues) {
+        if (cue.rule.kind === source) return { tag: phraseTag(reading, id, cue), source };
+      }
     }
     return undefined;
   };

@@ -1,6 +1,6 @@
 import type { Evidence } from '../../../../src/types/api/articles';
 import type { Tag } from './classification';
-import { chances, type LinearModel } from './models/linearModel';
+import { chanceOfYes, type LinearModel } from './models/linearModel';
 import { relevanceFeatures } from './models/relevanceFeatures';
 import { inTitle, isSign, ownMentions, quote, type Reading } from './reading';
 
@@ -30,11 +30,12 @@ export function judgeRelevance(
   const general = reading.cues.find((cue) => isSign(cue, 'nervousSystem') && inTitle(reading, cue));
   const worded = general && because('phrase', quote(reading, general));
   if (worded && (isEvidence || !reading.hasAbstract)) return worded;
-  const [chance = 0] = chances(model(relevanceFeatures(reading)));
   const aided =
     [...reading.mentions.values()].some((hits) => ownMentions(hits).length > 0) ||
     reading.cues.some((cue) => isSign(cue, 'nervousSystem'));
   if (!aided && reading.falseFriends.size > 0) return undefined;
   const least = !aided ? LIKELY_UNAIDED : isEvidence ? LIKELY_ENOUGH_FOR_EVIDENCE : LIKELY;
-  return chance >= least ? (worded ?? because('model', '')) : undefined;
+  return chanceOfYes(model(relevanceFeatures(reading))) >= least
+    ? (worded ?? because('model', ''))
+    : undefined;
 }

@@ -69,13 +69,15 @@ export function readRecord(
     topicHits.some(({ rule }) => rule.kind === 'phrases');
   const isExcluded = exclusionTest(words, cues);
   const falseFriends = new Set<number>();
-  for (const { rule, from } of found)
-    if (rule.group === 'topic' && rule.kind !== 'unless') falseFriends.add(from);
+  for (const { rule, from } of found) {
+    if (rule.group === 'topic' && rule.kind !== 'unless' && rule.kind !== 'within')
+      falseFriends.add(from);
+  }
   const mentions = new Map<string, Hit[]>();
   for (const hit of resolveAbbreviations(words, topicHits, vouched)) {
     if (isExcluded(hit)) continue;
     addTo(mentions, hit.rule.owner, hit);
-    falseFriends.delete(hit.from);
+    if (hit.rule.kind !== 'within') falseFriends.delete(hit.from);
   }
   return { words, hasAbstract, mentions, cues, falseFriends };
 }

@@ -123,9 +123,18 @@ export function linearModel(weights: Weights): LinearModel {
 }
 
 /** The chance of each output, and last that of none of them, whose score is 0. */
-export function chances(scores: number[]): number[] {
+export function chances(scores: number[]): Float64Array {
+  const odds = new Float64Array(scores.length + 1);
   const top = Math.max(0, ...scores);
-  const odds = [...scores, 0].map((score) => Math.exp(score - top));
-  const total = odds.reduce((sum, odd) => sum + odd);
-  return odds.map((odd) => odd / total);
+  let total = 0;
+  for (let at = 0; at < odds.length; at += 1) {
+    total += odds[at] = Math.exp((at < scores.length ? (scores[at] as number) : 0) - top);
+  }
+  for (let at = 0; at < odds.length; at += 1) (odds[at] as number) /= total;
+  return odds;
+}
+
+/** The same for a model with one output. */
+export function chanceOfYes(scores: number[]): number {
+  return 1 / (1 + Math.exp(-(scores[0] as number)));
 }

@@ -21,23 +21,26 @@ const STYLES = [
   stemsOf('he she his her'),
 ];
 const STYLE_OF = new Map(STYLES.flatMap((stems, style) => stems.map((stem) => [stem, style])));
+/** Whether any of those stems ends in these ten bits, which spares most look-ups. */
+const MAY_HAVE_STYLE = new Uint8Array(1024);
+for (const stem of STYLE_OF.keys()) MAY_HAVE_STYLE[stem & 1023] = 1;
 
 function styleFeatures(words: Word[]): number[] {
-  const counts = STYLES.map(() => 0);
+  const counts = new Int32Array(STYLES.length + 1);
+  // The first count is the text's length.
+  counts[0] = words.length;
   for (const { stem } of words) {
-    const style = STYLE_OF.get(stem);
-    if (style !== undefined) (counts[style] as number) += 1;
+    const style = MAY_HAVE_STYLE[stem & 1023] ? STYLE_OF.get(stem) : undefined;
+    if (style !== undefined) (counts[style + 1] as number) += 1;
   }
-  const levels = [
-    words.length / 32,
-    ...counts.map((count) => (200 * count) / (words.length + 20)),
-  ].map((amount) => Math.round(Math.log2(1 + amount)));
-  // Every level up to the one reached, so that neighbouring levels share their weights.
   const ids: number[] = [];
-  levels.forEach((level, style) => {
+  for (let style = 0; style < counts.length; style += 1) {
+    const amount = (counts[style] as number) * (style === 0 ? 1 / 32 : 200 / (words.length + 20));
+    const level = Math.round(Math.log2(1 + amount));
     ids.push(mix(OPENING + style, -1 - level));
+    // Every level up to the one reached, so that neighbouring levels share their weights.
     for (let step = 1; step <= level; step += 1) ids.push(mix(OPENING + style, step));
-  });
+  }
   return ids;
 }
 

@@ -19,8 +19,10 @@ describe('the seed', () => {
   it('has rules for every option of the vocabulary, under the same parent, and for no other', () => {
     const topics = CATALOG.options.filter(({ id }) => idsOf('topic').includes(id));
     expect(rules.ownerOf).toEqual(new Map(topics.map(({ id, parentId }) => [id, parentId ?? id])));
-    expect(Object.keys(rules.designs).toSorted()).toEqual(idsOf('design').toSorted());
-    expect(['preclinical', ...Object.keys(rules.phases).toReversed()]).toEqual(idsOf('phase'));
+    expect(rules.designs.map(({ id }) => id).toSorted()).toEqual(idsOf('design').toSorted());
+    expect(['preclinical', ...rules.phases.map(({ id }) => id).toReversed()]).toEqual(
+      idsOf('phase'),
+    );
   });
 
   it('names only fields that journals have', () => {

@@ -1,7 +1,7 @@
 import { describeError } from '../../../runtime/describeError';
 import { Refusal } from '../../../runtime/refusal';
 import { literalPhrase, parsePhrase } from '../text/parsePhrase';
-import { addPhrase, findPhrases, type PhraseIndex } from '../text/phraseIndex';
+import { addPhrase, findPhrases, phraseIndex, type PhraseIndex } from '../text/phraseIndex';
 import { hashOf } from '../text/hash';
 import { splitWords } from '../text/splitWords';
 import type { RuleFiles } from './readRuleFiles';
@@ -31,7 +31,12 @@ export interface Rule {
   kindKey: number;
 }
 
-export interface Rules extends Omit<RuleFiles, 'words' | 'signs' | 'headings'> {
+type InOrder<T> = (T[keyof T] & { id: string })[];
+
+export interface Rules {
+  topics: RuleFiles['topics'];
+  designs: InOrder<RuleFiles['designs']>;
+  phases: InOrder<RuleFiles['phases']>;
   index: PhraseIndex<Rule>;
   /** The topic under which each topic or subspecialty has its rules. */
   ownerOf: Map<string, string>;
@@ -76,8 +81,10 @@ function checkReferences({ topics, designs }: Pick<RuleFiles, 'topics' | 'design
 
 export function compileRules({ words, signs, headings, ...files }: RuleFiles): Rules {
   const rules: Rules = {
-    ...files,
-    index: new Map(),
+    topics: files.topics,
+    designs: Object.entries(files.designs).map(([id, rule]) => ({ id, ...rule })),
+    phases: Object.entries(files.phases).map(([id, rule]) => ({ id, ...rule })),
+    index: phraseIndex(),
     ownerOf: new Map(),
     headings: new Map(headings.map(({ heading, topics }) => [heading, topics])),
   };
@@ -102,8 +109,8 @@ export function compileRules({ words, signs, headings, ...files }: RuleFiles): R
     add('topic', topic, topic, lists);
     for (const [id, own] of Object.entries(lists.subspecialties)) add('topic', topic, id, own);
   }
-  for (const [id, lists] of Object.entries(files.designs)) add('design', id, id, lists);
-  for (const [id, lists] of Object.entries(files.phases)) add('phase', id, id, lists);
+  for (const lists of rules.designs) add('design', lists.id, lists.id, lists);
+  for (const lists of rules.phases) add('phase', lists.id, lists.id, lists);
   for (const [id, lists] of Object.entries(signs)) add('sign', id, id, lists);
   checkReferences(files);
   addHeadingNames(rules);

@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
 import { parsePhrase } from './parsePhrase';
-import { addPhrase, findPhrases } from './phraseIndex';
+import { addPhrase, findPhrases, phraseIndex } from './phraseIndex';
 import { splitWords } from './splitWords';
 
 function matches(phrase, text) {
-  const index = new Map();
+  const index = phraseIndex();
   addPhrase(index, parsePhrase(phrase, { pets: 'cat|dog' }), null);
   return findPhrases(index, splitWords(text, 'body')).length > 0;
 }

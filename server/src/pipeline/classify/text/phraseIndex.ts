@@ -4,12 +4,28 @@ import type { Word } from './splitWords';
 
 interface Entry<T> extends Phrase {
   rule: T;
-  /** The second step's sieve, where that step must be the very next word; otherwise all bits. */
+  /** The sieve that the second word must pass; all bits where any word may come. */
   nextSieve: number;
 }
 
-/** Phrases by the stem of their first word, so that most words of a text cost one look-up. */
-export type PhraseIndex<T> = Map<number, Entry<T>[]>;
+enum Bits {
+  OfStem = 0x3fff,
+}
+
+export interface PhraseIndex<T> {
+  /** By the stem of the first word. */
+  entries: Map<number, Entry<T>[]>;
+  /** By that stem's last bits, the union of the entries' `nextSieve`: it spares most look-ups. */
+  sieves: Int32Array;
+}
+
+/** An empty index, or a copy that can be added to. */
+export function phraseIndex<T>(base?: PhraseIndex<T>): PhraseIndex<T> {
+  return {
+    entries: new Map([...(base?.entries ?? [])].map(([stem, entries]) => [stem, [...entries]])),
+    sieves: base?.sieves.slice() ?? new Int32Array(Bits.OfStem + 1),
+  };
+}
 
 export interface Match<T> {
   rule: T;
@@ -18,18 +34,25 @@ export interface Match<T> {
   to: number;
 }
 
+function sieveOfNext([step, ...rest]: Step[]): number {
+  if (!step || step.gap > 0) return -1;
+  return step.optional ? step.sieve | sieveOfNext(rest) : step.sieve;
+}
+
 export function addPhrase<T>(index: PhraseIndex<T>, phrase: Phrase, rule: T): void {
   const [first, ...rest] = phrase.steps;
   if (!first) return;
-  const [second] = rest;
   const entry = {
     steps: phrase.steps,
     opensClause: phrase.opensClause,
     closesClause: phrase.closesClause,
     rule,
-    nextSieve: second && !second.optional && second.gap === 0 ? second.sieve : -1,
+    nextSieve: sieveOfNext(rest),
   };
-  for (const stem of first.stems) addTo(index, stem, entry);
+  for (const stem of first.stems) {
+    addTo(index.entries, stem, entry);
+    (index.sieves[stem & Bits.OfStem] as number) |= entry.nextSieve;
+  }
   if (first.optional) addPhrase(index, { ...phrase, steps: rest }, rule);
 }
 
@@ -56,9 +79,10 @@ export function findPhrases<T>(index: PhraseIndex<T>, words: Word[]): Match<T>[]
   const matches: Match<T>[] = [];
   for (let from = 0; from < words.length; from += 1) {
     const word = words[from] as Word;
-    const entries = index.get(word.stem);
-    if (!entries) continue;
     const nextBit = from + 1 < words.length ? 1 << (words[from + 1] as Word).stem : 1;
+    if (((index.sieves[word.stem & Bits.OfStem] as number) & nextBit) === 0) continue;
+    const entries = index.entries.get(word.stem);
+    if (!entries) continue;
     for (let at = 0; at < entries.length; at += 1) {
       const entry = entries[at] as Entry<T>;
       if ((entry.nextSieve & nextBit) === 0) continue;

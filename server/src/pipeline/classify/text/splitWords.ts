@@ -19,20 +19,22 @@ export interface Word {
   end: number;
 }
 
-// Enums, because the bundler writes their values into the loops below, which then run twice as fast.
+// Enums, because the bundler writes their values into the loops below.
 enum Unit {
   Space = 32,
   Zero = 48,
-  Nine = 57,
+  AboveDigits = 64,
   CapitalS = 83,
-  A = 97,
-  E = 101,
-  I = 105,
-  O = 111,
-  R = 114,
+  SmallA = 97,
   S = 115,
-  U = 117,
   Y = 121,
+}
+enum Tail {
+  Ae = 0x6165,
+  Oe = 0x6f65,
+  Ss = 0x7373,
+  Ies = 0x696573,
+  Our = 0x6f7572,
 }
 enum Mark {
   Stop = 1,
@@ -62,7 +64,10 @@ for (const [marks, role] of [
 const NUMBER_LIMITS = [1, 2, 3, 4, 5, 10, 20, 100, 1000, 1900, 2100, 10_000];
 export const NUMBER_STEMS = NUMBER_LIMITS.map((_, size) => size);
 
-function sizeOf(number: number): number {
+function sizeOf(digits: Uint16Array, start: number, end: number): number {
+  let number = 0;
+  for (let at = start; at < end; at += 1)
+    number = Math.min(number * 10 + (digits[at] as number) - Unit.Zero, 9999);
   let size = 0;
   while (number >= (NUMBER_LIMITS[size] as number)) size += 1;
   return size;
@@ -72,87 +77,90 @@ function extend(hash: number, letter: number): number {
   return Math.imul(hash ^ letter, 0x01000193);
 }
 
-function characterAt(text: string, at: number): number {
-  return at < text.length ? (CHARACTERS[text.charCodeAt(at)] as number) : 0;
+let buffer = Buffer.alloc(0);
+let units = new Uint16Array(0);
+
+/** The text's code units and two spaces. Reading an array is several times faster than a string. */
+function unitsOf(text: string): Uint16Array {
+  if (units.length < text.length + 2) {
+    units = new Uint16Array(2 * text.length + 2);
+    buffer = Buffer.from(units.buffer);
+  }
+  buffer.write(text, 'utf16le');
+  return units.fill(Unit.Space, text.length, text.length + 2);
 }
 
 /** The word that starts at `start`. Hashing as it goes makes no string, which keeps imports fast. */
-function readWord(source: string, start: number, zone: Zone): Word {
+function readWord(text: Uint16Array, start: number, source: string, zone: Zone): Word {
   const characters = CHARACTERS;
   let hash = 17;
-  // The hash as it stood one and three letters ago, to take back an ending or a silent vowel.
-  let hash1 = 0,
-    hash2 = 0,
-    hash3 = 0;
-  let last = 0,
-    last2 = 0,
-    last3 = 0;
+  // The hash as it stood one to three letters ago, to take back an ending or a silent vowel.
+  let hash1 = 0;
+  let hash2 = 0;
+  let hash3 = 0;
+  // The last letters, a byte each.
+  let tail = 0;
   let small = 0;
-  let number = 0;
+  let seen = 0;
   let end = start;
-  for (; end < source.length; end += 1) {
-    const unit = source.charCodeAt(end);
+  for (; ; end += 1) {
+    const unit = text[end] as number;
     const letter = characters[unit] as number;
     if (letter < Unit.Zero) break;
-    if (unit >= Unit.A) small += 1;
-    if (letter > Unit.Nine) number = -1;
-    else if (number >= 0) number = Math.min(number * 10 + letter - Unit.Zero, 9999);
-    const silent =
-      letter === Unit.E
-        ? last === Unit.A || last === Unit.O
-        : letter === Unit.R && last === Unit.U && last2 === Unit.O && end - start > 3;
-    if (silent) hash = hash1;
+    small += (Unit.SmallA - 1 - unit) >>> 31;
+    seen |= letter;
+    tail = (tail << 8) | (letter & 0xff);
+    const pair = tail & 0xffff;
+    if (pair === Tail.Ae || pair === Tail.Oe || ((tail & 0xffffff) === Tail.Our && end - start > 3))
+      hash = hash1;
     hash3 = hash2;
     hash2 = hash1;
     hash1 = hash;
     hash = extend(hash, letter);
-    last3 = last2;
-    last2 = last;
-    last = letter;
   }
   const length = end - start;
+  const isNumber = seen < Unit.AboveDigits;
   // "ALS" and "PNES" are no plurals, but "TIAs" and "STROKES" are.
   const plural =
-    last === Unit.S &&
-    last2 !== Unit.S &&
-    length > (source.charCodeAt(end - 1) === Unit.CapitalS ? 5 : 3);
-  if (plural) hash = last2 === Unit.E && last3 === Unit.I ? extend(hash3, Unit.Y) : hash1;
-  const stem = number < 0 ? mix(hash, 1) : sizeOf(number);
-  const capitals = number < 0 && length > 1 && small * 2 < length;
+    (tail & 0xff) === Unit.S &&
+    (tail & 0xffff) !== Tail.Ss &&
+    length > (text[end - 1] === Unit.CapitalS ? 5 : 3);
+  if (plural) hash = (tail & 0xffffff) === Tail.Ies ? extend(hash3, Unit.Y) : hash1;
+  const stem = isNumber ? sizeOf(text, start, end) : mix(hash, 1);
+  const capitals = small * 2 < length && !isNumber && length > 1;
   return { stem, plural, capitals, opens: false, sentence: 0, zone, source, start, end };
 }
 
-/** Appends the words of `text` to `words`, starting a new sentence. */
-export function splitWords(text: string, zone: Zone, words: Word[] = []): Word[] {
+/** Appends the words of `source` to `words`, starting a new sentence. */
+export function splitWords(source: string, zone: Zone, words: Word[] = []): Word[] {
+  const text = unitsOf(source);
+  const characters = CHARACTERS;
   const first = words.length;
   let sentence = words.at(-1)?.sentence ?? -1;
   let stopped = false;
   let paused = false;
-  for (let at = 0; at < text.length;) {
-    const character = characterAt(text, at);
+  for (let at = 0, length = source.length; at < length;) {
+    const unit = text[at] as number;
+    const character = characters[unit] as number;
     if (character >= Unit.Zero) {
-      const word = readWord(text, at, zone);
+      const word = readWord(text, at, source, zone);
       // A full stop before a small letter ends an abbreviation, as in "vs. placebo".
-      const starts = words.length === first || (stopped && text.charCodeAt(at) < Unit.A);
+      const starts = words.length === first || (stopped && unit < Unit.SmallA);
       if (starts) sentence += 1;
       word.sentence = sentence;
       word.opens = starts || paused;
       words.push(word);
       stopped = paused = false;
-      at = word.end;
+      at = text[word.end] === Unit.Space ? word.end + 1 : word.end;
       continue;
     }
     at += 1;
-    if (character === 0 || at === text.length) continue;
-    const spaced = text.charCodeAt(at) === Unit.Space;
-    if (character === Mark.Stop && spaced) stopped = true;
-    if (character === Mark.Dash || (character === Mark.Pause && spaced)) paused = true;
-    if (
-      character === Mark.Apostrophe &&
-      characterAt(text, at) === Unit.S &&
-      characterAt(text, at + 1) < Unit.Zero
-    )
-      at += 1;
+    if (character === 0) continue;
+    const next = text[at] as number;
+    if (character === Mark.Stop && next === Unit.Space) stopped = true;
+    if (character === Mark.Dash || (character === Mark.Pause && next === Unit.Space)) paused = true;
+    const possessive = character === Mark.Apostrophe && characters[next] === Unit.S;
+    if (possessive && (characters[text[at + 1] as number] as number) < Unit.Zero) at += 1;
   }
   return words;
 }
