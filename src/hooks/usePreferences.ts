@@ -12,8 +12,6 @@ interface Preferences {
   /** Includes unsent edits. Null until this device knows the reader's choices. */
   selection: Selection | null;
   notifyEnabled: boolean;
-  version: number;
-  unsent: boolean;
   /** Takes only what the reader edited, so that it undoes nothing chosen on another device. */
   save: (changes: PreferenceChanges) => void;
 }
@@ -23,8 +21,6 @@ export function usePreferences(): Preferences {
   return {
     selection: useAppSelector(selectSelection),
     notifyEnabled: useAppSelector((state) => selectPreferenceValues(state).notifyEnabled ?? false),
-    version: useAppSelector((state) => state.preferences.saved?.version ?? 0),
-    unsent: useAppSelector((state) => state.preferences.pending.length > 0),
     save: useCallback((changes) => dispatch(savePreferences(changes)), [dispatch]),
   };
 }

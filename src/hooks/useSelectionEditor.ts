@@ -1,4 +1,5 @@
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { Catalog } from '../types/api/catalog';
 import type { GroupKind, Selection } from '../types/api/selection';
 import { applyGesture, type Draft, type Gesture } from '../utils/filters/applyGesture';
@@ -24,15 +25,10 @@ export function useSelectionEditor(
   const offer = useMemo(() => offerChoices(catalog, opening), [catalog, opening]);
   const [rest, setRest] = useState<Omit<Draft, 'selection'>>({ leavingOut: [], remark: null });
 
-  const latest = useRef({ draft: { ...rest, selection }, offer, onChange });
-  useLayoutEffect(() => {
-    latest.current = { draft: { ...rest, selection }, offer, onChange };
-  });
-  const [perform] = useState(() => (gesture: Gesture): void => {
-    const now = latest.current;
-    now.draft = applyGesture(now.draft, gesture, now.offer);
-    setRest(now.draft);
-    now.onChange(now.draft.selection);
+  const perform = useLatestCallback((gesture: Gesture): void => {
+    const draft = applyGesture({ ...rest, selection }, gesture, offer);
+    setRest(draft);
+    onChange(draft.selection);
   });
 
   return useMemo(() => {

@@ -22,13 +22,14 @@ interface FaceProps {
 
 // Memoised on plain values, so that a tick redraws only the chips that it changes.
 const Face = memo(function Face({ choice, catalog, ticked, count, ...props }: FaceProps) {
-  const { label, spoken } = describeChoice(choice, catalog, useLanguage(), count);
+  const language = useLanguage();
+  const { label, spoken } = describeChoice(choice, catalog, language, count);
   return (
     <TickChip
       label={label}
       aria-label={spoken}
       ticked={ticked}
-      count={props.showCounts ? steadyCount(count, COUNT_DIGITS[choice.kind]) : undefined}
+      count={props.showCounts ? steadyCount(count, COUNT_DIGITS[choice.kind], language) : undefined}
       onPress={() => props.perform({ type: 'toggle', choice })}
     />
   );

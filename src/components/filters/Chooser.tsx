@@ -1,5 +1,6 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useChoiceSearch } from '../../hooks/useChoiceSearch';
 import { useCounts } from '../../hooks/useCounts';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
@@ -11,14 +12,13 @@ import { listChosen } from '../../utils/filters/listChosen';
 import { GUTTER } from '../../utils/theme/metrics';
 import type { Action } from '../ui/Button';
 import { Divider } from '../ui/Divider';
-import { Segmented } from '../ui/Segmented';
 import { BrowseList } from './BrowseList';
-import { ChangedChoices } from './ChangedChoices';
-import { ChooserContext } from './ChooserContext';
+import { ChooserContext, TrailingChooserContext } from './ChooserContext';
 import { ChooserFooter } from './ChooserFooter';
 import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
 import { SelectedList } from './SelectedList';
+import { ViewSwitch, type ChooserView } from './ViewSwitch';
 
 // A browser tells of its keyboard only by shrinking the window, as does a phone on its side.
 const SHORTEST_ROOMY_WINDOW = 500;
@@ -42,55 +42,57 @@ export function Chooser(props: Props): ReactElement {
   const t = useStrings('filters');
   const editor = useSelectionEditor(catalog, value, props.onChange);
   const { counts, stale } = useCounts(showCounts ? value : null);
-  const { query, setQuery, hits } = useChoiceSearch(editor.offer, groups);
-  const [view, setView] = useState<'browse' | 'selected'>('browse');
+  const { query, setQuery, sought, hits } = useChoiceSearch(editor.offer, groups);
+  const [view, setView] = useState<ChooserView>('browse');
   const { height } = useWindowDimensions();
   const cramped = useKeyboardShown() || height < SHORTEST_ROOMY_WINDOW;
 
-  const state = useMemo(() => ({ ...editor, counts, showCounts }), [editor, counts, showCounts]);
-  const chosen = useMemo(
-    () => groups.flatMap((kind) => listChosen(value, catalog, kind)),
-    [groups, value, catalog],
+  const state = useMemo(() => {
+    const chosen = groups.flatMap((kind) => listChosen(editor.selection, catalog, kind));
+    return { ...editor, counts, stale, showCounts, chosen };
+  }, [editor, counts, stale, showCounts, groups, catalog]);
+  const trailing = useDeferredValue(state);
+  const show = useCallback(
+    (next: ChooserView) => {
+      setQuery('');
+      setView(next);
+    },
+    [setQuery],
   );
-  const show = (next: typeof view): void => {
-    setQuery('');
-    setView(next);
-  };
-  const selected = chosen.length > 0 ? `${t('selected')} ${chosen.length}` : t('selected');
+  const review = useCallback(() => show('selected'), [show]);
+  const onPress = useLatestCallback(props.action.onPress);
 
   return (
     <ChooserContext value={state}>
-      <View style={styles.pinned}>
-        <SearchField
-          label={t('search')}
-          placeholder={t('searchHint')}
-          value={query}
-          onChange={setQuery}
-        />
-        {!(cramped && hits) && (
-          <Segmented
-            label={t('view')}
-            options={[
-              { value: 'browse', label: t('browse') },
-              { value: 'selected', label: selected },
-            ]}
-            value={hits ? 'browse' : view}
-            onChange={show}
+      <TrailingChooserContext value={trailing}>
+        <View style={styles.pinned}>
+          <SearchField
+            label={t('search')}
+            placeholder={t('searchHint')}
+            value={query}
+            onChange={setQuery}
           />
-        )}
-      </View>
-      <Divider />
-      <View style={styles.fill}>
-        {/* It stays mounted, so the reader comes back to the same open sections at once. */}
-        <View style={hits || view === 'selected' ? styles.away : styles.fill}>
-          <BrowseList offer={editor.offer} groups={groups} />
+          {!(cramped && hits) && <ViewSwitch view={hits ? 'browse' : view} onChange={show} />}
         </View>
-        {hits && <SearchResults offer={editor.offer} groups={groups} query={query} hits={hits} />}
-        {!hits && view === 'selected' && <SelectedList groups={groups} chosen={chosen} />}
-      </View>
-      <ChooserFooter catalog={catalog} stale={stale} cramped={cramped} action={props.action}>
-        {view === 'browse' && <ChangedChoices chosen={chosen} onReview={() => show('selected')} />}
-      </ChooserFooter>
+        <Divider />
+        <View style={styles.fill}>
+          {/* It stays mounted, so the reader comes back to the same open sections at once. */}
+          <View style={hits || view === 'selected' ? styles.away : styles.fill}>
+            <BrowseList offer={editor.offer} groups={groups} />
+          </View>
+          {hits && (
+            <SearchResults offer={editor.offer} groups={groups} query={sought} hits={hits} />
+          )}
+          {!hits && view === 'selected' && <SelectedList groups={groups} />}
+        </View>
+        <ChooserFooter
+          catalog={catalog}
+          cramped={cramped}
+          label={props.action.label}
+          onPress={onPress}
+          onReview={view === 'browse' ? review : undefined}
+        />
+      </TrailingChooserContext>
     </ChooserContext>
   );
 }

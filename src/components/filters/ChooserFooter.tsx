@@ -1,8 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Filters } from '../../types/api/catalog';
 import { Button, type Action } from '../ui/Button';
 import { Footer } from '../ui/Footer';
+import { ChangedChoices } from './ChangedChoices';
 import { useChooser } from './ChooserContext';
 import { ChooserRemarks } from './ChooserRemarks';
 import { EffectLine } from './EffectLine';
@@ -11,19 +12,18 @@ import { LatestTitles } from './LatestTitles';
 // The most of the window that remarks, or the latest titles, take from the list.
 const SHARE_OF_WINDOW = { remarks: 0.2, titles: 0.34 };
 
-interface Props {
+interface Props extends Action {
   catalog: Filters;
-  stale: boolean;
   /** Keeps to one line, for when the keyboard has taken the room. */
   cramped: boolean;
-  action: Action;
-  /** Notices, shown among the footer's own. */
-  children: ReactNode;
+  /** Leads to the choices that a curator has changed; absent while those are in view. */
+  onReview?: () => void;
 }
 
 /** Whatever comes and goes here grows upward and scrolls, so the button and the chips stay put. */
-export function ChooserFooter({ catalog, stale, cramped, action, children }: Props): ReactElement {
-  const { counts, showCounts } = useChooser();
+export const ChooserFooter = memo(function ChooserFooter(props: Props): ReactElement {
+  const { catalog, cramped, onReview, ...action } = props;
+  const { counts, stale, showCounts } = useChooser('trailing');
   const [open, setOpen] = useState(false);
   const { height } = useWindowDimensions();
 
@@ -49,7 +49,7 @@ export function ChooserFooter({ catalog, stale, cramped, action, children }: Pro
         style={[styles.above, { maxHeight }]}
       >
         <ChooserRemarks catalog={catalog} />
-        {children}
+        {onReview && <ChangedChoices onReview={onReview} />}
         {latest.length > 0 && <LatestTitles latest={latest} />}
       </ScrollView>
       <Footer>
@@ -65,7 +65,7 @@ export function ChooserFooter({ catalog, stale, cramped, action, children }: Pro
       </Footer>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   above: { flexGrow: 0 },

@@ -12,7 +12,7 @@ export function ChooserRemarks({ catalog }: { catalog: Filters }): ReactElement 
   const t = useStrings('filters');
   const common = useStrings('common');
 
-  const { remark, counts, selection, perform } = useChooser();
+  const { remark, counts, selection, perform } = useChooser('trailing');
   const widening = counts && suggestWidening(counts, selection, catalog);
   const said = remark?.type === 'backToAll' ? t(`backToAll.${remark.kind}`) : t('replaced');
   useAnnouncement(remark ? said : undefined);

@@ -10,7 +10,7 @@ export function GroupHeading({ kind }: { kind: GroupKind }): ReactElement {
   const language = useLanguage();
   return (
     <Text variant="overline" color="muted" heading={2} style={rowLayout.heading}>
-      {groupLabel(useChooser().offer.catalog, kind, language)}
+      {groupLabel(useChooser('trailing').offer.catalog, kind, language)}
     </Text>
   );
 }

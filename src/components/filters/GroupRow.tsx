@@ -21,7 +21,7 @@ interface Props {
 export function GroupRow({ kind, open, onFold }: Props): ReactElement {
   const t = useStrings('filters');
   const language = useLanguage();
-  const { offer, selection } = useChooser();
+  const { offer, selection } = useChooser('trailing');
   const value = useMemo(
     () => describeGroup(selection, offer.catalog, kind, language),
     [selection, offer, kind, language],

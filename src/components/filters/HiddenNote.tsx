@@ -14,7 +14,7 @@ const WIDEST_COUNT = 8_888;
 /** Warns that narrowing a group hides the articles without a value in it, and then how many. */
 export function HiddenNote({ kind }: { kind: FilterOption['groupId'] }): ReactElement {
   const t = useStrings('filters');
-  const { selection, counts } = useChooser();
+  const { selection, counts } = useChooser('trailing');
   const narrowed = selection[SELECTION_FIELDS[kind]].length > 0;
   const count = narrowed ? (counts?.hiddenUntagged[kind] ?? 0) : 0;
   const color = narrowed ? 'notice' : 'muted';

@@ -35,7 +35,8 @@ interface FaceProps extends Props {
 
 const Face = memo(function Face({ choice, open, state, ticked, count, ...props }: FaceProps) {
   const t = useStrings('filters');
-  const { label, spoken } = describeChoice(choice, props.catalog, useLanguage(), count);
+  const language = useLanguage();
+  const { label, spoken } = describeChoice(choice, props.catalog, language, count);
   const size = choice.children.length > 0 ? leavesOf(choice).length : 0;
   const holds = t(choice.kind === 'journal' ? 'journals' : 'subspecialties', { count: size });
   const detail = ticked > 0 ? t('someOf', { ticked, count: size }) : holds;
@@ -61,7 +62,7 @@ const Face = memo(function Face({ choice, open, state, ticked, count, ...props }
         )}
         {props.showCounts && (
           <Text variant="meta" color="muted" style={styles.count}>
-            {steadyCount(count, 4)}
+            {steadyCount(count, 5, language)}
           </Text>
         )}
       </View>

@@ -6,7 +6,6 @@ import type { GroupKind } from '../../types/api/selection';
 import { isFlatGroup } from '../../utils/filters/buildChooserRows';
 import { describeChosen } from '../../utils/filters/describeSelection';
 import { widen } from '../../utils/filters/editSelection';
-import type { Chosen } from '../../utils/filters/listChosen';
 import { GUTTER } from '../../utils/theme/metrics';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
@@ -17,16 +16,11 @@ import { HiddenNote } from './HiddenNote';
 import { rowLayout } from './rowLayout';
 import { TextAction } from './TextAction';
 
-interface Props {
-  groups: readonly GroupKind[];
-  chosen: Chosen[];
-}
-
 /** The reader's choices by group, each removed with a tap. */
-export function SelectedList({ groups, chosen }: Props): ReactElement {
+export function SelectedList({ groups }: { groups: readonly GroupKind[] }): ReactElement {
   const t = useStrings('filters');
   const language = useLanguage();
-  const { offer, selection, perform } = useChooser();
+  const { offer, selection, chosen, perform } = useChooser();
   const clear = (): void =>
     perform({ type: 'fill', selection: groups.reduce(widen, selection), undoable: true });
 

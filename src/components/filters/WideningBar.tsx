@@ -13,7 +13,7 @@ import { useChooser } from './ChooserContext';
 export function WideningBar({ widening }: { widening: Widening | 'several' }): ReactElement {
   const styles = useStyles();
   const t = useStrings('filters');
-  const { perform } = useChooser();
+  const { perform } = useChooser('trailing');
   const several = widening === 'several';
   const label = several ? t('clearAll') : t(`allowAll.${widening.group}`, { count: widening.gain });
   const widen = (): void =>

@@ -13,7 +13,7 @@ export type Gesture =
   | { type: 'undo' };
 
 /** Said after a gesture that did more than the reader may have seen. */
-export type Remark = { before: Selection } & (
+type Remark = { before: Selection } & (
   { type: 'backToAll'; kind: GroupKind } | { type: 'replaced' }
 );
 

@@ -1,6 +1,8 @@
 import type { Filters } from '../../types/api/catalog';
+import type { Language } from '../../types/api/common';
 import type { Counts, Widening } from '../../types/api/feed';
 import type { Selection } from '../../types/api/selection';
+import { formats } from '../i18n/formats';
 import type { Translate } from '../i18n/translator';
 import { SELECTION_FIELDS } from '../matching/selection';
 
@@ -53,12 +55,19 @@ export function suggestWidening(
   return total === 0 && narrowed.length > 1 ? 'several' : null;
 }
 
-// Each is as wide as a digit.
-const [FIGURE_SPACE, FIGURE_DASH] = ['\u2007', '\u2012'];
+// The first two are as wide as a digit, and the last as a thousands mark.
+const [FIGURE_SPACE, FIGURE_DASH, PUNCTUATION_SPACE] = ['\u2007', '\u2012', '\u2008'];
 
 /** Always `digits` wide, so that a chip keeps its size whatever number arrives. */
-export function steadyCount(count: number | undefined, digits: number): string {
-  const exact = count?.toString() ?? FIGURE_DASH;
-  const fitting = exact.length > digits ? `${exact.slice(0, -3)}k` : exact;
-  return fitting.padStart(digits, FIGURE_SPACE);
+export function steadyCount(count: number | undefined, digits: number, language: Language): string {
+  const tooLong = count !== undefined && count >= 10 ** digits;
+  const written =
+    count === undefined
+      ? FIGURE_DASH
+      : tooLong
+        ? `${Math.round(count / 1000)}k`
+        : formats(language).number(count);
+  const figures = written.replace(/[.,]/g, '');
+  const roomForMark = digits > 3 && figures === written ? PUNCTUATION_SPACE : '';
+  return roomForMark + FIGURE_SPACE.repeat(Math.max(0, digits - figures.length)) + written;
 }

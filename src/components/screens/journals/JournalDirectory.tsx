@@ -32,7 +32,7 @@ export function JournalDirectory({ catalog }: { catalog: Filters }): ReactElemen
     const offer = (kept: object) => offerChoices(catalog, toSelection(kept));
     return [offer({}), offer({ journalIds })];
   }, [catalog]);
-  const { query, setQuery, hits } = useChoiceSearch(everything, JOURNALS_ONLY);
+  const { query, setQuery, sought, hits } = useChoiceSearch(everything, JOURNALS_ONLY);
   const followed = acceptedIds(selection?.journalIds ?? [], catalog, 'journal');
   const { roots } = hits ? everything : active;
   const rows = buildDirectoryRows(roots.journal, catalog.journals, unfolded, hits);
@@ -69,7 +69,7 @@ export function JournalDirectory({ catalog }: { catalog: Filters }): ReactElemen
         />
       </View>
       {hits ? (
-        <FoundRows query={query} rows={rows} renderRow={renderRow} advice={t('notListed')} />
+        <FoundRows query={sought} rows={rows} renderRow={renderRow} advice={t('notListed')} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={rowLayout.list}>
           <Text variant="secondary" color="muted" style={styles.intro}>
