@@ -1,187 +1,255 @@
-# In order of precedence: the first design whose publication type, title wording or heading fits is taken.
-#   types     publication types that give the design: NLM's, and Europe PMC's own in lower case
-#   yieldsTo  designs whose explicit wording outranks those types
-#   title     wording that decides when it stands in the title
-#   hints     title wording that decides only when there is an abstract to check it against
-#   abstract  wording with which an abstract describes its own study
-#   firm      abstract wording that leaves no room for an observational study
-#   headings  MeSH headings that give the design when no type does
-#   weakHeadings  the same, but only when the text gives no design either
+# In order of precedence: the first design whose type, title wording or heading fits is taken.
+# docs/classification.md explains the keys. Types in lower case are Europe PMC's own.
 editorial:
   types: Editorial; Comment; News; Interview; editorial; article-commentary; reply; news
   title: >
-    ^ reply; ^ in reply|response; ^ author|reader reply|response; ^ response to ... letter|comment|commentary|al|correspondence;
-    ^ response|letter by ... regarding; letter to the? editor; ^ letter; ^ re .; ^ comment|commentary .; ^ comment|commentary on|to|regarding;
-    ^ a|invited|editorial comment|commentary; ^ editorial; ^ editor note; ^ correspondence; ^ viewpoint .; author reply .;
-    ^ matters arising; ^ concerns regarding;
-    ^ response to .; ^ response to ... et al
+    ^ reply; ^ in reply|response; ^ author|reader reply|response;
+    ^ response to ... letter|comment|commentary|al|correspondence;
+    ^ response|letter by ... regarding; letter to the? editor; ^ letter; ^ re .;
+    ^ comment|commentary .; ^ comment|commentary on|to|regarding;
+    ^ a|invited|editorial comment|commentary; ^ editorial; ^ editor note; ^ correspondence;
+    ^ viewpoint .; author reply .; ^ matters arising; ^ concerns regarding; ^ response to .;
+    ^ response to ... et al; commentary on
+
 protocol:
   firm: >
-    $people will be ... randomized|randomly; primary outcome|endpoint will be; ethics and dissemination
+    $people will be ... randomized|randomly; primary outcome|endpoint will be;
+    ethics and dissemination
   types: Clinical Trial Protocol
   title: >
-    study|trial|research|review protocol; protocol for|of a|an|the? ... $study|review|RCT|analysis|cohort|evaluation; ^ protocol .; ^ a protocol .;
-    ^ protocol for|of a|an; ^ a protocol for|of a|an; rationale and study|trial? design|protocol|methods|methodology; design and rationale|methods|methodology|protocol;
-    rationale design; statistical analysis plan; ^ study|trial design .; protocol paper|update; protocol and rationale|design; design of a|the ... trial .;
-    protocol for|of ... $study!; study|trial # protocol; ^ study? rationale ... design; ^ design and? of the ... study! .; ^ $study ... protocol .;
-    protocol for|of ... systematic|scoping review;
-    randomized protocol .;
+    study|trial|research|review protocol;
+    protocol for|of a|an|the? ... $study|review|RCT|analysis|cohort|evaluation; ^ protocol .;
+    ^ a protocol .; ^ protocol for|of a|an; ^ a protocol for|of a|an;
+    rationale and study|trial? design|protocol|methods|methodology;
+    design and rationale|methods|methodology|protocol; rationale design; statistical analysis plan;
+    ^ study|trial design .; protocol paper|update; protocol and rationale|design;
+    design of a|the ... trial .; protocol for|of ... $study!; study|trial # protocol;
+    ^ study? rationale ... design; ^ design and? of the ... study! .; ^ $study ... protocol .;
+    protocol for|of ... systematic|scoping review; randomized protocol .;
     design and baseline characteristics
   abstract: >
-    $people will be ... randomized|randomly|recruited|enrolled|allocated|assigned|included|followed; we will recruit|enrol|enroll|conduct|randomize|include|search;
-    primary outcome|endpoint|end measure|point? will be; ethics and dissemination; this|the study|trial? protocol describe|outline|present|detail;
-    $report the protocol|rationale; this $study|review will
+    $people will be ... randomized|randomly|recruited|enrolled|allocated|assigned|included|followed;
+    we will recruit|enrol|enroll|conduct|randomize|include|search;
+    primary outcome|endpoint|end measure|point? will be; ethics and dissemination;
+    this|the study|trial? protocol describe|outline|present|detail; $report the protocol|rationale;
+    this $study|review will
   unless: per protocol
+
 guideline:
-  types: Practice Guideline; Guideline; Consensus Development Conference; Consensus Development Conference, NIH; Consensus Statement
+  firm: >
+    this|these clinical? practice? guideline;
+    aim|aimed|objective|purpose ... develop|provide|update ... guideline;
+    we developed ... guideline|recommendation
+  types: >
+    Practice Guideline; Guideline; Consensus Development Conference;
+    Consensus Development Conference, NIH; Consensus Statement
   title: >
-    consensus|position|scientific|policy statement; position paper; consensus paper|document|recommendation|guideline|guidance|criteria|definition|report|conference;
-    expert|international|national|European consensus; practice advisory|parameter; guideline update|summary; ^ guideline for|on|from|of;
+    consensus|position|scientific|policy statement; position paper;
+    consensus paper|document|recommendation|guideline|guidance|criteria|definition|report|conference;
+    expert|international|national|European consensus; practice advisory|parameter;
+    guideline update|summary; ^ guideline for|on|from|of;
     clinical|practice|practical|management|treatment|national|international|revised|updated|based guideline for|on|from|by|of|management;
-    clinical|practice|treatment|national|international|based|consensus guideline .; clinical practice update;
-    $society ... guideline|guidance for|on; $society ... guideline .; $society ... recommendation for|on; ^ # ... guideline for|on;
-    ^ recommendation for|from|of|on; expert|practical|practice|updated|based recommendation; recommendation statement; recommendation from|of|by ... $society;
-    appropriate use recommendation|criteria; consensus on; ^ $society ... recommendation .;
-    $society ... guideline #;
-    ^ revised|updated diagnostic? criteria for; # revision of the ... criteria
+    clinical|practice|treatment|national|international|based|consensus guideline .;
+    clinical practice update; $society ... guideline|guidance for|on; $society ... guideline .;
+    $society ... recommendation for|on; ^ # ... guideline for|on; ^ recommendation for|from|of|on;
+    expert|practical|practice|updated|based recommendation; recommendation statement;
+    recommendation from|of|by ... $society; appropriate use recommendation|criteria; consensus on;
+    ^ $society ... recommendation .; $society ... guideline #;
+    ^ revised|updated diagnostic? criteria for; # revision of the ... criteria;
+    recommendation for|on the? diagnosis|management|treatment|prevention|use
   abstract: >
-    this|these clinical? practice? guideline|statement; Delphi; consensus was reached|achieved; writing group|committee; task force;
-    expert|consensus|multidisciplinary panel; panel of ... expert; recommendation were developed|formulated|graded|made; good practice statement|point
+    this|these clinical? practice? guideline|statement; Delphi; consensus was reached|achieved;
+    writing group|committee; task force; expert|consensus|multidisciplinary panel;
+    panel of ... expert; recommendation were developed|formulated|graded|made;
+    good practice statement|point
   unless: >
     adherence|compliance|concordance|implementation|impact|validation|appraisal|quality|comparison|awareness|application|evaluation|review|performance|analysis|accuracy|effect|use|according to|with|of ... guideline|recommendation|criteria|definition|statement|consensus;
     applying|implementing|using|following|after|before|no ... guideline|recommendation|criteria|consensus;
     quality|strength|level of evidence|recommendation in ... guideline
+
 meta-analysis:
   firm: >
-    we $did ... meta $analysis; meta $analysis was|were $did; random|fixed effect meta $analysis; we pooled ... study|trial|result|data; RR|MD|SMD ... CI ... study|trial|participant
+    we $did ... meta $analysis; meta $analysis was|were $did; random|fixed effect meta $analysis;
+    we pooled ... study|trial|result|data; RR|MD|SMD ... CI ... study|trial|participant
   types: Meta-Analysis; Network Meta-Analysis
   title: meta $analysis|analytic|regression; metaanalysis; metanalysis
   abstract: >
-    this|we|our ... meta $analysis; meta $analysis was|were; random|fixed effect meta|model; pooled prevalence|estimate|effect|odds|risk|sensitivity|proportion|incidence|mean|OR|RR;
-    I2|heterogeneity #; we pooled ... risk|odds|estimate|effect; standardized mean difference; RR|MD|SMD ... trial|study|participant
+    this|we|our ... meta $analysis; meta $analysis was|were; random|fixed effect meta|model;
+    pooled prevalence|estimate|effect|odds|risk|sensitivity|proportion|incidence|mean|OR|RR;
+    I2|heterogeneity #; we pooled ... risk|odds|estimate|effect; standardized mean difference;
+    RR|MD|SMD ... trial|study|participant
   unless: >
-    genome wide association? study? meta analysis; GWAS meta analysis; meta analysis of genome wide; without meta analysis;
-    genome wide ... meta analysis; meta analysis was not; would have ... meta analysis; preclude|precluded|unable|prevented ... meta analysis;
-    trial! and|with a|an? updated? meta analysis; trial! and|with a|an? updated? systematic review and meta analysis
+    genome wide association? study? meta analysis; GWAS meta analysis; meta analysis of genome wide;
+    without meta analysis; genome wide ... meta analysis; meta analysis was not;
+    would have ... meta analysis; preclude|precluded|unable|prevented ... meta analysis;
+    trial! and|with a|an? updated? meta analysis;
+    trial! and|with a|an? updated? systematic review and meta analysis
+
 systematic-review:
-  unless: >
-    trial! and|with a|an? updated? systematic review
+  unless: trial! and|with a|an? updated? systematic review
   firm: >
-    PRISMA; PROSPERO; systematically searched; we $did a systematic|scoping review; this systematic|scoping review; selection criteria .
+    PRISMA; PROSPERO; systematically searched; we $did a systematic|scoping review;
+    this systematic|scoping review; selection criteria .
   types: Systematic Review; Scoping Review; systematic-review
-  yieldsTo: protocol; meta-analysis
+  yieldsTo: protocol; guideline; meta-analysis
   title: >
     systematic ... review; scoping|umbrella|Cochrane literature? review; systematic overview;
     systemic review
   abstract: >
-    this|we|our ... systematic|scoping literature? review; systematically searched|reviewed; systematic literature? search; PRISMA; PROSPERO;
-    searched ... PubMed|MEDLINE|Embase|Cochrane; PubMed|MEDLINE|Embase|Cochrane ... searched; study|article met ... inclusion|eligibility; study|article|trial were included;
-    selection criteria .; search method|strategy .; data sources .; database were|was searched; risk of bias; literature search
+    this|we|our ... systematic|scoping literature? review; systematically searched|reviewed;
+    systematic literature? search; PRISMA; PROSPERO; searched ... PubMed|MEDLINE|Embase|Cochrane;
+    PubMed|MEDLINE|Embase|Cochrane ... searched; study|article met ... inclusion|eligibility;
+    study|article|trial were included; selection criteria .; search method|strategy .;
+    data sources .; database were|was searched; risk of bias; literature search
+
 trial-secondary-analysis:
   unless: >
-    without post hoc; post hoc test|comparison; pooled analysis of ... cohort|observational; genome wide ... analysis;
-    with|and|plus|by a|an|its? open label extension; with|and|plus a|an? extension $study|phase
+    without post hoc; post hoc test|comparison; pooled analysis of ... cohort|observational;
+    genome wide ... analysis; with|and|plus|by a|an|its? open label extension;
+    with|and|plus a|an? extension $study|phase
   title: >
-    post hoc; posthoc; secondary|subgroup|exploratory|prespecified|ancillary|mediation|pooled|integrated data? $analysis; subanalysis; substudy; sub study|analysis;
-    open label extension; extension $study|phase; $analysis of|from the|a|an|$few ... trial|RCT; insight|data|lesson|evidence from ... trial; term follow up of ... trial;
-    ancillary study; economic evaluation ... trial; cost effectiveness|utility ... trial; alongside|within a|an|the ... trial!
+    post hoc; posthoc;
+    secondary|subgroup|exploratory|prespecified|ancillary|mediation|pooled|integrated data? $analysis;
+    subanalysis; substudy; sub study|analysis; open label extension; extension $study|phase;
+    $analysis of|from the|a|an|$few ... trial|RCT; insight|data|lesson|evidence from ... trial;
+    term follow up of ... trial; ancillary study; economic evaluation ... trial;
+    cost effectiveness|utility ... trial; alongside|within a|an|the ... trial!
   firm: >
-    this is|was? a|an? ... post hoc $analysis|study; this is|was? a? posthoc; we $did a|an? post hoc $analysis of|using ... trial;
-    post hoc $analysis of ... trial; ^ a? post hoc $analysis of data; this is|was? a? prespecified? substudy|subanalysis;
+    this is|was? a|an? ... post hoc $analysis|study; this is|was? a? posthoc;
+    we $did a|an? post hoc $analysis of|using ... trial; post hoc $analysis of ... trial;
+    ^ a? post hoc $analysis of data; this is|was? a? prespecified? substudy|subanalysis;
     this is|was? a|an? prespecified|preplanned|planned|exploratory? secondary|subgroup|pooled|ancillary $analysis|study;
     secondary data? $analysis of|using ... trial|RCT|randomized|data; this open label extension;
     this is|was? a|an? prespecified|preplanned? exploratory $analysis of
   abstract: >
-    we ... post hoc $analysis; we ... secondary $analysis; data|sample from ... randomized|phase ... trial; data were pooled|drawn|derived from ... trial;
-    we used|analyzed|pooled ... data from ... trial; as part of a|an ... randomized; in the context of a|an ... randomized;
-    participating|participated|embedded|nested in|within a|an|the ... randomized ... trial; follow up of a|an|the ... randomized
+    we ... post hoc $analysis; we ... secondary $analysis;
+    data|sample from ... randomized|phase ... trial; data were pooled|drawn|derived from ... trial;
+    we used|analyzed|pooled ... data from ... trial; as part of a|an ... randomized;
+    in the context of a|an ... randomized;
+    participating|participated|embedded|nested in|within a|an|the ... randomized ... trial;
+    follow up of a|an|the ... randomized
+
 rct:
   firm: >
-    $people were randomized|randomly; were randomly assigned|allocated|divided|separated; we randomly assigned|allocated; we randomized;
-    underwent randomization; block randomized; divided|assigned|allocated randomly; $few randomized group; were randomized to|into|in|#;
-    this was|is? a|an? ... randomized ... $study!; we $did a|an ... randomized; a|an ... randomized ... $study|design! was $did|used;
-    $study randomized $count
+    $people were randomized|randomly; were randomly assigned|allocated|divided|separated;
+    we randomly assigned|allocated; we randomized; underwent randomization; block randomized;
+    divided|assigned|allocated randomly; $few randomized group; were randomized to|into|in|#;
+    this was|is? a|an? ... randomized ... $study!; we $did a|an ... randomized;
+    a|an ... randomized ... $study|design! was $did|used; $study randomized $count
   types: Randomized Controlled Trial; Equivalence Trial; Pragmatic Clinical Trial
   yieldsTo: protocol; trial-secondary-analysis
-  title: randomized ... $study|comparison|pilot|experiment|investigation!; RCT!; placebo|sham controlled ... trial!; double blind ... trial!
+  title: >
+    randomized ... $study|comparison|pilot|experiment|investigation!; RCT!;
+    placebo|sham controlled ... trial!; double blind ... trial!
   abstract: >
-    $people ... randomized|randomly; were|was randomized; randomly assigned|allocated|divided; underwent randomization; we randomized;
-    this|we ... randomized ... $study!; a randomized ... $study! was; randomized ... double|single|open|placebo|sham|parallel|crossover|assessor; double blind ... randomized|placebo|crossover;
-    1 1 ratio; intention|intent to treat;
-    we ... assigned ... $people; randomization; random allocation|assignment|order; placebo|sham controlled; or matching|matched? placebo; randomized ... trial!; receive ... placebo
+    $people ... randomized|randomly; were|was randomized; randomly assigned|allocated|divided;
+    underwent randomization; we randomized; this|we ... randomized ... $study!;
+    a randomized ... $study! was;
+    randomized ... double|single|open|placebo|sham|parallel|crossover|assessor;
+    double blind ... randomized|placebo|crossover; 1 1 ratio; intention|intent to treat;
+    we ... assigned ... $people; randomization; random allocation|assignment|order;
+    placebo|sham controlled; or matching|matched? placebo; randomized ... trial!;
+    receive ... placebo
   unless: >
-    non|not|quasi|mendelian randomized|randomization; randomly selected|sampled|chosen|split|recruited;
-    $people ... randomly selected|sampled|chosen|split|recruited; emulating|emulation|emulated of? a|an|the? randomized;
-    future|further|larger|previous|prior|recent|published|definitive|no|supporting prospective|large|multicenter|multicentre|controlled? randomized; need|lack|absence for|of ... randomized; warrant|warranting|support|justify a|an ... randomized; randomized ... is|are needed|warranted|required|lacking;
-    $animals ... randomized|randomly; will be ... randomized|randomly;
-    $study ... in ... $animals; call|why ... randomized ... $study; basis|rationale for ... randomized ... $study
+    non|not|quasi|mendelian randomized|randomization;
+    randomly selected|sampled|chosen|split|recruited;
+    $people ... randomly selected|sampled|chosen|split|recruited;
+    emulating|emulation|emulated of? a|an|the? randomized;
+    future|further|larger|previous|prior|recent|published|definitive|no|supporting prospective|large|multicenter|multicentre|controlled? randomized;
+    need|lack|absence for|of ... randomized; warrant|warranting|support|justify a|an ... randomized;
+    randomized ... is|are needed|warranted|required|lacking; $animals ... randomized|randomly;
+    will be ... randomized|randomly; $study ... in ... $animals; call|why ... randomized ... $study;
+    basis|rationale for ... randomized ... $study
+
 non-randomised-trial:
   firm: >
-    this was|is? a|an? ... phase $phases; we $did a|an ... phase $phases; phase $phases ... $study! was $did; 
-    single arm|group ... $study!; open label ... $study!; first in human ... $study!; nonrandomized ... trial!; non randomized ... trial!
+    this was|is? a|an? ... phase $phases; we $did a|an ... phase $phases;
+    phase $phases ... $study! was $did; single arm|group ... $study!; open label ... $study!;
+    first in human ... $study!; nonrandomized ... trial!; non randomized ... trial!
   types: >
-    Controlled Clinical Trial; Clinical Trial; Adaptive Clinical Trial; Clinical Trial, Phase I; Clinical Trial, Phase II;
-    Clinical Trial, Phase III; Clinical Trial, Phase IV
+    Controlled Clinical Trial; Clinical Trial; Adaptive Clinical Trial; Clinical Trial, Phase I;
+    Clinical Trial, Phase II; Clinical Trial, Phase III; Clinical Trial, Phase IV
   yieldsTo: protocol; trial-secondary-analysis; rct
   hints: phase $phases ... $study!; open label ... $study!; feasibility|pilot trial!
   title: >
-    phase 1|I|1a|1b|Ia|Ib ... $study!; first in human ... $study!; single arm ... $study; nonrandomized ... $study; non randomized ... $study; quasi experimental
+    phase 1|I|1a|1b|Ia|Ib ... $study!; first in human ... $study!; single arm ... $study;
+    nonrandomized ... $study; non randomized ... $study; quasi experimental
   abstract: >
-    single arm|group; open label; nonrandomized; non randomized; quasi experimental; dose escalation; first in human; uncontrolled $study|pilot;
-    pilot|feasibility $study!; pre and? post intervention|treatment
+    single arm|group; open label; nonrandomized; non randomized; quasi experimental;
+    dose escalation; first in human; uncontrolled $study|pilot; pilot|feasibility $study!;
+    pre and? post intervention|treatment
+
 case-report:
   firm: >
-    we here|herein? $report a|an|the|one rare|unusual|unique|first? case! of; case presentation .; a # year old $person! presented|was|with|who
+    we here|herein? $report a|an|the|one rare|unusual|unique|first? case! of; case presentation .;
+    a # year old $person! presented|was|with|who
   types: Case Reports; case-report
   title: >
-    case report|series; ^ a|an|first rare|unusual|atypical|unique|fatal|new|novel|challenging|rare? case of|with; $few rare? case of|with; in a|an ... $person! with; report of a|one|$few ... case|patient|family; ^ $few case of; ^ a case study .; illustrative case;
-    year|month old ... $person; teaching video? neuroimage; clinical reasoning .; pearls oy; case illustration|presentation; a case based;
-    in a|an ... $person! .
+    case report|series;
+    ^ a|an|first rare|unusual|atypical|unique|fatal|new|novel|challenging|rare? case of|with;
+    $few rare? case of|with; in a|an ... $person! with;
+    report of a|one|$few ... case|patient|family; ^ $few case of; ^ a case study .;
+    illustrative case; year|month old ... $person; teaching video? neuroimage; clinical reasoning .;
+    pearls oy; case illustration|presentation; in a|an ... $person! .
   abstract: >
-    year|month|day|week old ... $person; we here|herein? $report ... case|patient|woman|man|boy|girl|sibling; case presentation|report|description|summary;
-    this case; in his|her; he|she was|had|presented|developed|underwent; our patient;
-    $count year old; we $report a|an|$few ... with|who; the patient! was|had|presented|developed|underwent; proband!; first reported? case
+    year|month|day|week old ... $person;
+    we here|herein? $report ... case|patient|woman|man|boy|girl|sibling;
+    case presentation|report|description|summary; this case; in his|her;
+    he|she was|had|presented|developed|underwent; our patient; $count year old;
+    we $report a|an|$few ... with|who; the patient! was|had|presented|developed|underwent; proband!;
+    first reported? case
+
 narrative-review:
-  firm: >
-    this narrative|mini|brief? review|seminar; purpose of review; we review the|recent|current
+  firm: this narrative|mini|brief? review|seminar; purpose of review; we review the|recent|current
   types: Review; review-article
   yieldsTo: protocol; guideline; meta-analysis; systematic-review; case-report
   title: >
-    narrative|comprehensive|critical|mini|brief|updated|literature|clinical|focused review; ^ a|an? review|overview .; ^ a|an review|overview of; trials update; ^ an? update on;
+    narrative|comprehensive|critical|mini|brief|updated|literature|clinical|focused review;
+    ^ a|an? review|overview .; ^ a|an review|overview of; trials update; ^ an? update on;
     state of the art review; minireview
   abstract: >
-    this|present|current narrative|mini|brief|short? review|chapter|overview|perspective|seminar; we review|summarize|discuss|outline|highlight; purpose of review; recent findings .;
-    this article|paper review|discuss|summarize|provide|highlight; is|are reviewed|discussed|summarized; recent advance|progress|development
-  unless: >
-    retrospective ... review; chart|record review;
-    this ... retrospective review; we reviewed
+    this|present|current narrative|mini|brief|short? review|chapter|overview|perspective|seminar;
+    we review|summarize|discuss|outline|highlight; purpose of review; recent findings .;
+    this article|paper review|discuss|summarize|provide|highlight;
+    is|are reviewed|discussed|summarized; recent advance|progress|development
+  unless: retrospective ... review; chart|record review; this ... retrospective review; we reviewed
+
 preclinical:
-  firm: >
-    $animals were|underwent|received
+  firm: $animals were|underwent|received
   title: $animals; in vitro
   abstract: >
-    $animals; in vitro|vivo; cell line|culture; cultured; knockout; transgenic; organoid; iPSC; Wistar; Sprague; C57BL;
-    primate; cat; wild type; knockdown; western blot; overexpression
-  headings: Disease Models, Animal; Drug Evaluation, Preclinical; In Vitro Techniques; Cells, Cultured
+    $animals; in vitro|vivo; cell line|culture; cultured; knockout; transgenic; organoid; iPSC;
+    Wistar; Sprague; C57BL; primate; cat; wild type; knockdown; western blot; overexpression
+  headings: >
+    Disease Models, Animal; Drug Evaluation, Preclinical; In Vitro Techniques; Cells, Cultured
+
 diagnostic-accuracy:
   title: diagnostic test? accuracy|performance|value|utility; sensitivity and specificity
   abstract: diagnostic accuracy|performance; sensitivity ... specificity; reference standard
   headings: Sensitivity and Specificity; ROC Curve; Predictive Value of Tests
+
 case-control:
   title: case control|controlled
   abstract: >
-    case control|controlled; case and ... matched control;
-    $people ... $count ... control; matched healthy? control; healthy control
+    case control|controlled; case and ... matched control; $people ... $count ... control;
+    matched healthy? control; healthy control
   headings: Case-Control Studies
+
 cohort:
   title: >
-    cohort $study|analysis; prospective|retrospective|longitudinal|nationwide|based|multicenter|multicentre|observational cohort; longitudinal ... study; registry|register based? $study|analysis;
-    target trial; retrospective ... study|analysis; prospective ... observational; follow up study
+    cohort $study|analysis;
+    prospective|retrospective|longitudinal|nationwide|based|multicenter|multicentre|observational cohort;
+    longitudinal ... study; registry|register based? $study|analysis; target trial;
+    retrospective ... study|analysis; prospective ... observational; follow up study
   abstract: >
-    cohort study; prospective|retrospective|longitudinal|observational|based cohort; retrospective ... study|analysis|review; retrospectively; prospective ... observational|registry;
-    were followed; median|mean follow up; longitudinal study; propensity score; consecutive patient; prospectively enrolled|collected|recruited|followed; target trial
+    cohort study; prospective|retrospective|longitudinal|observational|based cohort;
+    retrospective ... study|analysis|review; retrospectively;
+    prospective ... observational|registry; were followed; median|mean follow up;
+    longitudinal study; propensity score; consecutive patient;
+    prospectively enrolled|collected|recruited|followed; target trial
   headings: Cohort Studies; Longitudinal Studies; Follow-Up Studies
   weakHeadings: Prospective Studies; Retrospective Studies
+
 cross-sectional:
   title: cross sectional; survey
   abstract: cross sectional; online|national|nationwide|based|anonymous survey; survey was

@@ -15,4 +15,6 @@ phase-2:
 phase-1:
   types: Clinical Trial, Phase I
   phrases: phase 1|I|1a|1b|Ia|Ib|one
-  hints: first in human|man; ascending dose; dose escalation; maximum tolerated dose; bioequivalence; pharmacokinetic ... healthy
+  hints: >
+    first in human|man; ascending dose; dose escalation; maximum tolerated dose; bioequivalence;
+    pharmacokinetic ... healthy

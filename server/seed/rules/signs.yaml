@@ -1,8 +1,10 @@
 # Wording that tags nothing by itself. The models weigh every sign; the code reads those marked *.
 
-# * A disease named in the rest of the sentence, or just after "without", is no subject of the article.
+# * A disease named in the rest of the sentence, or just after "without", is not the subject.
 exclusion:
-  phrases: exclusion criteria|criterion; we excluded; excluding; after exclusion of
+  phrases: >
+    exclusion criteria|criterion; we excluded; excluding; after exclusion of;
+    adverse event|effect|reaction ... were|included|including; side effect were|included|including
 excluded:
   phrases: were|was excluded|ineligible
 absence:
@@ -12,9 +14,13 @@ absence:
 # * A phase named in such a sentence belongs to another study.
 otherStudy:
   phrases: >
-    warrant|warranted|warranting; is|are needed|required|planned|underway|justified|necessary; is|are under way; is|are currently? ongoing; future; support ... further|development|evaluation|investigation|progression|initiation;
-    further|larger|subsequent|planned|upcoming|previous|earlier|prior|preceding|recent|definitive ... phase; recommended phase; phase # dose; inform|justify ... phase;
-    support|supporting a|an ... phase; promising|promise|encouraging ... phase; based on ... phase; phase $phases $study showed|suggested|found|demonstrated|indicated|has|have
+    warrant|warranted|warranting; is|are needed|required|planned|underway|justified|necessary;
+    is|are under way; is|are currently? ongoing; future;
+    support ... further|development|evaluation|investigation|progression|initiation;
+    further|larger|subsequent|planned|upcoming|previous|earlier|prior|preceding|recent|definitive ... phase;
+    recommended phase; phase # dose; inform|justify ... phase; support|supporting a|an ... phase;
+    promising|promise|encouraging ... phase; based on ... phase;
+    phase $phases $study showed|suggested|found|demonstrated|indicated|has|have
   unless: this ... phase
 
 # * General words of the nervous system, which also vouch for an abbreviation such as MS.
@@ -22,24 +28,42 @@ nervousSystem:
   phrases: >
     neurological|neurologic|neurology|neurologist|neurosurgery|neurosurgical|neurodegenerative|neurodegeneration|neuropathology|neuroimaging;
     brain|cerebral|cerebellar|cerebellum|intracranial|brainstem|hippocampal|hippocampus|thalamic|striatal|neuron|neuronal|axonal|microglia|astrocyte;
-    nervous system; spinal cord; cerebrospinal; white|grey|gray matter; encephalopathy|leukoencephalopathy|hydrocephalus|craniotomy;
-    neuroscience|neuroimage|EMG|neuroinflammation|neuroprotection|neuroprotective|neurotoxicity|neurofilament|neurophysiology|electroencephalography|EEG|transcranial; cranial nerve
-  unless: brain natriuretic|drain
+    nervous system; spinal cord; cerebrospinal; white|grey|gray matter;
+    encephalopathy|leukoencephalopathy|hydrocephalus|craniotomy;
+    neuroscience|neuroimage|EMG|neuroinflammation|neuroprotection|neuroprotective|neurotoxicity|neurofilament|neurophysiology|electroencephalography|EEG|transcranial;
+    cranial nerve
+  unless: >
+    brain natriuretic|drain;
+    intracranial hemorrhage|bleeding
 
+# * People were studied, so "randomised" may be more than an animal experiment.
 people:
   phrases: $count ... $people; healthy control|volunteer|subject|participant; informed consent
+
 registration:
   phrases: ClinicalTrials gov; trial registration|registry|register; ISRCTN; EudraCT; ChiCTR; ANZCTR
 trialConduct:
-  phrases: placebo; sham; double|single|assessor blind|blinded|masked; primary end? outcome|endpoint|point; usual|standard care; control|intervention group|arm; crossover; cross over
+  phrases: >
+    placebo; sham; double|single|assessor blind|blinded|masked; primary end? outcome|endpoint|point;
+    usual|standard care; control|intervention group|arm; crossover; cross over
+
+# * "Post hoc" and the like then point to a trial.
 trial:
-  phrases: trial; RCT; randomized; placebo; open label; phase 1|2|3|4|I|II|III|IV|1b|2a|2b|3b|Ib|IIa|IIb|IIIb
+  phrases: >
+    trial; RCT; randomized; placebo; open label;
+    phase 1|2|3|4|I|II|III|IV|1b|2a|2b|3b|Ib|IIa|IIb|IIIb
   unless: target trial; single trial; trial by trial
+
 manyTrials:
-  phrases: $count ... trials|RCTs were|with|involving|including|comprising; $count study|article were|with|involving|including|comprising|met
+  phrases: >
+    $count ... trials|RCTs were|with|involving|including|comprising;
+    $count study|article were|with|involving|including|comprising|met
 future:
   phrases: will
 statistics:
-  phrases: CI; confidence interval; odds|hazard|risk ratio; p #; regression; significantly
+  phrases: >
+    CI; confidence interval; odds|hazard|risk ratio; p #; regression; significantly
 genomics:
-  phrases: mendelian randomization; genome wide; GWAS; bioinformatic; bibliometric; in silico; molecular docking|dynamics
+  phrases: >
+    mendelian randomization; genome wide; GWAS; bioinformatic; bibliometric; in silico;
+    molecular docking|dynamics

@@ -92,6 +92,12 @@ describe('from title and abstract', () => {
     ['rct', 'Tirofiban in stroke: a randomised trial and meta-analysis', TRIAL],
     ['editorial', 'Response to: "Surgery for epilepsy: a meta-analysis"', ''],
     [null, 'Ocrelizumab in older adults: a phase 3b study', ''],
+    [
+      'guideline',
+      'From evidence to action: Italian recommendations for the treatment of neglect',
+      POOLED,
+    ],
+    ['editorial', 'A commentary on the 2024 ESC guidelines for atrial fibrillation', ''],
     [null, 'Stroke in the young', ''],
     [null, 'Coffee and migraine: a Mendelian randomization study', ''],
     [null, 'Adherence to national guidelines for stroke', ''],

@@ -33,6 +33,7 @@ describe('a title alone', () => {
     ['Functional cognitive disorder in the clinic', ['functional']],
     ['Outcome of Tay-Sachs disease', ['neurometabolic']],
     ['Radiosurgery for vestibular schwannoma', ['meningioma-skull-base']],
+    ['Stroke after coronary surgery', ['stroke']],
     ['Stroke care in rural hospitals', ['stroke']],
   ])('%s', (title, topicIds) => {
     expect(classify(title)).toMatchObject({ neurological: true });
@@ -75,6 +76,16 @@ describe('words that only look neurological', () => {
     ['Ciliary dyskinesia and bronchiectasis', ''],
     ['Cognitive behavioural therapy for obesity', ''],
     ['Thrombectomy for intermediate-risk pulmonary embolism', ''],
+    ['Statins after myocardial infarction', ''],
+    ['Tamoxifen in breast cancer', ''],
+    [
+      'Stenting or tissue plasminogen activator in acute myocardial infarction',
+      'We assigned 140 patients to a stent or thrombolysis with alteplase. The end point was death, reinfarction, or stroke. Stroke was rare, and intracranial hemorrhage occurred only after alteplase.',
+    ],
+    [
+      'A vaccine against respiratory syncytial virus',
+      'We randomly assigned 3000 adults to the vaccine or placebo. Efficacy against infection was 80%. The most common adverse events were fatigue, headache and myalgia.',
+    ],
     ['Growth of children with asthma', ''],
   ])('%s', (title, abstract) => {
     expect(classify(title, abstract)).toMatchObject({ neurological: false, topicIds: [] });

@@ -6,7 +6,7 @@ import { inTitle, ownMentions, phraseTag, prominent, type Hit, type Reading } fr
 import type { Rules } from './rules/compileRules';
 import { subspecialties } from './subspecialties';
 
-const LIKELY = 0.42;
+const LIKELY = 0.39;
 /** Enough for a topic that NLM lists among the minor headings. */
 const PLAUSIBLE = 0.15;
 /** In how many sentences the words of a curator's topic, or words like "children", must come. */
@@ -63,9 +63,6 @@ function weighMentions(
 
 /** "Children" or "rehabilitation" makes a topic only in a study of people that has another. */
 function qualifyingTopics(reading: Reading, topics: string[], rules: Rules): Tag[] {
-  const namesAnimals = (cue: Hit): boolean =>
-    cue.rule.kind === 'title' && cue.rule.id === 'preclinical' && inTitle(reading, cue);
-  if (reading.cues.some(namesAnimals)) return [];
   const tags: Tag[] = [];
   for (const [id, hits] of reading.mentions) {
     if (topics.every((topic) => rules.topics[id]?.notWith.includes(topic))) continue;
@@ -84,6 +81,7 @@ function qualifyingTopics(reading: Reading, topics: string[], rules: Rules): Tag
 export function chooseTopics(
   reading: Reading,
   mesh: MeshHeading[],
+  design: Tag | null,
   rules: Rules,
   model: LinearModel,
 ): Tag[] {
@@ -94,7 +92,8 @@ export function chooseTopics(
     if (tag) topics.set(id, tag);
   }
   if (topics.size === 0) return [];
-  for (const tag of qualifyingTopics(reading, [...topics.keys()], rules)) {
+  const ofPeople = design?.id !== 'preclinical';
+  for (const tag of ofPeople ? qualifyingTopics(reading, [...topics.keys()], rules) : []) {
     if (!topics.has(tag.id)) topics.set(tag.id, tag);
   }
   const tags = [...topics.values(), ...indexed.subspecialties];

@@ -20,8 +20,8 @@ export function createClassifier(catalog: Catalog, models: Models = seedModels()
   return (input) => {
     const journal = hintsOf(input.journal);
     const reading = readRecord(input, index, journal.neurology);
-    const topics = chooseTopics(reading, input.mesh, rules, models.topic);
     const design = chooseDesign(input, reading, models, rules);
+    const topics = chooseTopics(reading, input.mesh, design, rules, models.topic);
     const phase = choosePhase(input, reading, design, rules);
     const relevance = judgeRelevance(reading, topics, design, models.relevance);
 

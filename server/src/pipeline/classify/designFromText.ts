@@ -6,12 +6,13 @@ import { isSign, type Reading } from './reading';
 import type { Rules } from './rules/compileRules';
 
 export const TRIALS = ['rct', 'non-randomised-trial', SECONDARY];
-/** Designs that the model is not asked to tell apart when it weighs a title. */
-const FAMILIES = [
-  TRIALS,
-  ['guideline', 'narrative-review'],
-  ['meta-analysis', 'systematic-review'],
-];
+const SYNTHESES = ['meta-analysis', 'systematic-review'];
+/** The model's designs that bear out a title's wording; a guideline often reports its review. */
+const BORNE_OUT_BY: Record<string, string[]> = {
+  guideline: ['guideline', 'narrative-review', ...SYNTHESES],
+  ...Object.fromEntries([TRIALS, SYNTHESES].flatMap((family) => family.map((id) => [id, family]))),
+  ...Object.fromEntries(OBSERVATIONAL_DESIGNS.map((id) => [id, [OTHER]])),
+};
 /** Designs whose title wording others use too, such as "mice" or "post hoc". */
 const LOOSE_TITLES = ['narrative-review', 'preclinical', SECONDARY, ...OBSERVATIONAL_DESIGNS];
 const CLASSES = [...MODEL_DESIGNS, OTHER];
@@ -53,9 +54,7 @@ function weigh(scores: number[], reading: Reading, worded: Wording): ChanceOf {
 }
 
 function familyChance(id: string, chanceOf: ChanceOf): number {
-  if (OBSERVATIONAL_DESIGNS.includes(id)) return chanceOf(OTHER);
-  const family = FAMILIES.find((ids) => ids.includes(id)) ?? [id];
-  return family.reduce((sum, member) => sum + chanceOf(member), 0);
+  return (BORNE_OUT_BY[id] ?? [id]).reduce((sum, member) => sum + chanceOf(member), 0);
 }
 
 /** The title's wording decides, unless the model all but rules it out. */
@@ -123,5 +122,6 @@ export function designFromText(
   }
   if (chanceOf(id) < LEAST.byAbstract) return null;
   if (id === OTHER) return observation(models.observation(features), worded);
-  return worded(id, 'firm', 'abstract') ?? guessed(id);
+  // Studies about trials read much like the few unrandomised ones that the model has seen.
+  return worded(id, 'firm', 'abstract') ?? (id === 'non-randomised-trial' ? null : guessed(id));
 }

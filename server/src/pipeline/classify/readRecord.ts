@@ -1,5 +1,5 @@
 import type { ClassifierInput } from './classification';
-import { isSign, wordOf, type Hit, type Reading } from './reading';
+import { inTitle, isSign, type Hit, type Reading } from './reading';
 import { resolveAbbreviations } from './resolveAbbreviations';
 import type { Rule } from './rules/compileRules';
 import { addTo } from './text/addTo';
@@ -9,6 +9,8 @@ import type { Word } from './text/splitWords';
 
 /** How many words after "without" or "no history of" are taken as absent. */
 const REACH_OF_ABSENCE = 3;
+
+const NAMING: Rule['kind'][] = ['phrases', 'hints', 'abbreviations'];
 
 /** Drops each hit that begins or ends inside one of its owner's `unless` phrases. */
 function withoutExceptions(hits: Hit[]): Hit[] {
@@ -24,6 +26,19 @@ function withoutExceptions(hits: Hit[]): Hit[] {
     const places = masked.get(rule.owner);
     return !places || !(places.has(from) || places.has(to));
   });
+}
+
+/** The topics' hits, but none of a topic whose `unlessTitle` is in a title that does not name it. */
+function withoutBystanders(words: Word[], hits: Hit[]): Hit[] {
+  const titled = (hit: Hit, kind: Rule['kind']): boolean =>
+    hit.rule.kind === kind && inTitle({ words }, hit);
+  const bystanders = new Set<string>();
+  for (const hit of hits) if (titled(hit, 'unlessTitle')) bystanders.add(hit.rule.owner);
+  for (const hit of hits) if (titled(hit, 'phrases')) bystanders.delete(hit.rule.owner);
+  return hits.filter(
+    ({ rule }) =>
+      rule.group === 'topic' && rule.kind !== 'unlessTitle' && !bystanders.has(rule.owner),
+  );
 }
 
 /** Whether a mention names what the participants did not have. */
@@ -49,7 +64,7 @@ function exclusionTest(words: Word[], cues: Hit[]): (mention: Hit) => boolean {
     )
       places.add(at);
   }
-  return (mention) => places.has(mention.from) && wordOf({ words }, mention).zone !== 'title';
+  return (mention) => places.has(mention.from) && !inTitle({ words }, mention);
 }
 
 export function readRecord(
@@ -61,7 +76,7 @@ export function readRecord(
   const found = findPhrases(index, words);
   const hits = withoutExceptions(found);
   const cues = hits.filter(({ rule }) => rule.group !== 'topic');
-  const topicHits = hits.filter(({ rule }) => rule.group === 'topic');
+  const topicHits = withoutBystanders(words, hits);
   const hasAbstract = input.abstract.some(({ text }) => text !== '');
   const vouched =
     inNeurologyJournal ||
@@ -70,8 +85,7 @@ export function readRecord(
   const isExcluded = exclusionTest(words, cues);
   const falseFriends = new Set<number>();
   for (const { rule, from } of found) {
-    if (rule.group === 'topic' && rule.kind !== 'unless' && rule.kind !== 'within')
-      falseFriends.add(from);
+    if (rule.group === 'topic' && NAMING.includes(rule.kind)) falseFriends.add(from);
   }
   const mentions = new Map<string, Hit[]>();
   for (const hit of resolveAbbreviations(words, topicHits, vouched)) {

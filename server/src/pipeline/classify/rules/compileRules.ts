@@ -15,6 +15,7 @@ const KINDS = [
   'abstract',
   'firm',
   'unless',
+  'unlessTitle',
 ] as const;
 type Kind = (typeof KINDS)[number];
 

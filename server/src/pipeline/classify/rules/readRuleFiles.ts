@@ -22,6 +22,7 @@ const subspecialty = z.strictObject({
 const topics = byId(
   subspecialty.extend({
     unless: list,
+    unlessTitle: list,
     journalFields: list,
     notWith: list,
     subspecialties: byId(subspecialty).default({}),
