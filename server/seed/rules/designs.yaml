@@ -51,19 +51,19 @@ guideline:
     clinical|practice|practical|management|treatment|national|international|revised|updated|based guideline for|on|from|by|of|management;
     clinical|practice|treatment|national|international|based|consensus guideline .;
     clinical practice update; $society ... guideline|guidance for|on; $society ... guideline .;
-    $society ... recommendation for|on; ^ # ... guideline for|on; ^ recommendation for|from|of|on;
-    expert|practical|practice|updated|based recommendation; recommendation statement;
+    $society ... recommendation for|on; ^ # ... guideline for|on; ^ recommendation from;
+    expert|practice|updated|based recommendation; recommendation statement;
     recommendation from|of|by ... $society; appropriate use recommendation|criteria; consensus on;
     ^ $society ... recommendation .; $society ... guideline #;
     ^ revised|updated diagnostic? criteria for; # revision of the ... criteria;
-    recommendation for|on the? diagnosis|management|treatment|prevention|use
+    recommendation for|on ... diagnosis|management|treatment|prevention|use
   abstract: >
     this|these clinical? practice? guideline|statement; Delphi; consensus was reached|achieved;
     writing group|committee; task force; expert|consensus|multidisciplinary panel;
     panel of ... expert; recommendation were developed|formulated|graded|made;
     good practice statement|point
   unless: >
-    adherence|compliance|concordance|implementation|impact|validation|appraisal|quality|comparison|awareness|application|evaluation|review|performance|analysis|accuracy|effect|use|according to|with|of ... guideline|recommendation|criteria|definition|statement|consensus;
+    adherence|compliance|concordance|implementation|impact|validation|appraisal|quality|comparison|awareness|application|evaluation|review|performance|analysis|accuracy|effect|use|version|according to|with|of|on ... guideline|recommendation|criteria|definition|statement|consensus;
     applying|implementing|using|following|after|before|no ... guideline|recommendation|criteria|consensus;
     quality|strength|level of evidence|recommendation in ... guideline
 

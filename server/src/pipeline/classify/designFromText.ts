@@ -22,7 +22,8 @@ const LEAST = {
   byTitle: 0.005,
   byLooseTitle: 0.25,
   byRandomisation: 0.05,
-  byAbstract: 0.3,
+  byWording: 0.2,
+  byModel: 0.35,
   byBareTitle: 0.9,
   observationByWording: 0.1,
   observationByModel: 0.6,
@@ -114,14 +115,15 @@ export function designFromText(
   const stated = fromTitle(reading, worded, chanceOf, rules) ?? randomisedTrial(worded, chanceOf);
   if (stated) return stated;
 
-  const id = CLASSES.reduce((best, next) => (chanceOf(next) > chanceOf(best) ? next : best));
-  if (!reading.hasAbstract) {
-    return id !== OTHER && !TRIALS.includes(id) && chanceOf(id) >= LEAST.byBareTitle
-      ? guessed(id)
-      : null;
-  }
-  if (chanceOf(id) < LEAST.byAbstract) return null;
-  if (id === OTHER) return observation(models.observation(features), worded);
+  const id = MODEL_DESIGNS.reduce((best, next) => (chanceOf(next) > chanceOf(best) ? next : best));
+  const chance = chanceOf(id);
+  if (!reading.hasAbstract)
+    return !TRIALS.includes(id) && chance >= LEAST.byBareTitle ? guessed(id) : null;
+  const isOther = chanceOf(OTHER) > chance;
+  const observed = isOther && observation(models.observation(features), worded);
+  if (observed) return observed;
+  const described = chance >= LEAST.byWording && worded(id, 'firm', 'abstract');
+  if (described) return described;
   // Studies about trials read much like the few unrandomised ones that the model has seen.
-  return worded(id, 'firm', 'abstract') ?? (id === 'non-randomised-trial' ? null : guessed(id));
+  return !isOther && chance >= LEAST.byModel && id !== 'non-randomised-trial' ? guessed(id) : null;
 }
