@@ -2,43 +2,21 @@ import type { Hit } from './reading';
 import { addTo } from './text/addTo';
 import type { Word } from './text/splitWords';
 
-const textOf = ({ source, start, end }: Word): string => source.slice(start, end);
+const initialOf = ({ source, start }: Word): string => source.charAt(start).toUpperCase();
 
-function isDefinedAt({ source, start, end, capitals }: Word): boolean {
-  return (
-    capitals &&
-    start > 0 &&
-    end < source.length &&
-    '(['.includes(source.charAt(start - 1)) &&
-    ')];,'.includes(source.charAt(end))
-  );
+function isInBrackets({ source, start, end }: Word): boolean {
+  return /^[([].+[)\];,]$/.test(source.slice(Math.max(start - 1, 0), end + 1));
 }
 
-/** What each abbreviation in brackets stands for: the topic phrases just before it, if any. */
-function definitions(words: Word[], hits: Hit[]): Map<number, Hit[]> {
-  const endingAt = new Map<number, Hit[]>();
-  for (const hit of hits) {
-    if (hit.rule.kind === 'phrases' || hit.rule.kind === 'hints') addTo(endingAt, hit.to, hit);
-  }
-  const defined = new Map<number, Hit[]>();
-  for (let at = 1; at < words.length; at += 1) {
-    const word = words[at] as Word;
-    if (!isDefinedAt(word) || defined.has(word.stem)) continue;
-    const letters = textOf(word).toLowerCase();
-    // One word may come between, as in "Alzheimer's disease (AD)".
-    const before = [...(endingAt.get(at - 1) ?? []), ...(endingAt.get(at - 2) ?? [])];
-    const spelled = before.filter((hit) =>
-      [hit.from, at - 1].every((place) =>
-        letters.includes(
-          textOf(words[place] as Word)
-            .charAt(0)
-            .toLowerCase(),
-        ),
-      ),
-    );
-    defined.set(word.stem, spelled);
-  }
-  return defined;
+/** The topic phrases that the abbreviation in brackets at this place stands for. */
+function meaningsAt(words: Word[], at: number, endingNear: Map<number, Hit[]>): Hit[] {
+  const { source, start, end } = words[at] as Word;
+  const hasInitial = (place: number): boolean =>
+    source
+      .slice(start, end)
+      .toUpperCase()
+      .includes(initialOf(words[place] as Word));
+  return endingNear.get(at)?.filter((hit) => hasInitial(hit.from) && hasInitial(at - 1)) ?? [];
 }
 
 /**
@@ -46,25 +24,36 @@ function definitions(words: Word[], hits: Hit[]): Map<number, Hit[]> {
  * counts when the topic is named elsewhere, or else only in a title, if `vouched` for.
  */
 export function resolveAbbreviations(words: Word[], hits: Hit[], vouched: boolean): Hit[] {
-  if (hits.length === 0) return hits;
-  const defined = definitions(words, hits);
-  const spelledOut = hits.filter(({ rule }) => rule.kind !== 'abbreviations');
-  const named = new Set(
-    spelledOut.flatMap(({ rule }) => (rule.kind === 'within' ? [] : rule.owner)),
-  );
+  const named = new Set<string>();
+  const endingNear = new Map<number, Hit[]>();
+  let hasAbbreviations = false;
+  for (const hit of hits) {
+    hasAbbreviations ||= hit.rule.kind === 'abbreviations';
+    if (hit.rule.kind !== 'phrases' && hit.rule.kind !== 'hints') continue;
+    named.add(hit.rule.owner);
+    // One word may come between, as in "Alzheimer's disease (AD)".
+    for (const at of [hit.to + 1, hit.to + 2]) if (words[at]?.capitals) addTo(endingNear, at, hit);
+  }
+  if (!hasAbbreviations && endingNear.size === 0) return hits;
+
+  const defined = new Map<number, Hit[]>();
+  const uses: number[] = [];
+  for (let at = 0; at < words.length; at += 1) {
+    const word = words[at] as Word;
+    if (!word.capitals) continue;
+    if (!isInBrackets(word)) uses.push(at);
+    else if (!defined.has(word.stem)) defined.set(word.stem, meaningsAt(words, at, endingNear));
+  }
   const resolved = hits.filter(({ rule, from }) => {
     if (rule.kind !== 'abbreviations') return true;
-    const word = words[from] as Word;
+    const { capitals, stem, zone } = words[from] as Word;
     return (
-      word.capitals &&
-      !defined.has(word.stem) &&
-      (named.has(rule.owner) || (vouched && word.zone === 'title'))
+      capitals && !defined.has(stem) && (named.has(rule.owner) || (vouched && zone === 'title'))
     );
   });
-  if (defined.size === 0) return resolved;
-  words.forEach((word, at) => {
-    if (!word.capitals || isDefinedAt(word)) return;
-    for (const { rule } of defined.get(word.stem) ?? []) resolved.push({ rule, from: at, to: at });
-  });
+  for (const at of uses) {
+    const meanings = defined.get((words[at] as Word).stem);
+    if (meanings) for (const { rule } of meanings) resolved.push({ rule, from: at, to: at });
+  }
   return resolved.sort((one, other) => one.from - other.from);
 }
