@@ -38,7 +38,7 @@ it("creates an account in the device's language, and leads to onboarding", async
   fireEvent.press(screen.getByRole('button', { name: 'Account maken' }));
   await act(settle);
   expect(server.calls(signUp)[0].body.locale).toBe('nl');
-  expect(screen.getByRole('heading', { name: 'Taal van de samenvattingen' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Uw taal' })).toBeOnTheScreen();
 });
 
 it('names each bad field without sending anything, until that field changes', async () => {
