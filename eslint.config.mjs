@@ -1,7 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import prettier from 'eslint-config-prettier';
 import { defineConfig } from 'eslint/config';
-import typescript from 'typescript-eslint';
+import { parser } from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'server/test/**', 'e2e/**'];
 
@@ -24,7 +24,7 @@ export default defineConfig(
   {
     files: ['App.tsx', 'src/**/*.{ts,tsx}', 'server/src/**/*.ts'],
     ignores: TESTS,
-    languageOptions: { parser: typescript.parser, parserOptions: { projectService: true } },
+    languageOptions: { parser, parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-floating-promises': 'error',

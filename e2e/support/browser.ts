@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect as baseExpect } from '@playwright/test';
 import { afterAll, onTestFinished } from 'vitest';
 import { testServer } from '../../server/test/support/testServer';

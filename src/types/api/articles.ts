@@ -92,7 +92,7 @@ export const getArticle = {
   response: articleDetailSchema,
 } as const satisfies Route;
 
-export const MOST_ARTICLES_PER_CALL = 100;
+const MOST_ARTICLES_PER_CALL = 100;
 
 export const getArticles = {
   method: 'GET',
