@@ -8,11 +8,7 @@ export const CATALOG = seedCatalog();
  * An invented record. "LABEL: " starts a section of the abstract, and a heading that ends in *
  * is a major one.
  */
-export function classifierInput(
-  title,
-  abstract = '',
-  { types = [], mesh = [], nlmId = null } = {},
-) {
+function classifierInput(title, abstract = '', { types = [], mesh = [], nlmId = null } = {}) {
   const sections = abstract.split(/\s+(?=[A-Z]{6,}: )/).filter(Boolean);
   return {
     title,
