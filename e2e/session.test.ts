@@ -98,6 +98,31 @@ it("signs out the browser's other tabs too", async () => {
   await expect(other.getByLabel('Email')).toHaveValue('');
 });
 
+it('keeps what each of two tabs starred offline, once both are closed', async () => {
+  const server = await startServer();
+  await addRun(server.context);
+  await addArticles(server.context, [{ title: 'First study' }, { title: 'Second study' }]);
+  const page = await newPhone(server);
+  const { token } = await arriveSignedIn(page, server.url);
+  const other = await page.context().newPage();
+  await other.goto('/');
+  const tabs = [
+    [page, 'First study'],
+    [other, 'Second study'],
+  ];
+  for (const [each, title] of tabs) {
+    await expect(each.getByText(title)).toBeVisible();
+    await goOffline(each);
+  }
+  for (const [each, title] of tabs) await star(each, title);
+  const pending = () => page.evaluate(() => localStorage['persist:saved'].match(/pendingAdd/g));
+  await expect.poll(pending).toHaveLength(2);
+  await Promise.all([page.close(), other.close()]);
+
+  await (await page.context().newPage()).goto('/');
+  await expect.poll(async () => (await server.as(token).get('/saved')).body.items).toHaveLength(2);
+});
+
 it('leads back into the app from a deep link', async () => {
   const server = await startServer();
   const page = await newPhone(server);

@@ -75,6 +75,7 @@ export function fakeDevice(storage = new Map<string, string>()) {
     deviceLanguage: 'en',
     server: { address: SERVER, fixed: false },
     onConnectionChange: connection.on,
+    onStorageChange: () => () => undefined,
     onForeground: foreground.on,
     onBackground: background.on,
     openInBrowser: async (url) => void opened.push(url),

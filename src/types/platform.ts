@@ -49,6 +49,8 @@ export interface Platform {
   /** The web app is `fixed` to the origin of its page; a phone's reader can name another. */
   server: { address: string; fixed: boolean };
   onConnectionChange(listener: (connected: boolean) => void): Unsubscribe;
+  /** Another copy of the app, in another browser tab, has written this row of `storage`. */
+  onStorageChange(listener: (key: string) => void): Unsubscribe;
   onForeground(listener: () => void): Unsubscribe;
   onBackground(listener: () => void): Unsubscribe;
   openInBrowser(url: string): Promise<void>;

@@ -9,6 +9,7 @@ import { credentialStore } from './credentialStore';
 import { defaultServer } from './defaultServer';
 import { openInBrowser, shareLink } from './links';
 import { pushChannel } from './pushChannel';
+import { onStorageChange } from './storageChanges';
 
 function onAppState(wanted: AppStateStatus): Platform['onForeground'] {
   return (listener) => {
@@ -32,6 +33,7 @@ export function createPlatform(): Platform {
     server: defaultServer,
     onConnectionChange: (listener) =>
       NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    onStorageChange,
     onForeground: onAppState('active'),
     onBackground: onAppState('background'),
     openInBrowser,

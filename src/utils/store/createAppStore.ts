@@ -2,6 +2,7 @@ import { configureStore, type Store } from '@reduxjs/toolkit';
 import { persistStore, type Persistor } from 'redux-persist';
 import type { Send } from '../../types/client';
 import type { Platform } from '../../types/platform';
+import { adoptRow } from './adoptRow';
 import { offlineChanged, storageFailedChanged } from './connection/connectionSlice';
 import { createClient } from './createClient';
 import { createRootReducer } from './createRootReducer';
@@ -70,6 +71,7 @@ export function createAppStore({ send, platform, now }: Surroundings): AppStore 
     subscriptions.push(
       store.subscribe(sync.watch),
       platform.onConnectionChange(sync.onConnectionChange),
+      platform.onStorageChange((row) => void store.dispatch(adoptRow(row))),
       platform.onForeground(() => void sync.run('foreground')),
     );
     await store.dispatch(resumeSession());

@@ -3,7 +3,8 @@ import { getPreferences, putPreferences } from '../../../types/api/preferences';
 import type { Failure } from '../../../types/client';
 import type { PendingEdit, PreferenceChanges } from '../../filters/preferenceQueue';
 import { loadCatalog } from '../catalog/loadCatalog';
-import type { AppThunk, Services } from '../rootState';
+import { inTurns } from '../inTurns';
+import type { AppThunk } from '../rootState';
 import { onboardingFinished } from '../session/sessionSlice';
 import {
   editAccepted,
@@ -50,19 +51,12 @@ const exchange =
     return null;
   };
 
-const turns = new WeakMap<Services, Promise<void>>();
-
 /** Sends the pending edits, or else reads. One request at a time, so no reply overtakes another. */
-export const syncPreferences = (): AppThunk<Promise<void>> => (dispatch, _getState, services) => {
-  const work = async (): Promise<void> => {
-    dispatch(syncFailureSet(null));
-    const failure = await dispatch(exchange());
-    if (failure && failure.kind !== 'cancelled') dispatch(syncFailureSet(failure.kind));
-  };
-  const turn = turns.get(services)?.then(work, work) ?? work();
-  turns.set(services, turn);
-  return turn;
-};
+export const syncPreferences = inTurns(async (dispatch) => {
+  dispatch(syncFailureSet(null));
+  const failure = await dispatch(exchange());
+  if (failure && failure.kind !== 'cancelled') dispatch(syncFailureSet(failure.kind));
+});
 
 /** Takes effect at once, and reaches the server when it can. */
 export const savePreferences =
