@@ -1,8 +1,7 @@
 import { on } from 'node:events';
 import { stat } from 'node:fs/promises';
-import type { Catalog } from '../../../../src/types/api/catalog';
 import { Refusal } from '../../runtime/refusal';
-import { preparedBatches, type PreparedBatch } from './preparedBatches';
+import { fileBatches, type FileBatch } from './fileBatches';
 import { startThread } from './startThread';
 
 /** A smaller file is read before a thread has started. */
@@ -11,14 +10,10 @@ const THREAD_FROM_BYTES = 500_000;
 const BATCHES_AHEAD = 3;
 
 /** `end` holds the cause when the file could not be read to its end. */
-export type ReaderMessage = { batch: PreparedBatch } | { end: string | null };
+export type ReaderMessage = { batch: FileBatch } | { end: string | null };
 
-async function* readInThread(
-  file: string,
-  catalog: Catalog,
-  signal: AbortSignal,
-): AsyncIterable<PreparedBatch> {
-  const worker = startThread('readAhead', { file, catalog });
+async function* readInThread(file: string, signal: AbortSignal): AsyncIterable<FileBatch> {
+  const worker = startThread('readAhead', { file });
   try {
     for (let asked = 0; asked < BATCHES_AHEAD; asked += 1) worker.postMessage('next');
     for await (const [text] of on(worker, 'message', { signal })) {
@@ -41,11 +36,7 @@ export async function isWorthAThread(file: string): Promise<boolean> {
   return size >= THREAD_FROM_BYTES;
 }
 
-/** A file's records. A large one is parsed and classified in a thread while the caller stores it. */
-export async function* readAhead(
-  file: string,
-  catalog: Catalog,
-  signal: AbortSignal,
-): AsyncIterable<PreparedBatch> {
-  yield* (await isWorthAThread(file)) ? readInThread(file, catalog, signal) : preparedBatches(file);
+/** A file's records. A large one is parsed in a thread while the caller stores it. */
+export async function* readAhead(file: string, signal: AbortSignal): AsyncIterable<FileBatch> {
+  yield* (await isWorthAThread(file)) ? readInThread(file, signal) : fileBatches(file);
 }

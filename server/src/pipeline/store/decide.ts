@@ -31,7 +31,7 @@ export type Decision = { records: KeptRecord[]; merged: KeptRecord } & (
     }
 );
 
-export function classifierInput(record: ClassifierInput): ClassifierInput {
+function classifierInput(record: ClassifierInput): ClassifierInput {
   const { title, abstract, keywords, publicationTypes, mesh, journal } = record;
   return { title, abstract, keywords, publicationTypes, mesh, journal };
 }
