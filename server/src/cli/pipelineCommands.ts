@@ -1,5 +1,6 @@
 import { InvalidArgumentError, type Command } from 'commander';
 import type { PipelineRun } from '../../../src/types/api/runs';
+import { giveWay } from './giveWay';
 import { addRetagCommands } from './retagCommands';
 import { withLongWork } from './withLongWork';
 
@@ -23,6 +24,7 @@ export function addPipelineCommands(program: Command): void {
     .option('--days <n>', 'search at least this many days back', parseDays)
     .option('--json', 'print the run as JSON')
     .action(async ({ days, json }: { days?: number; json?: boolean }) => {
+      giveWay('readers');
       const run = await withLongWork(async (context, controls) => {
         const { runPipeline } = await import('../pipeline/run');
         return runPipeline(context, { ...controls, days });

@@ -1,10 +1,8 @@
-import { constants, getPriority, setPriority } from 'node:os';
 import type { Command } from 'commander';
 import { Refusal } from '../runtime/refusal';
+import { giveWay } from './giveWay';
 import { createProgress } from './progress';
 import { withContext } from './withContext';
-
-const BACKGROUND = constants.priority.PRIORITY_BELOW_NORMAL;
 
 interface Options {
   again?: true;
@@ -15,7 +13,7 @@ async function translate({ again, json }: Options): Promise<void> {
   const { translateBacklog } = await import('../pipeline/summarize/translateBacklog');
   const { queueTranslations } = await import('../pipeline/summarize/summaryRows');
   // The backlog can take hours, and must give way to readers and to the night's run.
-  if (getPriority() < BACKGROUND) setPriority(BACKGROUND);
+  giveWay('everything');
   const progress = createProgress();
   const report = await withContext(async (context) => {
     if (again) await context.store.write((tx) => queueTranslations(tx));

@@ -1,5 +1,5 @@
 import type { Selection } from '../../../src/types/api/selection';
-import { forEachBit, intersect } from '../articles/matchIndex/bits';
+import { hasBit, intersect } from '../articles/matchIndex/bits';
 import { dayOf, type MatchIndex } from '../articles/matchIndex/matchIndex';
 import type { Grades } from './gradeArticles';
 
@@ -17,14 +17,13 @@ export function rankHits(
   end: number,
 ): { ids: number[]; total: number } {
   const size = index.versions.length;
-  const keys = new Float64Array(Math.min(size, grades.length));
-  let total = 0;
-  forEachBit(intersect([index.select(facets), index.live], size), 0, size, (position) => {
-    const { articleId, first } = index.versions[position]!;
-    const grade = articleId < grades.length ? grades[articleId]! : 0;
-    if (grade === 0) return;
-    keys[total++] = (grade * DAYS + Math.max(0, dayOf(first.at) - FIRST_DAY)) * IDS + articleId;
-  });
-  const page = keys.subarray(0, total).sort().reverse().subarray(start, end);
-  return { ids: Array.from(page, (key) => key % IDS), total };
+  const passing = intersect([index.select(facets), index.live], size);
+  const keys: number[] = [];
+  for (let id = 0; id < grades.length; id += 1) {
+    const version = grades[id] === 0 ? undefined : index.latestOf(id);
+    if (!version || !hasBit(passing, version.position)) continue;
+    keys.push((grades[id]! * DAYS + Math.max(0, dayOf(version.first.at) - FIRST_DAY)) * IDS + id);
+  }
+  const page = new Float64Array(keys).sort().reverse().subarray(start, end);
+  return { ids: Array.from(page, (key) => key % IDS), total: keys.length };
 }

@@ -88,6 +88,11 @@ export class MatchIndex {
     return this.intersect(this.selectGroups(selection));
   }
 
+  /** Undefined for an article that the index has not read yet. */
+  latestOf(articleId: number): Version | undefined {
+    return this.latest[articleId];
+  }
+
   /** An article's own id and those of the duplicates that were merged into it. */
   idsOf(articleId: number): number[] {
     return this.duplicates.get(articleId) ?? [articleId];
