@@ -14,7 +14,8 @@ editorial:
 protocol:
   firm: >
     $people will be ... randomized|randomly; primary outcome|endpoint will be;
-    ethics and dissemination
+    ethics and dissemination; will be randomly assigned|allocated; will be randomized to|into|in|#;
+    will be systematically? searched; we will systematically? search
   types: Clinical Trial Protocol
   title: >
     study|trial|research|review protocol;
@@ -72,7 +73,7 @@ meta-analysis:
     we $did ... meta $analysis; meta $analysis was|were $did; random|fixed effect meta $analysis;
     we pooled ... study|trial|result|data; RR|MD|SMD ... CI ... study|trial|participant
   types: Meta-Analysis; Network Meta-Analysis
-  title: meta $analysis|analytic|regression; metaanalysis; metanalysis
+  title: meta $analysis|analytic|regression; metaanalysis; metanalysis; mega analysis of ... trial
   abstract: >
     this|we|our ... meta $analysis; meta $analysis was|were; random|fixed effect meta|model;
     pooled prevalence|estimate|effect|odds|risk|sensitivity|proportion|incidence|mean|OR|RR;
@@ -89,12 +90,14 @@ systematic-review:
   unless: trial! and|with a|an? updated? systematic review
   firm: >
     PRISMA; PROSPERO; systematically searched; we $did a systematic|scoping review;
-    this systematic|scoping review; selection criteria .
+    this systematic|scoping review; selection criteria .;
+    searched the Cochrane ... register; two review author independently;
+    $count article|publication|study|trial met|fulfilled the|our? inclusion|eligibility criteria
   types: Systematic Review; Scoping Review; systematic-review
   yieldsTo: protocol; guideline; meta-analysis
   title: >
     systematic ... review; scoping|umbrella|Cochrane literature? review; systematic overview;
-    systemic review
+    systemic review; qualitative evidence synthesis; meta synthesis|ethnography
   abstract: >
     this|we|our ... systematic|scoping literature? review; systematically searched|reviewed;
     systematic literature? search; PRISMA; PROSPERO; searched ... PubMed|MEDLINE|Embase|Cochrane;
@@ -120,7 +123,8 @@ trial-secondary-analysis:
     ^ a? post hoc $analysis of data; this is|was? a? prespecified? substudy|subanalysis;
     this is|was? a|an? prespecified|preplanned|planned|exploratory? secondary|subgroup|pooled|ancillary $analysis|study;
     secondary data? $analysis of|using ... trial|RCT|randomized|data; this open label extension;
-    this is|was? a|an? prespecified|preplanned? exploratory $analysis of
+    this is|was? a|an? prespecified|preplanned? exploratory $analysis of;
+    data from $count phase $phases $study ... were pooled|used|analyzed|combined
   abstract: >
     we ... post hoc $analysis; we ... secondary $analysis;
     data|sample from ... randomized|phase ... trial; data were pooled|drawn|derived from ... trial;
@@ -135,12 +139,14 @@ rct:
     we randomly assigned|allocated; we randomized; underwent randomization; block randomized;
     divided|assigned|allocated randomly; $few randomized group; were randomized to|into|in|#;
     this was|is? a|an? ... randomized ... $study!; we $did a|an ... randomized;
-    a|an ... randomized ... $study|design! was $did|used; $study randomized $count
+    a|an ... randomized ... $study|design! was $did|used; $study randomized $count;
+    in this ... randomized ... $study!; in a randomized controlled|clinical? trial! with|involving $count
   types: Randomized Controlled Trial; Equivalence Trial; Pragmatic Clinical Trial
   yieldsTo: protocol; trial-secondary-analysis
   title: >
     randomized ... $study|comparison|pilot|experiment|investigation!; RCT!;
-    placebo|sham controlled ... trial!; double blind ... trial!
+    placebo|sham controlled ... trial!; double blind ... trial!;
+    trial! with randomized|random allocation|assignment
   abstract: >
     $people ... randomized|randomly; were|was randomized; randomly assigned|allocated|divided;
     underwent randomization; we randomized; this|we ... randomized ... $study!;
@@ -149,7 +155,7 @@ rct:
     double blind ... randomized|placebo|crossover; 1 1 ratio; intention|intent to treat;
     we ... assigned ... $people; randomization; random allocation|assignment|order;
     placebo|sham controlled; or matching|matched? placebo; randomized ... trial!;
-    receive ... placebo
+    receive ... placebo; compared|relative to|with placebo; randomly applied|administered
   unless: >
     non|not|quasi|mendelian randomized|randomization;
     randomly selected|sampled|chosen|split|recruited;
@@ -159,13 +165,17 @@ rct:
     need|lack|absence for|of ... randomized; warrant|warranting|support|justify a|an ... randomized;
     randomized ... is|are needed|warranted|required|lacking; $animals ... randomized|randomly;
     will be ... randomized|randomly; $study ... in ... $animals; call|why ... randomized ... $study;
-    basis|rationale for ... randomized ... $study
+    basis|rationale for ... randomized ... $study; non|not|quasi randomized ... $study|design;
+    need for a|an|larger? randomized ... $study;
+    previous|prior|earlier|additional|future randomized ... $study;
+    warranted|needed|required|confirmed in|by a|an? ... randomized ... $study
 
 non-randomised-trial:
   firm: >
     this was|is? a|an? ... phase $phases; we $did a|an ... phase $phases;
     phase $phases ... $study! was $did; single arm|group ... $study!; open label ... $study!;
-    first in human ... $study!; nonrandomized ... trial!; non randomized ... trial!
+    first in human ... $study!; nonrandomized ... trial!; non randomized ... trial!;
+    $people ... in a|this phase $phases ... $study!; in this ... phase $phases ... $study!
   types: >
     Controlled Clinical Trial; Clinical Trial; Adaptive Clinical Trial; Clinical Trial, Phase I;
     Clinical Trial, Phase II; Clinical Trial, Phase III; Clinical Trial, Phase IV
@@ -197,7 +207,8 @@ case-report:
     case presentation|report|description|summary; this case; in his|her;
     he|she was|had|presented|developed|underwent; our patient; $count year old;
     we $report a|an|$few ... with|who; the patient! was|had|presented|developed|underwent; proband!;
-    first reported? case
+    first reported? case; a|one|two|three case ... is|are reported|described|presented;
+    author $report a|an|the|two|three ... case
 
 narrative-review:
   firm: this narrative|mini|brief? review|seminar; purpose of review; we review the|recent|current
@@ -206,12 +217,15 @@ narrative-review:
   title: >
     narrative|comprehensive|critical|mini|brief|updated|literature|clinical|focused review;
     ^ a|an? review|overview .; ^ a|an review|overview of; trials update; ^ an? update on;
-    state of the art review; minireview
+    state of the art review; minireview; literature overview; ^ a tutorial|primer;
+    ^ FDA|EMA approval? review|summary
   abstract: >
     this|present|current narrative|mini|brief|short? review|chapter|overview|perspective|seminar;
     we review|summarize|discuss|outline|highlight; purpose of review; recent findings .;
     this article|paper review|discuss|summarize|provide|highlight;
-    is|are reviewed|discussed|summarized; recent advance|progress|development
+    is|are reviewed|discussed|summarized; recent advance|progress|development;
+    this|the article|paper|essay|chapter examine|explore|outline|argue|consider|focus|address;
+    we argue|survey; overview of; current knowledge|understanding|concept|state
   unless: retrospective ... review; chart|record review; this ... retrospective review; we reviewed
 
 preclinical:
@@ -220,6 +234,7 @@ preclinical:
   abstract: >
     $animals; in vitro|vivo; cell line|culture; cultured; knockout; transgenic; organoid; iPSC;
     Wistar; Sprague; C57BL; primate; cat; wild type; knockdown; western blot; overexpression
+  unless: dog|rat|monkey|animal bite|attack|ownership|owner|assisted; therapy|service|assistance dog
   headings: >
     Disease Models, Animal; Drug Evaluation, Preclinical; In Vitro Techniques; Cells, Cultured
 
@@ -242,10 +257,10 @@ cohort:
     longitudinal ... study; registry|register based? $study|analysis; target trial;
     retrospective ... study|analysis; prospective ... observational; follow up study
   abstract: >
-    cohort study; prospective|retrospective|longitudinal|observational|based cohort;
+    cohort study!; prospective|retrospective|longitudinal|observational|based cohort;
     retrospective ... study|analysis|review; retrospectively;
     prospective ... observational|registry; were followed; median|mean follow up;
-    longitudinal study; propensity score; consecutive patient;
+    longitudinal study!; propensity score; consecutive patient;
     prospectively enrolled|collected|recruited|followed; target trial
   headings: Cohort Studies; Longitudinal Studies; Follow-Up Studies
   weakHeadings: Prospective Studies; Retrospective Studies

@@ -73,25 +73,29 @@ neuro-infectious:
     meningitis:
       phrases: >
         meningitis; $brain abscess; neuroborreliosis; neurosyphilis; ventriculitis;
-        subdural empyema; tuberculoma; neurobrucellosis; neurolisteriosis; CNS|system tuberculosis
+        subdural empyema; tuberculoma; neurobrucellosis; neurolisteriosis; CNS|system tuberculosis;
+        abscess of|in the $brain; intramedullary|cord abscess; neurotuberculosis
     viral-encephalitis:
       phrases: >
         viral|virus|herpes|simplex|herpetic|Japanese|borne|equine|zoster|HSV|infectious encephalitis;
-        West Nile; poliomyelitis; acute flaccid myelitis|paralysis; panencephalitis;
+        West Nile; poliomyelitis; postpolio|postpoliomyelitis; post polio;
+        acute flaccid myelitis|paralysis; panencephalitis;
         tropical spastic; HTLV 1|I associated myelopathy
       within: virus; viral; herpes
     hiv-opportunistic:
       phrases: >
         progressive multifocal leukoencephalopathy; HIV 1? associated neurocognitive|dementia;
         neuroHIV; neuroAIDS; cryptococcal meningitis|meningoencephalitis;
-        cerebral toxoplasmosis|aspergillosis; AIDS|HIV 1? dementia|encephalopathy|encephalitis
+        cerebral toxoplasmosis|aspergillosis; AIDS|HIV 1? dementia|encephalopathy|encephalitis;
+        $brain|rhinocerebral phaeohyphomycosis|mucormycosis|nocardiosis|cryptococcosis|candidiasis|histoplasmosis;
+        $brain|system fungal infection; vacuolar myelopathy
       hints: JC virus|polyomavirus
       within: HIV
       abbreviations: PML
     prion-disease:
       phrases: >
         prion disease|disorder|infection|strain; Creutzfeldt; sCJD; CJD; Gerstmann Straussler;
-        fatal familial insomnia; spongiform
+        fatal familial insomnia; spongiform; Creutzfeld Jakob|Jacob; scrapie; kuru
       hints: prion; PRNP; PrP; PrPSc; PrPC; Creutzfeld; RT QuIC
     parasitic-infections:
       phrases: >
@@ -105,7 +109,9 @@ neuro-oncology:
     spinal cord $tumour;
     intramedullary|intradural|pineal|glioneuronal|neuroepithelial|fossa $tumour; ependymoma;
     hemangioblastoma; ganglioglioma; intracranial germinoma|germ; subependymoma; gangliocytoma;
-    neurocytoma; choroid plexus papilloma|carcinoma|tumour; pineoblastoma; embryonal tumour with
+    neurocytoma; choroid plexus papilloma|carcinoma|tumour; pineoblastoma; embryonal tumour with;
+    $brain|intramedullary|intradural|pineal|oblongata teratoma|dermoid|epidermoid|lipoma|sarcoma;
+    brain stem $tumour; meningioangiomatosis
   hints: >
     temozolomide; awake craniotomy; stereotactic radiosurgery; IDH mutant|wildtype; MGMT;
     gross total resection; tumour ... brain|intracranial|cerebral|craniotomy;

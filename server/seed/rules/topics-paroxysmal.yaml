@@ -91,7 +91,7 @@ sleep:
   phrases: sleep; polysomnography; polysomnographic
   hints: >
     sleepiness; actigraphy; circadian; NREM; somnolence; dream; chronotype; wakefulness; nap;
-    napping; sleeping; bruxism; hypnotic; melatonin
+    napping; sleeping; bruxism; hypnotic; melatonin; nightmare; snoring
   unless: sleep deprived EEG; sleeping sickness|beauty
   subspecialties:
     narcolepsy:

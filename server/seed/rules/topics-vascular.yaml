@@ -11,14 +11,16 @@ stroke:
     MCAO; tMCAO; cerebral ischemic; intracranial hemorrhage; large|medium vessel occlusion;
     basilar|vertebrobasilar artery? occlusion|insufficiency;
     pontine|thalamic|medullary infarct|infarction; cerebral vasoconstriction;
-    spinal cord infarction|ischemia; cerebral embolism|vasculopathy|arteriopathy; Binswanger;
-    vascular dementia; multi infarct; cerebral arterial|artery? gas|air embolism;
+    spinal cord infarction|ischemia; ischemic spinal cord;
+    cerebral embolism|vasculopathy|arteriopathy; Binswanger;
+    vascular dementia; multi infarct; vascular cognitive impairment;
     cerebral arteriosclerosis|atherosclerosis
   hints: >
     cerebrovascular; NIHSS; Rankin; penumbra; oxygen glucose deprivation; infarct volume|size|core;
     carotid; cerebral artery|arteries; hemorrhagic transformation; neurointerventional;
     retinal artery occlusion; cerebral|chronic hypoperfusion; superficial siderosis;
-    vascular cognitive; thrombectomy; cerebral embolic
+    vascular cognitive; thrombectomy; cerebral embolic;
+    cerebral arterial|artery? gas|air embolism; white matter lesion|damage; cerebral|CNS vasculitis
   abbreviations: AIS; CVA; LVO
   unless: >
     stroke volume|work|index; heat|sun|swim|swimming|pen|brush|power|two|four|crawl|tennis stroke;
@@ -74,7 +76,7 @@ stroke:
     subarachnoid-haemorrhage:
       phrases: >
         subarachnoid hemorrhage; aSAH; $brain aneurysm|vasospasm; delayed cerebral ischemia;
-        unruptured aneurysm;
+        unruptured aneurysm; aneurysm of the ... carotid|cerebral|basilar|communicating artery;
         communicating|cerebral|basilar|carotid|cerebellar|vertebral|ophthalmic artery aneurysm;
         flow diverter|diversion|diverting; Woven EndoBridge; pipeline embolization
       hints: aneurysm; coiling; clipping
@@ -142,7 +144,7 @@ neurotrauma:
     spinal cord regeneration|repair
   unless: >
     ischemic|hypoxic|anoxic|early|neonatal|perinatal|preterm|reperfusion|induced brain injury;
-    spared nerve injury
+    spared nerve injury; ischemic spinal cord injury
   subspecialties:
     traumatic-brain-injury:
       phrases: >

@@ -25,6 +25,9 @@ export interface Settings {
   leastWeight: number;
 }
 
+/** One descent's weights depend on its order and dropout; the mean of several does so less. */
+const RUNS = 4;
+
 interface Row extends Omit<Example, 'features'> {
   places: Int32Array;
   values: Float32Array;
@@ -64,15 +67,16 @@ function descend(
   rows: Row[],
   size: number,
   { outputs, epochs, rate, dropout }: Settings,
+  run: number,
 ): Float32Array {
   const weights = new Float32Array(size * outputs);
   const mean = new Float32Array(size * outputs);
   const averaged = Math.ceil(epochs / 2);
   const [starts, values] = [new Int32Array(size), new Float32Array(size)];
-  let random = 1;
+  let random = run + 1;
   for (let epoch = 0; epoch < epochs; epoch += 1) {
     const order = rows
-      .map((row, at) => ({ row, key: mix(mix(epoch, at), at) }))
+      .map((row, at) => ({ row, key: mix(mix(run * epochs + epoch, at), at) }))
       .sort((one, other) => one.key - other.key);
     for (const { row } of order) {
       const scores = new Array<number>(outputs).fill(0);
@@ -106,7 +110,11 @@ function descend(
 export function fitSoftmax(examples: Example[], settings: Settings): Weights {
   const { outputs, leastExamples, leastWeight } = settings;
   const { ids, rows } = toRows(examples, leastExamples);
-  const weights = descend(rows, ids.length, settings);
+  const weights = new Float32Array(ids.length * outputs);
+  for (let run = 0; run < RUNS; run += 1)
+    descend(rows, ids.length, settings, run).forEach(
+      (weight, at) => (weights[at]! += weight / RUNS),
+    );
   const kept = ids
     .map((id, place) => ({
       id,

@@ -98,6 +98,17 @@ describe('from title and abstract', () => {
       POOLED,
     ],
     ['editorial', 'A commentary on the 2024 ESC guidelines for atrial fibrillation', ''],
+    ['rct', 'Physiotherapy for Parkinson disease: a clinical trial with randomised allocation', ''],
+    [
+      'protocol',
+      'Fatty liver and stroke: a protocol of systematic review and meta-analysis',
+      'BACKGROUND: The association is unclear. METHODS: PubMed and Embase will be searched for cohort studies. Two reviewers will extract the data. CONCLUSION: This review will summarise the evidence.',
+    ],
+    [
+      'meta-analysis',
+      'Corticosteroids for bacterial meningitis',
+      'METHODS: We searched the Cochrane Stroke Group Trials Register and MEDLINE. Two review authors independently assessed risk of bias. We performed a random-effects meta-analysis. RESULTS: We included 16 trials, in which 4532 participants were randomised to corticosteroids. Mortality fell (RR 0.90, 95% CI 0.84 to 0.97; 9 trials; moderate-certainty evidence).',
+    ],
     [null, 'Stroke in the young', ''],
     [null, 'Coffee and migraine: a Mendelian randomization study', ''],
     [null, 'Adherence to national guidelines for stroke', ''],
@@ -110,6 +121,14 @@ describe('from title and abstract', () => {
     ['Lessons from randomised trials in stroke', ''],
     ['Why we need a randomised trial of thrombectomy', ''],
     ['Emulating a randomised trial of statins after stroke', ''],
+    [
+      'Resveratrol in Friedreich ataxia',
+      'This open-label, non-randomized trial gave two doses to 24 patients for 12 weeks. The primary outcome did not change. Further assessment is warranted in a randomized placebo-controlled trial.',
+    ],
+    [
+      'Telephone therapy for migraine',
+      'Fourteen patients received six sessions. Headache days fell in this uncontrolled study, supporting the need for a randomized controlled trial.',
+    ],
     [
       'Fatigue and cognition in MS',
       'We used baseline data from a randomized trial of exercise. Fatigue correlated with processing speed in 120 participants (r = 0.3, p = 0.01).',
@@ -165,6 +184,11 @@ describe('the phase', () => {
       `BACKGROUND: The drug looked promising in a phase 2 trial. METHODS: We conducted a phase 3 trial in which 802 patients were randomly assigned to the drug or placebo. ${RESULTS}`,
     ],
     ['phase-1', 'A first-in-human study of an antibody to tau', ''],
+    [
+      'phase-1',
+      'Focused ultrasound in Alzheimer disease',
+      'We treated five patients in a phase I safety trial. Treatment was well tolerated, with no serious adverse events at three months.',
+    ],
     ['preclinical', 'A neuroprotectant after stroke', `${MICE} A phase 1 trial has begun.`],
     [null, 'A drug for stroke', `${TRIAL} A phase 3 trial is warranted.`],
     [null, 'A drug for stroke', `${TRIAL} These results support a phase 3 trial.`],

@@ -17,6 +17,8 @@ describe('a title alone', () => {
       'Valproate exposure in pregnancy among women with epilepsy',
       ['antiseizure-medication', 'epilepsy-pregnancy'],
     ],
+    ['Clipping of an aneurysm of the anterior communicating artery', ['subarachnoid-haemorrhage']],
+    ['Abscess of the brainstem', ['meningitis']],
     ['Atogepant for prevention', ['migraine']],
     ['Oxygen for cluster headache', ['cluster-headache']],
     [

@@ -72,6 +72,8 @@ function fromTitle(
       worded(id, 'title') ??
       (reading.hasAbstract ? worded(id, told ? 'firm' : 'hints') : undefined);
     if (!design) continue;
+    // To the model, a review's protocol reads like the review.
+    if (id === 'protocol' && design.source === 'title' && worded(id, 'firm')) return design;
     const least =
       reading.hasAbstract && LOOSE_TITLES.includes(id) ? LEAST.byLooseTitle : LEAST.byTitle;
     if (id !== 'editorial' && familyChance(id, chanceOf) < least) continue;
@@ -88,6 +90,9 @@ function fromTitle(
 
 function randomisedTrial(worded: Wording, chanceOf: ChanceOf): TextDesign | undefined {
   const [firm, loose] = [worded('rct', 'firm'), worded('rct', 'abstract')];
+  // A review of trials also says how many participants were randomised.
+  if (SYNTHESES.some((id) => worded(id, 'firm') && familyChance(id, chanceOf) > chanceOf('rct')))
+    return undefined;
   if (chanceOf('rct') < (firm ? LEAST.byRandomisation : LEAST.byLooseTitle)) return undefined;
   return firm ?? worded(SECONDARY, 'abstract') ?? loose;
 }
