@@ -10,9 +10,6 @@ import { addServeCommands } from './cli/serveCommands';
 import { addStoreCommands } from './cli/storeCommands';
 import { addTranslateCommands } from './cli/translateCommands';
 import { describeError } from './runtime/describeError';
-import { tuneEngine } from './runtime/tuneEngine';
-
-tuneEngine();
 
 // A reader of our output that has seen enough, such as `head`, is no failure.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {

@@ -6,6 +6,7 @@ import { seedCatalog } from '../catalog/seedCatalog';
 import { createClassifier } from '../pipeline/classify/createClassifier';
 import { readRecordFile } from '../pipeline/sources/readRecordFile';
 import { readConfig } from '../runtime/config';
+import { tuneForRecords } from '../runtime/tuneEngine';
 import { withContext } from './withContext';
 
 /** The curator's catalog where there is a store; asking for it must not create one. */
@@ -16,6 +17,7 @@ async function currentCatalog(): Promise<Catalog> {
 }
 
 export async function classifyFiles(files: string[]): Promise<void> {
+  tuneForRecords();
   const catalog = await currentCatalog();
   const classify = createClassifier(catalog);
   for (const file of files) {

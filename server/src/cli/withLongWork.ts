@@ -1,4 +1,5 @@
 import type { Context } from '../db/context';
+import { keepHeapSmall, tuneForRecords } from '../runtime/tuneEngine';
 import { createProgress } from './progress';
 import { withContext } from './withContext';
 
@@ -11,6 +12,8 @@ interface Controls {
 export async function withLongWork<T>(
   work: (context: Context, controls: Controls) => Promise<T>,
 ): Promise<T> {
+  keepHeapSmall();
+  tuneForRecords();
   const stopping = new AbortController();
   const stop = (name: string): void =>
     stopping.abort(

@@ -7,6 +7,13 @@ import { mapGroups, SELECTION_FIELDS } from './selection';
 export type Accepted = ReadonlySet<string> | null;
 export type Criteria = Record<GroupKind, Accepted>;
 
+function coversAll(ticked: OptionNode[], nodes: OptionNode[]): boolean {
+  return nodes.every(
+    (node) =>
+      ticked.includes(node) || (node.children.length > 0 && coversAll(ticked, node.children)),
+  );
+}
+
 /**
  * The options that narrow a group, or null. Ticking everything does not narrow, which lets an
  * article without a value through. Retired options count towards "everything", so that retiring the
@@ -20,9 +27,7 @@ export function narrowingNodes(
   if (ticked.length === 0) return null;
   const { roots, byId } = optionTree(catalog, kind);
   const nodes = ticked.map((id) => byId.get(id)).filter((node) => node !== undefined);
-  const covered = (node: OptionNode): boolean =>
-    nodes.includes(node) || (node.children.length > 0 && node.children.every(covered));
-  return roots.every(covered) ? null : nodes;
+  return coversAll(nodes, roots) ? null : nodes;
 }
 
 /** A ticked parent accepts all that lies beneath it today. */
