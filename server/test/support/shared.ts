@@ -7,6 +7,7 @@ import { packageFile } from '../../src/runtime/packageFile';
 export const sharedFile = (path) => join(packageFile('../shared'), path);
 
 export function describeWithShared(title, tests) {
-  if (existsSync(sharedFile('corpus'))) describe(title, tests);
-  else describe.skip(`${title} (skipped: ../shared is absent)`, (it) => it('needs real records'));
+  if (existsSync(sharedFile('corpus'))) return void describe(title, tests);
+  process.stderr.write(`Skipped "${title}": ../shared is absent\n`);
+  describe(title, (it) => it.skip('needs real records', () => undefined));
 }
