@@ -8,6 +8,7 @@ import {
   type User,
 } from '../../../src/types/api/accounts';
 import type { Context } from '../db/context';
+import { lastSeq } from '../db/lastSeq';
 import type { Db } from '../db/store';
 import type { Api } from '../http/api';
 import {
@@ -32,11 +33,7 @@ export function addAccountRoutes(api: Api, { store, clock }: Context): void {
   api.on(signUp, async ({ body: { email, password, locale } }) => {
     const passwordHash = await hashPassword(password);
     return store.write(async (tx) => {
-      const last = await tx
-        .selectFrom('articleVersions')
-        .select(({ fn }) => fn.max('seq').as('seq'))
-        .executeTakeFirst();
-      const seq = last?.seq ?? 0;
+      const seq = await lastSeq(tx);
       const user = { id: randomUUID(), email, createdAt: clock().toISOString() };
       const added = await tx
         .insertInto('users')

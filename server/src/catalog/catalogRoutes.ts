@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { getFilters, type Catalog, type Filters } from '../../../src/types/api/catalog';
 import type { Context } from '../db/context';
+import { lastSeq } from '../db/lastSeq';
 import type { Api } from '../http/api';
 import { isoDay } from '../runtime/time';
 import { weeklyRates } from './weeklyRates';
@@ -23,10 +24,7 @@ function cacheFilters(context: Context): () => Promise<Tagged> {
   let cached: { catalog: Catalog; moment: string; tagged: Tagged } | undefined;
   return async () => {
     const catalog = await context.catalog();
-    const { seq } = await context.store.db
-      .selectFrom('articleVersions')
-      .select(({ fn }) => fn.max('seq').as('seq'))
-      .executeTakeFirstOrThrow();
+    const seq = await lastSeq(context.store.db);
     const moment = `${isoDay(context.clock())} ${seq}`;
     if (cached?.catalog !== catalog || cached.moment !== moment) {
       cached = { catalog, moment, tagged: await buildFilters(context, catalog) };

@@ -1,4 +1,5 @@
 import { insertRows } from '../../db/bulk';
+import { lastSeq } from '../../db/lastSeq';
 import type { Db } from '../../db/store';
 import type { Writes } from './planWrites';
 
@@ -47,10 +48,7 @@ export async function applyWrites(tx: Db, writes: Writes): Promise<void> {
       .execute();
   }
 
-  const { last } = await tx
-    .selectFrom('articleVersions')
-    .select((eb) => eb.fn.max('seq').as('last'))
-    .executeTakeFirstOrThrow();
-  const versions = writes.versions.map((row, index) => ({ seq: (last ?? 0) + 1 + index, ...row }));
+  const last = await lastSeq(tx);
+  const versions = writes.versions.map((row, index) => ({ seq: last + 1 + index, ...row }));
   await insertRows(tx, 'articleVersions', versions);
 }
