@@ -1,4 +1,5 @@
-import type { ArticleCard, ArticleDetail, Summary } from '../src/types/api/articles';
+import type { ArticleCard, ArticleDetail } from '../src/types/api/articles';
+import type { Summary } from '../src/types/api/summaries';
 import type { Language } from '../src/types/api/common';
 import type { FeedItem, FeedPage } from '../src/types/api/feed';
 

@@ -1,6 +1,6 @@
 import { it } from 'vitest';
 import { importFiles } from '../../server/src/pipeline/run';
-import { translateBacklog } from '../../server/src/pipeline/summarize/translateBacklog';
+import { translateBacklog } from '../../server/src/summarize/translateBacklog';
 import { addRun } from '../../server/test/support/addArticles';
 import { EPILEPSY, RCT, recordFile } from '../../server/test/support/pipelineRig';
 import { STAND_IN_LEAD, summarizerStandIn } from '../../server/test/support/summarizerStandIn';

@@ -1,5 +1,5 @@
 import { runPipeline } from '../../server/src/pipeline/run';
-import { translateBacklog } from '../../server/src/pipeline/summarize/translateBacklog';
+import { translateBacklog } from '../../server/src/summarize/translateBacklog';
 import { startSourceStandIn } from '../../server/test/support/sourceStandIn';
 import { summarizerStandIn } from '../../server/test/support/summarizerStandIn';
 import { newPhone, startServer } from './browser';

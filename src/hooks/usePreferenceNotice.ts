@@ -1,4 +1,4 @@
-import type { PreferenceNotice } from '../utils/filters/preferenceQueue';
+import type { PreferenceNotice } from '../utils/store/preferences/preferenceQueue';
 import { noticeDismissed } from '../utils/store/preferences/preferencesSlice';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import type { Selection } from '../types/api/selection';
-import type { PreferenceChanges } from '../utils/filters/preferenceQueue';
+import type { PreferenceChanges } from '../utils/store/preferences/preferenceQueue';
 import {
   selectPreferenceValues,
   selectSelection,

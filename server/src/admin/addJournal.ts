@@ -9,7 +9,7 @@ import { validated } from '../catalog/validated';
 import type { Context } from '../db/context';
 import { fetchBackIssues, type RunOptions } from '../pipeline/run';
 import { describeFailure } from '../pipeline/runs/describeRun';
-import { findJournal } from '../pipeline/sources/findJournal';
+import { findJournal } from '../sources/findJournal';
 import { Refusal } from '../runtime/refusal';
 
 function refuseListed(journals: JournalEntry[], identifiers: string[], nlmId?: string): void {

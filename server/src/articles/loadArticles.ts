@@ -5,6 +5,7 @@ import { publicTags } from '../../../src/utils/matching/tags';
 import type { Context } from '../db/context';
 import type { ArticleRow } from '../db/tables/articles';
 import { fromJson } from '../db/tables/columns';
+import { loadSummaries, loadTeasers } from './loadSummaries';
 
 function toArticle(row: ArticleRow, catalog: Catalog): Article {
   const { journalId, designId, phaseId } = row;
@@ -43,21 +44,12 @@ export async function loadCards(
   if (ids.length === 0) return [];
   const [rows, teasers, known] = await Promise.all([
     store.db.selectFrom('articles').selectAll().where('id', 'in', ids).execute(),
-    store.db
-      .selectFrom('summaries')
-      .select(['articleId', 'lang', 'objective', 'conclusion'])
-      .where('articleId', 'in', ids)
-      .where('lang', 'in', [lang, 'en'])
-      .execute(),
+    loadTeasers(store.db, ids, lang),
     catalog(),
   ]);
-  const teaserOf = new Map<number, ArticleCard['teaser']>();
-  for (const { articleId, ...teaser } of teasers) {
-    if (teaser.lang === lang || !teaserOf.has(articleId)) teaserOf.set(articleId, teaser);
-  }
   return inOrder(ids, rows).map((row) => ({
     ...toArticle(row, known),
-    teaser: (row.summaryStatus === 'ready' && teaserOf.get(row.id)) || null,
+    teaser: (row.summaryStatus === 'ready' && teasers.get(row.id)) || null,
   }));
 }
 
@@ -74,29 +66,18 @@ export async function loadDetails(
       .selectAll()
       .where('id', 'in', ids)
       .execute(),
-    store.db.selectFrom('summaries').selectAll().where('articleId', 'in', ids).execute(),
+    loadSummaries(store.db, ids),
     catalog(),
   ]);
   return inOrder(ids, rows).map((row) => {
     const sections = fromJson(row.abstract).map(({ label, text }) => ({ label, text }));
-    const own = summaries.filter((s) => s.articleId === row.id && row.summaryStatus === 'ready');
     return {
       ...toArticle(row, known),
       abstract: sections.map(({ label, text }) => (label ? `${label}: ${text}` : text)).join('\n'),
       abstractSections: sections,
       copyright: row.copyright,
       evidence: fromJson(row.evidence),
-      summaries: Object.fromEntries(
-        own.map((summary) => [
-          summary.lang,
-          {
-            ...summary,
-            articleId: String(row.id),
-            checkPassed: true,
-            machineTranslated: summary.lang !== 'en',
-          },
-        ]),
-      ),
+      summaries: (row.summaryStatus === 'ready' && summaries.get(row.id)) || {},
     };
   });
 }

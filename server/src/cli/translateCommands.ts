@@ -10,8 +10,8 @@ interface Options {
 }
 
 async function translate({ again, json }: Options): Promise<void> {
-  const { translateBacklog } = await import('../pipeline/summarize/translateBacklog');
-  const { queueTranslations } = await import('../pipeline/summarize/summaryRows');
+  const { translateBacklog } = await import('../summarize/translateBacklog');
+  const { queueTranslations } = await import('../summarize/summaryRows');
   // The backlog can take hours, and must give way to readers and to the night's run.
   giveWay('everything');
   const progress = createProgress();

@@ -2,7 +2,7 @@ import { expect, it, vi } from 'vitest';
 import { LANCET } from '../../test/support/inventedRecords';
 import { pipelineRig, RCT } from '../../test/support/pipelineRig';
 
-vi.mock('./classify/createClassifier', async (original) => {
+vi.mock('../classify/createClassifier', async (original) => {
   const { createClassifier } = await original();
   return {
     createClassifier: (catalog) => (input) => {

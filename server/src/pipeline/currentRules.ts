@@ -1,8 +1,8 @@
 import type { Catalog } from '../../../src/types/api/catalog';
 import type { Context } from '../db/context';
 import { describeError } from '../runtime/describeError';
-import type { Classifier } from './classify/classification';
-import { createClassifier } from './classify/createClassifier';
+import type { Classifier } from '../classify/classification';
+import { createClassifier } from '../classify/createClassifier';
 import type { Rules } from './store/decide';
 
 const built = new WeakMap<Catalog, Rules>();

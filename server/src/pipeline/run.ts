@@ -14,11 +14,11 @@ import type { Stage } from './importing/stageThreads';
 import { listRuns } from './listRuns';
 import { failRun, openRun, saveRun } from './runs/runRecord';
 import { withRunLock } from './runs/withRunLock';
-import { createSources } from './sources/createSources';
+import { createSources } from '../sources/createSources';
 import { admitHeldBack } from './store/reviewStored';
-import { summarizePending } from './summarize/summarizePending';
-import type { Summarizer } from './summarize/summarizer';
-import { translateBacklog } from './summarize/translateBacklog';
+import { summarizePending } from '../summarize/summarizePending';
+import type { Summarizer } from '../summarize/summarizer';
+import { translateBacklog } from '../summarize/translateBacklog';
 import { unrecognisedJournals } from './unrecognisedJournals';
 
 export interface RunOptions {

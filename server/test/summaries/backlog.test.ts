@@ -1,7 +1,7 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { summarizePending } from '../../src/pipeline/summarize/summarizePending';
-import { queueTranslations } from '../../src/pipeline/summarize/summaryRows';
-import { translateBacklog } from '../../src/pipeline/summarize/translateBacklog';
+import { summarizePending } from '../../src/summarize/summarizePending';
+import { queueTranslations } from '../../src/summarize/summaryRows';
+import { translateBacklog } from '../../src/summarize/translateBacklog';
 import { addArticles } from '../support/addArticles';
 import { rowsOf } from '../support/pipelineRig';
 import { runCli } from '../support/runCli';

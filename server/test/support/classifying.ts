@@ -1,6 +1,6 @@
 import { expandTopics } from '../../../src/utils/matching/tags';
 import { seedCatalog } from '../../src/catalog/seedCatalog';
-import { createClassifier } from '../../src/pipeline/classify/createClassifier';
+import { createClassifier } from '../../src/classify/createClassifier';
 
 export const CATALOG = seedCatalog();
 

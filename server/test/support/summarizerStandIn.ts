@@ -1,5 +1,5 @@
-import { createSummarizer } from '../../src/pipeline/summarize/createSummarizer';
-import { PARTS } from '../../src/pipeline/summarize/summarizer';
+import { createSummarizer } from '../../src/summarize/createSummarizer';
+import { PARTS } from '../../src/summarize/summarizer';
 
 /** Every part that the stand-in "translates" starts with these words. */
 export const STAND_IN_LEAD = { nl: 'In het Nederlands:', es: 'En español:' };

@@ -1,8 +1,8 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parse } from 'csv-parse/sync';
-import type { SourceRecord } from '../../src/pipeline/sourceRecord';
-import { readRecordFile } from '../../src/pipeline/sources/readRecordFile';
+import type { SourceRecord } from '../../src/sources/sourceRecord';
+import { readRecordFile } from '../../src/sources/readRecordFile';
 import { packageFile } from '../../src/runtime/packageFile';
 
 export interface CorpusRecord extends SourceRecord {

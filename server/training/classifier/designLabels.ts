@@ -1,4 +1,4 @@
-import { OTHER } from '../../src/pipeline/classify/models/seedModels';
+import { OTHER } from '../../src/classify/models/seedModels';
 import type { CorpusRecord } from './corpus';
 
 const BY_STUDY_TYPE: [RegExp, string[]][] = [

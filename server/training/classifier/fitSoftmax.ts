@@ -3,8 +3,8 @@ import {
   WEIGHT_STEP,
   type FeatureGroup,
   type Weights,
-} from '../../src/pipeline/classify/models/linearModel';
-import { mix } from '../../src/pipeline/classify/text/hash';
+} from '../../src/classify/models/linearModel';
+import { mix } from '../../src/classify/text/hash';
 
 export interface Example {
   features: FeatureGroup[];

@@ -1,7 +1,7 @@
 // npx tsx server/training/classifier/train.ts
 import { writeFileSync } from 'node:fs';
-import { encodeWeights } from '../../src/pipeline/classify/models/linearModel';
-import { MODEL_NAMES, modelFile } from '../../src/pipeline/classify/models/seedModels';
+import { encodeWeights } from '../../src/classify/models/linearModel';
+import { MODEL_NAMES, modelFile } from '../../src/classify/models/seedModels';
 import { describeError } from '../../src/runtime/describeError';
 import { trainingRecords } from './corpus';
 import { trainModel } from './trainModels';

@@ -1,17 +1,17 @@
-import type { Weights } from '../../src/pipeline/classify/models/linearModel';
+import type { Weights } from '../../src/classify/models/linearModel';
 import {
   MODEL_DESIGNS,
   OBSERVATIONAL_DESIGNS,
   OTHER,
   type ModelName,
-} from '../../src/pipeline/classify/models/seedModels';
-import { relevanceFeatures } from '../../src/pipeline/classify/models/relevanceFeatures';
-import { textFeatures } from '../../src/pipeline/classify/models/textFeatures';
-import { topicFeatures } from '../../src/pipeline/classify/models/topicFeatures';
-import { ownMentions, type Reading } from '../../src/pipeline/classify/reading';
-import { readRecord } from '../../src/pipeline/classify/readRecord';
-import { seedRules } from '../../src/pipeline/classify/rules/seedRules';
-import type { MeshHeading } from '../../src/pipeline/sourceRecord';
+} from '../../src/classify/models/seedModels';
+import { relevanceFeatures } from '../../src/classify/models/relevanceFeatures';
+import { textFeatures } from '../../src/classify/models/textFeatures';
+import { topicFeatures } from '../../src/classify/models/topicFeatures';
+import { ownMentions, type Reading } from '../../src/classify/reading';
+import { readRecord } from '../../src/classify/readRecord';
+import { seedRules } from '../../src/classify/rules/seedRules';
+import type { MeshHeading } from '../../src/sources/sourceRecord';
 import { readTable, type CorpusRecord } from './corpus';
 import { designLabels, observationLabels } from './designLabels';
 import { fitSoftmax, type Example, type Settings } from './fitSoftmax';

@@ -1,12 +1,12 @@
-import { roleFeatures } from '../../src/pipeline/summarize/english/roleFeatures';
+import { roleFeatures } from '../../src/summarize/english/roleFeatures';
 import {
   bestPath,
   ROLES,
   scoreRoles,
   transitionAt,
   WEIGHT_COUNT,
-} from '../../src/pipeline/summarize/english/roleModel';
-import { PARTS } from '../../src/pipeline/summarize/summarizer';
+} from '../../src/summarize/english/roleModel';
+import { PARTS } from '../../src/summarize/summarizer';
 import type { Example } from './readCorpus';
 
 const EPOCHS = 20;

@@ -1,9 +1,9 @@
 // npx tsx server/training/sentenceRoles/measure.ts FILE...   (PubMed XML, also .gz)
-import { checkedSummary } from '../../src/pipeline/summarize/checkedSummary';
-import { createSummarizer } from '../../src/pipeline/summarize/createSummarizer';
-import { assignRoles, loadWeights } from '../../src/pipeline/summarize/english/roleModel';
-import { NO_HEADING } from '../../src/pipeline/summarize/english/sectionLabels';
-import type { SourceRecord } from '../../src/pipeline/sourceRecord';
+import { checkedSummary } from '../../src/summarize/checkedSummary';
+import { createSummarizer } from '../../src/summarize/createSummarizer';
+import { assignRoles, loadWeights } from '../../src/summarize/english/roleModel';
+import { NO_HEADING } from '../../src/summarize/english/sectionLabels';
+import type { SourceRecord } from '../../src/sources/sourceRecord';
 import { isHeldOut, labelledSentences, readCorpus } from './readCorpus';
 
 const LONG_ABSTRACT_WORDS = 250;

@@ -1,7 +1,7 @@
-import { readSentences } from '../../src/pipeline/summarize/english/readSentences';
-import type { Part } from '../../src/pipeline/summarize/summarizer';
-import type { SourceRecord } from '../../src/pipeline/sourceRecord';
-import { readRecordFile } from '../../src/pipeline/sources/readRecordFile';
+import { readSentences } from '../../src/summarize/english/readSentences';
+import type { Part } from '../../src/summarize/summarizer';
+import type { SourceRecord } from '../../src/sources/sourceRecord';
+import { readRecordFile } from '../../src/sources/readRecordFile';
 
 export interface Example {
   text: string;

@@ -1,7 +1,7 @@
 // npx tsx server/training/sentenceRoles/train.ts FILE...   (PubMed XML, also .gz)
 import { writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
-import { WEIGHTS_FILE } from '../../src/pipeline/summarize/english/roleModel';
+import { WEIGHTS_FILE } from '../../src/summarize/english/roleModel';
 import { fitWeights } from './fitWeights';
 import { isHeldOut, labelledSentences, readCorpus } from './readCorpus';
 

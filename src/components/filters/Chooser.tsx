@@ -15,7 +15,7 @@ import { Divider } from '../ui/Divider';
 import { BrowseList } from './BrowseList';
 import { ChooserContext, TrailingChooserContext } from './ChooserContext';
 import { ChooserFooter } from './ChooserFooter';
-import { SearchField } from './SearchField';
+import { SearchField } from '../ui/SearchField';
 import { SearchResults } from './SearchResults';
 import { SelectedList } from './SelectedList';
 import { ViewSwitch, type ChooserView } from './ViewSwitch';

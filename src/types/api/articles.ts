@@ -2,30 +2,10 @@ import { z } from 'zod';
 import { idListParameter, idSchema, languageSchema, momentSchema } from './common';
 import type { Route } from './route';
 import { groupKindSchema } from './selection';
+import { summarySchema, summaryStatusSchema, teaserSchema } from './summaries';
 
 export const sourceIdSchema = z.enum(['pubmed', 'europepmc']);
 export type SourceId = z.infer<typeof sourceIdSchema>;
-
-const summaryStatusSchema = z.enum(['pending', 'ready', 'failed', 'blocked']);
-export type SummaryStatus = z.infer<typeof summaryStatusSchema>;
-
-/** A part that the abstract lacks is the empty string. */
-const summaryTextSchema = z.object({
-  objective: z.string(),
-  methods: z.string(),
-  results: z.string(),
-  conclusion: z.string(),
-});
-export type SummaryText = z.infer<typeof summaryTextSchema>;
-
-const summarySchema = summaryTextSchema.extend({
-  articleId: idSchema,
-  lang: languageSchema,
-  generatedAt: momentSchema,
-  checkPassed: z.boolean(),
-  machineTranslated: z.boolean(),
-});
-export type Summary = z.infer<typeof summarySchema>;
 
 /** What one tag rests on. `detail` is NLM's heading or type, the matched phrase, or empty. */
 const evidenceSchema = z.object({
@@ -65,12 +45,8 @@ const articleSchema = z.object({
 });
 export type Article = z.infer<typeof articleSchema>;
 
-/** An article in a list. The teaser is in the language asked for, or else in English. */
-export const articleCardSchema = articleSchema.extend({
-  teaser: z
-    .object({ lang: languageSchema, objective: z.string(), conclusion: z.string() })
-    .nullable(),
-});
+/** An article in a list. */
+export const articleCardSchema = articleSchema.extend({ teaser: teaserSchema.nullable() });
 export type ArticleCard = z.infer<typeof articleCardSchema>;
 
 export const articleDetailSchema = articleSchema.extend({

@@ -1,4 +1,5 @@
-import type { ArticleCard, ArticleDetail, Summary } from '../../types/api/articles';
+import type { ArticleCard, ArticleDetail } from '../../types/api/articles';
+import type { Summary } from '../../types/api/summaries';
 import type { Language } from '../../types/api/common';
 
 /** The summary in that language, or else the English one. A blocked article has none. */

@@ -1,11 +1,5 @@
-import type {
-  Article,
-  Evidence,
-  SourceId,
-  SummaryStatus,
-  SummaryText,
-} from '../../../../src/types/api/articles';
-import type { Language } from '../../../../src/types/api/common';
+import type { Article, Evidence, SourceId } from '../../../../src/types/api/articles';
+import type { SummaryStatus } from '../../../../src/types/api/summaries';
 import type { Flag, Json } from './columns';
 
 /** As the classifier gave them; `publicTags` makes them what readers see. */
@@ -63,6 +57,4 @@ export interface ArticleTables {
     copyright: string | null;
     evidence: Json<Evidence[]>;
   };
-  /** Only summaries that passed the number check. */
-  summaries: SummaryText & { articleId: number; lang: Language; generatedAt: string };
 }

@@ -1,6 +1,5 @@
 import type { SourceId } from '../../../../src/types/api/articles';
-import type { PipelineRun, TagCorrection } from '../../../../src/types/api/runs';
-import type { Flag, Json } from './columns';
+import type { PipelineRun } from '../../../../src/types/api/runs';
 
 export interface RunRow {
   id: string;
@@ -17,30 +16,8 @@ export interface RunRow {
   details: string;
 }
 
-export interface SourceRecordRow {
-  source: SourceId;
-  key: string;
-  pmid: string | null;
-  pmcid: string | null;
-  doi: string | null;
-  journalId: string;
-  articleId: number | null;
-  /** Set on one record of each publication that is held back, so that a count is of publications. */
-  heldBack: Flag;
-  /** The day on which it entered its source, or else the day on which it was first stored. */
-  arrivedOn: string;
-  /** The rest of the record, as JSON. */
-  record: string;
-  /** Null when it is the same as its article's. */
-  abstract: string | null;
-}
-
 export interface PipelineTables {
   runs: RunRow;
-  sourceRecords: SourceRecordRow;
-  /** What has been published about a PMID, whether or not that article has arrived. */
-  notices: { pmid: string; kind: 'retraction' | 'concern' | 'erratum' };
-  articleCorrections: { articleId: number; tags: Json<TagCorrection> };
   /** When a source was last read to the end for a journal, and under which identifiers. */
   coverage: { source: SourceId; journalId: string; identifiers: string; coveredAt: string };
   unrecognisedJournals: { source: SourceId; journalId: string };

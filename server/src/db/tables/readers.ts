@@ -15,17 +15,6 @@ export interface PreferenceRow {
 
 /** Every row of a reader references `users` with a cascade, and so goes with the account. */
 export interface ReaderTables {
-  users: {
-    id: string;
-    email: string;
-    passwordHash: string;
-    createdAt: string;
-    /** Tag changes up to here happened before this reader could have missed the article. */
-    joinedAtSeq: number;
-    seenSeq: number;
-  };
-  sessions: { tokenHash: string; userId: string; expiresAt: string };
-  signInAttempts: { userId: string; address: string; at: string };
   preferences: PreferenceRow;
   reads: { userId: string; articleId: number };
   readSweeps: {

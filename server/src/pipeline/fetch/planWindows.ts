@@ -3,7 +3,7 @@ import { insertRows } from '../../db/bulk';
 import { readMeta, writeMeta } from '../../db/meta';
 import type { Db } from '../../db/store';
 import { addDays, isoDay } from '../../runtime/time';
-import type { DayWindow, SourceJournal } from '../sources/source';
+import type { DayWindow, SourceJournal } from '../../sources/source';
 
 export const FIRST_FILL_DAYS = 30;
 /** The sources index late, and date their records in other time zones. */

@@ -2,7 +2,7 @@ import type { SourceReport } from '../../../../src/types/api/runs';
 import { SOURCE_NAMES } from '../../catalog/sourceNames';
 import { inChunks } from '../../db/bulk';
 import type { Db } from '../../db/store';
-import type { Source, SourceJournal } from '../sources/source';
+import type { Source, SourceJournal } from '../../sources/source';
 import type { Occasion } from '../store/planWrites';
 import type { Batch } from '../store/storeRecords';
 import {

@@ -1,5 +1,5 @@
-import type { SourceRecord } from '../sourceRecord';
-import { readRecordFile } from '../sources/readRecordFile';
+import type { SourceRecord } from '../../sources/sourceRecord';
+import { readRecordFile } from '../../sources/readRecordFile';
 
 const RECORDS_PER_BATCH = 500;
 

@@ -4,7 +4,7 @@ import { openContext } from '../../openContext';
 import type { Config } from '../../runtime/config';
 import { describeError } from '../../runtime/describeError';
 import { indexPending } from '../../search/indexPending';
-import { summarizePending } from '../summarize/summarizePending';
+import { summarizePending } from '../../summarize/summarizePending';
 import type { Stage, StageOrder } from './stageThreads';
 
 const PAUSE_MS = 50;

@@ -1,4 +1,4 @@
-import type { SourceRecord } from '../sourceRecord';
+import type { SourceRecord } from '../../sources/sourceRecord';
 
 /** Fields that travel together. A part is present when its first field is. */
 const PARTS = {

@@ -1,4 +1,4 @@
-import type { SourceRecord } from '../sourceRecord';
+import type { SourceRecord } from '../../sources/sourceRecord';
 import { combineCopies, type KeptRecord } from './combineCopies';
 
 export type RecordIds = Pick<SourceRecord, 'source' | 'key' | 'pmid' | 'pmcid' | 'doi'>;

@@ -3,9 +3,9 @@ import { sourceIdSchema, type Evidence } from '../../../../src/types/api/article
 import type { TagCorrection } from '../../../../src/types/api/runs';
 import type { ArticleRow, ArticleTables, TagColumns } from '../../db/tables/articles';
 import { fromJson, toFlag, toJson } from '../../db/tables/columns';
-import type { Classification } from '../classify/classification';
+import type { Classification } from '../../classify/classification';
 import type { KeptRecord } from '../merge/combineCopies';
-import type { CorrectionKind } from '../sourceRecord';
+import type { CorrectionKind } from '../../sources/sourceRecord';
 
 type Bookkeeping =
   'id' | 'revision' | 'mergedInto' | 'indexedAt' | 'summaryStatus' | 'searchIndexed';

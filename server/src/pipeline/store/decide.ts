@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Journal } from '../../../../src/types/api/catalog';
 import { fromJson } from '../../db/tables/columns';
-import type { Classifier, ClassifierInput } from '../classify/classification';
+import type { Classifier, ClassifierInput } from '../../classify/classification';
 import type { KeptRecord } from '../merge/combineCopies';
 import { mergeRecords } from '../merge/mergeRecords';
 import type { Publication } from '../merge/publications';

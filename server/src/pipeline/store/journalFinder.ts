@@ -1,5 +1,5 @@
 import type { Journal } from '../../../../src/types/api/catalog';
-import type { SourceRecord } from '../sourceRecord';
+import type { SourceRecord } from '../../sources/sourceRecord';
 
 /**
  * Finds a record's journal by its present or a former NLM id. The ISSN serves a record without an

@@ -3,11 +3,11 @@ import type { TagCorrection } from '../../../../src/types/api/runs';
 import type { Db } from '../../db/store';
 import type { ArticleRow, ArticleTables } from '../../db/tables/articles';
 import { fromJson } from '../../db/tables/columns';
-import type { SourceRecordRow } from '../../db/tables/pipeline';
+import type { SourceRecordRow } from '../../db/tables/records';
 import { inChunks } from '../../db/bulk';
 import type { KeptRecord } from '../merge/combineCopies';
 import { Publications, recordKey, type RecordIds } from '../merge/publications';
-import type { CorrectionKind } from '../sourceRecord';
+import type { CorrectionKind } from '../../sources/sourceRecord';
 import { fromRecordRow } from './recordRows';
 
 export interface StoredArticle {

@@ -1,6 +1,6 @@
 import type { ArticleRow, ArticleTables, ArticleVersionRow } from '../../db/tables/articles';
 import { toFlag } from '../../db/tables/columns';
-import type { SourceRecordRow } from '../../db/tables/pipeline';
+import type { SourceRecordRow } from '../../db/tables/records';
 import type { KeptRecord } from '../merge/combineCopies';
 import { recordKey } from '../merge/publications';
 import { differs, sameTags, tagColumns } from './articleContent';

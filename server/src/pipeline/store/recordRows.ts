@@ -1,5 +1,5 @@
 import { toFlag } from '../../db/tables/columns';
-import type { SourceRecordRow } from '../../db/tables/pipeline';
+import type { SourceRecordRow } from '../../db/tables/records';
 import type { KeptRecord } from '../merge/combineCopies';
 
 /** Where a record stands. An abstract that its article holds is not stored a second time. */

@@ -1,9 +1,9 @@
 import type { RecordOutcome } from '../../../../src/types/api/runs';
 import { insertRows } from '../../db/bulk';
 import type { Store } from '../../db/store';
-import type { PipelineTables } from '../../db/tables/pipeline';
+import type { RecordTables } from '../../db/tables/records';
 import { recordKey, type Publication } from '../merge/publications';
-import type { SourceRecord } from '../sourceRecord';
+import type { SourceRecord } from '../../sources/sourceRecord';
 import { changeArticles } from './changeArticles';
 import { decide, type Decision, type Rules } from './decide';
 import { journalFinder } from './journalFinder';
@@ -17,8 +17,8 @@ export interface Batch {
 }
 
 /** Adds the batch's notices to the snapshot, and returns those that it lacked. */
-function noteNotices(records: Batch['records'], snapshot: Snapshot): PipelineTables['notices'][] {
-  const fresh: PipelineTables['notices'][] = [];
+function noteNotices(records: Batch['records'], snapshot: Snapshot): RecordTables['notices'][] {
+  const fresh: RecordTables['notices'][] = [];
   for (const { kind, pmids } of records.flatMap((record) => record.notice ?? [])) {
     for (const pmid of pmids) {
       const known = snapshot.notices.get(pmid) ?? [];

@@ -14,7 +14,7 @@ import { toSelection } from '../../../utils/matching/selection';
 import { GUTTER } from '../../../utils/theme/metrics';
 import { FoundRows } from '../../filters/FoundRows';
 import { rowLayout } from '../../filters/rowLayout';
-import { SearchField } from '../../filters/SearchField';
+import { SearchField } from '../../ui/SearchField';
 import { Text } from '../../ui/Text';
 import { FieldRow } from './FieldRow';
 import { JournalRow } from './JournalRow';

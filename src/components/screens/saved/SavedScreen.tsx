@@ -10,7 +10,7 @@ import type { KnownArticle } from '../../../utils/articles/knownArticle';
 import { searchSaved } from '../../../utils/articles/searchSaved';
 import { GUTTER } from '../../../utils/theme/metrics';
 import { SkeletonRows } from '../../article/SkeletonRows';
-import { SearchField } from '../../filters/SearchField';
+import { SearchField } from '../../ui/SearchField';
 import { Banner } from '../../ui/Banner';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';

@@ -7,7 +7,7 @@ import { LONGEST_QUERY, searchScopeSchema } from '../../../types/api/search';
 import { toSelection } from '../../../utils/matching/selection';
 import { GUTTER } from '../../../utils/theme/metrics';
 import { ChooserSheet } from '../../filters/ChooserSheet';
-import { SearchField } from '../../filters/SearchField';
+import { SearchField } from '../../ui/SearchField';
 import { Banner } from '../../ui/Banner';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';

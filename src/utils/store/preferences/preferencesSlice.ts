@@ -12,7 +12,7 @@ import {
   refuse,
   type PendingEdit,
   type PreferenceQueue,
-} from '../../filters/preferenceQueue';
+} from './preferenceQueue';
 import { toSelection } from '../../matching/selection';
 import type { RootState } from '../rootState';
 

@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { getPreferences, putPreferences } from '../../../types/api/preferences';
 import type { Failure } from '../../../types/client';
-import type { PendingEdit, PreferenceChanges } from '../../filters/preferenceQueue';
+import type { PendingEdit, PreferenceChanges } from './preferenceQueue';
 import { loadCatalog } from '../catalog/loadCatalog';
 import { inTurns } from '../inTurns';
 import type { AppThunk } from '../rootState';

@@ -1,0 +1,246 @@
+import { describe, expect, it } from 'vitest';
+import { europepmcJson } from '../../test/support/europepmcJson';
+import { inventedRecords, LANCET, NEUROLOGY } from '../../test/support/inventedRecords';
+import { pubmedXml } from '../../test/support/pubmedXml';
+import { startSourceStandIn } from '../../test/support/sourceStandIn';
+import { readConfig } from '../runtime/config';
+import { createSources } from './createSources';
+
+const DAY = '2026-03-10';
+const listed = ({ nlmId, issn, essn }, formerNlmIds = []) => ({
+  id: `journal-${nlmId}`,
+  nlmId,
+  formerNlmIds,
+  issns: [essn, issn],
+});
+const numbered = (index) => ({
+  nlmId: String(101000000 + index),
+  title: `Journal ${index}`,
+  issn: `1${String(index).padStart(3, '0')}-0001`,
+  essn: `2${String(index).padStart(3, '0')}-0001`,
+});
+const some = (count, changes = {}, first) =>
+  inventedRecords(count, { created: DAY, ...changes }, first);
+const hits = (count, idlist, rest = {}) => ({
+  body: JSON.stringify({ esearchresult: { count: String(count), idlist, ...rest } }),
+});
+
+async function fetchAll(id, standIn, request = {}, settings = {}) {
+  const sources = createSources(readConfig({ ...standIn.settings, ...settings }));
+  const found = { added: [], revised: [], unrecognised: [], badRecord: [], warning: [] };
+  const window = { journals: [listed(NEUROLOGY)], from: '2026-03-09', to: '2026-03-11' };
+  for await (const event of sources.find((one) => one.id === id).fetch({ ...window, ...request }))
+    found[event.kind].push(
+      ...(event.records?.map((record) => record.pmid) ?? event.journalIds ?? [event.message]),
+    );
+  return found;
+}
+
+describe.each(['pubmed', 'europepmc'])('%s', (id) => {
+  it('gives what entered the listed journals in the window, however old its publication', async () => {
+    const standIn = await startSourceStandIn([
+      { pmid: '1', created: DAY, published: '2024-11-01' },
+      { pmid: '2', created: '2026-03-08' },
+      { pmid: '3', created: DAY, journal: LANCET },
+      { pmid: '4', created: '2026-03-09' },
+      { pmid: '5', created: '2026-03-11' },
+    ]);
+    expect((await fetchAll(id, standIn)).added).toEqual(['1', '4', '5']);
+  });
+
+  it('gives revisions apart from new records', async () => {
+    const standIn = await startSourceStandIn([
+      { pmid: '1', created: DAY },
+      { pmid: '2', created: '2026-02-01', revised: DAY },
+      { pmid: '3', created: '2026-02-01' },
+      { pmid: '4', created: '1998-02-01', revised: DAY },
+    ]);
+    const storedPmids = async (pmids) => pmids.filter((pmid) => pmid !== '4');
+    expect(await fetchAll(id, standIn, { storedPmids })).toMatchObject({
+      added: ['1'],
+      revised: ['2'],
+    });
+  });
+
+  it('searches all of 250 journals without an overlong address or query', async () => {
+    const journals = Array.from({ length: 250 }, (_, index) => numbered(index));
+    const standIn = await startSourceStandIn(
+      journals.map((journal, index) => ({ pmid: String(index + 1), created: DAY, journal })),
+    );
+    const { added } = await fetchAll(id, standIn, { journals: journals.map((one) => listed(one)) });
+    expect(added).toHaveLength(250);
+    expect(standIn.requests.filter(({ form }) => form.get('query')?.length > 1500)).toEqual([]);
+  });
+
+  it('asks nothing when no journal is listed', async () => {
+    const standIn = await startSourceStandIn(some(1));
+    expect((await fetchAll(id, standIn, { journals: [] })).added).toEqual([]);
+    expect(standIn.requests).toEqual([]);
+  });
+
+  it('counts a record without a title and keeps the others', async () => {
+    const standIn = await startSourceStandIn([...some(1), { pmid: '7', created: DAY, title: '' }]);
+    expect(await fetchAll(id, standIn)).toMatchObject({
+      added: ['90000001'],
+      badRecord: ['Record 7 was skipped: it has no title'],
+    });
+  });
+
+  it.each([
+    ['503', /HTTP 503/],
+    ['error200', /Search Backend failed|no Europe PMC result list/],
+    ['truncate', /cut off/],
+    ['hang', /no whole reply/],
+    ['stall', /no whole reply/],
+  ])('fails on the fault %s, naming the cause', async (fault, cause) => {
+    const standIn = await startSourceStandIn(some(2));
+    standIn.faults[id] = fault;
+    const seconds = ['hang', 'stall'].includes(fault) ? '0.1' : '2';
+    await expect(
+      fetchAll(id, standIn, {}, { DIGEST_SOURCE_TIMEOUT_SECONDS: seconds }),
+    ).rejects.toThrow(cause);
+  });
+
+  it('gets past a passing failure and a spell of throttling', async () => {
+    const standIn = await startSourceStandIn(some(2));
+    const statuses = [429, 500, 429, 502];
+    standIn.intercept = () => statuses.length > 0 && { status: statuses.shift() };
+    const { added } = await fetchAll(id, standIn, {}, { DIGEST_SOURCE_TIMEOUT_SECONDS: '2' });
+    expect(added).toHaveLength(2);
+  });
+
+  it('stops in the middle of a request when told to', async () => {
+    const standIn = await startSourceStandIn(some(2));
+    const stop = new AbortController();
+    standIn.faults[id] = 'hang';
+    standIn.intercept = () => stop.abort(new Error('Shutting down'));
+    await expect(fetchAll(id, standIn, { signal: stop.signal })).rejects.toThrow('Shutting down');
+    expect(standIn.requests).toHaveLength(1);
+  });
+});
+
+describe('PubMed alone', () => {
+  it('fetches 1,400 records from a service that refuses a fourth request in a second', async () => {
+    const standIn = await startSourceStandIn(some(1400));
+    const times = [];
+    let refused = 0;
+    standIn.intercept = () => {
+      times.push(performance.now());
+      return times.at(-1) - times.at(-4) < 1000 && { status: 429, body: String(++refused) };
+    };
+    const { added } = await fetchAll('pubmed', standIn, {}, { NCBI_API_KEY: '' });
+    expect([added.length, refused]).toEqual([1400, 0]);
+  });
+
+  it('splits a search past 9,999 hits by day, and one day by journal', async () => {
+    const old = { created: '2026-03-07', revised: DAY };
+    const standIn = await startSourceStandIn([
+      ...some(5001, old, 1),
+      ...some(5001, { ...old, journal: LANCET }, 10001),
+    ]);
+    const listedIds = [];
+    const storedPmids = async (pmids) => (listedIds.push(...pmids), []);
+    const journals = [listed(NEUROLOGY), listed(LANCET)];
+    await fetchAll('pubmed', standIn, { journals, storedPmids });
+    expect([listedIds.length, new Set(listedIds).size]).toEqual([10002, 10002]);
+  });
+
+  it('pages through a list that comes in parts', async () => {
+    const standIn = await startSourceStandIn(some(3, {}, 1));
+    standIn.intercept = ({ form }) =>
+      form.has('term') && hits(3, [String(Number(form.get('retstart')) + 1)]);
+    expect((await fetchAll('pubmed', standIn)).added).toEqual(['1', '2', '3']);
+  });
+
+  it.each([
+    ['hits are counted but not listed', hits(12, []), /counts 12 hits/],
+    ['each page repeats the first', hits(2, ['1']), /listed 1 of its 2/],
+    ['the dates are dropped', hits(1, ['1'], { errorlist: { fieldsnotfound: ['crdt'] } }), /dates/],
+  ])('fails when %s', async (_, answer, cause) => {
+    const standIn = await startSourceStandIn();
+    standIn.intercept = () => answer;
+    await expect(fetchAll('pubmed', standIn)).rejects.toThrow(cause);
+  });
+
+  it.each([
+    [pubmedXml([]), /did not deliver 3 of the 3/],
+    ['<eFetchResult><ERROR>Backend failed</ERROR></eFetchResult>', /eFetchResult/],
+    [pubmedXml(some(3)).slice(0, -30), /cut off/],
+  ])('fails when the records that were listed do not come (%#)', async (body, cause) => {
+    const standIn = await startSourceStandIn(some(3));
+    standIn.intercept = ({ path }) => path === 'efetch.fcgi' && { body };
+    await expect(fetchAll('pubmed', standIn)).rejects.toThrow(cause);
+  });
+
+  it('is not held up by one deleted record', async () => {
+    const standIn = await startSourceStandIn(some(1, {}, 1));
+    standIn.intercept = ({ form }) => form.has('term') && hits(2, ['1', '2']);
+    expect(await fetchAll('pubmed', standIn)).toMatchObject({
+      added: ['1'],
+      badRecord: ['PubMed lists record 2 but does not deliver it'],
+    });
+  });
+
+  it('follows a journal under its former NLM id', async () => {
+    const standIn = await startSourceStandIn(some(1, { journal: numbered(1) }));
+    const journals = [listed(NEUROLOGY, [numbered(1).nlmId])];
+    expect((await fetchAll('pubmed', standIn, { journals })).added).toHaveLength(1);
+  });
+
+  it('reports an unknown journal, and takes none of the hits that are left without it', async () => {
+    const standIn = await startSourceStandIn(some(5, { journal: LANCET }));
+    standIn.unknownNlmIds = [NEUROLOGY.nlmId];
+    expect(await fetchAll('pubmed', standIn)).toMatchObject({
+      added: [],
+      unrecognised: ['journal-0401060'],
+    });
+  });
+
+  it.each([
+    [400, 'PubMed failed at esearch.fcgi: HTTP 400; check NCBI_API_KEY'],
+    [200, /Bad key \(key\)$/],
+  ])('keeps the API key out of its errors (HTTP %i)', async (status, message) => {
+    const standIn = await startSourceStandIn();
+    standIn.intercept = ({ form }) => ({
+      status,
+      body: JSON.stringify({ esearchresult: { ERROR: `Bad key ${form.get('api_key')}` } }),
+    });
+    await expect(fetchAll('pubmed', standIn)).rejects.toThrow(message);
+  });
+});
+
+describe('Europe PMC alone', () => {
+  async function withPages(...pages) {
+    const standIn = await startSourceStandIn();
+    standIn.intercept = () => ({ body: pages.length > 1 ? pages.shift() : pages[0] });
+    return standIn;
+  }
+  const cursors = (standIn) => standIn.requests.map(({ form }) => form.get('cursorMark'));
+
+  it('sends the cursor back intact and ends on a page without one', async () => {
+    const standIn = await withPages(
+      europepmcJson(some(2, {}, 1), { hitCount: 3, nextCursorMark: 'Ao+x/1==' }),
+      europepmcJson(some(1, {}, 3), { hitCount: 3 }),
+    );
+    expect(await fetchAll('europepmc', standIn)).toMatchObject({
+      added: ['1', '2', '3'],
+      warning: [],
+    });
+    expect(cursors(standIn)).toEqual(['*', 'Ao+x/1==']);
+  });
+
+  it('stops when fewer records come than were announced, and says so', async () => {
+    const page = { hitCount: 3, nextCursorMark: 'A' };
+    const standIn = await withPages(europepmcJson(some(2, {}, 1), page), europepmcJson([], page));
+    expect(await fetchAll('europepmc', standIn)).toMatchObject({
+      added: ['1', '2'],
+      warning: ['Europe PMC announced 3 records and delivered 2'],
+    });
+    expect(cursors(standIn)).toEqual(['*', 'A']);
+  });
+
+  it('fails when hits are announced and none comes', async () => {
+    const standIn = await withPages(europepmcJson([], { hitCount: 3 }));
+    await expect(fetchAll('europepmc', standIn)).rejects.toThrow('counts 3 hits');
+  });
+});

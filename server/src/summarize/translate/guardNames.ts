@@ -1,0 +1,84 @@
+import { fold } from '../../../../src/utils/text/fold';
+import type { TargetLanguage } from '../../db/tables/translations';
+import { readFigures } from '../numbers/readFigures';
+import { ABBREVIATIONS, DRUGS } from './glossary';
+import type { Mask } from './masks';
+
+const DRUG = new RegExp(
+  `(?<!\\p{L})(?:\\p{L}{3,20}(?:${DRUGS.endings.join('|')})|${DRUGS.names.join('|')})(?!\\p{L})`,
+  'giu',
+);
+/** Two capitals, or one after a small letter: abbreviations, genes and most trials. */
+const ABBREVIATION = /(?<![\p{L}\d])(?=\p{L}{1,12}\p{Lu})\p{L}+(?![\p{L}\d])/gu;
+/** "The Clarity trial", but not "the Dutch trial". */
+const TRIAL =
+  /(?<=\b[Tt]he )[A-Z][a-z]{2,20}(?<!ese|ish|an|ch)(?=(?: [A-Z\d]{1,6})? (?:trial|study)\b)/g;
+
+/** Spelling aside, a drug's international name is the same: phenytoin, fenytoïne, fenitoína. */
+function skeleton(text: string): string {
+  return fold(text)
+    .replace(/ph/g, 'f')
+    .replace(/qu|ch|k/g, 'c')
+    .replace(/y/g, 'i')
+    .replace(/h/g, '')
+    .replace(/(\p{L})\1/gu, '$1');
+}
+
+const drugStem = (name: string): string => skeleton(name).replace(/e$/, '');
+const asMask = (start: number, text: string): Mask => ({
+  start,
+  end: start + text.length,
+  text,
+  standIn: 'code',
+});
+
+/** Masks for the names of `source` that `output` lacks. Against no output, for all of them. */
+export function lostNames(source: string, output: string, lang: TargetLanguage): Mask[] {
+  // Dutch doubles a vowel that English does not: valproaat.
+  const [spelled, written] = [skeleton(output), new Set(output.match(/\p{L}+/gu))];
+  const stands = (name: string): boolean =>
+    /^\p{L}+$/u.test(name) ? written.has(name) : output.includes(name);
+  const keepsAbbreviation = (name: string): boolean => {
+    const singular = name.replace(/(?<=\p{Lu})s$/u, '');
+    const others = ABBREVIATIONS.get(singular)?.[lang] ?? [];
+    return (
+      [name, singular, ...others].some(stands) ||
+      (name.length > 4 && written.has(name.toLowerCase()))
+    );
+  };
+  const lost = (pattern: RegExp, isKept: (name: string) => boolean): Mask[] =>
+    [...source.matchAll(pattern)].flatMap(({ 0: name, index }) =>
+      isKept(name) ? [] : asMask(index, name),
+    );
+
+  const keys = new Set(readFigures(output, lang).map(({ key }) => key));
+  const coded = readFigures(source, 'en').filter(({ kind }) => kind === 'name');
+  const isPartOfCoded = (mask: Mask): boolean =>
+    coded.some(({ start, end }) => mask.start >= start && mask.end <= end);
+  return [
+    ...coded
+      .filter(({ key }) => !keys.has(key))
+      .map(({ start, end }) => asMask(start, source.slice(start, end))),
+    ...[
+      ...lost(DRUG, (name) => spelled.includes(drugStem(name))),
+      // The numerals of phases are the number check's business.
+      ...lost(
+        ABBREVIATION,
+        (name) =>
+          keepsAbbreviation(name) || (/^I[IV]+[abc]?$/.test(name) && /phases?\b/i.test(source)),
+      ),
+      ...lost(TRIAL, stands),
+    ].filter((mask) => !isPartOfCoded(mask)),
+  ];
+}
+
+/** In a comparison, treatments that change places take each other's results. */
+export function swapsTreatments(source: string, output: string): boolean {
+  if (!/\d|\b(?:than|versus|vs|superior|inferior|compared)\b/.test(source)) return false;
+  const treatments = [...source.matchAll(DRUG), ...source.matchAll(/\bplacebo\b(?!.controlled)/gi)]
+    .sort((a, b) => a.index - b.index)
+    .map(([name]) => drugStem(name));
+  const spelled = skeleton(output);
+  let from = 0;
+  return [...new Set(treatments)].some((stem) => (from = spelled.indexOf(stem, from)) < 0);
+}

@@ -1,0 +1,54 @@
+import { memo, useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { useStrings } from '../../hooks/useStrings';
+import { LONGEST_CHOICE_QUERY } from '../../utils/filters/searchChoices';
+import { IconButton } from './IconButton';
+import { TextField } from './TextField';
+
+interface Props {
+  label: string;
+  placeholder: string;
+  value: string;
+  onChange: (value: string) => void;
+  maxLength?: number;
+  onSubmit?: () => void;
+}
+
+export const SearchField = memo(function SearchField({
+  label,
+  placeholder,
+  value,
+  onChange,
+  maxLength = LONGEST_CHOICE_QUERY,
+  onSubmit,
+}: Props): ReactElement {
+  const t = useStrings('common');
+  const input = useRef<TextInput>(null);
+  const clear = (): void => {
+    onChange('');
+    input.current?.focus();
+  };
+  return (
+    <TextField
+      ref={input}
+      role="searchbox"
+      label={label}
+      hideLabel
+      icon="search"
+      placeholder={placeholder}
+      value={value}
+      onChangeText={onChange}
+      maxLength={maxLength}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint={onSubmit ? 'search' : 'done'}
+      onSubmitEditing={onSubmit}
+      trailing={
+        value !== '' && (
+          <IconButton icon="close-circle" color="muted" label={t('clear')} onPress={clear} />
+        )
+      }
+    />
+  );
+});
