@@ -32,6 +32,9 @@ export interface SourceRecord {
   journal: { nlmId: string | null; issns: string[]; title: string; abbreviation?: string };
   pubDate: string;
   pubDatePrecision: Article['pubDatePrecision'];
+  volume: string | null;
+  issue: string | null;
+  pages: string | null;
   /** The day on which the record entered its source, `YYYY-MM-DD`. */
   enteredOn: string | null;
   /** The day of the source's last change to the record. */

@@ -6,30 +6,35 @@ import { randomUUID } from 'node:crypto';
 const highest = async (tx, table, column) =>
   (await tx.selectFrom(table).select(tx.fn.max(column).as('n')).executeTakeFirst()).n ?? 0;
 
-const tagColumns = ({ journalId, topicIds, designId, phaseId }) => ({
+const tagColumns = ({ journalId, topicIds, designId, phaseId, ...rank }) => ({
   journalId,
   topicIds: JSON.stringify(topicIds),
   designId,
   phaseId,
+  participants: rank.participants,
+  pilot: +rank.pilot,
+  centrality: rank.centrality,
+  retracted: +rank.retracted,
+  listed: +rank.listed,
 });
 
 function rowsOf(article, id, seq) {
   const { title, authors, abstract, summaries, indexedAt, runId, quiet, evidence } = article;
-  const { doi, pmid, retracted, expressionOfConcern, freeFullText } = article;
+  const { doi, pmid, pmcid, volume, issue, pages, expressionOfConcern, freeFullText } = article;
   const tags = tagColumns(article);
   const sections = typeof abstract === 'string' ? [{ text: abstract }] : abstract;
   return {
     articles: [
       {
         ...tags,
-        ...{ id, revision: 1, mergedInto: null, pmid, pmcid: null, doi, title, indexedAt },
+        ...{ id, revision: 1, mergedInto: null, pmid, pmcid, doi, title, indexedAt },
         authors: JSON.stringify(authors),
         pubDate: indexedAt.slice(0, 10),
         pubDatePrecision: 'day',
         sourceIds: '["pubmed"]',
         summaryStatus: summaries.en ? 'ready' : 'failed',
         searchIndexed: 0,
-        retracted: +retracted,
+        ...{ volume, issue, pages },
         expressionOfConcern: +expressionOfConcern,
         hasErratum: 0,
         freeFullText: +freeFullText,
@@ -62,6 +67,8 @@ export function addArticles(context, articles) {
         ...{ title: `Invented study ${id}`, authors: ['Example Study Group'], abstract: [] },
         ...{ pmid: String(90_000_000 + id), doi: `10.5555/test.${id}`, journalId: 'stroke' },
         ...{ topicIds: [], designId: null, phaseId: null, evidence: [], summaries: {} },
+        ...{ pmcid: null, volume: null, issue: null, pages: null },
+        ...{ participants: null, pilot: false, centrality: 1, listed: true },
         ...{ retracted: false, expressionOfConcern: false, freeFullText: false },
         ...{ indexedAt: context.clock().toISOString(), runId: null, quiet: false },
       };

@@ -24,20 +24,27 @@ const articleSchema = z.object({
   pmcid: z.string().nullable(),
   doi: z.string().nullable(),
   title: z.string(),
-  /** "Surname Initials", or a group's name. */
+  /** "Surname Initials" with any suffix ("Jack CR Jr"), or a group's name. */
   authors: z.array(z.string()),
   journalId: idSchema,
   /** `YYYY-MM-DD`, with 01 for the parts that `pubDatePrecision` says are unknown. */
   pubDate: z.string(),
   pubDatePrecision: z.enum(['year', 'month', 'day']),
+  volume: z.string().nullable(),
+  issue: z.string().nullable(),
+  /** As the source gives them: "1077-84" or "e123". */
+  pages: z.string().nullable(),
   indexedAt: momentSchema,
   /** Includes the parent of each subspecialty. */
   topicIds: z.array(idSchema),
   designId: idSchema.nullable(),
   phaseId: idSchema.nullable(),
+  /** The sample size that the abstract states; null when it gives none, or none for sure. */
+  participants: z.int().nullable(),
   sourceIds: z.array(sourceIdSchema),
   /** `failed` also stands for an article without an abstract. */
   summaryStatus: summaryStatusSchema,
+  /** Also when it was withdrawn. */
   retracted: z.boolean(),
   expressionOfConcern: z.boolean(),
   hasErratum: z.boolean(),

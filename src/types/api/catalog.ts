@@ -61,6 +61,8 @@ export const journalSchema = z.object({
   sectionId: idSchema,
   /** 1 is the most influential. */
   tier: z.int().min(1).max(3),
+  /** One of the ten or so journals of tier 1 that set the field's course. */
+  top: z.boolean(),
   scope: journalScopeSchema,
   reason: z.string(),
   active: z.boolean(),

@@ -16,6 +16,7 @@ export const COLUMNS = [
   'reason',
   'active',
   'formerNlmIds',
+  'top',
 ] as const satisfies (keyof JournalEntry)[];
 
 export type Column = (typeof COLUMNS)[number];

@@ -38,6 +38,7 @@ const FROM_TEXT: Partial<Record<Column, (text: string) => unknown>> = {
   category: slug,
   scope: slug,
   tier: (text) => Number(text.replace(',', '.')),
+  top: yesOrNo,
   active: yesOrNo,
 };
 

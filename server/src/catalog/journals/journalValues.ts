@@ -6,13 +6,20 @@ export type JournalEssentials = Pick<JournalEntry, 'id' | 'nlmId' | 'title' | 'i
 
 const distinct = (values: string[]): string[] => [...new Set(values)];
 
-/** A new NLM id turns the old one into a former id, and the main ISSN is always among `issns`. */
+/**
+ * A new NLM id turns the old one into a former id, and the main ISSN is always among `issns`. The
+ * top level lies within tier 1: raising a journal to it sets that tier, and a lower tier leaves it.
+ */
 export function patchedJournal(journal: JournalEntry, patch: JournalPatch): JournalEntry {
   const next = { ...journal, ...patch };
   const mainIssnDropped = !patch.issn && !next.issns.includes(next.issn);
   const issn = (mainIssnDropped && next.issns[0]) || next.issn;
+  const raised = next.top && !journal.top && next.tier === journal.tier;
+  const tier = raised ? 1 : next.tier;
   return {
     ...next,
+    tier,
+    top: next.top && tier === 1,
     issn,
     issns: distinct([...next.issns, issn]),
     formerNlmIds: distinct([...next.formerNlmIds, journal.nlmId]).filter((id) => id !== next.nlmId),
@@ -34,6 +41,7 @@ export function newJournal({ id, ...values }: JournalEssentials & JournalPatch):
     category,
     field: DEFAULT_FIELDS[category],
     tier: 3,
+    top: false,
     scope: category === 'neurology' ? 'all' : 'neurology-only',
     reason: '',
     active: true,

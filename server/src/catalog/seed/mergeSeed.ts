@@ -45,6 +45,8 @@ function mergedJournal(stored: JournalEntry, merged: Entry, base: Entry | undefi
   const unlisted = stored.formerNlmIds.filter((id) => !listed.includes(id));
   return patchedJournal(stored, {
     ...journal,
+    // A curator who lowered its tier is not overruled.
+    top: journal.top && journal.tier === 1,
     formerNlmIds: [...journal.formerNlmIds, ...unlisted],
   });
 }

@@ -44,8 +44,9 @@ export async function list(output: Output): Promise<void> {
   print(output, journals, () =>
     table(
       ['Id', 'NLM id', 'ISSN', 'Category', 'Tier', 'Scope', 'Title'],
-      journals.map(({ id, nlmId, issn, category, tier, scope, title, active }) => {
-        return [id, nlmId, issn, category, tier, scope, active ? title : `${title} [deactivated]`];
+      journals.map(({ id, nlmId, issn, category, tier, top, scope, title, active }) => {
+        const name = active ? title : `${title} [deactivated]`;
+        return [id, nlmId, issn, category, top ? `${tier} (top)` : tier, scope, name];
       }),
     ),
   );

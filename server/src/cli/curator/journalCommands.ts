@@ -10,6 +10,8 @@ function withDescriptiveOptions(command: Command): Command {
     .option('--category <name>', 'neurology, related or general')
     .option('--field <name>', 'the heading within its category, such as stroke')
     .option('--tier <number>', '1 (most influential), 2 or 3', Number)
+    .option('--top', 'among the ten or so that lead tier 1')
+    .option('--no-top', 'not among them')
     .option('--scope <name>', 'all or neurology-only')
     .option('--reason <text>', 'one line on why it is on the list');
 }

@@ -10,7 +10,18 @@ export interface TagColumns {
   phaseId: string | null;
 }
 
-export interface ArticleRow extends TagColumns {
+/** Beside the tags, what decides whether and how high a feed lists an article. */
+export interface RankColumns {
+  participants: number | null;
+  pilot: Flag;
+  /** How central neurology is to the paper, from 0 to 1. */
+  centrality: number;
+  retracted: Flag;
+  /** 0 for what proved to be no article, such as a congress abstract. Its id still resolves. */
+  listed: Flag;
+}
+
+export interface ArticleRow extends TagColumns, RankColumns {
   id: number;
   revision: number;
   /** A duplicate stays, so that its id still resolves. This names a row that is not merged. */
@@ -22,27 +33,29 @@ export interface ArticleRow extends TagColumns {
   authors: Json<string[]>;
   pubDate: string;
   pubDatePrecision: Article['pubDatePrecision'];
+  volume: string | null;
+  issue: string | null;
+  pages: string | null;
   indexedAt: string;
   sourceIds: Json<SourceId[]>;
   /** `pending` asks the summary stage for a summary of the present text. */
   summaryStatus: SummaryStatus;
   /** 0 asks the index stage to index the present text. */
   searchIndexed: Flag;
-  retracted: Flag;
   expressionOfConcern: Flag;
   hasErratum: Flag;
   freeFullText: Flag;
 }
 
-/** The feed's history: a row when an article is added, and one whenever its tags change. */
-export interface ArticleVersionRow extends TagColumns {
+/** The feed's history: a row when an article is added, and one whenever these columns change. */
+export interface ArticleVersionRow extends TagColumns, RankColumns {
   /** Counts up from 1 without gaps. */
   seq: number;
   articleId: number;
   /** `indexedAt` in an article's first row, and the moment of the change in later ones. */
   at: string;
   runId: string | null;
-  /** From a first fill, an import or back issues: never shown as new, never announced. */
+  /** From a first fill, an import, back issues or an upgrade: never shown as new, never announced. */
   quiet: Flag;
   /** Set in the last row of a duplicate. */
   mergedInto: number | null;

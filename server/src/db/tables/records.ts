@@ -12,6 +12,10 @@ export interface SourceRecordRow {
   articleId: number | null;
   /** Set on one record of each publication that is held back, so that a count is of publications. */
   heldBack: Flag;
+  /** The same for records of one journal that have the same title. */
+  titleKey: string;
+  /** The classifier failed on its publication, so the next run tries again. */
+  unclassified: Flag;
   /** The day on which it entered its source, or else the day on which it was first stored. */
   arrivedOn: string;
   /** The rest of the record, as JSON. */

@@ -7,6 +7,8 @@ const PARTS = {
   doi: ['doi'],
   title: ['title'],
   authors: ['authors'],
+  volume: ['volume', 'issue'],
+  pages: ['pages'],
   enteredOn: ['enteredOn'],
   abstract: ['abstract', 'copyright'],
   // NLM's indexing brings the design types with the headings.

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sourceIdSchema, type Evidence } from '../../../../src/types/api/articles';
 import type { TagCorrection } from '../../../../src/types/api/runs';
-import type { ArticleRow, ArticleTables, TagColumns } from '../../db/tables/articles';
+import type { ArticleRow, ArticleTables, RankColumns, TagColumns } from '../../db/tables/articles';
 import { fromJson, toFlag, toJson } from '../../db/tables/columns';
 import type { Classification } from '../../classify/classification';
 import type { KeptRecord } from '../merge/combineCopies';
@@ -54,6 +54,13 @@ export function articleContent(
       journalId: merged.journalId,
       pubDate: merged.pubDate,
       pubDatePrecision: merged.pubDatePrecision,
+      volume: merged.volume,
+      issue: merged.issue,
+      pages: merged.pages,
+      participants: null,
+      pilot: 0,
+      centrality: 1,
+      listed: 1,
       topicIds: toJson(tagging.topicIds),
       designId: tagging.designId,
       phaseId: tagging.phaseId,
@@ -73,8 +80,18 @@ export function articleContent(
   };
 }
 
-export function tagColumns({ journalId, topicIds, designId, phaseId }: TagColumns): TagColumns {
+function tagColumns({ journalId, topicIds, designId, phaseId }: TagColumns): TagColumns {
   return { journalId, topicIds, designId, phaseId };
+}
+
+export function rankColumns(columns: RankColumns): RankColumns {
+  const { participants, pilot, centrality, retracted, listed } = columns;
+  return { participants, pilot, centrality, retracted, listed };
+}
+
+/** What the feed's history keeps of an article. */
+export function versionColumns(columns: TagColumns & RankColumns): TagColumns & RankColumns {
+  return { ...tagColumns(columns), ...rankColumns(columns) };
 }
 
 /** The order of topics does not count, as it does not change what an article matches. */

@@ -3,7 +3,7 @@ import { toFlag } from '../../db/tables/columns';
 import type { SourceRecordRow } from '../../db/tables/records';
 import type { KeptRecord } from '../merge/combineCopies';
 import { recordKey } from '../merge/publications';
-import { differs, sameTags, tagColumns } from './articleContent';
+import { differs, rankColumns, sameTags, versionColumns } from './articleContent';
 import type { Decision } from './decide';
 import type { Snapshot } from './loadSnapshot';
 import { toRecordRow } from './recordRows';
@@ -65,7 +65,7 @@ function planAddition(
   });
   writes.newTexts.push({ articleId: id, ...content.texts });
   const version = { articleId: id, at, runId, quiet: toFlag(quiet), mergedInto: null };
-  writes.versions.push({ ...version, ...tagColumns(content.columns) });
+  writes.versions.push({ ...version, ...versionColumns(content.columns) });
 }
 
 function planUpdate(writes: Writes, decision: ArticleDecision, occasion: Occasion): void {
@@ -78,16 +78,16 @@ function planUpdate(writes: Writes, decision: ArticleDecision, occasion: Occasio
   for (const { row: duplicate } of duplicates) {
     const [articleId, mergedInto] = [duplicate.id, row.id];
     writes.duplicates.push({ id: articleId, mergedInto });
-    writes.versions.push({ articleId, ...version, mergedInto, ...tagColumns(duplicate) });
+    writes.versions.push({ articleId, ...version, mergedInto, ...versionColumns(duplicate) });
   }
   const textsChanged = differs(texts, row);
   if (!textsChanged && !differs(columns, row)) return;
-  if (!sameTags(columns, row)) {
+  if (!sameTags(columns, row) || differs(rankColumns(columns), row)) {
     writes.versions.push({
       articleId: row.id,
       ...version,
       mergedInto: null,
-      ...tagColumns(columns),
+      ...versionColumns(columns),
     });
   }
   const rewritten = columns.title !== row.title || texts.abstract !== row.abstract;

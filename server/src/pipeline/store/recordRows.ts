@@ -21,6 +21,8 @@ export function toRecordRow(kept: KeptRecord, filing: Filing): SourceRecordRow {
     journalId,
     articleId: filing.articleId,
     heldBack: toFlag(filing.heldBack),
+    titleKey: '',
+    unclassified: 0,
     arrivedOn: filing.arrivedOn,
     record: JSON.stringify(rest),
     abstract: filing.sharesAbstract ? null : JSON.stringify(abstract),
@@ -31,5 +33,10 @@ export function fromRecordRow(row: SourceRecordRow, articleAbstract = '[]'): Kep
   const { source, key, pmid, pmcid, doi, journalId } = row;
   const abstract = JSON.parse(row.abstract ?? articleAbstract) as KeptRecord['abstract'];
   const rest = JSON.parse(row.record) as KeptRecord;
-  return Object.assign(rest, { source, key, pmid, pmcid, doi, journalId, abstract });
+  const { volume = null, issue = null, pages = null } = rest;
+  return Object.assign(
+    rest,
+    { volume, issue, pages },
+    { source, key, pmid, pmcid, doi, journalId, abstract },
+  );
 }

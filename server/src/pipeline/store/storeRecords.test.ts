@@ -150,7 +150,7 @@ describe('notices', () => {
     expect(await rig.articles()).toEqual([
       { ...before, retracted: 1, revision: before.revision + 1 },
     ]);
-    expect(await rig.versions()).toHaveLength(1);
+    expect(await rig.versions()).toMatchObject([{ retracted: 0 }, { retracted: 1 }]);
   });
 
   it('marks an article that arrives after it', async () => {

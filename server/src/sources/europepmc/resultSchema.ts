@@ -11,6 +11,8 @@ const listOf = <Item extends z.ZodType>(key: string, item: Item): z.ZodType<z.ou
     .catch([]);
 
 const journalInfoSchema = z.object({
+  volume: line,
+  issue: line,
   dateOfPublication: line,
   yearOfPublication: line,
   monthOfPublication: line,
@@ -28,6 +30,7 @@ export const resultSchema = z.object({
   authorString: text,
   authorList: listOf('author', z.object({ fullName: text, collectiveName: text })),
   journalInfo: journalInfoSchema.optional().catch(undefined),
+  pageInfo: line,
   pubYear: line,
   electronicPublicationDate: line,
   firstPublicationDate: line,

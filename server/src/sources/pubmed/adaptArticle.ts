@@ -35,7 +35,26 @@ function readTitle(article: Element | undefined): string {
 function readAuthor(author: Element): string {
   const surname = field(author, 'LastName');
   if (!surname) return prose(child(author, 'CollectiveName'));
-  return `${surname} ${field(author, 'Initials')}`.trim();
+  return [surname, field(author, 'Initials'), field(author, 'Suffix')].filter(Boolean).join(' ');
+}
+
+/** Without an abstract of its own, another English one serves; a lay summary only as the last. */
+function findAbstract(citation: Element | undefined): Element | undefined {
+  const english = children(citation, 'OtherAbstract').filter(
+    ({ attributes }) => (attributes.Language ?? 'eng') === 'eng',
+  );
+  const isLay = ({ attributes }: Element): number =>
+    +(attributes.Type === 'plain-language-summary');
+  return [
+    child(child(citation, 'Article'), 'Abstract'),
+    ...english.sort((a, b) => isLay(a) - isLay(b)),
+  ].find((abstract) => children(abstract, 'AbstractText').some((section) => flatten(section)));
+}
+
+function readPages(article: Element | undefined): string | null {
+  const pagination = child(article, 'Pagination');
+  const range = [field(pagination, 'StartPage'), field(pagination, 'EndPage')].filter(Boolean);
+  return field(pagination, 'MedlinePgn') || range.join('-') || null;
 }
 
 function readSection(section: Element): AbstractSection {
@@ -68,7 +87,8 @@ export function adaptArticle(entry: Element): SourceRecord {
   const article = child(citation, 'Article');
   const journal = child(article, 'Journal');
   const journalInfo = child(citation, 'MedlineJournalInfo');
-  const abstract = child(article, 'Abstract');
+  const abstract = findAbstract(citation);
+  const issue = child(journal, 'JournalIssue');
   const data = child(entry, 'PubmedData');
 
   const pmid = readPmid(entryPmid(entry));
@@ -98,7 +118,7 @@ export function adaptArticle(entry: Element): SourceRecord {
   const pmcid = readPmcid(ownId('pmc'));
   const { pubDate, pubDatePrecision } = firstPublished(
     readDate(child(article, 'ArticleDate')),
-    readDate(child(child(journal, 'JournalIssue'), 'PubDate')),
+    readDate(child(issue, 'PubDate')),
     enteredOn ?? revisedOn,
   );
 
@@ -118,6 +138,9 @@ export function adaptArticle(entry: Element): SourceRecord {
     },
     pubDate,
     pubDatePrecision,
+    volume: field(issue, 'Volume') || null,
+    issue: field(issue, 'Issue') || null,
+    pages: readPages(article),
     enteredOn,
     revisedOn,
     abstract: children(abstract, 'AbstractText')

@@ -4,6 +4,7 @@ import type { Route } from '../route';
 import { dryRunSchema, editResultSchema, lineSchema, nameSchema, slugSchema } from './edits';
 import { issnSchema, nlmIdSchema } from './identifiers';
 
+const YES_OR_NO = 'must be yes or no (true or false)';
 const TIERS = 'must be 1, 2 or 3';
 
 /** A journal as a curator may write it, whether in the seed, a file, a call or a command. */
@@ -19,9 +20,10 @@ export const journalValuesSchema = z.strictObject({
   category: z.enum(journalCategorySchema.options, 'must be neurology, related or general'),
   field: nameSchema(60),
   tier: z.int(TIERS).min(1, TIERS).max(3, TIERS),
+  top: z.boolean(YES_OR_NO),
   scope: z.enum(journalScopeSchema.options, 'must be all or neurology-only'),
   reason: lineSchema(300),
-  active: z.boolean('must be yes or no (true or false)'),
+  active: z.boolean(YES_OR_NO),
 });
 
 export const journalPatchSchema = journalValuesSchema.omit({ id: true }).partial();
@@ -35,6 +37,7 @@ export const journalRequestSchema = journalPatchSchema
     category: true,
     field: true,
     tier: true,
+    top: true,
     scope: true,
     reason: true,
   })
