@@ -17,7 +17,7 @@ function clear(ticks: Set<string>, choice: Choice): void {
   for (const { id } of withDescendants([choice])) ticks.delete(id);
 }
 
-/** A wholly ticked parent is stored in place of its children, and so covers later additions. */
+/** A ticked parent is stored in place of its children. */
 function tick(ticks: Set<string>, choice: Choice): void {
   clear(ticks, choice);
   ticks.add(choice.id);

@@ -11,6 +11,8 @@ export interface Choice {
   parent: Choice | null;
   children: Choice[];
   retired: boolean;
+  /** It holds whatever of its parent fits no sibling. */
+  general: boolean;
 }
 
 export interface Offer {
@@ -33,7 +35,8 @@ export function offerChoices(catalog: Catalog, kept: Selection): Offer {
     const offer = (nodes: OptionNode[], parent: Choice | null): Choice[] =>
       nodes.flatMap((node) => {
         const retired = isRetired(catalog, kind, node);
-        const choice: Choice = { id: node.id, kind, parent, children: [], retired };
+        const { id, general } = node;
+        const choice: Choice = { id, kind, parent, children: [], retired, general };
         choice.children = offer(node.children, choice);
         return !retired || keptIds.has(node.id) || choice.children.length > 0 ? [choice] : [];
       });

@@ -20,9 +20,14 @@ export function ticksOf(
   return new Set(ids.map((id) => standingId(offer.catalog, kind, id)));
 }
 
+/**
+ * A section is ticked only by its own box, since it then covers what a curator adds. The exception
+ * is a topic, whose subspecialties and "General" hold all of its articles whatever is added.
+ */
 export function tickState(choice: Choice, ticks: Ticks): TickState {
   if ([choice, ...ancestorsOf(choice)].some(({ id }) => ticks.has(id))) return true;
   const states = choice.children.map((child) => tickState(child, ticks));
   if (!states.some(Boolean)) return false;
-  return states.every((state) => state === true) || 'mixed';
+  const exhaustive = choice.children.some((child) => child.general);
+  return (exhaustive && states.every((state) => state === true)) || 'mixed';
 }
