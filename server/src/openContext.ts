@@ -2,6 +2,7 @@ import { pino } from 'pino';
 import { applySeed } from './catalog/applySeed';
 import { cacheCatalog } from './catalog/cacheCatalog';
 import type { Context } from './db/context';
+import { nameHistory } from './db/history';
 import { openStore } from './db/openStore';
 import type { Config } from './runtime/config';
 
@@ -17,6 +18,7 @@ export async function openContext(
   const store = await openStore(config);
   const context = { config, store, clock, log, catalog: cacheCatalog(store) };
   try {
+    await nameHistory(store);
     await applySeed(context);
     return context;
   } catch (error) {

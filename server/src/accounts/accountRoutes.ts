@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  changePassword,
   deleteAccount,
   signIn,
   signOut,
@@ -10,19 +11,21 @@ import {
 import type { Context } from '../db/context';
 import { lastSeq } from '../db/lastSeq';
 import type { Db } from '../db/store';
-import type { Api } from '../http/api';
+import { networkOf, type Api } from '../http/api';
 import {
   defaultPreferences,
   loadPreferences,
   storePreferences,
 } from '../preferences/preferenceStore';
 import { Refusal } from '../runtime/refusal';
-import { findUser } from './findUser';
-import { hashPassword, isPassword } from './passwords';
-import { startSession } from './sessions';
-import { countAttempt, forgetAttempts } from './signInAttempts';
+import { admitSignUp } from './invitations';
+import { findUser, hashPassword, setPassword, withPassword } from './passwords';
+import { markSessionsDeleted, startSession } from './sessions';
+import { noteSuccess } from './signInAttempts';
 
-export function addAccountRoutes(api: Api, { store, clock }: Context): void {
+export function addAccountRoutes(api: Api, context: Context): void {
+  const { store, clock } = context;
+
   async function openSession(tx: Db, user: Omit<User, 'locale'>): Promise<Session> {
     const { id, email, createdAt } = user;
     const { locale, version } = await loadPreferences(tx, id);
@@ -30,9 +33,10 @@ export function addAccountRoutes(api: Api, { store, clock }: Context): void {
     return { token, user: { id, email, createdAt, locale }, onboarded: version > 0 };
   }
 
-  api.on(signUp, async ({ body: { email, password, locale } }) => {
+  api.on(signUp, async ({ body: { email, password, locale, invitation }, request }) => {
     const passwordHash = await hashPassword(password);
     return store.write(async (tx) => {
+      await admitSignUp(tx, context, invitation);
       const seq = await lastSeq(tx);
       const user = { id: randomUUID(), email, createdAt: clock().toISOString() };
       const added = await tx
@@ -43,21 +47,25 @@ export function addAccountRoutes(api: Api, { store, clock }: Context): void {
         .executeTakeFirst();
       if (!added) throw new Refusal('emailTaken', 'An account with this e-mail address exists');
       await storePreferences(tx, defaultPreferences(user.id, locale));
+      await noteSuccess(tx, user.id, networkOf(request), clock());
       return openSession(tx, user);
     });
   });
 
   api.on(signIn, async ({ body: { email, password }, request }) => {
-    const wrongPassword = new Refusal('wrongPassword', 'Wrong password');
-    const user = await findUser(store.db, email);
-    await store.write((tx) => countAttempt(tx, user.id, request.ip, clock()));
-    if (!(await isPassword(user.passwordHash, password))) throw wrongPassword;
-    return store.write(async (tx) => {
-      // A reset while the old password was being checked must not leave a session behind.
-      if ((await findUser(tx, email)).passwordHash !== user.passwordHash) throw wrongPassword;
-      await forgetAttempts(tx, user.id, request.ip);
-      return openSession(tx, user);
-    });
+    const user = await findUser(store.db, 'email', email);
+    const attempt = { user, password, network: networkOf(request) };
+    return withPassword(context, attempt, (tx) => openSession(tx, user));
+  });
+
+  api.on(changePassword, async ({ body: { password, newPassword }, caller, request }) => {
+    const passwordHash = await hashPassword(newPassword);
+    const user = await findUser(store.db, 'id', caller.id);
+    const attempt = { user, password, network: networkOf(request) };
+    await withPassword(context, attempt, (tx) =>
+      setPassword(tx, user.id, passwordHash, caller.sessionId),
+    );
+    return { ok: true };
   });
 
   api.on(signOut, async ({ caller }) => {
@@ -68,7 +76,10 @@ export function addAccountRoutes(api: Api, { store, clock }: Context): void {
   });
 
   api.on(deleteAccount, async ({ caller }) => {
-    await store.write((tx) => tx.deleteFrom('users').where('id', '=', caller.id).execute());
+    await store.write(async (tx) => {
+      await markSessionsDeleted(tx, caller.id, clock());
+      await tx.deleteFrom('users').where('id', '=', caller.id).execute();
+    });
     return { ok: true };
   });
 }

@@ -1,17 +1,29 @@
+import { insertRows } from '../db/bulk';
 import type { Context } from '../db/context';
 import type { Db } from '../db/store';
 import type { Reader } from '../http/api';
-import { addDays } from '../runtime/time';
+import { Refusal } from '../runtime/refusal';
+import { addDays, isoDay } from '../runtime/time';
 import { hashToken, newToken } from '../runtime/tokens';
 
 const IDLE_DAYS = 90;
+const MOST_SESSIONS = 100;
+const DELETION_KNOWN_DAYS = 365;
 
+/** Past the limit, the session that was used longest ago ends. */
 export async function startSession(tx: Db, userId: string, now: Date): Promise<string> {
   const token = newToken();
+  const kept = tx
+    .selectFrom('sessions')
+    .select('tokenHash')
+    .where('userId', '=', userId)
+    .where('expiresAt', '>', now.toISOString())
+    .orderBy('expiresAt', 'desc')
+    .limit(MOST_SESSIONS - 1);
   await tx
     .deleteFrom('sessions')
     .where('userId', '=', userId)
-    .where('expiresAt', '<=', now.toISOString())
+    .where('tokenHash', 'not in', kept)
     .execute();
   await tx
     .insertInto('sessions')
@@ -24,6 +36,40 @@ export async function startSession(tx: Db, userId: string, now: Date): Promise<s
   return token;
 }
 
+export async function endSessions(tx: Db, userId: string, keptSessionId = ''): Promise<void> {
+  await tx
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('tokenHash', '!=', keptSessionId)
+    .execute();
+}
+
+/** Before an account is deleted: lets its devices learn of that, and drop what they hold. */
+export async function markSessionsDeleted(tx: Db, userId: string, now: Date): Promise<void> {
+  const oldest = addDays(now, -DELETION_KNOWN_DAYS).toISOString();
+  await tx.deleteFrom('deletedSessions').where('deletedAt', '<', oldest).execute();
+  const sessions = await tx
+    .selectFrom('sessions')
+    .select('tokenHash')
+    .where('userId', '=', userId)
+    .execute();
+  const deletedAt = isoDay(now);
+  await insertRows(
+    tx,
+    'deletedSessions',
+    sessions.map(({ tokenHash }) => ({ tokenHash, deletedAt })),
+  );
+}
+
+async function refuseIfDeleted(db: Db, sessionId: string): Promise<void> {
+  const deleted = await db
+    .selectFrom('deletedSessions')
+    .select('deletedAt')
+    .where('tokenHash', '=', sessionId)
+    .executeTakeFirst();
+  if (deleted) throw new Refusal('accountNotFound', 'This account was deleted');
+}
+
 /** The reader behind a session token. Use extends the session, at the cost of one write a week. */
 export async function findReader(context: Context, token: string): Promise<Reader | undefined> {
   const { store, clock, log } = context;
@@ -34,6 +80,7 @@ export async function findReader(context: Context, token: string): Promise<Reade
     .select(['id', 'joinedAtSeq', 'seenSeq', 'expiresAt'])
     .where('tokenHash', '=', sessionId)
     .executeTakeFirst();
+  if (!row) await refuseIfDeleted(store.db, sessionId);
   if (!row || row.expiresAt <= now.toISOString()) return undefined;
   if (row.expiresAt < addDays(now, IDLE_DAYS - 7).toISOString()) {
     const expiresAt = addDays(now, IDLE_DAYS).toISOString();

@@ -1,11 +1,12 @@
 import type { FeedStatus } from '../../../src/types/api/feed';
 import type { Context } from '../db/context';
+import { historyId } from '../db/history';
 import { DAY_MS } from '../runtime/time';
 
 // A night's run gets three hours before readers are told that it is late.
 const OVERDUE_AFTER_MS = DAY_MS + 3 * 3_600_000;
 
-export async function feedStatus({ store, clock }: Context): Promise<FeedStatus> {
+async function runStatus({ store, clock }: Context): Promise<Omit<FeedStatus, 'historyId'>> {
   const lastRun = store.db
     .selectFrom('runs')
     .select(['state', 'finishedAt', 'sourcesDown'])
@@ -30,4 +31,8 @@ export async function feedStatus({ store, clock }: Context): Promise<FeedStatus>
     return { state: 'overdue', lastUpdatedAt };
   }
   return { state: night?.sourcesDown ? 'partial' : 'current', lastUpdatedAt };
+}
+
+export async function feedStatus(context: Context): Promise<FeedStatus & { historyId: string }> {
+  return { ...(await runStatus(context)), historyId: await historyId(context.store.db) };
 }

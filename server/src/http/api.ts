@@ -1,7 +1,9 @@
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { normalizeIP } from '@fastify/rate-limit';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { errorSchema } from '../../../src/types/api/common';
 import type { Route, RouteInput, RouteResponse } from '../../../src/types/api/route';
 import { Refusal } from '../runtime/refusal';
+import { createCallerLimits } from './callerLimits';
 
 export interface Reader {
   id: string;
@@ -21,21 +23,59 @@ export type Guards = {
   [Access in 'reader' | 'curator']: (token: string) => Promise<Callers[Access] | undefined>;
 };
 
+/** What the handler of a route with `produces` answers. */
+export interface FileReply<Type extends string = string> {
+  type: Type;
+  text: string;
+  /** Makes it a download of this name. */
+  name?: string;
+}
+
 type Handler<R extends Route> = (
   call: RouteInput<R> & {
     caller: Callers[R['access']];
     request: FastifyRequest;
     reply: FastifyReply;
   },
-) => Promise<RouteResponse<R>>;
+) => Promise<
+  R extends { produces: readonly (infer Type extends string)[] }
+    ? FileReply<Type>
+    : RouteResponse<R>
+>;
 
 export interface Api {
-  /** Serves one route of the contract, guarded and validated as the contract says. */
+  /** Serves one route of the contract, guarded, limited and validated as the contract says. */
   on<R extends Route>(route: R, handler: Handler<R>): void;
 }
 
-const MOST_SIGN_INS_A_MINUTE = 600;
-const MOST_WRITES_A_MINUTE = 3000;
+/** A caller's IPv4 address, or their IPv6 /64, since one machine can use any address in that. */
+export function networkOf(request: FastifyRequest): string {
+  return normalizeIP(request.ip);
+}
+
+function schemaOf(route: Route): FastifySchema {
+  const { access, summary, params, query, body, response, produces } = route;
+  const files = produces?.map((type) => [type, { schema: response }]);
+  return {
+    summary,
+    security: access === 'public' ? [] : [{ [access]: [] }],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: {
+      200: files ? { content: Object.fromEntries(files) } : response,
+      default: errorSchema,
+    },
+  };
+}
+
+function sendFile(reply: FastifyReply, { type, text, name }: FileReply): string {
+  void reply.type(`${type}; charset=utf-8`);
+  if (name) {
+    void reply.header('content-disposition', `attachment; filename="${encodeURIComponent(name)}"`);
+  }
+  return text;
+}
 
 export function createApi(server: FastifyInstance, guards: Guards): Api {
   const callers = new WeakMap<FastifyRequest, Callers[keyof Callers]>();
@@ -50,38 +90,29 @@ export function createApi(server: FastifyInstance, guards: Guards): Api {
     callers.set(request, caller);
   };
 
-  // Only signing in and up count by address, generously, since a whole hospital may share one.
-  const signIns = server.rateLimit({ max: MOST_SIGN_INS_A_MINUTE, timeWindow: 60_000 });
-  const writes = server.rateLimit({
-    max: MOST_WRITES_A_MINUTE,
-    timeWindow: 60_000,
-    keyGenerator: (request) => {
-      const caller = callers.get(request)!;
-      return 'id' in caller ? caller.id : caller.name;
-    },
+  const limitsOf = createCallerLimits(server, (request) => {
+    const caller = callers.get(request);
+    if (!caller) return networkOf(request);
+    return 'id' in caller ? caller.id : `curator ${caller.name}`;
   });
 
   return {
-    on({ method, path, access, summary, params, query, body, response }, handler) {
+    on(route, handler) {
+      const { method, path, access, produces } = route;
+      const { admit, inTurn } = limitsOf(route);
       server.route({
         method,
         url: `/api${path}`,
-        schema: {
-          summary,
-          security: access === 'public' ? [] : [{ [access]: [] }],
-          ...(params && { params }),
-          ...(query && { querystring: query }),
-          ...(body && { body }),
-          response: { 200: response, default: errorSchema },
-        },
-        onRequest: [
-          ...(access === 'public' ? [] : [guard(access)]),
-          ...(method === 'GET' ? [] : [access === 'public' ? signIns : writes]),
-        ],
-        handler: (request, reply) => {
-          const call = { params: request.params, query: request.query, body: request.body };
-          const context = { caller: callers.get(request), request, reply };
-          return handler({ ...call, ...context } as Parameters<typeof handler>[0]);
+        schema: schemaOf(route),
+        config: { linkable: access === 'public' && produces !== undefined },
+        onRequest: access === 'public' ? admit : [guard(access), admit],
+        handler: async (request, reply) => {
+          const { params, query, body } = request;
+          const call = { params, query, body, caller: callers.get(request), request, reply };
+          const answer = await inTurn(request, () =>
+            handler(call as Parameters<typeof handler>[0]),
+          );
+          return produces ? sendFile(reply, answer as FileReply) : answer;
         },
       });
     },

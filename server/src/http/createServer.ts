@@ -11,7 +11,15 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Context } from '../db/context';
 import { Refusal } from '../runtime/refusal';
+import { takeTurn } from './callerLimits';
 import { sendError } from './errors';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Whoever has the address may open it, from any site. */
+    linkable?: boolean;
+  }
+}
 
 const LARGEST_BODY_BYTES = 1024 * 1024;
 
@@ -44,12 +52,16 @@ export async function createServer({ config, log }: Context): Promise<FastifyIns
   server.setSerializerCompiler(({ schema }) => serializerOf(schema as z.ZodType));
   server.setErrorHandler(sendError);
 
-  // Clients often declare JSON on a call that has no body, such as signing out.
+  // A large body takes milliseconds to parse, so that too waits for its caller's turn.
   const parseJson = server.getDefaultJsonParser('error', 'error');
   server.addContentTypeParser<string>(
     'application/json',
     { parseAs: 'string' },
-    (request, body, done) => (body ? parseJson(request, body, done) : done(null)),
+    (request, body, done) => {
+      // Clients often declare JSON on a call that has no body, such as signing out.
+      if (!body) return done(null);
+      void takeTurn(request).then(() => parseJson(request, body, done), done);
+    },
   );
 
   await server.register(helmet, {
@@ -79,7 +91,7 @@ export async function createServer({ config, log }: Context): Promise<FastifyIns
   server.addHook('onRequest', async (request, reply) => {
     if (!request.routeOptions.url?.startsWith('/api/')) return;
     void reply.header('cache-control', 'no-store');
-    if (isFromAnotherSite(request)) {
+    if (!request.routeOptions.config.linkable && isFromAnotherSite(request)) {
       throw new Refusal('forbidden', 'Pages of other sites may not call this API');
     }
   });

@@ -1,5 +1,6 @@
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
+import { signUpModeSchema, type SignUpMode } from '../../../src/types/api/accounts';
 import { Refusal } from './refusal';
 
 const list = z.string().transform((text) => text.split(',').flatMap((item) => item.trim() || []));
@@ -18,6 +19,7 @@ const settingsSchema = z.object({
   DIGEST_SCHEDULE: z.stringbool().default(true),
   DIGEST_TRANSLATE: z.stringbool().default(true),
   DIGEST_MODEL_DIR: z.string().optional(),
+  DIGEST_SIGNUP: signUpModeSchema.default('open'),
   DIGEST_TRUSTED_PROXIES: list.default([]),
   DIGEST_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
@@ -37,6 +39,7 @@ export interface Config {
   translate: boolean;
   /** Translation models that the operator supplies; nothing is downloaded when it is set. */
   modelDir: string | undefined;
+  signUp: SignUpMode;
   trustedProxies: string[];
   logLevel: string;
 }
@@ -63,6 +66,7 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     schedule: data.DIGEST_SCHEDULE,
     translate: data.DIGEST_TRANSLATE,
     modelDir: data.DIGEST_MODEL_DIR,
+    signUp: data.DIGEST_SIGNUP,
     trustedProxies: data.DIGEST_TRUSTED_PROXIES,
     logLevel: data.DIGEST_LOG_LEVEL,
   };

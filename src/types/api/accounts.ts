@@ -13,6 +13,10 @@ export const passwordSchema = z
   .min(8, 'needs at least 8 characters')
   .max(256, 'has more than 256 characters');
 
+/** Who may create an account on a server. */
+export const signUpModeSchema = z.enum(['open', 'invitation', 'closed']);
+export type SignUpMode = z.infer<typeof signUpModeSchema>;
+
 const userSchema = z.object({
   id: idSchema,
   email: z.string(),
@@ -29,11 +33,13 @@ export const signUp = {
   method: 'POST',
   path: '/auth/signup',
   access: 'public',
-  summary: 'Create an account and a session; 409 `emailTaken`',
+  summary: 'Create an account and a session; 409 `emailTaken`, 403 when closed or not invited',
   body: z.object({
     email: emailSchema,
     password: passwordSchema,
     locale: languageSchema.default('en'),
+    /** The operator's code, as typed; case, spaces and dashes do not count. */
+    invitation: z.string().max(100).optional(),
   }),
   response: sessionSchema,
 } as const satisfies Route;
@@ -55,10 +61,20 @@ export const signOut = {
   response: okSchema,
 } as const satisfies Route;
 
+export const changePassword = {
+  method: 'PUT',
+  path: '/account/password',
+  access: 'reader',
+  summary: "Change the password and end the reader's other sessions; 401 `wrongPassword`",
+  body: z.object({ password: z.string().max(256), newPassword: passwordSchema }),
+  response: okSchema,
+  limits: { perMinute: 30, atOnce: 1 },
+} as const satisfies Route;
+
 export const deleteAccount = {
   method: 'DELETE',
   path: '/account',
   access: 'reader',
-  summary: 'Delete the reader and everything of theirs, on all devices',
+  summary: 'Delete the reader and all that is theirs; their tokens then get 401 `accountNotFound`',
   response: okSchema,
 } as const satisfies Route;

@@ -11,6 +11,15 @@ export interface Route {
   query?: z.ZodType;
   body?: z.ZodType;
   response: z.ZodType;
+  /** Set where the reply is a file of one of these media types; `response` is then its text. */
+  produces?: readonly string[];
+  /** What one caller may ask of this route. On a public route, a caller is an address. */
+  limits?: {
+    /** Further calls get 429. By default only writes are counted. */
+    perMinute?: number;
+    /** Further calls wait for their turn. */
+    atOnce?: number;
+  };
 }
 
 type Part<R extends Route> = keyof R & ('params' | 'query' | 'body');
