@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useListedArticle } from '../../hooks/useListedArticle';
-import { useReading } from '../../hooks/useReading';
+import { useCardContext } from '../../hooks/useCardContext';
 import type { KnownArticle } from '../../utils/articles/knownArticle';
 import { toCardData } from '../../utils/articles/toCardData';
 import { ArticleCard, type CardOptions } from './ArticleCard';
@@ -27,7 +27,7 @@ export const ArticleRow = memo(function ArticleRow({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const { article, hold } = useListedArticle(listed);
-  const data = toCardData(article, useReading());
+  const data = toCardData(article, useCardContext());
   const star = useStar(article);
   // An id, since the list recycles this row for other articles.
   const [unfoldedId, setUnfoldedId] = useState<string | null>(null);

@@ -7,8 +7,8 @@ import type { Accepted } from '../matching/criteria';
 import { toTeaser } from './chooseSummary';
 import { isWhole, type KnownArticle } from './knownArticle';
 
-/** How this reader sees articles. */
-export interface Reading {
+/** What a card is worded from, besides its article. */
+export interface CardContext {
   catalog: Catalog | null;
   language: Language;
   ownTopics: Accepted;
@@ -49,7 +49,7 @@ function rankTopics({ topicIds }: Article, catalog: Catalog, own: Accepted): str
 /** A card has room for short labels only; the article's own screen spells them out. */
 export function toCardData(
   article: KnownArticle,
-  { catalog, language, ownTopics }: Reading,
+  { catalog, language, ownTopics }: CardContext,
   labels: 'short' | 'full' = 'short',
 ): CardData {
   const label = labels === 'short' ? shortLabel : optionLabel;
@@ -71,3 +71,4 @@ export function toCardData(
     teaser: isWhole(article) ? toTeaser(article, language) : article.teaser,
   };
 }
+export type Reading = CardContext;

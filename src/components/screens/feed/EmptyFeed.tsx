@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useChoicesLoading } from '../../../hooks/useChoicesLoading';
 import type { Feed } from '../../../hooks/useFeed';
 import { useFeedActions } from '../../../hooks/useFeedActions';
-import { useReading } from '../../../hooks/useReading';
+import { useCardContext } from '../../../hooks/useCardContext';
 import { useStrings } from '../../../hooks/useStrings';
 import { groupLabel } from '../../../utils/filters/optionLabels';
 import { SkeletonRows } from '../../article/SkeletonRows';
@@ -17,7 +17,7 @@ interface Props {
 export function EmptyFeed({ feed: { shown, query, request }, onEditFilters }: Props): ReactElement {
   const [t, common, failures] = [useStrings('feed'), useStrings('common'), useStrings('failures')];
   const { refresh, setUnreadOnly } = useFeedActions();
-  const { catalog, language } = useReading();
+  const { catalog, language } = useCardContext();
   const choices = useChoicesLoading();
 
   const failure = query ? request.state === 'failed' && request.failure : choices.failure;
