@@ -1,5 +1,4 @@
 import type { FastifyInstance } from 'fastify';
-import { getHealth } from '../../src/types/api/health';
 import { addAccountRoutes } from './accounts/accountRoutes';
 import { findReader } from './accounts/sessions';
 import { addAdminRoutes } from './admin/adminRoutes';
@@ -9,11 +8,11 @@ import { openIndex } from './articles/matchIndex/openIndex';
 import { addCatalogRoutes } from './catalog/catalogRoutes';
 import { findCurator } from './catalog/curatorTokens';
 import type { Context } from './db/context';
-import { readMeta } from './db/meta';
 import { addFeedRoutes } from './feed/feedRoutes';
 import { addReadRoutes } from './feed/readRoutes';
 import { createApi } from './http/api';
 import { createServer } from './http/createServer';
+import { addHealthRoute } from './http/health';
 import { addOpenApi } from './http/openApi';
 import { addWebApp } from './http/webApp';
 import { addDeviceRoutes } from './notifications/deviceRoutes';
@@ -31,10 +30,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     curator: (token) => findCurator(context, token),
   });
 
-  api.on(getHealth, async () => ({
-    ok: true,
-    sample: (await readMeta(context.store.db, 'sample')) === '1',
-  }));
+  addHealthRoute(server, api, context);
   addAccountRoutes(api, context);
   addCatalogRoutes(api, context);
   addPreferenceRoutes(api, context);

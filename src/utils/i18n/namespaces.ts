@@ -4,6 +4,7 @@ import { commonStrings } from './strings/common';
 import { failuresStrings } from './strings/failures';
 import { feedStrings } from './strings/feed';
 import { filtersStrings } from './strings/filters';
+import { followingStrings } from './strings/following';
 import { journalsStrings } from './strings/journals';
 import { onboardingStrings } from './strings/onboarding';
 import { preferencesStrings } from './strings/preferences';
@@ -19,6 +20,7 @@ export const namespaces = {
   settings: settingsStrings,
   about: aboutStrings,
   filters: filtersStrings,
+  following: followingStrings,
   onboarding: onboardingStrings,
   preferences: preferencesStrings,
   journals: journalsStrings,
