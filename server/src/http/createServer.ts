@@ -12,7 +12,7 @@ import { z } from 'zod';
 import type { Context } from '../db/context';
 import { Refusal } from '../runtime/refusal';
 import { takeTurn } from './callerLimits';
-import { sendError } from './errors';
+import { REQUEST_LIMITS, sendClientError, sendError } from './errors';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -21,7 +21,7 @@ declare module 'fastify' {
   }
 }
 
-const LARGEST_BODY_BYTES = 1024 * 1024;
+const CLOSING_GRACE_MS = 3000;
 
 // Browsers say where a call comes from. The phone app and scripts send neither header.
 function isFromAnotherSite({ headers, host }: FastifyRequest): boolean {
@@ -43,8 +43,15 @@ export async function createServer({ config, log }: Context): Promise<FastifyIns
     // A request's address holds what a reader searched for.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
-    bodyLimit: LARGEST_BODY_BYTES,
-    requestTimeout: 30_000,
+    bodyLimit: REQUEST_LIMITS.bodyMegabytes * 2 ** 20,
+    requestTimeout: REQUEST_LIMITS.seconds * 1000,
+    http: {
+      maxHeaderSize: REQUEST_LIMITS.headKilobytes * 1024,
+      // Node gives a request the longer of its two time-outs, and by default looks every 30 seconds.
+      headersTimeout: REQUEST_LIMITS.seconds * 1000,
+      connectionsCheckingInterval: 1000,
+    },
+    clientErrorHandler: sendClientError,
     routerOptions: { maxParamLength: 400 },
     frameworkErrors: sendError,
   });
@@ -94,6 +101,10 @@ export async function createServer({ config, log }: Context): Promise<FastifyIns
     if (!request.routeOptions.config.linkable && isFromAnotherSite(request)) {
       throw new Refusal('forbidden', 'Pages of other sites may not call this API');
     }
+  });
+  // A closing server waits for every request, and no longer times out one that is half sent.
+  server.addHook('preClose', async () => {
+    setTimeout(() => server.server.closeAllConnections(), CLOSING_GRACE_MS).unref();
   });
   return server;
 }

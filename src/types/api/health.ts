@@ -6,6 +6,6 @@ export const getHealth = {
   method: 'GET',
   path: '/health',
   access: 'public',
-  summary: 'Answers 200 once the server is ready; `sample` marks a store of invented articles',
+  summary: '200 when ready, 503 while sign-ins or feeds fail; `sample` marks invented articles',
   response: z.object({ ok: z.boolean(), sample: z.boolean(), signUp: signUpModeSchema.optional() }),
 } as const satisfies Route;

@@ -15,7 +15,7 @@ export interface Route {
   produces?: readonly string[];
   /** What one caller may ask of this route. On a public route, a caller is an address. */
   limits?: {
-    /** Further calls get 429. By default only writes are counted. */
+    /** Further calls get 429. Without it, all but GETs share the caller's allowance of writes. */
     perMinute?: number;
     /** Further calls wait for their turn. */
     atOnce?: number;

@@ -11,6 +11,7 @@ const recordOutcomeSchema = z.enum([
   'unchanged',
   'heldBack',
   'notice',
+  'notArticle',
   'unlisted',
   'inactive',
   'untitled',

@@ -6,6 +6,7 @@ const OUTCOMES: Record<RecordOutcome, string> = {
   updated: 'updated',
   unchanged: 'already stored',
   notice: 'read as an erratum, concern or retraction notice',
+  notArticle: 'kept out of the feed as a congress abstract or front matter',
   heldBack: 'held back as not neurological',
   unlisted: 'skipped as the journal is not on the list',
   inactive: 'skipped as the journal is inactive',

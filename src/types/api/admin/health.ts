@@ -4,7 +4,7 @@ import type { Route } from '../route';
 
 export const journalFlagSchema = z.object({
   journalId: idSchema,
-  kind: z.enum(['silent', 'neverDelivered', 'unrecognised']),
+  kind: z.enum(['silent', 'neverDelivered', 'unrecognised', 'surge']),
   /** A whole sentence that names the journal. */
   message: z.string(),
 });
