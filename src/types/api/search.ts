@@ -11,6 +11,18 @@ export const RESULTS_PER_PAGE = 20;
 export const searchScopeSchema = z.enum(['all', 'title', 'author', 'abstract']);
 export type SearchScope = z.infer<typeof searchScopeSchema>;
 
+/** Why a text cannot be read as a query. */
+const queryProblemSchema = z.enum([
+  'noWords',
+  'tooLong',
+  'unclosedQuote',
+  'unclosedBracket',
+  'tooDeep',
+  'looseOperator',
+  'unfinishedWord',
+]);
+export type QueryProblem = z.infer<typeof queryProblemSchema>;
+
 /** A hit, in UTF-16 units from `start` up to `end`. Ranges come in order and never overlap. */
 const rangeSchema = z.object({ start: z.int(), end: z.int() });
 export type TextRange = z.infer<typeof rangeSchema>;

@@ -1,0 +1,166 @@
+// The index holds what this file makes of a text, so a change here needs a migration that empties it.
+import { fold } from './fold';
+
+/** A folded word, and where it stands in its text. */
+export interface Word {
+  text: string;
+  start: number;
+  end: number;
+}
+
+/** Stands between words that no phrase may join. No query holds it. */
+export const BREAK = '_';
+
+// A figure is one word, be it 0.72, 0·72 or 0,72; a power is not part of it. The possessive goes.
+const WORD =
+  /((?:[a-zA-Z]+|\d+(?:[.,·]\d+)*(?![\d⁰¹²³⁴-⁹])|(?![\dʼ])[\p{L}\p{M}\p{N}])+|\d+)(?:['’ʼ′´`][sS](?![\p{L}\p{N}]))?/gu;
+const PLAIN = /^[a-zA-Z\d]+$/;
+const LONGEST_WORD = 100;
+
+const GREEK: Record<string, string> = {
+  α: 'alpha',
+  β: 'beta',
+  γ: 'gamma',
+  δ: 'delta',
+  ε: 'epsilon',
+  ɛ: 'epsilon',
+  θ: 'theta',
+  κ: 'kappa',
+  λ: 'lambda',
+  μ: 'mu',
+  σ: 'sigma',
+  τ: 'tau',
+  ω: 'omega',
+};
+
+function foldWord(shown: string): string {
+  if (shown.length <= LONGEST_WORD && PLAIN.test(shown)) return shown.toLowerCase();
+  // Publishers print a German ß for β, as in Aß42.
+  const folded = fold(shown.replace(/(?<!\p{Ll})ß/gu, 'β').normalize('NFKC'))
+    .replace(/[α-ωɛ]/g, (letter) => GREEK[letter] ?? letter)
+    .replace(/[,·]/g, '.')
+    .replace(/[^\p{L}\p{N}.]/gu, '');
+  return [...folded].slice(0, LONGEST_WORD).join('');
+}
+
+export function splitWords(text: string): Word[] {
+  const words: Word[] = [];
+  WORD.lastIndex = 0;
+  for (let found = WORD.exec(text); found; found = WORD.exec(text)) {
+    const folded = foldWord(found[1]!);
+    if (folded) words.push({ text: folded, start: found.index, end: WORD.lastIndex });
+  }
+  return words;
+}
+
+export function toWords(text: string): string[] {
+  return splitWords(text).map((word) => word.text);
+}
+
+// A leading beta keeps its name, as a β-cell is no B-cell.
+const GREEK_NAME = /alpha|(?!^)(?:beta|gamma|delta|epsilon|kappa)/g;
+const SHORTEST_WITH_LATIN_LETTER = 4;
+
+/**
+ * The one spelling of a name that is written in many: "nfkb" for NF-κB, NF-kappaB and NFkB, and
+ * "apoe4" for APOE ε4. Aβ stays "abeta", since Ab is an antibody. Null for a range such as 10-12.
+ */
+export function closeUp(parts: string[]): string | null {
+  if (parts.some((part, at) => at > 0 && /^\d/.test(part) && /\d$/.test(parts[at - 1]!)))
+    return null;
+  const joined = parts.join('');
+  const latin = joined.replace(GREEK_NAME, (name) => name[0]!).replace(/^apoee(?=\d)/, 'apoe');
+  if (latin.length >= SHORTEST_WITH_LATIN_LETTER) return latin;
+  return joined.length > 2 ? joined : null;
+}
+
+const UMLAUTS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
+const UMLAUT = /[äöüøå]/gi;
+
+/** Müller as Mueller. The same text where it has no such letter. */
+export function spellOutUmlauts(text: string): string {
+  return text.normalize().replace(UMLAUT, (letter) => UMLAUTS[letter.toLowerCase()] ?? letter);
+}
+
+const JOINERS = "-‐‑‒–−'’ʼ*";
+const MOST_PARTS = 3;
+const HAS_OTHER_SPELLING = /\d|alpha|beta|gamma|delta|epsilon|kappa/;
+
+/** By a hyphen or the like, or by the space in APOE ε4, NF-kappa B and p-tau 217. */
+function isJoined(text: string, before: Word, word: Word): boolean {
+  if (word.start !== before.end + 1) return false;
+  if (JOINERS.includes(text[before.end]!)) return true;
+  if (before.text === 'kappa') return word.text === 'b';
+  if (before.text === 'apo' || before.text === 'apoe') return /^(?:e|epsilon)\d?$/.test(word.text);
+  return (before.text === 'epsilon' || before.text === 'tau') && /^\d+$/.test(word.text);
+}
+
+/**
+ * What else a text answers to: its compounds closed up (TDP-43 as "tdp43"), a numbered name without
+ * its number (APOE4 as "apoe"), and its umlauts spelled out.
+ */
+export function otherSpellings(text: string, words: Word[]): Word[] {
+  const spellings: Word[] = [];
+  const hasUmlauts = /[äöüøå\u0308\u030a]/i.test(text);
+  let compoundStart = 0;
+  words.forEach((word, at) => {
+    const add = (spelling: string | null | undefined, { start }: Word): void => {
+      if (spelling && spelling !== word.text)
+        spellings.push({ text: spelling, start, end: word.end });
+    };
+    if (at === 0 || !isJoined(text, words[at - 1]!, word)) compoundStart = at;
+    for (let from = Math.max(compoundStart, at - MOST_PARTS + 1); from <= at; from += 1) {
+      if (from === at && !HAS_OTHER_SPELLING.test(word.text)) break;
+      const parts = words.slice(from, at + 1).map((part) => part.text);
+      add(closeUp(parts), words[from]!);
+      if (/\D\d/.test(word.text)) add(/^[a-z]{4,}(?=\d)/.exec(parts.join(''))?.[0], words[from]!);
+    }
+    if (hasUmlauts) add(toWords(spellOutUmlauts(text.slice(word.start, word.end)))[0], word);
+  });
+  return spellings;
+}
+
+/** A text's words in order, and after a break its other spellings. */
+export function searchableWords(text: string): Word[] {
+  const words = splitWords(text);
+  const spellings = otherSpellings(text, words);
+  return spellings.length > 0 ? [...words, { text: BREAK, start: 0, end: 0 }, ...spellings] : words;
+}
+
+/** Every word that a text answers to: "t-PA" gives t, pa and tpa. */
+export function spellingsIn(text: string): string[] {
+  const words = splitWords(text);
+  return [...words, ...otherSpellings(text, words)].map((word) => word.text);
+}
+
+/** The word that ties initials to their surname, so that "Muller A" is not any Müller. */
+export function nameWord(surname: string, initials: string): string {
+  return `${surname}_${initials}`;
+}
+
+export const yearWord = (year: string): string => `_${year}`;
+
+export const NAME_SUFFIX = /^(?:jr|sr|2nd|3rd|\dth|ii|iii|iv)$/;
+const PRINTED_NAME =
+  /^(.+?),? ((?:\p{Lu}\p{M}*[.-]{0,2}){1,6})(?:,? (?:Jr|Sr|2nd|3rd|\dth|II|III|IV)\.?)?$/u;
+
+/** "van der Berg JH Jr" gives its surname's words and "jh". A group has no initials. */
+export function readName(author: string): { surname: string[]; initials: string } {
+  const [, surname = author, initials = ''] = PRINTED_NAME.exec(author) ?? [];
+  return { surname: toWords(surname), initials: toWords(initials).join('') };
+}
+
+/** "van der Berg JH" gives van, der, berg and berg_jh, and then the name's other spellings. */
+export function authorWords(author: string): string[] {
+  const { surname, initials } = readName(author);
+  const spellings = [surname];
+  const spelledOut = toWords(spellOutUmlauts(author)).slice(0, surname.length);
+  if (spelledOut.join() !== surname.join()) spellings.push(spelledOut);
+  if (initials && surname.length > 1) spellings.push([surname.join('').slice(0, LONGEST_WORD)]);
+  const words = spellings.flatMap((spelling) => [
+    ...spelling,
+    initials ? nameWord(spelling.at(-1) ?? '', initials) : BREAK,
+  ]);
+  // Four capitals may as well be a group's acronym, as in "for the ADNI".
+  return initials.length > 3 ? [...words, initials, BREAK] : words;
+}
