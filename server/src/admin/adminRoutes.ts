@@ -29,9 +29,11 @@ export function addAdminRoutes(api: Api, context: Context): void {
   api.on(listJournals, async () => ({ items: (await context.catalog()).journals }));
   api.on(postJournal, (call) => addJournal(context, editorOf(call), call.body));
   api.on(patchJournal, (call) => editJournal(context, editorOf(call), call.params.id, call.body));
-  api.on(postJournalImport, (call) =>
-    importJournals(context, editorOf(call), Buffer.from(call.body.content), call.body.format),
-  );
+  api.on(postJournalImport, (call) => {
+    const { content, format } = call.body;
+    const bytes = Buffer.from(content, format === 'xlsx' ? 'base64' : 'utf8');
+    return importJournals(context, editorOf(call), bytes, format);
+  });
   api.on(getJournalExport, async ({ query: { format } }) => ({
     format,
     content: writeJournalFile((await context.catalog()).journals, format),

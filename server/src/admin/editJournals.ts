@@ -1,5 +1,5 @@
 import type { EditResult } from '../../../src/types/api/admin/edits';
-import type { JournalFormat, JournalPatch } from '../../../src/types/api/admin/journals';
+import type { ImportFormat, JournalPatch } from '../../../src/types/api/admin/journals';
 import { editCatalog, type Editor } from '../catalog/editCatalog';
 import { importRows } from '../catalog/journalFile/importRows';
 import { readJournalFile } from '../catalog/journalFile/journalFile';
@@ -58,9 +58,9 @@ export async function importJournals(
   context: Context,
   editor: Editor,
   bytes: Buffer,
-  format: JournalFormat,
+  format: ImportFormat,
 ): Promise<EditResult> {
-  const { rows, ignoredHeadings } = readJournalFile(bytes, format);
+  const { rows, ignoredHeadings } = await readJournalFile(bytes, format);
   if (rows.length === 0) throw new Refusal('invalid', 'The file holds no journals');
   const result = await editCatalog(context, editor, (entries) => ({
     ...entries,

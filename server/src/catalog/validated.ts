@@ -22,10 +22,10 @@ export function validated<T>(schema: z.ZodType<T>, value: unknown, subject = '')
   return data as T;
 }
 
-export function parseJson(bytes: Uint8Array, subject: string): unknown {
+export function parseJson(text: string, subject: string): unknown {
   try {
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+    return JSON.parse(text);
   } catch (error) {
-    throw new Refusal('invalid', `${subject} is not JSON in UTF-8: ${describeError(error)}`);
+    throw new Refusal('invalid', `${subject} is not JSON: ${describeError(error)}`);
   }
 }

@@ -1,21 +1,32 @@
+import { analyse } from 'chardet';
 import { stringify } from 'csv-stringify/sync';
-import type { JournalFormat } from '../../../../src/types/api/admin/journals';
+import iconv from 'iconv-lite';
+import type { ImportFormat, JournalFormat } from '../../../../src/types/api/admin/journals';
 import { Refusal } from '../../runtime/refusal';
 import type { JournalEntry } from '../entries';
 import { MOST_JOURNALS } from '../journals/journalIndex';
 import { escapeFormula, LIST_SEPARATOR } from './cellText';
 import { COLUMNS, type JournalFile } from './columns';
 import { readJsonList } from './readJsonList';
-import { readTable } from './readTable';
+import { readDelimited, readWorkbook } from './readTable';
 
 const LARGEST_FILE_MB = 5;
 export const LARGEST_FILE_BYTES = LARGEST_FILE_MB * 2 ** 20;
 
-export function readJournalFile(bytes: Buffer, format: JournalFormat): JournalFile {
+/** Unicode in any form, or Excel's plain "CSV", whose code page is too short to be told from others. */
+function decode(bytes: Buffer): string {
+  const unicode = analyse(bytes).find(({ name }) => name.startsWith('UTF'));
+  return iconv.decode(bytes, unicode?.name ?? 'windows-1252');
+}
+
+export async function readJournalFile(bytes: Buffer, format: ImportFormat): Promise<JournalFile> {
   if (bytes.length > LARGEST_FILE_BYTES) {
     throw new Refusal('tooLarge', `A journal file is at most ${LARGEST_FILE_MB} MB`);
   }
-  return format === 'json' ? readJsonList(bytes, MOST_JOURNALS) : readTable(bytes);
+  if (format === 'xlsx') return readWorkbook(bytes);
+  return format === 'json'
+    ? readJsonList(decode(bytes), MOST_JOURNALS)
+    : readDelimited(decode(bytes));
 }
 
 function cellOf(value: JournalEntry[keyof JournalEntry]): string {

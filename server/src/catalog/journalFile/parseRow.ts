@@ -47,10 +47,6 @@ export function parseRow({ cells }: FileRow): ParsedRow {
   const row: ParsedRow = { values: {}, problems: [] };
   const values: Record<string, unknown> = row.values;
   for (const { heading, column, text } of cells) {
-    if (text.includes('\ufffd')) {
-      row.problems.push([heading, 'has a damaged letter; save the file as "CSV UTF-8"']);
-      continue;
-    }
     // The cell of the main ISSN often lists the others after it.
     const property = column === 'issn' ? 'issns' : column;
     const typed = FROM_TEXT[property]?.(text) ?? text;

@@ -15,8 +15,8 @@ const entrySchema = z.record(z.string(), z.unknown());
 const isPlain = (value: unknown): boolean => typeof value !== 'object' || value === null;
 
 /** A list of journals as `journals export`, `journals list --json` or the seed has it. */
-export function readJsonList(bytes: Buffer, mostEntries: number): JournalFile {
-  const entries = fileSchema.safeParse(parseJson(bytes, 'The file')).data;
+export function readJsonList(text: string, mostEntries: number): JournalFile {
+  const entries = fileSchema.safeParse(parseJson(text, 'The file')).data;
   if (!entries) throw new Refusal('invalid', 'The file must hold a list of journals: [{...}, ...]');
   if (entries.length > mostEntries) {
     throw new Refusal('tooLarge', `A journal file has at most ${mostEntries} journals`);

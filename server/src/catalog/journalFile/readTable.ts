@@ -1,4 +1,7 @@
 import { CsvError, parse } from 'csv-parse/sync';
+import { unzipSync } from 'fflate';
+import readXlsxFile from 'read-excel-file/node';
+import { describeError } from '../../runtime/describeError';
 import { Refusal } from '../../runtime/refusal';
 import { MOST_JOURNALS } from '../journals/journalIndex';
 import { refuseProblems } from '../validated';
@@ -9,6 +12,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_BEFORE_HEADER = 30;
 const MOST_ROWS = 4 * MOST_JOURNALS;
 const MOST_COLUMNS = 200;
+const LARGEST_UNPACKED_MB = 50;
 
 function unclosedQuote(index: number): Refusal {
   return new Refusal(
@@ -17,12 +21,11 @@ function unclosedQuote(index: number): Refusal {
   );
 }
 
-function parseRows(bytes: Buffer, delimiter: string, to: number, lenient = false): string[][] {
+function parseRows(text: string, delimiter: string, to: number, lenient = false): string[][] {
   try {
-    return parse(bytes, {
+    return parse(text, {
       delimiter,
       to,
-      bom: true,
       record_delimiter: ['\r\n', '\n', '\r'],
       trim: delimiter !== '\t',
       relax_column_count: true,
@@ -41,12 +44,19 @@ function cellText(cell: string, at: number): string {
   return at === MOST_COLUMNS - 1 && !/[^,;|]/.test(cell) ? '' : tidy(cell);
 }
 
-/** The header is the row that names the most columns, and that settles the delimiter too. */
-function findHeader(bytes: Buffer): { delimiter: string; index: number } {
-  const candidates = DELIMITERS.flatMap((delimiter) =>
-    parseRows(bytes, delimiter, ROWS_BEFORE_HEADER, true).map((cells, index) => {
-      return { delimiter, index, known: new Set(cells.flatMap((c) => columnOf(c) ?? [])).size };
-    }),
+/** The header is the row that names the most columns, which also settles the delimiter or sheet. */
+function findHeader<T>(
+  choices: T[],
+  rowsOf: (choice: T) => string[][],
+): { choice: T; index: number } {
+  const candidates = choices.flatMap((choice) =>
+    rowsOf(choice)
+      .slice(0, ROWS_BEFORE_HEADER)
+      .map((cells, index) => ({
+        choice,
+        index,
+        known: new Set(cells.flatMap((c) => columnOf(c) ?? [])).size,
+      })),
   );
   const [best] = candidates.sort((a, b) => b.known - a.known);
   if (best && best.known >= 2) return best;
@@ -56,14 +66,7 @@ function findHeader(bytes: Buffer): { delimiter: string; index: number } {
   );
 }
 
-/** A table with commas, semicolons or tabs, and perhaps a title above its header. */
-export function readTable(bytes: Buffer): JournalFile {
-  const { delimiter, index } = findHeader(bytes);
-  const raw = parseRows(bytes, delimiter, MOST_ROWS + 1);
-  // A stray quotation mark swallows the rows up to the next one, and is then kept as text.
-  const swallowing = raw.findIndex((cells) => cells.some((c) => c[0] === '"' && /[\r\n]/.test(c)));
-  if (swallowing >= 0) throw unclosedQuote(swallowing);
-  const table = raw.map((cells) => cells.map(cellText));
+function readTable(table: string[][], index: number, strayCellHint = ''): JournalFile {
   if (table.length > MOST_ROWS) {
     throw new Refusal(
       'tooLarge',
@@ -78,9 +81,7 @@ export function readTable(bytes: Buffer): JournalFile {
     if (texts.every((text, at) => !text || text === headings[at])) return [];
     const extra = texts.findIndex((text, at) => text && at >= headings.length);
     if (extra >= 0) {
-      problems.push(
-        `${place}, column ${extra + 1}: has no heading; is a "${delimiter}" in a cell without quotes?`,
-      );
+      problems.push(`${place}, column ${extra + 1}: has no heading${strayCellHint}`);
     }
     const cells = texts.flatMap((text, at) => {
       const [heading = '', column] = [headings[at], columns[at]];
@@ -90,4 +91,42 @@ export function readTable(bytes: Buffer): JournalFile {
   });
   refuseProblems(problems, 'Nothing was changed: ');
   return { rows, ignoredHeadings: headings.filter((heading, at) => heading && !columns[at]) };
+}
+
+/** A table with commas, semicolons or tabs, and perhaps a title above its header. */
+export function readDelimited(text: string): JournalFile {
+  const { choice: delimiter, index } = findHeader(DELIMITERS, (tried) =>
+    parseRows(text, tried, ROWS_BEFORE_HEADER, true),
+  );
+  const raw = parseRows(text, delimiter, MOST_ROWS + 1);
+  // A stray quotation mark swallows the rows up to the next one, and is then kept as text.
+  const swallowing = raw.findIndex((cells) => cells.some((c) => c[0] === '"' && /[\r\n]/.test(c)));
+  if (swallowing >= 0) throw unclosedQuote(swallowing);
+  const table = raw.map((cells) => cells.map(cellText));
+  return readTable(table, index, `; is a "${delimiter}" in a cell without quotes?`);
+}
+
+async function readSheets(bytes: Buffer): Promise<string[][][]> {
+  let unpacked = 0;
+  unzipSync(bytes, { filter: ({ originalSize }) => ((unpacked += originalSize), false) });
+  if (unpacked > LARGEST_UNPACKED_MB * 2 ** 20) {
+    throw new Error(`unpacked, it is larger than ${LARGEST_UNPACKED_MB} MB`);
+  }
+  // As a number, a 16-digit NLM id would be rounded.
+  const sheets = await readXlsxFile(bytes, { parseNumber: (digits) => digits });
+  return sheets.map(({ data }) =>
+    data.map((cells) => cells.map((cell) => tidy(String(cell ?? '')))),
+  );
+}
+
+/** The sheet of an Excel workbook that holds the list. */
+export async function readWorkbook(bytes: Buffer): Promise<JournalFile> {
+  const sheets = await readSheets(bytes).catch((error: unknown) => {
+    throw new Refusal(
+      'invalid',
+      `The file cannot be read as an Excel workbook: ${describeError(error)}`,
+    );
+  });
+  const { choice, index } = findHeader(sheets, (sheet) => sheet);
+  return readTable(choice, index);
 }

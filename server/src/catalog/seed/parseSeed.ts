@@ -37,7 +37,11 @@ const startingPointSchema = z.strictObject({
 
 function parseList<T>(files: SeedFiles, name: keyof SeedFiles, schema: z.ZodType<T>): T[] {
   const file = `Seed file ${name}.json`;
-  const list = validated(z.array(z.looseObject({})), parseJson(files[name], file), file);
+  const list = validated(
+    z.array(z.looseObject({})),
+    parseJson(new TextDecoder().decode(files[name]), file),
+    file,
+  );
   return list.map((entry, place) =>
     validated(schema, entry, `${file}, entry ${entry.id ?? place + 1}`),
   );

@@ -30,10 +30,7 @@ const FORMATS: Record<string, JournalFormat> = {
 function formatOf(file: string): JournalFormat {
   const format = FORMATS[extname(file).toLowerCase()];
   if (format) return format;
-  throw new Refusal(
-    'invalid',
-    `${file} must end in .csv, .tsv or .json; a spreadsheet program saves "CSV UTF-8"`,
-  );
+  throw new Refusal('invalid', `${file} must end in .csv, .tsv or .json; import also reads .xlsx`);
 }
 
 const storedJournals = (): Promise<Journal[]> =>
@@ -83,7 +80,7 @@ export async function edit(
 }
 
 export async function importFile(file: string, options: EditOptions): Promise<void> {
-  const format = formatOf(file);
+  const format = extname(file).toLowerCase() === '.xlsx' ? 'xlsx' : formatOf(file);
   // One byte past the limit is enough to refuse a file of any size.
   const bytes = await buffer(createReadStream(file, { end: LARGEST_FILE_BYTES })).catch((error) => {
     throw new Refusal('invalid', `Cannot read ${file}: ${describeError(error)}`);

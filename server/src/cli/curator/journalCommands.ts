@@ -42,7 +42,7 @@ export function addJournalCommands(program: Command): void {
     async (name: string, options: EditOptions) =>
       (await work()).edit(name, { ...options, active: true }),
   );
-  editCommand(journals, 'import <file>', 'add and update from CSV, TSV or JSON').action(
+  editCommand(journals, 'import <file>', 'add and update from CSV, TSV, XLSX or JSON').action(
     async (file: string, options: EditOptions) => (await work()).importFile(file, options),
   );
   journals

@@ -2,13 +2,20 @@ import { z } from 'zod';
 import { idSchema, momentSchema } from '../common';
 import type { Route } from '../route';
 
+// UTF-8 that was once read as Windows-1252: "MÃ©decine", "Alzheimerâ€™s". Portuguese has "ÃO".
+const GARBLED = /\ufffd|[ÃÂÅÎ][\u00a1-\u00bf\u0152-\u0192\u02c6\u02dc\u2013-\u2122]|â€|\p{Ll}Ã/u;
+
 /** One line of text that a curator typed. */
 export function lineSchema(most: number): z.ZodString {
   return z
     .string()
     .trim()
     .max(most, `must be at most ${most} characters`)
-    .regex(/^\P{Cc}*$/u, 'must be one line without control characters');
+    .regex(/^\P{Cc}*$/u, 'must be one line without control characters')
+    .refine(
+      (text) => !GARBLED.test(text),
+      'has a garbled letter, from a file that was opened in the wrong encoding; type it again',
+    );
 }
 
 export function nameSchema(most: number): z.ZodString {

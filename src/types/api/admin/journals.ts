@@ -47,6 +47,9 @@ export type JournalRequest = z.infer<typeof journalRequestSchema>;
 const journalFormatSchema = z.enum(['csv', 'tsv', 'json']);
 export type JournalFormat = z.infer<typeof journalFormatSchema>;
 
+const importFormatSchema = z.enum([...journalFormatSchema.options, 'xlsx']);
+export type ImportFormat = z.infer<typeof importFormatSchema>;
+
 export const listJournals = {
   method: 'GET',
   path: '/admin/journals',
@@ -82,7 +85,10 @@ export const postJournalImport = {
   access: 'curator',
   summary: 'Adds and updates the journals of a file, all or nothing',
   query: dryRunSchema,
-  body: z.strictObject({ format: journalFormatSchema, content: z.string() }),
+  body: z.strictObject({
+    format: importFormatSchema,
+    content: z.string().describe('Base64 for xlsx'),
+  }),
   response: editResultSchema,
 } as const satisfies Route;
 
