@@ -9,6 +9,8 @@ import { loadSummaries, loadTeasers } from './loadSummaries';
 
 function toArticle(row: ArticleRow, catalog: Catalog): Article {
   const { journalId, designId, phaseId } = row;
+  const [topicIds, moreTags] = [fromJson(row.topicIds), fromJson(row.moreTags)];
+  const tags = { topicIds, journalId, designId, phaseId, moreTags };
   return {
     id: String(row.id),
     revision: row.revision,
@@ -24,7 +26,8 @@ function toArticle(row: ArticleRow, catalog: Catalog): Article {
     pages: row.pages,
     indexedAt: row.indexedAt,
     participants: row.participants,
-    ...publicTags({ topicIds: fromJson(row.topicIds), journalId, designId, phaseId }, catalog),
+    moreTags,
+    ...publicTags(tags, catalog),
     sourceIds: fromJson(row.sourceIds),
     summaryStatus: row.summaryStatus,
     retracted: row.retracted === 1,

@@ -8,7 +8,7 @@ import { fromJson, toJson } from '../db/tables/columns';
 import { Refusal } from '../runtime/refusal';
 import { currentRules } from './currentRules';
 import { changeArticles } from './store/changeArticles';
-import { decide, type Decision } from './store/decide';
+import { decideAll, type Decision } from './store/decide';
 import { loadSnapshot } from './store/loadSnapshot';
 import { curatorOccasion } from './store/planWrites';
 
@@ -93,10 +93,8 @@ export async function correctArticle(
     };
     article.correction = correction;
 
-    const decision = decide({ articleIds: [id], records }, snapshot, rules) as Extract<
-      Decision,
-      { kind: 'article' }
-    >;
+    const decisions = await decideAll(store.db, [{ articleIds: [id], records }], snapshot, rules);
+    const decision = decisions[0] as Extract<Decision, { kind: 'article' }>;
     const tagsOf = ({ topicIds, designId, phaseId }: typeof decision.content.columns) => ({
       topicIds: fromJson(topicIds),
       designId,
@@ -106,7 +104,7 @@ export async function correctArticle(
     const after = { ...tagsOf(decision.content.columns), correction };
     return {
       snapshot,
-      decisions: [decision],
+      decisions,
       result: { id: String(id), title: row.title, ...after },
       async alongside(tx: Db) {
         await saveCorrection(tx, id, correction);

@@ -18,9 +18,9 @@ function buildRules(catalog: Catalog, log: Context['log']): Rules {
       try {
         return classifier(input);
       } catch (error) {
-        // The same record comes again each night, so failing on it would stop all others for good.
+        // One record must not stop all others. It is marked, and the next run tries again.
         log.error({ title: input.title }, `Could not classify: ${describeError(error)}`);
-        return { neurological: true, topicIds: [], designId: null, phaseId: null, evidence: [] };
+        return null;
       }
     },
   };

@@ -6,14 +6,7 @@ import type { RecordIds } from './merge/publications';
 import { currentRules } from './currentRules';
 import { completeArticles, type RunOptions } from './run';
 import { differs, sameTags } from './store/articleContent';
-import {
-  applyReview,
-  articlePages,
-  heldBackPages,
-  PAGE_SIZE,
-  reviewPage,
-  type Page,
-} from './store/reviewStored';
+import { applyReview, storedPages, PAGE_SIZE, reviewPage, type Page } from './store/reviewStored';
 
 type Tags = Pick<TagColumns, 'designId' | 'phaseId'> & { topicIds: string[] };
 
@@ -42,15 +35,6 @@ function tagsOf({ topicIds, designId, phaseId }: TagColumns): Tags {
   return { topicIds: fromJson(topicIds), designId, phaseId };
 }
 
-async function* allPages({ store, catalog }: Context): AsyncIterable<Page> {
-  yield* articlePages(store.db);
-  const active = (await catalog()).journals.filter((journal) => journal.active);
-  yield* heldBackPages(
-    store.db,
-    active.map(({ id }) => id),
-  );
-}
-
 /** Applies today's rules to every article and held-back record. Curators' corrections stand. */
 export async function reclassify(
   context: Context,
@@ -60,7 +44,7 @@ export async function reclassify(
   const counts = { reviewed: 0, retagged: 0, recovered: 0 };
   const outdated: number[] = [];
   const admitted: RecordIds[] = [];
-  for await (const page of allPages(context)) {
+  for await (const page of storedPages(context)) {
     signal?.throwIfAborted();
     for (const decision of (await reviewPage(context.store.db, page, rules)).decisions) {
       counts.reviewed += 1;

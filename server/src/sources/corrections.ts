@@ -24,7 +24,8 @@ const SIGNS: Signs[] = [
     linkIn: 'retractionin',
     linkFor: 'retractionof',
     types: ['d016440', 'retraction of publication', 'retraction notice', 'retraction'],
-    title: /^(?:retraction(?: note| notice)?|notice of retraction)(?: to| for)?(?::|\.?$)/i,
+    title:
+      /^\[?(?:(?:retraction|withdrawal|removal) (?:note|notice|statement)\b|(?:notice|statement) of (?:retraction|withdrawal|removal)\b|(?:editorial )?retraction(?: to| for| of)?(?: ?[:.]| [-–—"“'‘]|\]|$)|retraction for \S+ et al\b|withdrawal ?:)/i,
   },
   {
     kind: 'concern',
@@ -43,7 +44,29 @@ const SIGNS: Signs[] = [
 ];
 
 const RETRACTED_TYPES = ['d016441', 'retracted publication'];
-const RETRACTED_TITLE = /^retracted(?: article)?:/i;
+
+// Each publisher has its own wording. The word must stand apart, as in "Withdrawn behaviour in
+// children" and "Retracted papers in neurology" it is the subject.
+const GONE = '(?:retracted|withdrawn|removed|temporary removal|temporarily removed)';
+const MARK = `(?:(?:this )?(?:article|paper|manuscript) (?:has been )?)?${GONE}(?: article| paper| manuscript)?(?: (?:by|at) [^:.]{1,60})?`;
+const WITHDRAWN_TITLES = [
+  new RegExp(`^[[(*]*${MARK}(?: ?[:.\\])*—]| [-–] |$)`, 'i'),
+  new RegExp(`(?:[[(]${MARK}(?:[.:;,][^()[\\]]{0,80})?[\\])]|(?:[:.] | [-–] |—)${MARK})\\.?$`, 'i'),
+  /^(?:RETRACTED|WITHDRAWN|REMOVED)(?: ARTICLE)? .*[a-z]/,
+];
+const WITHDRAWN_ABSTRACT =
+  /^(?:ahead of print article withdrawn|(?:the publisher regrets that )?th(?:is|e) (?:article|paper|review|manuscript) (?:has been|was) (?:retracted|withdrawn|(?:temporarily )?removed))/i;
+
+/** The publisher has written over the record that it no longer stands. */
+export function saysWithdrawn({
+  title,
+  abstract,
+}: Pick<SourceRecord, 'title' | 'abstract'>): boolean {
+  return (
+    WITHDRAWN_TITLES.some((wording) => wording.test(title)) ||
+    WITHDRAWN_ABSTRACT.test(abstract[0]?.text ?? '')
+  );
+}
 
 // A whole article, though its title may begin with "Erratum" (PMID 10612833).
 const REPUBLISHED_TYPES = ['d016439', 'corrected and republished article'];
@@ -59,7 +82,7 @@ export function readCorrections(
   const links = (wanted: string): CorrectionLink[] =>
     givenLinks.filter(({ type }) => type.replaceAll(' ', '').toLowerCase() === wanted);
 
-  const retracted = hasType(RETRACTED_TYPES) || RETRACTED_TITLE.test(title);
+  const retracted = hasType(RETRACTED_TYPES);
   const corrections = SIGNS.filter(
     ({ kind, linkIn }) => links(linkIn).length > 0 || (kind === 'retraction' && retracted),
   ).map(({ kind }) => kind);

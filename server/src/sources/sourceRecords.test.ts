@@ -79,6 +79,16 @@ describe.each(Object.entries(ADAPTERS))('a record of %s', (_, adapt) => {
     });
   });
 
+  it('has what a citation needs, and its authors as PubMed prints them', async () => {
+    const cited = {
+      volume: '104',
+      issue: '2 Pt 1',
+      pages: 'e12-9',
+      authors: ['Roeman CR Jr', 'Penninx BWJH'],
+    };
+    expect(await adapt(cited)).toMatchObject(cited);
+  });
+
   it('takes neither a reference nor a placeholder for its DOI', async () => {
     expect((await adapt({ doi: null, references: ['10.5555/old.1'] })).doi).toBeNull();
     expect((await adapt({ doi: 'n/a' })).doi).toBeNull();
@@ -148,6 +158,29 @@ describe('PubMed XML', () => {
       '<VernacularTitle>Ictus juvenil.</VernacularTitle></Article>',
     );
     expect((await fromXml([entry]))[0].title).toBe('Ictus juvenil.');
+  });
+
+  it('takes another English abstract when it has none of its own, a lay one last', async () => {
+    const other = (attributes, text) =>
+      `<OtherAbstract ${attributes}><AbstractText>${text}</AbstractText></OtherAbstract>`;
+    const others = [
+      other('Type="Publisher" Language="spa"', 'Ictus.'),
+      other('Type="plain-language-summary" Language="eng"', 'In plain words.'),
+      other('Type="Publisher" Language="eng"', 'Stroke.'),
+    ];
+    const textOf = async (abstract, count) => {
+      const entry = pubmedArticle({ abstract }).replace(
+        '</Article>',
+        `</Article>${others.slice(0, count).join('')}`,
+      );
+      return (await fromXml([entry]))[0].abstract.map(({ text }) => text).join();
+    };
+    expect([await textOf([], 1), await textOf([], 2), await textOf([], 3)]).toEqual([
+      '',
+      'In plain words.',
+      'Stroke.',
+    ]);
+    expect(await textOf([[null, 'Its own.']], 3)).toBe('Its own.');
   });
 
   it('keeps what only looks like a reference list', async () => {

@@ -11,6 +11,7 @@ const tagColumns = ({ journalId, topicIds, designId, phaseId, ...rank }) => ({
   topicIds: JSON.stringify(topicIds),
   designId,
   phaseId,
+  moreTags: JSON.stringify(rank.moreTags),
   participants: rank.participants,
   pilot: +rank.pilot,
   centrality: rank.centrality,
@@ -48,7 +49,17 @@ function rowsOf(article, id, seq) {
         evidence: JSON.stringify(evidence),
       },
     ],
-    articleVersions: [{ ...tags, seq, articleId: id, at: indexedAt, runId, quiet: +quiet }],
+    articleVersions: [
+      {
+        ...tags,
+        seq,
+        articleId: id,
+        at: indexedAt,
+        runId,
+        quiet: +quiet,
+        hasAbstract: +(sections.length > 0),
+      },
+    ],
     summaries: Object.entries(summaries).map(([lang, text]) => ({
       ...{ objective: '', methods: '', results: '', conclusion: '', ...text },
       ...{ articleId: id, lang, generatedAt: indexedAt },
@@ -68,7 +79,7 @@ export function addArticles(context, articles) {
         ...{ pmid: String(90_000_000 + id), doi: `10.5555/test.${id}`, journalId: 'stroke' },
         ...{ topicIds: [], designId: null, phaseId: null, evidence: [], summaries: {} },
         ...{ pmcid: null, volume: null, issue: null, pages: null },
-        ...{ participants: null, pilot: false, centrality: 1, listed: true },
+        ...{ moreTags: {}, participants: null, pilot: false, centrality: 1, listed: true },
         ...{ retracted: false, expressionOfConcern: false, freeFullText: false },
         ...{ indexedAt: context.clock().toISOString(), runId: null, quiet: false },
       };
@@ -98,7 +109,12 @@ export function retagArticles(context, changes) {
         .where('id', '=', +id)
         .executeTakeFirst();
       const columns = {
-        ...tagColumns({ ...row, topicIds: JSON.parse(row.topicIds), ...change }),
+        ...tagColumns({
+          ...row,
+          topicIds: JSON.parse(row.topicIds),
+          moreTags: JSON.parse(row.moreTags),
+          ...change,
+        }),
         mergedInto: mergedInto ? +mergedInto : null,
       };
       const revision = row.revision + 1;

@@ -33,6 +33,9 @@ export function inventedRecord(changes = {}) {
     created,
     revised: created,
     published: created,
+    volume: null,
+    issue: null,
+    pages: null,
     /** `[label, text]` pairs; the label may be null. */
     abstract: [
       ['OBJECTIVE', 'To describe seizure outcomes in focal epilepsy.'],
@@ -49,6 +52,8 @@ export function inventedRecord(changes = {}) {
     links: [],
     /** DOIs that it cites. */
     references: [],
+    /** The text of each further reference. */
+    citations: [],
     sources: ['pubmed', 'europepmc'],
     ...changes,
   };
@@ -60,4 +65,4 @@ export const inventedRecords = (count, changes = {}, first = 90000001) =>
     inventedRecord({ pmid: String(first + index), ...changes }),
   );
 
-export const splitName = (name) => /^(.+) ([A-Z]{1,3})$/.exec(name)?.slice(1);
+export const splitName = (name) => /^(.+?) ([A-Z]{1,4})(?: (Jr|3rd))?$/.exec(name)?.slice(1);

@@ -9,24 +9,28 @@ const date = (day) =>
 const id = (type, value) => tag('ArticleId', value && escape(value), `IdType="${type}"`);
 
 function author(name) {
-  const [surname, initials] = splitName(name) ?? [];
+  const [surname, initials, suffix] = splitName(name) ?? [];
   const inner = surname
-    ? tag('LastName', escape(surname)) + tag('Initials', initials)
+    ? tag('LastName', escape(surname)) + tag('Initials', initials) + tag('Suffix', suffix)
     : tag('CollectiveName', escape(name));
   return tag('Author', inner);
 }
 
-function article({ journal, published, title, abstract, authors, types }) {
+function article({ journal, published, title, abstract, authors, types, volume, issue, pages }) {
   const section = ([label, text]) =>
     tag('AbstractText', text, label ? `Label="${escape(label)}"` : '');
   return [
     tag(
       'Journal',
       tag('ISSN', journal.essn ?? journal.issn) +
-        tag('JournalIssue', tag('PubDate', date(published))) +
+        tag(
+          'JournalIssue',
+          tag('Volume', volume) + tag('Issue', issue) + tag('PubDate', date(published)),
+        ) +
         tag('Title', escape(journal.title)),
     ),
     tag('ArticleTitle', title),
+    tag('Pagination', tag('MedlinePgn', pages)),
     tag('Abstract', each(abstract, section)),
     tag('AuthorList', each(authors, author)),
     tag(
@@ -72,6 +76,7 @@ function citation(record) {
 export function pubmedArticle(changes = {}) {
   const record = inventedRecord(changes);
   const reference = (doi) => tag('Reference', tag('ArticleIdList', id('doi', doi)));
+  const cited = (text) => tag('Reference', tag('Citation', escape(text)));
   const history =
     tag('PubMedPubDate', date(record.published), 'PubStatus="pubmed"') +
     tag('PubMedPubDate', date(record.created), 'PubStatus="entrez"');
@@ -81,7 +86,7 @@ export function pubmedArticle(changes = {}) {
       'ArticleIdList',
       id('pubmed', record.pmid) + id('doi', record.doi) + id('pmc', record.pmcid),
     ) +
-    tag('ReferenceList', each(record.references, reference));
+    tag('ReferenceList', each(record.references, reference) + each(record.citations, cited));
   return tag('PubmedArticle', tag('MedlineCitation', citation(record)) + tag('PubmedData', data));
 }
 

@@ -39,6 +39,8 @@ const articleSchema = z.object({
   topicIds: z.array(idSchema),
   designId: idSchema.nullable(),
   phaseId: idSchema.nullable(),
+  /** By group, for any group of the catalog beyond the four. */
+  moreTags: z.record(z.string(), z.array(idSchema)).default({}),
   /** The sample size that the abstract states; null when it gives none, or none for sure. */
   participants: z.int().nullable(),
   sourceIds: z.array(sourceIdSchema),

@@ -10,11 +10,14 @@ export async function upgradeRecords(tx: Db): Promise<void> {
     alter table articles add volume text;
     alter table articles add issue text;
     alter table articles add pages text;
+    alter table articles add "moreTags" text not null default '{}';
     alter table articles add participants integer;
     alter table articles add pilot integer not null default 0;
     alter table articles add centrality double precision not null default 1;
     alter table articles add listed integer not null default 1;
 
+    alter table "articleVersions" add "moreTags" text not null default '{}';
+    alter table "articleVersions" add "hasAbstract" integer not null default 1;
     alter table "articleVersions" add participants integer;
     alter table "articleVersions" add pilot integer not null default 0;
     alter table "articleVersions" add centrality double precision not null default 1;
@@ -22,6 +25,8 @@ export async function upgradeRecords(tx: Db): Promise<void> {
     alter table "articleVersions" add listed integer not null default 1;
     update "articleVersions" set retracted = 1
       where "articleId" in (select id from articles where retracted = 1);
+    update "articleVersions" set "hasAbstract" = 0
+      where "articleId" in (select "articleId" from "articleTexts" where abstract = '[]');
 
     alter table "sourceRecords" add "titleKey" text not null default '';
     alter table "sourceRecords" add unclassified integer not null default 0;

@@ -8,6 +8,8 @@ export interface TagColumns {
   topicIds: Json<string[]>;
   designId: string | null;
   phaseId: string | null;
+  /** By group, for any group that the seed adds to the four above. */
+  moreTags: Json<Record<string, string[]>>;
 }
 
 /** Beside the tags, what decides whether and how high a feed lists an article. */
@@ -47,7 +49,7 @@ export interface ArticleRow extends TagColumns, RankColumns {
   freeFullText: Flag;
 }
 
-/** The feed's history: a row when an article is added, and one whenever these columns change. */
+/** The feed's history: a row when an article is added, and one whenever these columns or its text change. */
 export interface ArticleVersionRow extends TagColumns, RankColumns {
   /** Counts up from 1 without gaps. */
   seq: number;
@@ -55,6 +57,7 @@ export interface ArticleVersionRow extends TagColumns, RankColumns {
   /** `indexedAt` in an article's first row, and the moment of the change in later ones. */
   at: string;
   runId: string | null;
+  hasAbstract: Flag;
   /** From a first fill, an import, back issues or an upgrade: never shown as new, never announced. */
   quiet: Flag;
   /** Set in the last row of a duplicate. */

@@ -1,3 +1,4 @@
+import { saysWithdrawn } from '../../sources/corrections';
 import type { SourceRecord } from '../../sources/sourceRecord';
 
 /** Fields that travel together. A part is present when its first field is. */
@@ -22,6 +23,8 @@ export const PART_NAMES = Object.keys(PARTS) as Part[];
 /** All that one source has said about one publication. */
 export interface KeptRecord extends SourceRecord {
   journalId: string;
+  /** PubMed has deleted its PMID, most often for being a duplicate. */
+  deleted?: true;
   /** For each part that the newest copy lacks, the `revisedOn` of the copy that gave it. */
   carried?: Partial<Record<Part, string>>;
 }
@@ -32,6 +35,12 @@ export function hasPart(record: SourceRecord, part: Part): boolean {
 
 export function copyPart(part: Part, from: SourceRecord, to: SourceRecord): void {
   for (const field of PARTS[part]) Object.assign(to, { [field]: from[field] });
+}
+
+/** A withdrawn paper's abstract is gone on purpose, so no earlier copy may stand in for it. */
+export function lostAbstract(record: KeptRecord): boolean {
+  const own = record.abstract.length > 0 && record.carried?.abstract === undefined;
+  return !own && saysWithdrawn(record);
 }
 
 /** The marks of all the records: one that any of them carries is never taken away. */
@@ -56,9 +65,10 @@ export function combineCopies(kept: KeptRecord, arriving: KeptRecord): KeptRecor
 
   const { carried: _, ...newest } = later();
   const combined: KeptRecord = { ...newest, ...allMarks([kept, arriving]) };
+  if (kept.deleted) combined.deleted = true;
   for (const part of PART_NAMES) {
     const giver = [later(part), kept, arriving].find((copy) => hasPart(copy, part));
-    if (!giver) continue;
+    if (!giver || (part === 'abstract' && lostAbstract(later()))) continue;
     copyPart(part, giver, combined);
     if (dayOf(giver, part) < dayOf(combined)) {
       combined.carried = { ...combined.carried, [part]: dayOf(giver, part) };

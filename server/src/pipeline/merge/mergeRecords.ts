@@ -1,8 +1,15 @@
-import { allMarks, copyPart, hasPart, PART_NAMES, type KeptRecord } from './combineCopies';
+import {
+  allMarks,
+  copyPart,
+  hasPart,
+  lostAbstract,
+  PART_NAMES,
+  type KeptRecord,
+} from './combineCopies';
 
 function byPrecedence(a: KeptRecord, b: KeptRecord): number {
   const rank = (record: KeptRecord): number =>
-    record.source === 'pubmed' ? 0 : record.pmid ? 1 : 2;
+    record.deleted ? 3 : record.source === 'pubmed' ? 0 : record.pmid ? 1 : 2;
   return rank(a) - rank(b) || (a.key < b.key ? -1 : 1);
 }
 
@@ -11,12 +18,11 @@ function byPrecedence(a: KeptRecord, b: KeptRecord): number {
  * the next record that has it. `records` is not empty.
  */
 export function mergeRecords(records: readonly KeptRecord[]): KeptRecord {
-  if (records.length === 1) return records[0]!;
   const ranked = records.toSorted(byPrecedence);
   const merged = { ...ranked[0]!, ...allMarks(ranked) };
   for (const part of PART_NAMES) {
     const giver = ranked.find((record) => hasPart(record, part));
     if (giver) copyPart(part, giver, merged);
   }
-  return merged;
+  return records.some(lostAbstract) ? { ...merged, abstract: [] } : merged;
 }

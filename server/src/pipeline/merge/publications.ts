@@ -1,5 +1,6 @@
 import type { SourceRecord } from '../../sources/sourceRecord';
 import { combineCopies, type KeptRecord } from './combineCopies';
+import { lookAlike, titleKey } from './lookAlikes';
 
 export type RecordIds = Pick<SourceRecord, 'source' | 'key' | 'pmid' | 'pmcid' | 'doi'>;
 
@@ -25,10 +26,18 @@ function pmidOf(records: readonly RecordIds[]): string | null {
   return records.find((record) => record.pmid)?.pmid ?? null;
 }
 
-// A letter and its reply can share a DOI, so two PMIDs always mean two publications.
+// A letter and its reply can share a DOI, so no shared id joins two PMIDs.
 function mayJoin(some: readonly RecordIds[], others: readonly RecordIds[]): boolean {
-  const [one, other] = [pmidOf(some), pmidOf(others)];
-  return !one || !other || one === other;
+  const shared = some.some(({ pmid }) => pmid && others.some((other) => other.pmid === pmid));
+  return shared || !pmidOf(some) || !pmidOf(others);
+}
+
+/** Where both have a PMID, only those records are compared: one without could fit either. */
+function areAlike(one: Publication, other: Publication): boolean {
+  const bothNumbered = pmidOf(one.records) && pmidOf(other.records);
+  const compared = ({ records }: Publication): KeptRecord[] =>
+    bothNumbered ? records.filter(({ pmid }) => pmid) : records;
+  return compared(one).some((a) => compared(other).some((b) => lookAlike(a, b)));
 }
 
 function likeness(ids: RecordIds, { records }: Publication): number {
@@ -39,7 +48,7 @@ function likeness(ids: RecordIds, { records }: Publication): number {
   );
 }
 
-/** Sorts records into publications by the ids that they share. */
+/** Sorts records into publications by the ids that they share, and else by their look. */
 export class Publications {
   private readonly byKey = new Map<string, Publication>();
   private readonly byId = new Map<string, Set<Publication>>();
@@ -60,6 +69,10 @@ export class Publications {
     return this.candidates({ source: 'pubmed', key: pmid, pmid, pmcid: null, doi: null })[0];
   }
 
+  withTitle(key: string): Publication[] {
+    return [...(this.byId.get(`title ${key}`) ?? [])].filter(({ records }) => records.length > 0);
+  }
+
   add(arriving: KeptRecord): void {
     const former = this.byKey.get(recordKey(arriving));
     let record = arriving;
@@ -72,10 +85,15 @@ export class Publications {
     const home =
       former && mayJoin(former.records, [record]) ? former : { articleIds: [], records: [] };
     home.records.push(record);
-    for (const other of this.candidates(record)) {
-      if (other === home || !mayJoin(home.records, other.records)) continue;
+    const join = (other: Publication): void => {
       home.records.push(...other.records.splice(0));
       home.articleIds.push(...other.articleIds.splice(0));
+    };
+    for (const other of this.candidates(record)) {
+      if (other !== home && mayJoin(home.records, other.records)) join(other);
+    }
+    for (const other of this.withTitle(titleKey(record))) {
+      if (other !== home && areAlike(home, other)) join(other);
     }
     home.articleIds.sort((a, b) => a - b);
     this.index(home);
@@ -102,9 +120,10 @@ export class Publications {
   private index(publication: Publication): void {
     for (const record of publication.records) {
       this.byKey.set(recordKey(record), publication);
-      for (const [id] of WEIGHTS) {
-        if (!record[id]) continue;
-        const name = `${id} ${record[id]}`;
+      const { pmid, doi, pmcid } = record;
+      for (const [kind, id] of Object.entries({ pmid, doi, pmcid, title: titleKey(record) })) {
+        if (!id) continue;
+        const name = `${kind} ${id}`;
         this.byId.set(name, (this.byId.get(name) ?? new Set<Publication>()).add(publication));
       }
     }

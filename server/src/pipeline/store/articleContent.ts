@@ -2,9 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { sourceIdSchema, type Evidence } from '../../../../src/types/api/articles';
 import type { TagCorrection } from '../../../../src/types/api/runs';
 import type { ArticleRow, ArticleTables, RankColumns, TagColumns } from '../../db/tables/articles';
-import { fromJson, toFlag, toJson } from '../../db/tables/columns';
+import { fromJson, toFlag, toJson, type Flag } from '../../db/tables/columns';
 import type { Classification } from '../../classify/classification';
 import type { KeptRecord } from '../merge/combineCopies';
+import { saysWithdrawn } from '../../sources/corrections';
 import type { CorrectionKind } from '../../sources/sourceRecord';
 
 type Bookkeeping =
@@ -16,7 +17,12 @@ export interface ArticleContent {
   texts: Omit<ArticleTables['articleTexts'], 'articleId'>;
 }
 
-export type Tagging = Omit<Classification, 'neurological'>;
+export type Tagging = Omit<Classification, 'neurological'> & {
+  participants?: number | null;
+  pilot?: boolean;
+  centrality?: number;
+  moreTags?: Record<string, string[]>;
+};
 
 const GROUP_OF = { topicIds: 'topic', designId: 'design', phaseId: 'phase' } as const;
 
@@ -40,10 +46,12 @@ export function articleContent(
   merged: KeptRecord,
   records: readonly KeptRecord[],
   tagging: Tagging,
-  notices: readonly CorrectionKind[],
+  { notices, listed }: { notices: readonly CorrectionKind[]; listed: boolean },
 ): ArticleContent {
-  const marked = (kind: CorrectionKind) =>
-    toFlag(merged.corrections.includes(kind) || notices.includes(kind));
+  const marks = [...merged.corrections, ...notices];
+  // Some publishers turn the article's own record into the notice.
+  if (merged.notice?.kind === 'retraction' || records.some(saysWithdrawn)) marks.push('retraction');
+  const marked = (kind: CorrectionKind): Flag => toFlag(marks.includes(kind));
   return {
     columns: {
       pmid: merged.pmid,
@@ -57,13 +65,14 @@ export function articleContent(
       volume: merged.volume,
       issue: merged.issue,
       pages: merged.pages,
-      participants: null,
-      pilot: 0,
-      centrality: 1,
-      listed: 1,
+      participants: tagging.participants ?? null,
+      pilot: toFlag(tagging.pilot ?? false),
+      centrality: tagging.centrality ?? 1,
+      listed: toFlag(listed),
       topicIds: toJson(tagging.topicIds),
       designId: tagging.designId,
       phaseId: tagging.phaseId,
+      moreTags: toJson(tagging.moreTags ?? {}),
       sourceIds: toJson(
         sourceIdSchema.options.filter((id) => records.some((record) => record.source === id)),
       ),
@@ -80,8 +89,8 @@ export function articleContent(
   };
 }
 
-function tagColumns({ journalId, topicIds, designId, phaseId }: TagColumns): TagColumns {
-  return { journalId, topicIds, designId, phaseId };
+function tagColumns({ journalId, topicIds, designId, phaseId, moreTags }: TagColumns): TagColumns {
+  return { journalId, topicIds, designId, phaseId, moreTags };
 }
 
 export function rankColumns(columns: RankColumns): RankColumns {
@@ -90,8 +99,15 @@ export function rankColumns(columns: RankColumns): RankColumns {
 }
 
 /** What the feed's history keeps of an article. */
-export function versionColumns(columns: TagColumns & RankColumns): TagColumns & RankColumns {
-  return { ...tagColumns(columns), ...rankColumns(columns) };
+export function versionColumns(
+  columns: TagColumns & RankColumns,
+  { abstract }: Pick<ArticleContent['texts'], 'abstract'>,
+): TagColumns & RankColumns & { hasAbstract: Flag } {
+  return {
+    ...tagColumns(columns),
+    ...rankColumns(columns),
+    hasAbstract: toFlag(abstract !== '[]'),
+  };
 }
 
 /** The order of topics does not count, as it does not change what an article matches. */

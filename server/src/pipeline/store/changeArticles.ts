@@ -1,3 +1,4 @@
+import { firstFreeArticleId } from '../../db/history';
 import { readMeta, writeMeta } from '../../db/meta';
 import type { Db, Store } from '../../db/store';
 import { applyWrites } from './applyWrites';
@@ -12,14 +13,6 @@ export interface Change {
   decisions: Decision[];
   /** More to write in the same transaction. */
   alongside?: (tx: Db, writes: Writes) => Promise<unknown>;
-}
-
-async function firstFreeId(db: Db): Promise<number> {
-  const { last } = await db
-    .selectFrom('articles')
-    .select((eb) => eb.fn.max('id').as('last'))
-    .executeTakeFirstOrThrow();
-  return (last ?? 0) + 1;
 }
 
 /**
@@ -39,7 +32,7 @@ export async function changeArticles<C extends Change>(
       change.decisions,
       change.snapshot,
       occasion,
-      await firstFreeId(store.db),
+      await firstFreeArticleId(store.db),
     );
     const stored = await store.write(async (tx) => {
       if ((await readMeta(tx, STAMP)) !== stamp) return false;

@@ -1,7 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Journal } from '../../../../src/types/api/catalog';
+import type { Classification, ClassifierInput } from '../../classify/classification';
+import type { Db } from '../../db/store';
 import { fromJson } from '../../db/tables/columns';
-import type { Classifier, ClassifierInput } from '../../classify/classification';
+import { saysWithdrawn } from '../../sources/corrections';
 import type { KeptRecord } from '../merge/combineCopies';
 import { mergeRecords } from '../merge/mergeRecords';
 import type { Publication } from '../merge/publications';
@@ -12,17 +14,24 @@ import {
   type Tagging,
 } from './articleContent';
 import type { Snapshot, StoredArticle } from './loadSnapshot';
+import { isNonArticle, namesakeCounter, type CountNamesakes } from './nonArticles';
 
 export interface Rules {
-  classify: Classifier;
+  /** Null when the classifier fails on the record. */
+  classify: (input: ClassifierInput) => Classification | null;
   journals: Map<string, Journal>;
   /** Classify even where the record is as it was, because the rules may have changed. */
   afresh: boolean;
 }
 
 /** What a publication is to be in the store. */
-export type Decision = { records: KeptRecord[]; merged: KeptRecord } & (
-  | { kind: 'heldBack' | 'notice' | 'untitled' }
+export type Decision = {
+  records: KeptRecord[];
+  merged: KeptRecord;
+  /** The classifier failed on it. */
+  unclassified: boolean;
+} & (
+  | { kind: 'heldBack' | 'notice' | 'untitled' | 'notArticle' }
   | {
       kind: 'article';
       content: ArticleContent;
@@ -31,39 +40,84 @@ export type Decision = { records: KeptRecord[]; merged: KeptRecord } & (
     }
 );
 
+const NO_TAGS: Tagging = {
+  ...{ topicIds: [], designId: null, phaseId: null, evidence: [] },
+  ...{ participants: null, pilot: false, centrality: 1 },
+};
+
 function classifierInput(record: ClassifierInput): ClassifierInput {
   const { title, abstract, keywords, publicationTypes, mesh, journal } = record;
   return { title, abstract, keywords, publicationTypes, mesh, journal };
 }
 
-function standingTagging(merged: KeptRecord, { row, records }: StoredArticle): Tagging | undefined {
-  const before = classifierInput(mergeRecords(records));
-  if (!isDeepStrictEqual(before, classifierInput(merged))) return undefined;
-  const { topicIds, designId, phaseId, evidence } = row;
-  return { topicIds: fromJson(topicIds), designId, phaseId, evidence: fromJson(evidence) };
+function storedTagging({ row }: StoredArticle): Tagging {
+  const { designId, phaseId, participants, centrality } = row;
+  const [topicIds, evidence] = [fromJson(row.topicIds), fromJson(row.evidence)];
+  return {
+    topicIds,
+    designId,
+    phaseId,
+    moreTags: fromJson(row.moreTags),
+    evidence,
+    participants,
+    pilot: row.pilot === 1,
+    centrality,
+  };
 }
 
-export function decide(publication: Publication, snapshot: Snapshot, rules: Rules): Decision {
-  const { records, articleIds } = publication;
+function keepsTags(article: StoredArticle, merged: KeptRecord, { afresh }: Rules): boolean {
+  // Its text is gone, and those whose feed had it must still see that it was withdrawn.
+  if (saysWithdrawn(merged) && (merged.abstract.length === 0 || !afresh)) return true;
+  const before = classifierInput(mergeRecords(article.records));
+  return !afresh && !article.unclassified && isDeepStrictEqual(before, classifierInput(merged));
+}
+
+function decide(
+  { records, articleIds }: Publication,
+  snapshot: Snapshot,
+  rules: Rules,
+  namesakes: CountNamesakes,
+): Decision {
   const merged = mergeRecords(records);
+  const base = { records, merged, unclassified: false };
   const stored = articleIds.map((id) => snapshot.articles.get(id)!);
-  const asArticle = (tagging: Tagging): Decision => {
-    const notices = snapshot.notices.get(merged.pmid ?? '') ?? [];
+  const listed = !isNonArticle(merged, namesakes);
+  const asArticle = (tagging: Tagging | null): Decision => {
+    const notices = records.flatMap(({ pmid }) => snapshot.notices.get(pmid ?? '') ?? []);
     const correction = stored.find((article) => article.correction)?.correction ?? null;
-    const content = articleContent(merged, records, withCorrection(tagging, correction), notices);
-    return { kind: 'article', records, merged, content, stored };
+    const tags = withCorrection(
+      tagging ?? (stored[0] ? storedTagging(stored[0]) : NO_TAGS),
+      correction,
+    );
+    const content = articleContent(merged, records, tags, { notices, listed });
+    return { ...base, kind: 'article', content, stored, unclassified: tagging === null };
   };
 
-  // Readers may have saved or cited it, so an article stays one whatever is learnt later.
+  // Readers may have saved or cited it, so an article keeps its id whatever is learnt later.
   if (stored[0]) {
-    const standing = rules.afresh ? undefined : standingTagging(merged, stored[0]);
-    return asArticle(standing ?? rules.classify(merged));
+    const keeps = keepsTags(stored[0], merged, rules);
+    return asArticle(keeps ? storedTagging(stored[0]) : rules.classify(merged));
   }
-  if (merged.notice) return { kind: 'notice', records, merged };
-  if (!merged.title) return { kind: 'untitled', records, merged };
+  if (merged.notice) return { ...base, kind: 'notice' };
+  if (!merged.title) return { ...base, kind: 'untitled' };
+  if (!listed) return { ...base, kind: 'notArticle' };
   const journal = rules.journals.get(merged.journalId);
-  const classification = journal?.active && rules.classify(merged);
-  return classification && (journal.scope === 'all' || classification.neurological)
+  if (!journal?.active) return { ...base, kind: 'heldBack' };
+  const classification = rules.classify(merged);
+  return journal.scope === 'all' || classification?.neurological
     ? asArticle(classification)
-    : { kind: 'heldBack', records, merged };
+    : { ...base, kind: 'heldBack', unclassified: classification === null };
+}
+
+export async function decideAll(
+  db: Db,
+  publications: Publication[],
+  snapshot: Snapshot,
+  rules: Rules,
+): Promise<Decision[]> {
+  const namesakes = await namesakeCounter(
+    db,
+    publications.flatMap(({ records }) => records),
+  );
+  return publications.map((publication) => decide(publication, snapshot, rules, namesakes));
 }

@@ -14,6 +14,7 @@ export interface StoredArticle {
   row: ArticleRow & ArticleTables['articleTexts'];
   records: KeptRecord[];
   correction: TagCorrection | null;
+  unclassified: boolean;
 }
 
 /** The part of the store that a batch of records can affect. */
@@ -29,6 +30,8 @@ interface Wanted {
   records?: readonly RecordIds[];
   pmids?: readonly string[];
   articleIds?: readonly number[];
+  /** Of records that may have a look-alike. */
+  titleKeys?: readonly string[];
 }
 
 function distinct<T>(values: readonly (T | null)[]): T[] {
@@ -36,7 +39,7 @@ function distinct<T>(values: readonly (T | null)[]): T[] {
 }
 
 async function findRows(db: Db, wanted: Wanted): Promise<SourceRecordRow[]> {
-  const { records = [], pmids = [], articleIds = [] } = wanted;
+  const { records = [], pmids = [], articleIds = [], titleKeys = [] } = wanted;
   const rows = db.selectFrom('sourceRecords').selectAll();
   const lookUp = (query: typeof rows, column: keyof SourceRecordRow, values: unknown[]) =>
     inChunks(distinct(values as string[]), (chunk) => query.where(column, 'in', chunk).execute());
@@ -49,6 +52,12 @@ async function findRows(db: Db, wanted: Wanted): Promise<SourceRecordRow[]> {
       rows.where('source', 'in', sourceIdSchema.options),
       'key',
       records.map((record) => record.key),
+    ),
+    await lookUp(
+      // Thousands of congress abstracts can share a title, and are neither.
+      rows.where((eb) => eb('articleId', 'is not', null).or('heldBack', '=', 1)),
+      'titleKey',
+      titleKeys.filter(Boolean),
     ),
   ];
   for (const id of ['doi', 'pmcid'] as const) {
@@ -84,7 +93,12 @@ async function findRelatedRows(db: Db, wanted: Wanted): Promise<Map<string, Sour
       (id) => !askedArticles.has(id),
     );
     for (const id of articleIds) askedArticles.add(id);
-    next = { articleIds, records: fresh.filter((row) => row.articleId === null) };
+    const named = new Set(next.pmids);
+    next = {
+      articleIds,
+      records: fresh.filter((row) => row.articleId === null),
+      titleKeys: fresh.filter((row) => named.has(row.pmid ?? '')).map((row) => row.titleKey),
+    };
   }
 }
 
@@ -100,7 +114,10 @@ async function loadArticles(db: Db, ids: number[]): Promise<Map<number, StoredAr
       .execute(),
   );
   return new Map(
-    rows.map((row) => [row.id, { row, records: [], correction: row.tags && fromJson(row.tags) }]),
+    rows.map((row) => [
+      row.id,
+      { row, records: [], correction: row.tags && fromJson(row.tags), unclassified: false },
+    ]),
   );
 }
 
@@ -121,6 +138,7 @@ export async function loadSnapshot(db: Db, wanted: Wanted): Promise<Snapshot> {
   for (const row of rows) {
     const article = row.articleId === null ? undefined : articles.get(row.articleId);
     (article?.records ?? withoutArticle).push(fromRecordRow(row, article?.row.abstract));
+    if (article && row.unclassified) article.unclassified = true;
   }
   const publications = new Publications(
     [...articles].map(([id, { records }]) => ({ articleIds: [id], records: [...records] })),

@@ -65,7 +65,7 @@ function planAddition(
   });
   writes.newTexts.push({ articleId: id, ...content.texts });
   const version = { articleId: id, at, runId, quiet: toFlag(quiet), mergedInto: null };
-  writes.versions.push({ ...version, ...versionColumns(content.columns) });
+  writes.versions.push({ ...version, ...versionColumns(content.columns, content.texts) });
 }
 
 function planUpdate(writes: Writes, decision: ArticleDecision, occasion: Occasion): void {
@@ -78,25 +78,31 @@ function planUpdate(writes: Writes, decision: ArticleDecision, occasion: Occasio
   for (const { row: duplicate } of duplicates) {
     const [articleId, mergedInto] = [duplicate.id, row.id];
     writes.duplicates.push({ id: articleId, mergedInto });
-    writes.versions.push({ articleId, ...version, mergedInto, ...versionColumns(duplicate) });
+    writes.versions.push({
+      articleId,
+      ...version,
+      mergedInto,
+      ...versionColumns(duplicate, duplicate),
+    });
   }
   const textsChanged = differs(texts, row);
   if (!textsChanged && !differs(columns, row)) return;
-  if (!sameTags(columns, row) || differs(rankColumns(columns), row)) {
+  const rewritten = columns.title !== row.title || texts.abstract !== row.abstract;
+  const reworded = rewritten || columns.authors !== row.authors;
+  if (reworded || !sameTags(columns, row) || differs(rankColumns(columns), row)) {
     writes.versions.push({
       articleId: row.id,
       ...version,
       mergedInto: null,
-      ...versionColumns(columns),
+      ...versionColumns(columns, texts),
     });
   }
-  const rewritten = columns.title !== row.title || texts.abstract !== row.abstract;
   writes.updates.push({
     id: row.id,
     columns: {
       ...columns,
       ...(rewritten && { summaryStatus: 'pending' }),
-      ...((rewritten || columns.authors !== row.authors) && { searchIndexed: 0 }),
+      ...((reworded || columns.pubDate !== row.pubDate) && { searchIndexed: 0 }),
     },
     texts: textsChanged ? texts : undefined,
   });
@@ -131,6 +137,7 @@ export function planWrites(
         articleId,
         arrivedOn: stored?.arrivedOn ?? record.enteredOn ?? occasion.now.slice(0, 10),
         heldBack: decision.kind === 'heldBack' && recordKey(record) === recordKey(decision.merged),
+        unclassified: decision.unclassified,
         sharesAbstract: articleId !== null && record.abstract === decision.merged.abstract,
       });
       if (!stored) writes.newRecords.push(row);

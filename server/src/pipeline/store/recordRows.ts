@@ -1,11 +1,13 @@
 import { toFlag } from '../../db/tables/columns';
 import type { SourceRecordRow } from '../../db/tables/records';
 import type { KeptRecord } from '../merge/combineCopies';
+import { titleKey } from '../merge/lookAlikes';
 
 /** Where a record stands. An abstract that its article holds is not stored a second time. */
 export interface Filing {
   articleId: number | null;
   heldBack: boolean;
+  unclassified: boolean;
   arrivedOn: string;
   sharesAbstract: boolean;
 }
@@ -21,8 +23,8 @@ export function toRecordRow(kept: KeptRecord, filing: Filing): SourceRecordRow {
     journalId,
     articleId: filing.articleId,
     heldBack: toFlag(filing.heldBack),
-    titleKey: '',
-    unclassified: 0,
+    titleKey: titleKey(kept),
+    unclassified: toFlag(filing.unclassified),
     arrivedOn: filing.arrivedOn,
     record: JSON.stringify(rest),
     abstract: filing.sharesAbstract ? null : JSON.stringify(abstract),

@@ -4,9 +4,9 @@ import type { Context } from '../../db/context';
 import type { Db } from '../../db/store';
 import type { RecordIds } from '../merge/publications';
 import { changeArticles, type Change } from './changeArticles';
-import { decide, type Rules } from './decide';
+import { decideAll, type Rules } from './decide';
 import { loadSnapshot } from './loadSnapshot';
-import { curatorOccasion, type Writes } from './planWrites';
+import { curatorOccasion, type Occasion, type Writes } from './planWrites';
 
 export const PAGE_SIZE = 500;
 
@@ -16,22 +16,23 @@ export interface Page {
   records?: RecordIds[];
 }
 
-export async function* articlePages(db: Db): AsyncIterable<Page> {
-  for (let after = 0; ;) {
+/** Newest first. */
+async function* articlePages(db: Db): AsyncIterable<Page> {
+  for (let before = 2 ** 31 - 1; ;) {
     const rows = await db
       .selectFrom('articles')
       .select('id')
-      .where('id', '>', after)
-      .orderBy('id')
+      .where('id', '<', before)
+      .orderBy('id', 'desc')
       .limit(PAGE_SIZE)
       .execute();
     if (rows.length === 0) return;
     yield { articleIds: rows.map((row) => row.id) };
-    after = rows.at(-1)!.id;
+    before = rows.at(-1)!.id;
   }
 }
 
-export async function* heldBackPages(db: Db, journalIds: readonly string[]): AsyncIterable<Page> {
+async function* heldBackPages(db: Db, journalIds: readonly string[]): AsyncIterable<Page> {
   for (const journalId of journalIds) {
     const rows = await db
       .selectFrom('sourceRecords')
@@ -41,6 +42,26 @@ export async function* heldBackPages(db: Db, journalIds: readonly string[]): Asy
       .execute();
     for (const records of chunksOf(rows, PAGE_SIZE)) yield { records };
   }
+}
+
+/** Every article, and what is held back of the active journals. */
+export async function* storedPages({ store, catalog }: Context): AsyncIterable<Page> {
+  yield* articlePages(store.db);
+  const active = (await catalog()).journals.filter((journal) => journal.active);
+  yield* heldBackPages(
+    store.db,
+    active.map(({ id }) => id),
+  );
+}
+
+/** The publications that the classifier failed on. */
+export async function unclassifiedPages(db: Db): Promise<Page[]> {
+  const rows = await db
+    .selectFrom('sourceRecords')
+    .select(['source', 'key', 'pmid', 'pmcid', 'doi'])
+    .where('unclassified', '=', 1)
+    .execute();
+  return chunksOf(rows, PAGE_SIZE).map((records) => ({ records }));
 }
 
 /** What today's rules make of a page. Nothing is written. */
@@ -54,16 +75,17 @@ export async function reviewPage(db: Db, page: Page, rules: Rules): Promise<Chan
   ];
   const publications = new Set(records.flatMap((ids) => snapshot.publications.find(ids) ?? []));
   const afresh = { ...rules, afresh: true };
-  return { snapshot, decisions: [...publications].map((one) => decide(one, snapshot, afresh)) };
+  return { snapshot, decisions: await decideAll(db, [...publications], snapshot, afresh) };
 }
 
 export async function applyReview(
   { store, clock }: Context,
   page: Page,
   rules: Rules,
+  occasion: Occasion = curatorOccasion(clock()),
 ): Promise<Writes> {
   const review = (): Promise<Change> => reviewPage(store.db, page, rules);
-  return (await changeArticles(store, curatorOccasion(clock()), review)).writes;
+  return (await changeArticles(store, occasion, review)).writes;
 }
 
 /** Makes articles of the held-back publications that today's rules admit, and counts them. */

@@ -2,18 +2,22 @@ import type { RecordOutcome } from '../../../../src/types/api/runs';
 import { insertRows } from '../../db/bulk';
 import type { Store } from '../../db/store';
 import type { RecordTables } from '../../db/tables/records';
+import { titleKey } from '../merge/lookAlikes';
 import { recordKey, type Publication } from '../merge/publications';
 import type { SourceRecord } from '../../sources/sourceRecord';
 import { changeArticles } from './changeArticles';
-import { decide, type Decision, type Rules } from './decide';
+import { decideAll, type Decision, type Rules } from './decide';
 import { journalFinder } from './journalFinder';
 import { loadSnapshot, type Snapshot } from './loadSnapshot';
+import { mayBeCongressAbstract } from './nonArticles';
 import type { Occasion, Writes } from './planWrites';
 
 export interface Batch {
   records: readonly SourceRecord[];
   /** These were found for being revised, and may be decades old: they only update what is stored. */
   revised?: boolean;
+  /** PMIDs that PubMed has deleted. */
+  deleted?: readonly string[];
 }
 
 /** Adds the batch's notices to the snapshot, and returns those that it lacked. */
@@ -47,6 +51,22 @@ function admit(batch: Batch, snapshot: Snapshot, rules: Rules): Map<SourceRecord
   return leftOut;
 }
 
+/** A deleted citation stays, as its DOI still leads to the paper, but gives way to a look-alike. */
+function noteDeletions(pmids: readonly string[], { publications }: Snapshot): void {
+  for (const pmid of pmids) {
+    const records = publications.withPmid(pmid)?.records.filter((one) => one.pmid === pmid);
+    for (const record of records ?? []) publications.add({ ...record, deleted: true });
+  }
+}
+
+/** The first abstracts of a congress session can look like articles until the others arrive. */
+function namesakesOfTouched({ publications }: Snapshot): Publication[] {
+  const suspects = publications
+    .touched()
+    .flatMap(({ records }) => records.filter(mayBeCongressAbstract));
+  return [...new Set(suspects.map(titleKey))].flatMap((key) => publications.withTitle(key));
+}
+
 /** Of an article's records in one batch, the first takes the credit for what happened to it. */
 function outcomeReader(
   decisions: Decision[],
@@ -74,21 +94,24 @@ export async function storeRecords(
   rules: Rules,
   occasion: Occasion,
 ): Promise<RecordOutcome[]> {
-  const { records } = batch;
-  const pmids = records.flatMap((record) => record.notice?.pmids ?? []);
+  const { records, deleted = [] } = batch;
+  const pmids = [...deleted, ...records.flatMap((record) => record.notice?.pmids ?? [])];
+  const titleKeys = records.map(titleKey);
   const { decisions, writes, leftOut } = await changeArticles(store, occasion, async () => {
-    const snapshot = await loadSnapshot(store.db, { records, pmids });
+    const snapshot = await loadSnapshot(store.db, { records, pmids, titleKeys });
     const { publications } = snapshot;
     const notices = noteNotices(records, snapshot);
     const leftOut = admit(batch, snapshot, rules);
+    noteDeletions(deleted, snapshot);
     const affected = new Set<Publication>([
       ...publications.touched(),
+      ...namesakesOfTouched(snapshot),
       ...notices.flatMap(({ pmid }) => publications.withPmid(pmid) ?? []),
     ]);
     return {
       snapshot,
       leftOut,
-      decisions: [...affected].map((publication) => decide(publication, snapshot, rules)),
+      decisions: await decideAll(store.db, [...affected], snapshot, rules),
       async alongside(tx, { newArticles }) {
         await insertRows(tx, 'notices', notices);
         await tx
