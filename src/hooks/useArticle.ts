@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { CallResult, FailureKind } from '../types/client';
-import type { KnownArticle } from '../utils/articles/knownArticle';
+import { fresher, type KnownArticle } from '../utils/articles/knownArticle';
+import { articlesHeld } from '../utils/store/articles/articlesSlice';
 import { loadArticle } from '../utils/store/articles/loadArticle';
 import { markRead } from '../utils/store/reads/readsThunks';
 import { useAppDispatch, useAppSelector } from './useAppStore';
@@ -39,4 +40,17 @@ export function useArticle(id: string): OpenArticle {
     failure: result?.ok === false ? result.kind : null,
     retry: () => setResult(null),
   };
+}
+
+interface ListedArticle {
+  /** A list's card, unless the device has since learnt more. */
+  article: KnownArticle;
+  /** Lets the article's own screen paint from the card at once. */
+  hold: () => void;
+}
+
+export function useListedArticle(listed: KnownArticle): ListedArticle {
+  const dispatch = useAppDispatch();
+  const held = useAppSelector((state) => state.articles.byId[listed.id]);
+  return { article: fresher(listed, held), hold: () => dispatch(articlesHeld([listed])) };
 }

@@ -5,25 +5,37 @@ import type { CardData } from '../../utils/articles/toCardData';
 import { Text } from '../ui/Text';
 
 interface Props {
-  data: Pick<CardData, 'design' | 'phase' | 'topics'>;
+  data: Pick<CardData, 'design' | 'phase' | 'size' | 'topics'>;
   /** The topics beyond these are counted: "+2". */
   mostTopics?: number;
+  /** Fills the design's badge, for an article that leads its day. */
+  solid?: boolean;
 }
 
-export function Badges({ data, mostTopics = Infinity }: Props): ReactElement | null {
+export function Badges({ data, mostTopics = Infinity, solid }: Props): ReactElement | null {
   const styles = useStyles();
-  const { design, phase, topics } = data;
-  if (!design && !phase && topics.length === 0) return null;
+  const { design, phase, size, topics } = data;
+  if (!design && !phase && !size && topics.length === 0) return null;
   return (
     <View style={styles.row}>
       {!!design && (
-        <Text variant="meta" strong color="accent" style={styles.design}>
+        <Text
+          variant="meta"
+          strong
+          color={solid ? 'page' : 'accent'}
+          style={solid ? styles.solid : styles.design}
+        >
           {design}
         </Text>
       )}
       {!!phase && (
         <Text variant="meta" strong style={styles.phase}>
           {phase}
+        </Text>
+      )}
+      {!!size && (
+        <Text variant="meta" strong style={styles.size}>
+          {size}
         </Text>
       )}
       {/* Keyed by place, so that a recycled card reuses its chips. */}
@@ -52,6 +64,8 @@ const badge = {
 const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, marginTop: 4 },
   design: { ...badge, borderColor: colors.tint, backgroundColor: colors.tint },
+  solid: { ...badge, borderColor: colors.accent, backgroundColor: colors.accent },
+  size: { paddingHorizontal: 2 },
   phase: { ...badge, borderColor: colors.outline },
   topic: { ...badge, borderColor: colors.hairline },
 }));

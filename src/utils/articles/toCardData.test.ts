@@ -29,11 +29,11 @@ test('a retraction outranks an expression of concern', () => {
   expect(toCardData(article, reading()).warning).toBe('retracted');
 });
 
-test('a whole article’s teaser follows the language, and falls back to English', () => {
+test('a whole article’s finding follows the language, and falls back to English', () => {
   const article = testDetail('1', { summaries: { en: testSummary('en'), es: testSummary('es') } });
-  expect(toCardData(article, reading([], 'es')).teaser.lang).toBe('es');
-  expect(toCardData(article, reading([], 'nl')).teaser.lang).toBe('en');
-  expect(toCardData({ ...article, summaryStatus: 'blocked' }, reading()).teaser).toBeNull();
+  expect(toCardData(article, reading([], 'es')).finding.lang).toBe('es');
+  expect(toCardData(article, reading([], 'nl')).finding.lang).toBe('en');
+  expect(toCardData({ ...article, summaryStatus: 'blocked' }, reading()).finding).toBeNull();
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import type { Article, ArticleCard } from '../../types/api/articles';
+import type { Article } from '../../types/api/articles';
 import type { Catalog } from '../../types/api/catalog';
 import type { Language } from '../../types/api/common';
 import { findOption, optionLabel, shortLabel } from '../filters/optionLabels';
@@ -21,11 +21,13 @@ export interface CardData {
   date: string;
   design: string | null;
   phase: string | null;
+  /** "n = 312". */
+  size: string | null;
   /** The reader's own first, and a topic before its subspecialties. */
   topics: string[];
   warning: 'retracted' | 'concern' | null;
   freeFullText: boolean;
-  teaser: ArticleCard['teaser'];
+  finding: { text: string; lang: Language } | null;
 }
 
 function rankTopics({ topicIds }: Article, catalog: Catalog, own: Accepted): string[] {
@@ -58,6 +60,8 @@ export function toCardData(
   const topics = catalog
     ? rankTopics(article, catalog, ownTopics).map((id) => label(catalog, 'topic', id, language))
     : [];
+  const teaser = isWhole(article) ? toTeaser(article, language) : article.teaser;
+  const { participants } = article;
   return {
     title: article.title,
     journal: named('journal', article.journalId),
@@ -65,10 +69,11 @@ export function toCardData(
     design: named('design', article.designId),
     // "Preclinical" is a design and a phase, and one badge says it.
     phase: article.phaseId === article.designId ? null : named('phase', article.phaseId),
+    size: participants ? `n = ${formats(language).number(participants)}` : null,
     topics: [...new Set(topics)],
     warning: article.retracted ? 'retracted' : article.expressionOfConcern ? 'concern' : null,
     freeFullText: article.freeFullText,
-    teaser: isWhole(article) ? toTeaser(article, language) : article.teaser,
+    finding: teaser?.conclusion ? { text: teaser.conclusion, lang: teaser.lang } : null,
   };
 }
 export type Reading = CardContext;
