@@ -108,13 +108,13 @@ describe('applySeed', () => {
     const context = await testContext();
     await importText(
       context,
-      'id,nlmId,title,issn,category\nplos,0376422,Pediatrics,0031-4005,related',
+      'id,nlmId,title,issn,category\nplos,0417615,Pediatrics,0003-9888,related',
     );
     await reseed(context, ({ journals }) => journals.push(plos));
     await reseed(context, ({ journals }) => journals.push({ ...plos, tier: 2 }));
     expect(await journalIn(context, 'plos')).toMatchObject({
-      nlmId: '0376422',
-      issns: ['0031-4005'],
+      nlmId: '0417615',
+      issns: ['0003-9888'],
     });
     expect(await journalIn(context, `plos-${nlmId}`)).toMatchObject({ nlmId, tier: 2 });
   });

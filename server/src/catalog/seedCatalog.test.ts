@@ -29,6 +29,12 @@ describe('the seed', () => {
     ]);
   });
 
+  it('has about ten top journals, all of tier 1', () => {
+    const top = journals.filter((one) => one.top);
+    expect(top.map(({ tier }) => tier)).toEqual(Array(11).fill(1));
+    expect([journal('n-engl-j-med').top, journal('muscle-nerve').top]).toEqual([true, false]);
+  });
+
   it('knows the records that the Spanish journals had before', () => {
     expect(journal('neurologia')).toMatchObject({ nlmId: '101778590', formerNlmIds: ['9005460'] });
     expect(journal('neurocirugia')).toMatchObject({
@@ -55,6 +61,16 @@ describe('the seed', () => {
 });
 
 describeWithShared('the seed against the reference list', () => {
+  it("gives every journal an id that NLM's list has under its abbreviation and one of its ISSNs", () => {
+    const rows = readFileSync(sharedFile('reference/nlm-journals.tsv'), 'utf8').split('\n');
+    const byId = new Map(rows.map((row) => row.split('\t')).map((cells) => [cells[0], cells]));
+    const wrong = journals.filter(({ nlmId, abbreviation, issns }) => {
+      const [, , listedAs, ...rest] = byId.get(nlmId) ?? [];
+      return listedAs !== abbreviation || !issns.some((issn) => rest.includes(issn));
+    });
+    expect(wrong).toEqual([]);
+  });
+
   it('has each journal with its NLM id, abbreviation, category and every ISSN', () => {
     const rows = parse(readFileSync(sharedFile('reference/journals.tsv')), {
       delimiter: '\t',

@@ -1,5 +1,6 @@
 import type { Db } from '../db/store';
 import { addDays, isoDay } from '../runtime/time';
+import type { Delivery } from './rhythm';
 
 const RHYTHM_DAYS = 365;
 
@@ -17,19 +18,19 @@ export async function lastReads(db: Db): Promise<Map<string, string>> {
  * The days on which records of a journal entered a source, held-back ones included, oldest first.
  * They cover the year up to its last delivery.
  */
-export async function deliveryDays(db: Db, journalId: string): Promise<string[]> {
+export async function deliveries(db: Db, journalId: string): Promise<Delivery[]> {
   const records = db.selectFrom('sourceRecords').where('journalId', '=', journalId);
   const { last } = await records
     .select(({ fn }) => fn.max<string | null>('arrivedOn').as('last'))
     .executeTakeFirstOrThrow();
   if (!last) return [];
   const rows = await records
-    .select('arrivedOn')
-    .distinct()
+    .select(({ fn }) => ['arrivedOn', fn.count(fn.coalesce('pmid', 'key')).distinct().as('count')])
     .where('arrivedOn', '>', isoDay(addDays(new Date(last), -RHYTHM_DAYS)))
+    .groupBy('arrivedOn')
     .orderBy('arrivedOn')
     .execute();
-  return rows.map(({ arrivedOn }) => arrivedOn);
+  return rows.map(({ arrivedOn, count }) => ({ day: arrivedOn, records: Number(count) }));
 }
 
 /** When the sources were first read. A store may have stood unused before that. */

@@ -4,8 +4,8 @@ import { nameOf } from '../catalog/journals/journalIndex';
 import { SOURCE_NAMES } from '../catalog/sourceNames';
 import { loadHistory } from '../catalog/storedEntries';
 import type { Context } from '../db/context';
-import { deliveryDays, firstFetch, lastReads } from './deliveries';
-import { allowedSilence, daysBetween, longestPause } from './rhythm';
+import { deliveries, firstFetch, lastReads } from './deliveries';
+import { allowedSilence, daysBetween, findSurge, longestPause, type Delivery } from './rhythm';
 
 const DAYS_TO_JUDGE = 30;
 
@@ -13,7 +13,7 @@ export type Unrecognised = { journalId: string; source: SourceId }[];
 type Finding = Omit<JournalFlag, 'journalId'>;
 
 /** Silence runs up to the last good read, so that an outage is not blamed on the journals. */
-function judgeDeliveries(days: string[], watchedSince: string, lastRead: string): Finding[] {
+function judgeSilence(days: string[], watchedSince: string, lastRead: string): Finding[] {
   const watched = daysBetween(watchedSince, lastRead);
   const last = days.at(-1);
   if (!last) {
@@ -32,9 +32,17 @@ function judgeDeliveries(days: string[], watchedSince: string, lastRead: string)
   ];
 }
 
-/** The active journals that may be a hole in the digest. */
+function judgeSurge(delivered: Delivery[], now: Date): Finding[] {
+  const surge = findSurge(delivered, now.toISOString());
+  if (!surge) return [];
+  const before = surge.usual > 0 ? `, against at most ${surge.usual} on a day before` : '';
+  const message = `delivered ${surge.records} records on ${surge.day}${before}; check that they are articles`;
+  return [{ kind: 'surge', message }];
+}
+
+/** The active journals that may be a hole in the digest, or a flood. */
 export async function journalFlags(
-  { store: { db }, catalog }: Context,
+  { store: { db }, catalog, clock }: Context,
   unrecognised: Unrecognised,
 ): Promise<JournalFlag[]> {
   const [reads, historyOf, started] = [
@@ -50,11 +58,19 @@ export async function journalFlags(
         kind: 'unrecognised',
         message: `is not recognised by ${SOURCE_NAMES[source]}; check NLM id ${journal.nlmId}`,
       }));
+    const delivered = await deliveries(db, journal.id);
+    findings.push(...judgeSurge(delivered, clock()));
     const lastRead = reads.get(journal.id);
     if (lastRead && started) {
       const activeSince = historyOf('journal', journal.id)?.activeSince ?? started;
       const watchedSince = activeSince > started ? activeSince : started;
-      findings.push(...judgeDeliveries(await deliveryDays(db, journal.id), watchedSince, lastRead));
+      findings.push(
+        ...judgeSilence(
+          delivered.map(({ day }) => day),
+          watchedSince,
+          lastRead,
+        ),
+      );
     }
     for (const { kind, message } of findings) {
       flags.push({ journalId: journal.id, kind, message: `${nameOf(journal)} ${message}` });

@@ -4,6 +4,15 @@ const SHORTEST_SILENCE = 14;
 /** Longer than the gap between a quarterly's issues. */
 const SILENCE_WITHOUT_RHYTHM = 120;
 const LONGEST_OVERDUE = 90;
+/** Fewer records than this can be one thick issue. */
+const SMALLEST_SURGE = 150;
+const SURGE_FACTOR = 4;
+const SURGE_SHOWN_DAYS = 7;
+
+export interface Delivery {
+  day: string;
+  records: number;
+}
 
 export function daysBetween(from: string, to: string): number {
   return Math.floor((Date.parse(to.slice(0, 10)) - Date.parse(from.slice(0, 10))) / DAY_MS);
@@ -23,4 +32,17 @@ export function longestPause(days: string[]): number | null {
 export function allowedSilence(pause: number | null): number {
   if (pause === null) return SILENCE_WITHOUT_RHYTHM;
   return Math.max(SHORTEST_SILENCE, Math.min(3 * pause, pause + LONGEST_OVERDUE));
+}
+
+/** The fullest day of the last week, if it brought several times as much as any day before. */
+export function findSurge(
+  deliveries: Delivery[],
+  today: string,
+): (Delivery & { usual: number }) | null {
+  const isRecent = ({ day }: Delivery): boolean => daysBetween(day, today) <= SURGE_SHOWN_DAYS;
+  const usual = Math.max(0, ...deliveries.flatMap((one) => (isRecent(one) ? [] : one.records)));
+  const [fullest] = deliveries.filter(isRecent).sort((a, b) => b.records - a.records);
+  // With no earlier day to go by, the bar is that of a journal which delivers thick issues.
+  const bar = Math.max(SMALLEST_SURGE, SURGE_FACTOR * (usual || SMALLEST_SURGE));
+  return fullest && fullest.records >= bar ? { ...fullest, usual } : null;
 }
