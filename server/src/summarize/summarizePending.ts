@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { SummaryText } from '../../../src/types/api/summaries';
+import { splitSentences } from '../../../src/utils/text/sentences';
 import { insertRows } from '../db/bulk';
 import type { Context } from '../db/context';
 import type { Db } from '../db/store';
@@ -90,6 +91,10 @@ async function storeVerdicts(tx: Db, verdicts: Verdict[], generatedAt: string): 
     summary ? { articleId: id, lang: 'en' as const, generatedAt, ...summary } : [],
   );
   await insertRows(tx, 'summaries', summaries);
+  const findings = summaries.flatMap(({ articleId, lang, conclusion }) =>
+    conclusion ? { articleId, lang, text: splitSentences(conclusion)[0]! } : [],
+  );
+  await insertRows(tx, 'findings', findings);
   await queueTranslations(tx, idsOf(current));
   return current;
 }

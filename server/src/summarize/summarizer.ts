@@ -3,8 +3,7 @@ import type { Language } from '../../../src/types/api/common';
 import type { TargetLanguage } from '../db/tables/translations';
 import type { AbstractSection } from '../sources/sourceRecord';
 
-export const PARTS = ['objective', 'methods', 'results', 'conclusion'] as const;
-export type Part = (typeof PARTS)[number];
+export { PARTS, type Part } from '../../../src/types/api/summaries';
 
 export const TARGET_LANGUAGES: readonly TargetLanguage[] = ['nl', 'es'];
 

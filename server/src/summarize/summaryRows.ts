@@ -19,6 +19,7 @@ export async function setSummaryStatus(
 /** Removes every language, written or waiting. */
 export async function dropSummaries(tx: Db, ids: number[]): Promise<void> {
   await tx.deleteFrom('summaries').where('articleId', 'in', ids).execute();
+  await tx.deleteFrom('findings').where('articleId', 'in', ids).execute();
   await tx.deleteFrom('translationQueue').where('articleId', 'in', ids).execute();
 }
 

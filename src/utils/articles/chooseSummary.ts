@@ -1,5 +1,5 @@
 import type { ArticleCard, ArticleDetail } from '../../types/api/articles';
-import type { Summary } from '../../types/api/summaries';
+import { chooseFinding, type Summary } from '../../types/api/summaries';
 import type { Language } from '../../types/api/common';
 
 /** The summary in that language, or else the English one. A blocked article has none. */
@@ -16,5 +16,6 @@ export function toTeaser(
 ): ArticleCard['teaser'] {
   const summary = chooseSummary(article, language);
   if (!summary) return null;
-  return { lang: summary.lang, objective: summary.objective, conclusion: summary.conclusion };
+  const { lang, objective, conclusion, findings } = summary;
+  return { lang, objective, conclusion, finding: chooseFinding(findings, language) };
 }

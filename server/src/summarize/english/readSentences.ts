@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { AbstractSection } from '../../sources/sourceRecord';
-import { splitSentences } from '../splitSentences';
+import { splitSentences } from '../../../../src/utils/text/sentences';
 import type { Part } from '../summarizer';
 import { isBoilerplate, isListOfNames } from './boilerplate';
 import { NO_HEADING, readHeading, type Heading } from './sectionLabels';

@@ -1,5 +1,5 @@
 import type { Language } from '../../../../src/types/api/common';
-import { splitSentences } from '../splitSentences';
+import { splitSentences } from '../../../../src/utils/text/sentences';
 import type { Quantity } from './quantity';
 import { readQuantities } from './readQuantities';
 

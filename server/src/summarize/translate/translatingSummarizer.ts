@@ -2,7 +2,7 @@ import type { Logger } from 'pino';
 import type { TargetLanguage } from '../../db/tables/translations';
 import { findNumberFault } from '../checkedSummary';
 import { createSummarizer } from '../createSummarizer';
-import { splitSentences } from '../splitSentences';
+import { splitSentences } from '../../../../src/utils/text/sentences';
 import { PARTS, type Summarizer } from '../summarizer';
 import { translateSentences, type Engine } from './translateSentences';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { splitSentences } from './splitSentences';
+import { splitSentences } from './sentences';
 
 describe('splitting sentences', () => {
   it.each([

@@ -3,7 +3,7 @@
 /** Some publishers' headings lose their markup and their spaces: "in mice.MethodsWe". */
 const GLUED =
   '(?:Background|Introduction|Objective|Purpose|Aim|Method|Result|Discussion|Conclusion)s?(?=[A-Z\\d])';
-const GLUED_HEADING = new RegExp(`^${GLUED}`);
+const GLUED_HEADING = new RegExp(GLUED, 'y');
 const STOP = new RegExp(
   String.raw`[.?!]["'”’)\]]?\s+|\n\s*|\.(?<=[\w)]{2}\.)(?=[A-Z][a-z]+[ :]|[A-Z]{6,}[ :]|${GLUED}|ClinicalT|©)`,
   'g',
@@ -43,22 +43,25 @@ function endsSentence(text: string, start: number, at: number, next: number): bo
   return !DOUBTFUL.test(before) || CAPITALISED.test(after);
 }
 
-/** The sentences of scientific prose, unchanged but for the space around them. */
-export function splitSentences(text: string): string[] {
-  const sentences: string[] = [];
-  let start = 0;
-  const cut = (end: number): void => {
-    const sentence = text.slice(start, end).trim();
-    const heading = GLUED_HEADING.exec(sentence)?.[0];
-    if (heading) sentences.push(heading, sentence.slice(heading.length));
-    else if (sentence) sentences.push(sentence);
-    start = end;
+/** Where each sentence of scientific prose starts, the first at 0. A fused heading counts as one. */
+export function sentenceStarts(text: string): number[] {
+  const starts: number[] = [];
+  const open = (start: number): void => {
+    starts.push(start);
+    GLUED_HEADING.lastIndex = start;
+    if (GLUED_HEADING.test(text)) starts.push(GLUED_HEADING.lastIndex);
   };
-  STOP.lastIndex = 0;
-  for (let stop = STOP.exec(text); stop; stop = STOP.exec(text)) {
-    const next = STOP.lastIndex;
-    if (stop[0].includes('\n') || endsSentence(text, start, stop.index, next)) cut(next);
+  open(0);
+  for (const { 0: stop, index } of text.matchAll(STOP)) {
+    const next = index + stop.length;
+    if (stop.includes('\n') || endsSentence(text, starts.at(-1)!, index, next)) open(next);
   }
-  cut(text.length);
-  return sentences;
+  return starts;
+}
+
+/** The sentences themselves, unchanged but for the space around them. */
+export function splitSentences(text: string): string[] {
+  return sentenceStarts(text)
+    .map((start, i, starts) => text.slice(start, starts[i + 1]).trim())
+    .filter((sentence) => sentence !== '');
 }
