@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idListParameter, idSchema, languageSchema, momentSchema } from './common';
+import { byLanguage, idListParameter, idSchema, knownItems, momentSchema } from './common';
 import type { Route } from './route';
 import { groupKindSchema } from './selection';
 import { summarySchema, summaryStatusSchema, teaserSchema } from './summaries';
@@ -29,11 +29,11 @@ const articleSchema = z.object({
   journalId: idSchema,
   /** `YYYY-MM-DD`, with 01 for the parts that `pubDatePrecision` says are unknown. */
   pubDate: z.string(),
-  pubDatePrecision: z.enum(['year', 'month', 'day']),
-  volume: z.string().nullable(),
-  issue: z.string().nullable(),
+  pubDatePrecision: z.enum(['year', 'month', 'day']).catch('year'),
+  volume: z.string().nullable().default(null),
+  issue: z.string().nullable().default(null),
   /** As the source gives them: "1077-84" or "e123". */
-  pages: z.string().nullable(),
+  pages: z.string().nullable().default(null),
   indexedAt: momentSchema,
   /** Includes the parent of each subspecialty. */
   topicIds: z.array(idSchema),
@@ -42,10 +42,10 @@ const articleSchema = z.object({
   /** By group, for any group of the catalog beyond the four. */
   moreTags: z.record(z.string(), z.array(idSchema)).default({}),
   /** The sample size that the abstract states; null when it gives none, or none for sure. */
-  participants: z.int().nullable(),
-  sourceIds: z.array(sourceIdSchema),
+  participants: z.int().nullable().default(null),
+  sourceIds: knownItems(sourceIdSchema),
   /** `failed` also stands for an article without an abstract. */
-  summaryStatus: summaryStatusSchema,
+  summaryStatus: summaryStatusSchema.catch('failed'),
   /** Also when it was withdrawn. */
   retracted: z.boolean(),
   expressionOfConcern: z.boolean(),
@@ -55,7 +55,9 @@ const articleSchema = z.object({
 export type Article = z.infer<typeof articleSchema>;
 
 /** An article in a list. */
-export const articleCardSchema = articleSchema.extend({ teaser: teaserSchema.nullable() });
+export const articleCardSchema = articleSchema.extend({
+  teaser: teaserSchema.nullable().catch(null),
+});
 export type ArticleCard = z.infer<typeof articleCardSchema>;
 
 export const articleDetailSchema = articleSchema.extend({
@@ -63,8 +65,8 @@ export const articleDetailSchema = articleSchema.extend({
   abstract: z.string(),
   abstractSections: z.array(z.object({ label: z.string().nullable(), text: z.string() })),
   copyright: z.string().nullable(),
-  evidence: z.array(evidenceSchema),
-  summaries: z.partialRecord(languageSchema, summarySchema),
+  evidence: knownItems(evidenceSchema),
+  summaries: byLanguage(summarySchema.optional()),
 });
 export type ArticleDetail = z.infer<typeof articleDetailSchema>;
 

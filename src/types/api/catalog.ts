@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, labelsSchema } from './common';
+import { byLanguage, idSchema, labelsSchema } from './common';
 import type { Route } from './route';
 import { groupKindSchema, selectionSchema } from './selection';
 
@@ -12,8 +12,6 @@ const filterGroupSchema = z.object({
   order: z.int(),
 });
 
-const synonyms = z.array(z.string());
-
 /** A topic, subspecialty, design or phase. Ids are unique within a group only. */
 export const filterOptionSchema = z.object({
   id: idSchema,
@@ -22,7 +20,7 @@ export const filterOptionSchema = z.object({
   labels: labelsSchema,
   /** For badges and chips on a card: "RCT", "Stroke". */
   shortLabels: labelsSchema,
-  synonyms: z.object({ nl: synonyms, en: synonyms, es: synonyms }),
+  synonyms: byLanguage(z.array(z.string())),
   explanations: labelsSchema.nullable(),
   /** Among its siblings. For designs this is also the strength of evidence, strongest first. */
   order: z.int(),
@@ -55,7 +53,7 @@ export const journalSchema = z.object({
   formerNlmIds: z.array(z.string()),
   issn: z.string(),
   issns: z.array(z.string()),
-  category: journalCategorySchema,
+  category: journalCategorySchema.catch('related'),
   field: z.string(),
   /** The field section that the journal folds under. */
   sectionId: idSchema,
@@ -63,7 +61,7 @@ export const journalSchema = z.object({
   tier: z.int().min(1).max(3),
   /** One of the ten or so journals of tier 1 that set the field's course. */
   top: z.boolean(),
-  scope: journalScopeSchema,
+  scope: journalScopeSchema.catch('neurology-only'),
   reason: z.string(),
   active: z.boolean(),
 });

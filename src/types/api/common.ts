@@ -4,7 +4,7 @@ export const LANGUAGES = ['nl', 'en', 'es'] as const;
 export const languageSchema = z.enum(LANGUAGES);
 export type Language = z.infer<typeof languageSchema>;
 
-export const labelsSchema = z.object({ nl: z.string(), en: z.string(), es: z.string() });
+export const labelsSchema = byLanguage(z.string());
 export type Labels = z.infer<typeof labelsSchema>;
 
 export const idSchema = z
@@ -38,12 +38,28 @@ export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
 /** The body of every failed call. `ids` names the offenders of `unknownIds`. */
 export const errorSchema = z.object({
-  code: errorCodeSchema,
+  code: errorCodeSchema.catch('invalid'),
   message: z.string(),
   ids: z.array(z.string()).optional(),
 });
 
 export const okSchema = z.object({ ok: z.boolean() });
+
+/** A list in a reply. An item that a later release added, and this one cannot read, is left out. */
+export function knownItems<Item extends z.ZodType>(item: Item): z.ZodType<z.output<Item>[]> {
+  return z.codec(z.array(z.unknown()), z.array(item), {
+    decode: (items) => items.filter((one) => item.safeParse(one).success) as z.input<Item>[],
+    encode: (items) => items,
+  });
+}
+
+/** In a reply. A language that this release does not know is left out. */
+export function byLanguage<Value extends z.ZodType>(
+  value: Value,
+): z.ZodObject<Record<Language, Value>> {
+  const shape = Object.fromEntries(LANGUAGES.map((language) => [language, value]));
+  return z.object(shape as Record<Language, Value>);
+}
 
 /** A query parameter that holds comma-separated ids. */
 export function idListParameter(most: number): z.ZodType<string[], string> {
