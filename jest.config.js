@@ -9,6 +9,8 @@ const UNTRANSPILED = [
   '@reduxjs/toolkit',
   'immer',
   'react-redux',
+  'p-limit',
+  'yocto-queue',
 ];
 
 // Component tests run once as iOS and once as Android. Vitest runs every `*.test.ts`.

@@ -54,6 +54,8 @@ export function fakeDevice(storage = new Map<string, string>()) {
   const background = events();
   const opened: string[] = [];
   const shared: { title: string; url: string }[] = [];
+  const files: { name: string; mimeType: string; text: string }[] = [];
+  const copied: string[] = [];
   const platform: Platform = {
     storage: {
       getItem: async (key) => storage.get(key) ?? null,
@@ -80,12 +82,16 @@ export function fakeDevice(storage = new Map<string, string>()) {
     onBackground: background.on,
     openInBrowser: async (url) => void opened.push(url),
     shareLink: async (link) => (shared.push(link), 'shared'),
+    shareFile: async (file) => (files.push(file), 'offered'),
+    copyText: async (text) => (copied.push(text), true),
   };
   return {
     platform,
     storage,
     opened,
     shared,
+    files,
+    copied,
     push: push.state,
     setConnected: connection.emit,
     foreground: () => foreground.emit(),

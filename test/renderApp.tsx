@@ -30,7 +30,7 @@ export async function renderScreen(
           <Stack.Screen name="Tested" initialParams={options.params}>
             {() => element}
           </Stack.Screen>
-          {['Tabs', 'Article', 'Preferences', 'Journals', 'About'].map((name) => (
+          {['Tabs', 'Article', 'Picks', 'Preferences', 'Journals', 'About'].map((name) => (
             <Stack.Screen key={name} name={name} component={Elsewhere} />
           ))}
         </Stack.Navigator>

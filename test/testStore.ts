@@ -24,7 +24,7 @@ export interface StoreOptions {
 
 /** Lets every promise chain that waits for no timer run to its end. */
 export async function settle(): Promise<void> {
-  for (let turn = 0; turn < 200; turn++) await Promise.resolve();
+  for (let turn = 0; turn < 1000; turn++) await Promise.resolve();
 }
 
 /** The real store on a fake device and server, started and done with its first sync. */

@@ -1,11 +1,6 @@
 import { useMemo } from 'react';
 import type { Failure } from '../types/client';
-import {
-  forgetReader,
-  leave,
-  removeAccount,
-  sendUnsynced,
-} from '../utils/store/session/endSession';
+import { forgetReader, leave, removeAccount } from '../utils/store/session/endSession';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 
 interface Account {
@@ -26,7 +21,7 @@ export function useAccount(): Account {
   return useMemo(
     () => ({
       owner: owner && { email: owner.user.email, server: owner.server },
-      sendUnsynced: () => dispatch(sendUnsynced()),
+      sendUnsynced: () => dispatch((_dispatch, _getState, services) => services.sendUnsynced()),
       signOut: () => dispatch(leave()),
       forget: () => dispatch(forgetReader()),
       deleteAccount: () => dispatch(removeAccount()),

@@ -14,6 +14,7 @@ export function useAppStatus(): AppStatus {
       starting: 'starting',
       signedOut: 'welcome',
       expired: 'welcome',
+      deleted: 'welcome',
       signedIn: session.onboarded ? 'reading' : 'onboarding',
     } as const;
     const { sample, storageFailed } = connection;

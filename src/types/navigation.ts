@@ -13,6 +13,7 @@ export type StackParams = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Article: { id: string };
+  Picks: undefined;
   Preferences: undefined;
   Journals: undefined;
   About: undefined;

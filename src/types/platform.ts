@@ -39,6 +39,13 @@ export interface PushChannel {
 
 type ShareOutcome = 'shared' | 'copied' | 'dismissed' | 'failed';
 
+interface TextFile {
+  /** With its extension. */
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
 /** Everything that the app asks of the device. */
 export interface Platform {
   storage: KeyValueStorage;
@@ -55,4 +62,8 @@ export interface Platform {
   onBackground(listener: () => void): Unsubscribe;
   openInBrowser(url: string): Promise<void>;
   shareLink(link: { title: string; url: string }): Promise<ShareOutcome>;
+  /** A phone's share sheet, which never tells what was chosen, or a browser's download. */
+  shareFile(file: TextFile): Promise<'offered' | 'downloaded' | 'failed'>;
+  /** Tells whether the text is on the clipboard. */
+  copyText(text: string): Promise<boolean>;
 }

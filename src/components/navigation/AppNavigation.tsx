@@ -48,7 +48,8 @@ export function AppNavigation(): ReactElement | null {
         documentTitle={{ formatter: () => t('appName') }}
         onReady={() => setReady(true)}
       >
-        <ToastProvider>
+        {/* Keyed, so that no toast, Undo or screen outlives the session that it belongs to. */}
+        <ToastProvider key={stage === 'welcome' ? 'none' : 'session'}>
           <RootStack />
         </ToastProvider>
       </NavigationContainer>

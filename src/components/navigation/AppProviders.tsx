@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 import { ThemeContext, themes } from '../../hooks/useTheme';
 import type { AppStore } from '../../utils/store/createAppStore';
+import { OverlayProvider } from '../ui/Overlay';
 
 interface Props {
   store: AppStore['store'];
@@ -17,7 +18,9 @@ export function AppProviders({ store, children }: Props): ReactElement {
     <Provider store={store}>
       <ThemeContext value={theme}>
         <GestureHandlerRootView style={styles.root}>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>{children}</SafeAreaProvider>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <OverlayProvider>{children}</OverlayProvider>
+          </SafeAreaProvider>
         </GestureHandlerRootView>
       </ThemeContext>
     </Provider>

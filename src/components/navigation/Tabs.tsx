@@ -7,6 +7,7 @@ import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ScreenBoundary } from './ScreenBoundary';
 import { TabBar } from './TabBar';
+import { UnsentChanges } from './UnsentChanges';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -16,7 +17,12 @@ export function Tabs(): ReactElement {
       backBehavior="history"
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <UnsentChanges />
+          <TabBar {...props} />
+        </>
+      )}
     >
       <Tab.Screen name="Feed" component={FeedScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />

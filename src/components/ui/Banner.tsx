@@ -14,7 +14,7 @@ interface Props {
   message: string;
   tone?: keyof typeof COLORS;
   icon?: IconName;
-  action?: Action;
+  action?: Action | Action[];
   /** Rounded, for use inside a padded column; otherwise it runs from edge to edge. */
   inset?: boolean;
 }
@@ -37,13 +37,13 @@ export function Banner({ message, tone = 'notice', icon, action, inset }: Props)
           {message}
         </Text>
       </View>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
+      {[action ?? []].flat().map(({ label, onPress }) => (
+        <Touchable key={label} onPress={onPress} style={styles.action}>
           <Text variant="secondary" strong color={color} style={styles.actionLabel}>
-            {action.label}
+            {label}
           </Text>
         </Touchable>
-      )}
+      ))}
     </View>
   );
 }

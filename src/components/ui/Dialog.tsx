@@ -9,7 +9,8 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface Props {
-  visible: boolean;
+  /** Or mount it to open it. */
+  visible?: boolean;
   title: string;
   message?: string;
   confirmLabel: string;
@@ -24,15 +25,22 @@ interface Props {
 }
 
 /** Asks before something that is hard to undo. React Native's Alert does nothing on the web. */
-export function Dialog({ visible, title, message, busy, ...props }: Props): ReactElement {
+export function Dialog({
+  visible = true,
+  title,
+  message,
+  busy,
+  ...props
+}: Props): ReactElement | null {
   const styles = useStyles();
   const t = useStrings('common');
   const insets = useSafeAreaInsets();
   const cancel = (): void => {
     if (!busy) props.onCancel();
   };
+  if (!visible) return null;
   return (
-    <Overlay visible={visible} label={title} onClose={cancel} style={styles.layer}>
+    <Overlay label={title} onClose={cancel} style={styles.layer}>
       <View
         onAccessibilityEscape={cancel}
         style={[styles.dialog, { marginVertical: Math.max(insets.top, GUTTER) }]}

@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { makeStyles } from '../../hooks/makeStyles';
 import { COLUMN, GUTTER } from '../../utils/theme/metrics';
 import { Footer } from './Footer';
-import { ToastOutlet } from './ToastOutlet';
+import { ToastOutlet } from './ToastProvider';
 import { TopBar, type TopBarProps } from './TopBar';
 
 interface Props extends TopBarProps {

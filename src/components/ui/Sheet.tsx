@@ -10,7 +10,8 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface Props {
-  visible: boolean;
+  /** Or mount it to open it. */
+  visible?: boolean;
   title: string;
   onClose: () => void;
   /** As tall as its content, which is padded and scrolls; otherwise nearly the whole screen. */
@@ -19,13 +20,14 @@ interface Props {
   children: ReactNode;
 }
 
-export function Sheet({ visible, title, onClose, fit, footer, children }: Props): ReactElement {
+export function Sheet(props: Props): ReactElement | null {
+  const { visible = true, title, onClose, fit, footer, children } = props;
   const styles = useStyles();
   const t = useStrings('common');
   const insets = useSafeAreaInsets();
+  if (!visible) return null;
   return (
     <Overlay
-      visible={visible}
       label={title}
       onClose={onClose}
       style={[styles.layer, { paddingTop: insets.top + 24 }]}

@@ -3,6 +3,7 @@ import {
   Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -17,7 +18,25 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 const SPACE_BAR_ROLES = new Set(['checkbox', 'switch', 'radio', 'tab']);
 const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.45 } });
 
-/** Anything that can be tapped. It shows that it was pressed. */
+const DOUBLE_TAP = { distance: 32, ms: 350 };
+let lastTap: { x: number; y: number } | null = null;
+
+/**
+ * Whether a press is the second half of a double tap. It goes by the place on the screen, not by
+ * the control, because the first half may have put another row, step or screen under the finger.
+ */
+function isSecondTap(event?: GestureResponderEvent): boolean {
+  const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+  // A press by keyboard or screen reader has no place.
+  if (!x || !y) return false;
+  if (lastTap && Math.hypot(x - lastTap.x, y - lastTap.y) < DOUBLE_TAP.distance) return true;
+  const tap = (lastTap = { x, y });
+  // Counted from the next frame, so that a slow render cannot use the time up.
+  requestAnimationFrame(() => setTimeout(() => lastTap === tap && (lastTap = null), DOUBLE_TAP.ms));
+  return false;
+}
+
+/** Anything that can be tapped. It shows that it was pressed, and takes a double tap as one. */
 export function Touchable({ role = 'button', onPress, style, ...props }: Props): ReactElement {
   const needsSpaceBar = Platform.OS === 'web' && SPACE_BAR_ROLES.has(role) && !props.disabled;
   const onKeyDown = (event: { key: string; preventDefault(): void }): void => {
@@ -28,7 +47,7 @@ export function Touchable({ role = 'button', onPress, style, ...props }: Props):
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => isSecondTap(event) || onPress()}
       {...(needsSpaceBar && { onKeyDown })}
       {...props}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}

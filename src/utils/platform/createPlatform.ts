@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import { setStringAsync } from 'expo-clipboard';
 import { getLocales } from 'expo-localization';
 import { AppState, type AppStateStatus } from 'react-native';
 import { languageSchema } from '../../types/api/common';
@@ -7,7 +8,7 @@ import type { Platform } from '../../types/platform';
 import { articleStorage } from './articleStorage';
 import { credentialStore } from './credentialStore';
 import { defaultServer } from './defaultServer';
-import { openInBrowser, shareLink } from './links';
+import { openInBrowser, shareFile, shareLink } from './links';
 import { pushChannel } from './pushChannel';
 import { onStorageChange } from './storageChanges';
 
@@ -38,5 +39,7 @@ export function createPlatform(): Platform {
     onBackground: onAppState('background'),
     openInBrowser,
     shareLink,
+    shareFile,
+    copyText: (text) => setStringAsync(text).catch(() => false),
   };
 }

@@ -1,3 +1,5 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Share } from 'react-native';
 import type { Platform } from '../../types/platform';
@@ -12,3 +14,15 @@ export const shareLink: Platform['shareLink'] = ({ title, url }) =>
     ({ action }) => (action === Share.dismissedAction ? 'dismissed' : 'shared'),
     () => 'failed',
   );
+
+export const shareFile: Platform['shareFile'] = async ({ name, mimeType, text }) => {
+  try {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+    return 'offered';
+  } catch {
+    return 'failed';
+  }
+};

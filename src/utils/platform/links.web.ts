@@ -17,3 +17,11 @@ export const shareLink: Platform['shareLink'] = async (link) => {
     return error instanceof DOMException && error.name === 'AbortError' ? 'dismissed' : 'failed';
   }
 };
+
+export const shareFile: Platform['shareFile'] = async ({ name, mimeType, text }) => {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  // Safari reads the address only once the reader has agreed to the download.
+  setTimeout(() => URL.revokeObjectURL(href), 60_000);
+  return 'downloaded';
+};

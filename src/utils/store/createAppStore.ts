@@ -2,15 +2,14 @@ import { configureStore, type Store } from '@reduxjs/toolkit';
 import { persistStore, type Persistor } from 'redux-persist';
 import type { Send } from '../../types/client';
 import type { Platform } from '../../types/platform';
-import { adoptRow } from './adoptRow';
-import { offlineChanged, storageFailedChanged } from './connection/connectionSlice';
+import { api, apiFeature } from './api';
+import { noteResult, storageFailedChanged } from './connection/connectionSlice';
 import { createClient } from './createClient';
-import { createRootReducer } from './createRootReducer';
 import { createSync } from './createSync';
 import { deviceFeatures, readerFeatures } from './features';
-import { reportFailedWrites } from './reportFailedWrites';
+import { adoptRow, createRootReducer, reportFailedWrites } from './persistence';
 import type { AppDispatch, RootState, Services } from './rootState';
-import { expireSession } from './session/endSession';
+import { loseSession } from './session/endSession';
 import { resumeSession } from './session/startSession';
 
 export interface AppStore {
@@ -29,20 +28,18 @@ interface Surroundings {
 }
 
 export function createAppStore({ send, platform, now }: Surroundings): AppStore {
-  const setOffline = (offline: boolean): void => {
-    if (store.getState().connection.offline !== offline) store.dispatch(offlineChanged(offline));
-  };
   const services: Services = {
     ...createClient({
       send,
       publicServer: () => store.getState().connection.server,
-      onReach: (reached) => setOffline(!reached),
-      onUnauthorized: () => void store.dispatch(expireSession()),
+      onResult: (result) => store.dispatch(noteResult(result)),
+      onSessionEnded: (failure) => void store.dispatch(loseSession(failure)),
     }),
     platform,
     now,
-    sync: (reason) => sync.run(reason),
-    countUnsynced: () => sync.countUnsynced(),
+    sync: (reason) => syncing.sync(reason),
+    countUnsynced: () => syncing.countUnsynced(),
+    sendUnsynced: () => syncing.sendUnsynced(),
     flush: () => persistor.flush(),
   };
   const store: AppStore['store'] = configureStore({
@@ -57,22 +54,25 @@ export function createAppStore({ send, platform, now }: Surroundings): AppStore 
         thunk: { extraArgument: services },
         serializableCheck: false,
         immutableCheck: false,
-      }),
+      }).concat(api.middleware),
   });
-  const sync = createSync(Object.values({ ...deviceFeatures, ...readerFeatures }), store);
+  const syncing = createSync(
+    Object.values({ ...deviceFeatures, ...readerFeatures, apiFeature }),
+    store,
+  );
 
   let onRehydrated = (): void => undefined;
   const rehydrated = new Promise<void>((resolve) => (onRehydrated = resolve));
   const persistor = persistStore(store, null, onRehydrated);
-  const subscriptions = [sync.stop];
+  const subscriptions = [syncing.stop];
 
   async function start(): Promise<void> {
     await rehydrated;
     subscriptions.push(
-      store.subscribe(sync.watch),
-      platform.onConnectionChange(sync.onConnectionChange),
+      store.subscribe(syncing.watch),
+      platform.onConnectionChange(syncing.onConnectionChange),
       platform.onStorageChange((row) => void store.dispatch(adoptRow(row))),
-      platform.onForeground(() => void sync.run('foreground')),
+      platform.onForeground(() => void syncing.sync('foreground')),
     );
     await store.dispatch(resumeSession());
   }

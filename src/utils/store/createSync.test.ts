@@ -1,9 +1,11 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { READER, settle } from '../../../test/testStore';
-import { connectionSlice, offlineChanged, serverChosen } from './connection/connectionSlice';
+import { connectionFeature, problemChanged, serverChosen } from './connection/connectionSlice';
 import { createSync } from './createSync';
-import { sessionExpired, sessionSlice, signedIn } from './session/sessionSlice';
+import { sessionExpired, sessionFeature, signedIn } from './session/sessionSlice';
+
+const offlineChanged = (offline) => problemChanged(offline ? 'offline' : null);
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -15,7 +17,7 @@ function setUp() {
     return { ok: false };
   };
   const store = configureStore({
-    reducer: { connection: connectionSlice.reducer, session: sessionSlice.reducer },
+    reducer: { connection: connectionFeature.reducer, session: sessionFeature.reducer },
     middleware: (defaults) => defaults({ thunk: { extraArgument: { call } } }),
   });
   const feature = {
@@ -36,7 +38,8 @@ it('retries ever more slowly while changes are pending, and then stops', async (
   await vi.advanceTimersByTimeAsync(5_000 + 10_000 + 20_000);
   expect(world.reasons).toEqual(['retry', 'retry', 'retry']);
   world.pending = 0;
-  sync.watch();
+  await vi.advanceTimersByTimeAsync(40_000);
+  expect(world.reasons).toHaveLength(3);
   expect(vi.getTimerCount()).toBe(0);
 });
 
@@ -54,7 +57,7 @@ it('syncs once when the network returns, after the sync that was still hanging',
   const { world, sync } = setUp();
   let finish;
   world.work = () => new Promise((resolve) => (finish = resolve));
-  void sync.run('start');
+  void sync.sync('start');
   [true, false, true, true].forEach(sync.onConnectionChange);
   await settle();
   expect(world.reasons).toEqual(['start']);
@@ -68,7 +71,7 @@ it('syncs once when the network returns, after the sync that was still hanging',
 it('does not spin when one request of a sync fails and the next succeeds', async () => {
   const { world, store, sync } = setUp();
   world.work = async () => [true, false].forEach((is) => store.dispatch(offlineChanged(is)));
-  await sync.run('start');
+  await sync.sync('start');
   await settle();
   expect(world.reasons).toEqual(['start']);
 });
@@ -77,6 +80,6 @@ it('does nothing without a session', async () => {
   const { world, store, sync } = setUp();
   world.pending = 1;
   store.dispatch(sessionExpired());
-  await sync.run('foreground');
+  await sync.sync('foreground');
   expect([world.reasons, vi.getTimerCount()]).toEqual([[], 0]);
 });

@@ -1,57 +1,68 @@
-import { checkHealth } from './connection/checkHealth';
-import { offlineChanged, selectOffline } from './connection/connectionSlice';
+import pLimit from 'p-limit';
+import {
+  checkHealth,
+  heldUpChanged,
+  problemChanged,
+  selectOffline,
+  selectProblem,
+} from './connection/connectionSlice';
 import type { Syncing } from './feature';
-import type { AppDispatch, RootState, SyncReason } from './rootState';
+import type { AppDispatch, RootState, Services, SyncReason } from './rootState';
 import { selectSignedIn } from './session/sessionSlice';
 
 const FIRST_RETRY_MS = 5_000;
 const SLOWEST_RETRY_MS = 120_000;
+/** How long a reader waits to hear whether their changes arrived. */
+const PATIENCE_MS = 2_000;
 
-interface Sync {
-  run: (reason: SyncReason) => Promise<void>;
-  countUnsynced: () => number;
+interface Sync extends Pick<Services, 'sync' | 'countUnsynced' | 'sendUnsynced'> {
   /** To be called after each change of state. */
   watch: () => void;
   onConnectionChange: (connected: boolean) => void;
   stop: () => void;
 }
 
-/** The one trigger of every feature's `sync`, with retries while offline or changes are pending. */
+/** The one trigger of every feature's `sync`, with retries while there is a problem or a change. */
 export function createSync(
   features: Syncing[],
-  store: { dispatch: AppDispatch; getState: () => RootState },
+  { dispatch, getState }: { dispatch: AppDispatch; getState: () => RootState },
 ): Sync {
-  const turns = new Map<Syncing, Promise<unknown>>();
-  let [owner, wasOffline, hadNetwork] = [store.getState().session.owner, false, true];
+  const queues = features.map((feature) => ({ feature, inTurn: pLimit(1) }));
+  let wasOffline = false;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let delay = FIRST_RETRY_MS;
 
-  const unsynced = (feature: Syncing): number => feature.unsynced?.(store.getState()) ?? 0;
+  const unsynced = (feature: Syncing): number => feature.unsynced?.(getState()) ?? 0;
   const countUnsynced = (): number => features.reduce((sum, each) => sum + unsynced(each), 0);
+  const needsRetry = (): boolean => selectProblem(getState()) !== null || countUnsynced() > 0;
 
-  function takeTurn(feature: Syncing, reason: SyncReason): Promise<unknown> {
-    const work = async (): Promise<unknown> =>
-      feature.sync && selectSignedIn(store.getState()) && store.dispatch(feature.sync(reason));
-    const turn = (turns.get(feature) ?? Promise.resolve())
-      .then(work)
-      .catch(console.error)
-      .finally(() => turns.get(feature) === turn && turns.delete(feature));
-    turns.set(feature, turn);
-    return turn;
+  async function sync(reason: SyncReason): Promise<void> {
+    const due = queues.filter(({ feature }) => reason !== 'retry' || unsynced(feature) > 0);
+    const work = ({ sync: thunk }: Syncing): unknown =>
+      thunk && selectSignedIn(getState()) && dispatch(thunk(reason));
+    await Promise.all(due.map(({ feature, inTurn }) => inTurn(work, feature).catch(console.error)));
   }
 
-  async function run(reason: SyncReason): Promise<void> {
-    const onlyPending = reason === 'retry' || reason === 'signOut';
-    const due = features.filter((feature) => !onlyPending || unsynced(feature) > 0);
-    await Promise.all(due.map((feature) => takeTurn(feature, reason)));
+  function sendUnsynced(): Promise<number> {
+    return new Promise((resolve) => {
+      const timer = setTimeout(() => resolve(countUnsynced()), PATIENCE_MS);
+      void sync('retry').then(() => {
+        clearTimeout(timer);
+        resolve(countUnsynced());
+      });
+    });
   }
 
   async function tryAgain(): Promise<void> {
     const timer = retry;
-    await (selectOffline(store.getState()) ? store.dispatch(checkHealth()) : run('retry'));
+    const problem = selectProblem(getState());
+    if (problem) await dispatch(checkHealth());
+    // `watch` itself sees the end of being offline.
+    const mended = problem && problem !== 'offline' && !selectProblem(getState());
+    if (!selectOffline(getState())) await sync(mended ? 'reconnect' : 'retry');
     if (retry !== timer) return;
     retry = undefined;
-    delay = Math.min(delay * 2, SLOWEST_RETRY_MS);
+    delay = needsRetry() ? Math.min(delay * 2, SLOWEST_RETRY_MS) : FIRST_RETRY_MS;
     watch();
   }
 
@@ -62,26 +73,28 @@ export function createSync(
   }
 
   function watch(): void {
-    const state = store.getState();
-    // A new session does not queue behind the last one's hanging requests.
-    if (state.session.owner !== owner) turns.clear();
-    const offline = selectOffline(state);
-    const reconnected = wasOffline && !offline;
-    [owner, wasOffline] = [state.session.owner, offline];
+    const { problem, heldUpBy } = getState().connection;
+    const reconnected = wasOffline && problem !== 'offline';
+    wasOffline = problem === 'offline';
+    const heldUpNow = countUnsynced() > 0 ? (problem ?? heldUpBy) : null;
+    if (heldUpNow !== heldUpBy) dispatch(heldUpChanged(heldUpNow));
 
-    if (!selectSignedIn(state) || (!offline && countUnsynced() === 0)) stop();
-    else retry ??= setTimeout(() => void tryAgain(), delay);
+    if (!selectSignedIn(getState())) return stop();
+    if (needsRetry()) retry ??= setTimeout(() => void tryAgain(), delay);
     // During a sync, its own successes and failures must not start another.
-    if (reconnected && turns.size === 0) void run('reconnect');
+    const idle = queues.every(({ inTurn }) => inTurn.activeCount + inTurn.pendingCount === 0);
+    if (reconnected && idle) void sync('reconnect');
   }
 
   function onConnectionChange(connected: boolean): void {
-    const returned = connected && !hadNetwork;
-    hadNetwork = connected;
-    if (returned) wasOffline = false;
-    store.dispatch(offlineChanged(!connected));
-    if (returned) void run('reconnect');
+    // Another network may reach a server that the last one did not.
+    if (connected && !selectOffline(getState())) return;
+    wasOffline = false;
+    dispatch(problemChanged(connected ? null : 'offline'));
+    if (!connected) return;
+    stop();
+    void sync('reconnect');
   }
 
-  return { run, countUnsynced, watch, onConnectionChange, stop };
+  return { sync, countUnsynced, sendUnsynced, watch, onConnectionChange, stop };
 }

@@ -1,19 +1,17 @@
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { AppThunk, Services } from './rootState';
 
 type Work = AppThunk<Promise<void>>;
 
 /** A thunk that never overlaps itself. All calls made while it runs share the one next run. */
 export function inTurns(work: Work): () => Work {
-  const lanes = new WeakMap<Services, { last: Promise<void>; started: boolean }>();
+  const queues = new WeakMap<Services, { inTurn: LimitFunction; next?: Promise<void> }>();
   return () => (dispatch, _getState, services) => {
-    const previous = lanes.get(services);
-    if (previous && !previous.started) return previous.last;
-    const start = (): Promise<void> => {
-      lane.started = true;
+    const queue = queues.get(services) ?? { inTurn: pLimit(1) };
+    queues.set(services, queue);
+    return (queue.next ??= queue.inTurn(() => {
+      queue.next = undefined;
       return dispatch(work);
-    };
-    const lane = { last: (previous?.last ?? Promise.resolve()).then(start, start), started: false };
-    lanes.set(services, lane);
-    return lane.last;
+    }));
   };
 }

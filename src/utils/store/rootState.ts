@@ -6,7 +6,7 @@ import type { Platform } from '../../types/platform';
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type
 export interface RootState {}
 
-export type SyncReason = 'start' | 'signIn' | 'reconnect' | 'foreground' | 'retry' | 'signOut';
+export type SyncReason = 'start' | 'signIn' | 'reconnect' | 'foreground' | 'retry';
 
 /** What thunks are given. */
 export interface Services {
@@ -18,6 +18,8 @@ export interface Services {
   /** Resolves once every feature has had its turn. */
   sync: (reason: SyncReason) => Promise<void>;
   countUnsynced: () => number;
+  /** Sends the pending changes, and tells within two seconds how many have not arrived. */
+  sendUnsynced: () => Promise<number>;
   /** Resolves once the state is on the device's storage. */
   flush: () => Promise<void>;
 }

@@ -71,7 +71,7 @@ it('deletes the account only after DELETE is typed, and stays if the server fail
 
   server.on(deleteAccount, () => ({ ok: true }));
   await press('button', 'Delete');
-  expect(store.getState().session.status).toBe('signedOut');
+  expect(store.getState().session.status).toBe('deleted');
 });
 
 it.each(['en', 'nl', 'es'])("gives NLM's exact credit and NCBI's notice in %s", async (locale) => {

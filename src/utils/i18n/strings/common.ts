@@ -15,6 +15,14 @@ export const commonStrings = defineStrings({
     disclaimer:
       'For professional use. This app helps you follow the literature. It does not replace reading the original article or making clinical decisions.',
     storageFailed: 'This device could not store your latest changes. Free some space.',
+    unsent_one: '{{count}} change is waiting to be sent: {{reason}}',
+    unsent_other: '{{count}} changes are waiting to be sent: {{reason}}',
+    problems: {
+      offline: 'no connection to the server.',
+      timeout: 'the server is not answering.',
+      server: 'the server has a problem.',
+      badData: 'the server’s answer could not be read.',
+    },
     crashed: 'This screen could not be shown',
     tabs: { Feed: 'Feed', Search: 'Search', Saved: 'Saved', Settings: 'Settings' },
     notificationChannel: 'New articles',
@@ -33,6 +41,14 @@ export const commonStrings = defineStrings({
     disclaimer:
       'Voor professioneel gebruik. Deze app helpt u de literatuur bij te houden. Hij vervangt niet het lezen van het oorspronkelijke artikel of uw klinische oordeel.',
     storageFailed: 'Dit apparaat kon uw laatste wijzigingen niet opslaan. Maak ruimte vrij.',
+    unsent_one: '{{count}} wijziging wacht op verzending: {{reason}}',
+    unsent_other: '{{count}} wijzigingen wachten op verzending: {{reason}}',
+    problems: {
+      offline: 'geen verbinding met de server.',
+      timeout: 'de server antwoordt niet.',
+      server: 'de server heeft een storing.',
+      badData: 'het antwoord van de server was onleesbaar.',
+    },
     crashed: 'Dit scherm kon niet worden getoond',
     tabs: { Feed: 'Overzicht', Search: 'Zoeken', Saved: 'Bewaard', Settings: 'Instellingen' },
     notificationChannel: 'Nieuwe artikelen',
@@ -51,6 +67,14 @@ export const commonStrings = defineStrings({
     disclaimer:
       'Para uso profesional. Esta aplicación le ayuda a seguir la literatura. No sustituye la lectura del artículo original ni la toma de decisiones clínicas.',
     storageFailed: 'Este dispositivo no pudo guardar sus últimos cambios. Libere espacio.',
+    unsent_one: '{{count}} cambio pendiente de envío: {{reason}}',
+    unsent_other: '{{count}} cambios pendientes de envío: {{reason}}',
+    problems: {
+      offline: 'sin conexión con el servidor.',
+      timeout: 'el servidor no responde.',
+      server: 'el servidor tiene un problema.',
+      badData: 'no se pudo leer la respuesta del servidor.',
+    },
     crashed: 'No se pudo mostrar esta pantalla',
     tabs: { Feed: 'Novedades', Search: 'Buscar', Saved: 'Guardados', Settings: 'Ajustes' },
     notificationChannel: 'Artículos nuevos',

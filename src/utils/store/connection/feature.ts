@@ -1,9 +1,1 @@
-import type { Feature } from '../feature';
-import { checkHealth } from './checkHealth';
-import { connectionSlice, type ConnectionState } from './connectionSlice';
-
-export const connectionFeature: Feature<ConnectionState> = {
-  reducer: connectionSlice.reducer,
-  persist: { version: 1, fields: ['server', 'sample'] },
-  sync: checkHealth,
-};
+export { connectionFeature } from './connectionSlice';

@@ -1,33 +1,31 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { deleteAccount, signOut } from '../../../types/api/accounts';
 import type { Failure } from '../../../types/client';
+import { api } from '../api';
 import { emptyLibrary } from '../articles/libraryThunks';
 import type { AppThunk } from '../rootState';
 import { readerLeft, sessionExpired } from './sessionSlice';
 
 const dropSession =
-  (ending: typeof readerLeft | typeof sessionExpired): AppThunk<Promise<void>> =>
+  (ending: UnknownAction): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { platform, setCredentials, flush }) => {
     setCredentials(null);
-    dispatch(ending());
+    dispatch(ending);
+    dispatch(api.util.resetApiState());
     const { credentials, push } = platform;
     await Promise.allSettled([credentials.clear(), push.stop(), push.withdraw(), flush()]);
   };
 
-/** Leads to sign-in, and keeps the reader's pending changes for when they return. */
-export const expireSession = (): AppThunk<Promise<void>> => dropSession(sessionExpired);
-
 /** Removes the reader from this device without telling the server. */
-export const forgetReader = (): AppThunk<Promise<void>> => async (dispatch) => {
-  await Promise.all([dispatch(dropSession(readerLeft)), dispatch(emptyLibrary())]);
-};
-
-/** Sends what is pending, and gives the number of changes that still did not arrive. */
-export const sendUnsynced =
-  (): AppThunk<Promise<number>> =>
-  async (_dispatch, _getState, { sync, countUnsynced }) => {
-    await sync('signOut');
-    return countUnsynced();
+export const forgetReader =
+  (status: 'signedOut' | 'deleted' = 'signedOut'): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    await Promise.all([dispatch(dropSession(readerLeft(status))), dispatch(emptyLibrary())]);
   };
+
+/** Leads to sign-in. A reader who can still return keeps their pending changes for then. */
+export const loseSession = ({ code }: Failure): AppThunk<Promise<void>> =>
+  code === 'accountNotFound' ? forgetReader('deleted') : dropSession(sessionExpired());
 
 /** Waits for no answer. If the server cannot be told, its session lapses by itself. */
 export const leave =
@@ -43,6 +41,6 @@ export const removeAccount =
   async (dispatch, _getState, { call }) => {
     const result = await call(deleteAccount, {});
     if (!result.ok) return result;
-    await dispatch(forgetReader());
+    await dispatch(forgetReader('deleted'));
     return null;
   };

@@ -5,7 +5,7 @@ import { signIn, signOut } from '../../../types/api/accounts';
 import { getHealth } from '../../../types/api/health';
 import { getPreferences, putPreferences } from '../../../types/api/preferences';
 import { savePreferences } from '../preferences/syncPreferences';
-import { leave, sendUnsynced } from './endSession';
+import { leave } from './endSession';
 import { authenticate } from './startSession';
 
 beforeEach(() => void vi.useFakeTimers());
@@ -63,10 +63,10 @@ describe('an expired session', () => {
 
 describe('signing out', () => {
   it('tries to send pending changes, and counts those that did not arrive', async () => {
-    const { store, server } = await signedInStore();
+    const { store, server, services } = await signedInStore();
     store.dispatch(savePreferences({ topicIds: ['epilepsy'] }));
     await settle();
-    expect(await store.dispatch(sendUnsynced())).toBe(1);
+    expect(await services.sendUnsynced()).toBe(1);
     expect(server.calls(putPreferences)).toHaveLength(2);
   });
 
@@ -119,7 +119,7 @@ describe('starting', () => {
       storage: first.device.storage,
       replies: (server) => server.setReachable(false),
     });
-    expect(store.getState().connection).toMatchObject({ sample: true, offline: true });
+    expect(store.getState().connection).toMatchObject({ sample: true, problem: 'offline' });
   });
 });
 

@@ -1,10 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { User } from '../../../types/api/accounts';
 import type { Language } from '../../../types/api/common';
+import type { Feature } from '../feature';
 import type { RootState } from '../rootState';
 
-export interface SessionState {
-  status: 'starting' | 'signedOut' | 'signedIn' | 'expired';
+interface SessionState {
+  status: 'starting' | 'signedOut' | 'signedIn' | 'expired' | 'deleted';
   /** Whose data the device holds. It outlasts an expired session, as their pending changes do. */
   owner: { user: User; server: string } | null;
   onboarded: boolean;
@@ -25,7 +26,7 @@ const initialState: SessionState = {
   deviceLanguage: 'en',
 };
 
-export const sessionSlice = createSlice({
+const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
@@ -46,8 +47,8 @@ export const sessionSlice = createSlice({
       state.status = 'expired';
     },
     /** Also empties every slice that belongs to the reader. */
-    readerLeft(state) {
-      Object.assign(state, { status: 'signedOut', owner: null, onboarded: false });
+    readerLeft(state, { payload: status }: PayloadAction<'signedOut' | 'deleted'>) {
+      Object.assign(state, { status, owner: null, onboarded: false });
     },
     onboardingFinished(state) {
       state.onboarded = true;
@@ -60,3 +61,8 @@ export const { started, signedIn, sessionExpired, readerLeft, onboardingFinished
 
 export const selectReader = (state: RootState): User | null => state.session.owner?.user ?? null;
 export const selectSignedIn = (state: RootState): boolean => state.session.status === 'signedIn';
+
+export const sessionFeature: Feature<SessionState> = {
+  reducer: sessionSlice.reducer,
+  persist: { version: 1, fields: ['owner', 'onboarded'] },
+};

@@ -1,8 +1,7 @@
 import { signIn, signUp, type Session } from '../../../types/api/accounts';
 import type { Failure } from '../../../types/client';
 import type { SignInForm } from '../../api/signInForm';
-import { checkHealth } from '../connection/checkHealth';
-import { serverChosen } from '../connection/connectionSlice';
+import { checkHealth, serverChosen } from '../connection/connectionSlice';
 import type { AppThunk } from '../rootState';
 import { forgetReader } from './endSession';
 import { selectLanguage } from './selectLanguage';
@@ -50,7 +49,7 @@ export const authenticate =
       const { owner } = getState().session;
       const ownerIsGone =
         result.code === 'accountNotFound' && owner?.user.email === email && owner.server === server;
-      if (ownerIsGone) await dispatch(forgetReader());
+      if (ownerIsGone) await dispatch(forgetReader('deleted'));
       return result;
     }
     await dispatch(enter(server, result.data));
