@@ -25,6 +25,14 @@ describe('searching the shipped catalog', () => {
     ['MS', 'ms-neuroimmunology'],
     ['epilépsia', 'epilepsy'],
     ['rct', 'rct'],
+    ['RCTs', 'rct'],
+    ['RCT’s', 'rct'],
+    ['guidelines', 'guideline'],
+    ['richtlijnen', 'guideline'],
+    ['ensayos clínicos', 'rct'],
+    ['revisiones sistemáticas', 'systematic-review'],
+    ['meta-analyses', 'meta-analysis'],
+    ['case reports', 'case-report'],
     ['phase 3', 'phase-3'],
     ['neurooncology', 'neuro-oncology'],
   ])('puts the right choice first for "%s"', (query, id) => {
@@ -37,6 +45,11 @@ describe('searching the shipped catalog', () => {
     ['schudding', 'concussion'],
     ['  N. Engl. J. Med ', 'n-engl-j-med'],
     ['1474-4422', 'lancet-neurol'],
+    ['Muscle and Nerve', 'muscle-nerve'],
+    ['Alzheimer’s and Dementia', 'alzheimers-dement'],
+    ['the journal of headache & pain', 'j-headache-pain'],
+    ['hersenbloedingen', 'intracerebral-haemorrhage'],
+    ['subarachnoid hemorrhages', 'subarachnoid-haemorrhage'],
   ])('finds "%s"', (query, id) => {
     expect(found(query)).toContain(id);
   });

@@ -1,5 +1,6 @@
 import type { Catalog } from '../../types/api/catalog';
-import { fold } from '../text/fold';
+import { otherForms } from '../text/wordForms';
+import { spellingsIn, toWords } from '../text/words';
 import { withDescendants, type Choice } from './offerChoices';
 import { findJournal, findOption, findSection } from './optionLabels';
 
@@ -12,12 +13,47 @@ const WHOLE_NAME = 3;
 const START_OF_NAME = 2;
 const WORDS_OF_NAME = 1;
 
-/** Folded words, each after a space. */
-function searchable(text: string): string {
-  const words = fold(text)
-    .replace(/['’]/g, '')
-    .match(/[\p{L}\p{N}]+/gu);
-  return ` ${words?.join(' ') ?? ''}`;
+// "Muscle and Nerve" is "Muscle & Nerve", and "Lancet" is "The Lancet".
+const SMALL_WORDS = new Set('and the of for en de het van y el la los las del'.split(' '));
+
+// The query language knows English plurals only: richtlijnen, aanvallen, ensayos, revisiones.
+const PLURAL_ENDINGS = [/(?<=...)s$/, /(?<=....)e[ns]$/, /(?<=...(.))\1en$/];
+
+function tellingWords(text: string): string[] {
+  const words = toWords(text);
+  const telling = words.filter((word) => !SMALL_WORDS.has(word));
+  return telling.length > 0 ? telling : words;
+}
+
+interface SoughtWord {
+  typed: string;
+  forms: string[];
+  /** What a name's line must hold one of. Only what was typed may be unfinished while short. */
+  needles: string[];
+}
+
+function soughtWord(typed: string): SoughtWord {
+  const singulars = PLURAL_ENDINGS.map((ending) => typed.replace(ending, ''));
+  const forms = [...new Set([typed, ...otherForms(typed), ...singulars])];
+  const needles = forms.map((form) => {
+    if (form.length >= SHORTEST_INNER_MATCH) return form;
+    return form === typed ? ` ${form}` : ` ${form} `;
+  });
+  return { typed, forms, needles };
+}
+
+interface Name {
+  words: string[];
+  /** Every word that it answers to, each between spaces. */
+  line: string;
+}
+
+function fit(sought: SoughtWord[], { words, line }: Name): number {
+  if (!sought.every(({ needles }) => needles.some((needle) => line.includes(needle)))) return 0;
+  const same = sought.map(({ forms }, at) => forms.includes(words[at] ?? ''));
+  if (words.length === sought.length && same.every(Boolean)) return WHOLE_NAME;
+  const starts = sought.every(({ typed }, at) => same[at] || words[at]?.startsWith(typed));
+  return starts ? START_OF_NAME : WORDS_OF_NAME;
 }
 
 function namesOf({ kind, id }: Choice, catalog: Catalog): string[] {
@@ -35,13 +71,17 @@ function namesOf({ kind, id }: Choice, catalog: Catalog): string[] {
   );
 }
 
-export type ChoiceIndex = { choice: Choice; names: string[] }[];
+export type ChoiceIndex = { choice: Choice; names: Name[] }[];
 
 /** Every name of these choices in all three languages, with and without its hyphens. */
 export function indexChoices(roots: Choice[], catalog: Catalog): ChoiceIndex {
   return withDescendants(roots).map((choice) => {
     const spellings = namesOf(choice, catalog).flatMap((name) => [name, name.replace(/-/g, '')]);
-    return { choice, names: [...new Set(spellings)].map(searchable) };
+    const names = [...new Set(spellings)].map((name) => ({
+      words: tellingWords(name),
+      line: ` ${spellingsIn(name).join(' ')} `,
+    }));
+    return { choice, names };
   });
 }
 
@@ -51,20 +91,11 @@ export type Hits = ReadonlyMap<Choice, number>;
 /** The choices with a name that holds every word of the query; null while there is no query. */
 export function searchChoices(index: ChoiceIndex, query: string): Hits | null {
   if (query.trim() === '') return null;
-  const phrase = searchable(query);
+  const sought = tellingWords(query).map(soughtWord);
   const hits = new Map<Choice, number>();
-  if (phrase === ' ') return hits;
-  const needles = phrase
-    .slice(1)
-    .split(' ')
-    .map((word) => (word.length >= SHORTEST_INNER_MATCH ? word : ` ${word}`));
-  const fit = (name: string): number => {
-    if (name === phrase) return WHOLE_NAME;
-    if (name.startsWith(phrase)) return START_OF_NAME;
-    return needles.every((needle) => name.includes(needle)) ? WORDS_OF_NAME : 0;
-  };
+  if (sought.length === 0) return hits;
   for (const { choice, names } of index) {
-    const best = Math.max(0, ...names.map(fit));
+    const best = Math.max(0, ...names.map((name) => fit(sought, name)));
     if (best > 0) hits.set(choice, best);
   }
   return hits;
