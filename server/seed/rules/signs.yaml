@@ -67,3 +67,11 @@ genomics:
   phrases: >
     mendelian randomization; genome wide; GWAS; bioinformatic; bibliometric; in silico;
     molecular docking|dynamics
+
+# * A study that prepares for a definitive one: by its title, and by what it says of itself.
+pilot:
+  phrases: pilot; feasibility; exploratory; proof of concept|principle; preliminary
+ownPilot:
+  phrases: >
+    this ... pilot|feasibility|exploratory ... $study!; this ... proof of concept ... $study!;
+    we $did a|an ... pilot|feasibility|exploratory ... $study!

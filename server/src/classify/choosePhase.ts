@@ -44,3 +44,11 @@ export function choosePhase(
   const hit = isTrial && phaseWording(reading);
   return hit ? phraseTag(reading, hit.rule.id, hit) : null;
 }
+
+/** Whether the record calls its own study a pilot, outside what it says of other studies. */
+export function isPilot(reading: Reading): boolean {
+  return reading.cues.some((cue) => {
+    const { zone } = wordOf(reading, cue);
+    return isSign(cue, 'pilot') ? zone === 'title' : isSign(cue, 'ownPilot');
+  });
+}

@@ -13,6 +13,14 @@ export interface Classification {
   topicIds: string[];
   designId: string | null;
   phaseId: string | null;
+  /** The tags of any further group in the seed, by the group's id. */
+  moreTags?: Record<string, string[]>;
+  /** How many people were studied; null when the abstract leaves that in doubt. */
+  participants: number | null;
+  /** A pilot, feasibility or exploratory study. */
+  pilot: boolean;
+  /** From 0 to 1: how much of the paper is neurology. */
+  centrality: number;
   evidence: Evidence[];
 }
 

@@ -1,15 +1,16 @@
 import type { Evidence } from '../../../src/types/api/articles';
 import type { Catalog } from '../../../src/types/api/catalog';
 import { chooseDesign } from './chooseDesign';
-import { choosePhase } from './choosePhase';
+import { choosePhase, isPilot } from './choosePhase';
 import { chooseTopics } from './chooseTopics';
 import type { Classifier } from './classification';
 import { journalHints } from './journalHints';
-import { judgeRelevance } from './judgeRelevance';
+import { centrality, judgeRelevance } from './judgeRelevance';
 import { seedModels, type Models } from './models/seedModels';
 import { readRecord } from './readRecord';
 import { seedRules } from './rules/seedRules';
 import { withCuratorTopics } from './rules/withCuratorTopics';
+import { sampleSize } from './sampleSize';
 import { mostSpecific, standingTags } from './standingTags';
 
 /** Tags records with the options that `catalog` offers. Make a new one when the catalog changes. */
@@ -40,6 +41,9 @@ export function createClassifier(catalog: Catalog, models: Models = seedModels()
       ),
       designId: designTag?.id ?? null,
       phaseId: phaseTag?.id ?? null,
+      participants: sampleSize(input, design?.id),
+      pilot: isPilot(reading),
+      centrality: relevance ? centrality(reading) : 0,
       evidence: [...topicTags, designTag, phaseTag, relevance].filter(
         (item): item is Evidence => item !== undefined,
       ),

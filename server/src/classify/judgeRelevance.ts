@@ -2,7 +2,7 @@ import type { Evidence } from '../../../src/types/api/articles';
 import type { Tag } from './classification';
 import { chanceOfYes, type LinearModel } from './models/linearModel';
 import { relevanceFeatures } from './models/relevanceFeatures';
-import { inTitle, isSign, ownMentions, quote, type Reading } from './reading';
+import { inTitle, isSign, ownMentions, quote, wordOf, type Reading } from './reading';
 
 const LIKELY = 0.13;
 /** A missed trial or guideline costs far more than a stray one. */
@@ -38,4 +38,16 @@ export function judgeRelevance(
   return chanceOfYes(model(relevanceFeatures(reading))) >= least
     ? (worded ?? because('model', ''))
     : undefined;
+}
+
+/** From 0 to 1. Half is for a title that names the field, half for the sentences that do. */
+export function centrality(reading: Reading): number {
+  const hits = [
+    ...[...reading.mentions.values()].flatMap(ownMentions),
+    ...reading.cues.filter((cue) => isSign(cue, 'nervousSystem')),
+  ];
+  const titled = Number(hits.some((hit) => inTitle(reading, hit)));
+  const sentences = new Set(hits.map((hit) => wordOf(reading, hit).sentence)).size;
+  const share = Math.min(1, (3 * sentences) / ((reading.words.at(-1)?.sentence ?? 0) + 1));
+  return Math.round(50 * (titled + share)) / 100;
 }
