@@ -3,7 +3,7 @@ import type { Catalog } from '../../../src/types/api/catalog';
 import { GROUP_KINDS, type GroupKind, type Selection } from '../../../src/types/api/selection';
 import { acceptedIds } from '../../../src/utils/matching/criteria';
 import { optionTree } from '../../../src/utils/matching/optionTree';
-import { SELECTION_FIELDS } from '../../../src/utils/matching/selection';
+import { SELECTION_FIELDS, toFilter } from '../../../src/utils/matching/selection';
 import type { Db } from '../db/store';
 import { fromJson, toJson } from '../db/tables/columns';
 
@@ -73,8 +73,8 @@ export async function readerImpact(db: Db, before: Catalog, after: Catalog): Pro
     return judge ? { judge, field: SELECTION_FIELDS[kind] } : [];
   });
   if (judges.length === 0) return { readers, rewrites };
-  for (const row of await db.selectFrom('preferences').select(['userId', 'selection']).execute()) {
-    const selection = fromJson(row.selection);
+  for (const row of await db.selectFrom('preferences').select(['userId', 'feedFilter']).execute()) {
+    const selection = fromJson(row.feedFilter).interests[0]!;
     const effects = judges.flatMap(({ judge, field }) =>
       selection[field].length > 0 ? judge(selection[field]) : [],
     );
@@ -96,7 +96,7 @@ export async function keepMovedChoices(tx: Db, { rewrites }: ReaderImpact): Prom
   for (const [userId, selection] of rewrites) {
     await tx
       .updateTable('preferences')
-      .set((row) => ({ selection: toJson(selection), version: row('version', '+', 1) }))
+      .set((row) => ({ feedFilter: toJson(toFilter(selection)), version: row('version', '+', 1) }))
       .where('userId', '=', userId)
       .execute();
   }

@@ -30,7 +30,7 @@ export async function loadFeedPage(
 
   // No await from here to the page's end: the index may grow in between.
   const selected = Object.values(SELECTION_FIELDS).some((field) => query[field]);
-  const selection = selected ? checkedSelection(query, index.catalog) : preferences;
+  const selection = selected ? checkedSelection(query, index.catalog) : preferences.interests[0]!;
   const groups = index.selectGroups(selection);
   const asOf = Math.min(cursor?.asOf ?? Infinity, index.lastSeq);
   const since = query.since ?? reader.seenSeq;
@@ -42,6 +42,8 @@ export async function loadFeedPage(
     asOf,
     since,
     newCount: countNew(view, since),
+    unread: { total: 0, new: 0, today: 0 },
+    muted: { total: 0, week: 0 },
     preferenceVersion: preferences.version,
     status,
     emptiedBy: found.length === 0 && !cursor ? emptiedBy(index, groups) : null,
@@ -58,6 +60,10 @@ export async function loadFeedPage(
     newlyMatched: listing.arrival !== listing.current.first,
     isNew: isNew(listing.arrival, since),
     read: isRead(listing),
+    interestIds: [],
+    matchedTerms: [],
+    importance: -listing.rank,
+    leading: false,
   }));
   return { items, ...page };
 }

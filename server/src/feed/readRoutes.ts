@@ -51,7 +51,7 @@ export function addReadRoutes(api: Api, { store, clock }: Context, openIndex: Op
     const sweep = {
       userId: caller.id,
       id: params.id,
-      selection: toJson(body.selection),
+      selection: toJson(body.selection ?? body.filter!.interests[0]!),
       asOf: Math.min(body.asOf, (await openIndex()).lastSeq),
       createdAt: clock().toISOString(),
     };

@@ -18,7 +18,7 @@ export async function* countForReaders(
   const readers = context.store.db
     .selectFrom('preferences')
     .innerJoin('users', 'users.id', 'preferences.userId')
-    .select(['userId', 'selection', 'joinedAtSeq', 'seenSeq'])
+    .select(['userId', 'feedFilter', 'joinedAtSeq', 'seenSeq'])
     .where('notifyEnabled', '=', 1)
     .where(({ exists, selectFrom }) =>
       exists(
@@ -35,7 +35,7 @@ export async function* countForReaders(
     if (page.length === 0) return;
     yield page.map((row) => ({
       userId: row.userId,
-      count: countFor(fromJson(row.selection), row),
+      count: countFor(fromJson(row.feedFilter).interests[0]!, row),
     }));
     after = page.at(-1)!.userId;
   }

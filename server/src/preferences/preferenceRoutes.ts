@@ -1,40 +1,125 @@
-import { getPreferences, putPreferences } from '../../../src/types/api/preferences';
-import { GROUP_KINDS } from '../../../src/types/api/selection';
-import { toCriteria } from '../../../src/utils/matching/criteria';
-import { SELECTION_FIELDS } from '../../../src/utils/matching/selection';
-import { checkedSelection } from '../articles/checkedSelection';
+import type { Catalog } from '../../../src/types/api/catalog';
+import {
+  getPreferences,
+  postEdits,
+  putPreferences,
+  type DatedEdit,
+  type Edit,
+  type Outcome,
+  type PreferenceSet,
+} from '../../../src/types/api/preferences';
+import type { RouteInput } from '../../../src/types/api/route';
+import { editsBetween, toChoices } from '../../../src/utils/matching/choices';
+import { narrowingNodes } from '../../../src/utils/matching/criteria';
+import { findEditProblem } from '../../../src/utils/matching/findProblem';
+import { mergeEdits } from '../../../src/utils/matching/mergeEdits';
+import { tickedGroups, withIds } from '../../../src/utils/matching/selection';
 import type { Context } from '../db/context';
-import type { Api } from '../http/api';
+import type { Db } from '../db/store';
+import type { Api, Reader } from '../http/api';
 import { serverTime } from '../runtime/time';
-import { loadPreferences, storePreferences } from './preferenceStore';
+import {
+  checkedFilter,
+  loadEditTimes,
+  loadPreferences,
+  refuse,
+  storePreferences,
+  toPreferenceSet,
+  type StoredPreferences,
+} from './preferenceStore';
 
-export function addPreferenceRoutes(api: Api, { store, clock, catalog }: Context): void {
-  api.on(getPreferences, ({ caller }) => loadPreferences(store.db, caller.id));
+type NamedFields = Omit<RouteInput<typeof putPreferences>['body'], 'updatedAt' | 'sentAt'>;
 
-  api.on(putPreferences, async ({ body: { updatedAt, sentAt, ...edit }, caller }) => {
-    const known = await catalog();
-    const criteria = toCriteria(checkedSelection(edit, known), known);
-    for (const kind of GROUP_KINDS) {
-      const ticked = edit[SELECTION_FIELDS[kind]];
-      if (ticked) edit[SELECTION_FIELDS[kind]] = criteria[kind] ? [...new Set(ticked)] : [];
-    }
+/** Enough of a session's id to tell one reader's devices apart. */
+const DEVICE_ID_LENGTH = 8;
+
+/** A group with everything ticked is saved as "all", so that it covers what is added later. */
+function withAllAsEmpty(edit: Edit, catalog: Catalog): Edit {
+  if (edit.kind !== 'interest' || findEditProblem(edit, toChoices(), catalog)) return edit;
+  const interest = tickedGroups(edit.interest)
+    .filter(([group, ids]) => !narrowingNodes(ids, catalog, group))
+    .reduce((lists, [group]) => withIds(lists, group, []), edit.interest);
+  return { ...edit, interest };
+}
+
+/**
+ * What a PUT changes. `interests` and `muted` name many things at once, so only their differences
+ * count. The first interest, the language and the switch are edited by being named.
+ */
+function editsOf(named: NamedFields, stored: StoredPreferences, catalog: Catalog): Edit[] {
+  const standing = toPreferenceSet(stored);
+  const sent = toChoices({ ...standing, ...named, interestId: standing.interestId });
+  const wanted = { ...sent, ...checkedFilter(sent, catalog) };
+  const edits = editsBetween(toChoices(standing), wanted);
+  const { locale, notifyEnabled } = named;
+  if (Object.keys(named).some((field) => /Ids$|^terms$|^name$/.test(field))) {
+    edits.push({ kind: 'interest', interest: wanted.interests[0]! });
+  }
+  if (locale !== undefined) edits.push({ kind: 'locale', locale });
+  if (notifyEnabled !== undefined) edits.push({ kind: 'notify', notifyEnabled });
+  return edits;
+}
+
+async function saveEdits(
+  tx: Db,
+  stored: StoredPreferences,
+  edits: DatedEdit[],
+  call: { caller: Reader; sentAt?: string; now: Date; catalog: Catalog },
+): Promise<{ preferences: PreferenceSet; outcomes: Outcome[] }> {
+  const { caller, sentAt, now, catalog } = call;
+  const timed = edits.map(({ edit, at }) => ({
+    edit: withAllAsEmpty(edit, catalog),
+    at: Date.parse(serverTime(at, sentAt, now)),
+    ...(sentAt && {
+      device: { id: caller.sessionId.slice(0, DEVICE_ID_LENGTH), at: Date.parse(at) },
+    }),
+  }));
+  const { choices, times, outcomes } = mergeEdits(
+    { choices: stored, times: await loadEditTimes(tx, caller.id) },
+    timed,
+    { now: now.getTime(), findProblem: (edit, after) => findEditProblem(edit, after, catalog) },
+  );
+  const applied = timed.filter((_, place) => outcomes[place]!.result === 'applied');
+  if (applied.length === 0 && edits.length > 0) {
+    return { preferences: toPreferenceSet(stored), outcomes };
+  }
+  const last = Math.max(Date.parse(stored.updatedAt), ...applied.map(({ at }) => at));
+  const updatedAt = new Date(Math.min(last, now.getTime())).toISOString();
+  const saved = { ...stored, ...choices, updatedAt, version: stored.version + 1 };
+  await storePreferences(tx, saved, times);
+  return { preferences: toPreferenceSet(saved), outcomes };
+}
+
+export function addPreferenceRoutes(api: Api, context: Context): void {
+  const { store, clock } = context;
+
+  api.on(getPreferences, async ({ caller }) =>
+    toPreferenceSet(await loadPreferences(store.db, caller.id)),
+  );
+
+  api.on(postEdits, async ({ body: { edits, sentAt }, caller }) => {
+    const catalog = await context.catalog();
+    return store.write(async (tx) =>
+      saveEdits(tx, await loadPreferences(tx, caller.id), edits, {
+        caller,
+        sentAt,
+        now: clock(),
+        catalog,
+      }),
+    );
+  });
+
+  api.on(putPreferences, async ({ body: { updatedAt, sentAt, ...named }, caller }) => {
+    const catalog = await context.catalog();
     return store.write(async (tx) => {
-      const now = clock();
-      const editedAt = updatedAt ? serverTime(updatedAt, sentAt, now) : now.toISOString();
-      const stored = await loadPreferences(tx, caller.id);
-      // A corrected time includes the request's delay, which can outlast the gap between two of
-      // one device's edits. The device sends them in order, so its own earlier edit never wins.
-      const followsOwn = sentAt !== undefined && stored.savedBy === caller.sessionId;
-      if (editedAt < stored.updatedAt && !followsOwn) return { ...stored, accepted: false };
-      const saved = {
-        ...stored,
-        ...edit,
-        updatedAt: editedAt < stored.updatedAt ? stored.updatedAt : editedAt,
-        version: stored.version + 1,
-        savedBy: caller.sessionId,
-      };
-      await storePreferences(tx, saved);
-      return { ...saved, accepted: true };
+      const [stored, now] = [await loadPreferences(tx, caller.id), clock()];
+      const at = updatedAt ?? sentAt ?? now.toISOString();
+      const edits = editsOf(named, stored, catalog).map((edit) => ({ edit, at }));
+      const call = { caller, sentAt, now, catalog };
+      const { preferences, outcomes } = await saveEdits(tx, stored, edits, call);
+      // An interest that a later edit added can leave no room. Throwing undoes the whole save.
+      for (const { problem = null } of outcomes) refuse(problem);
+      return { ...preferences, accepted: outcomes.every(({ result }) => result === 'applied') };
     });
   });
 }

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { toFilter } from '../../../src/utils/matching/selection';
 
 const ROWS_PER_INSERT = 1000;
 
 function rowsOf(selection, now, seq) {
   const [userId, sessionId] = [randomUUID(), randomUUID()];
+  const filter = selection.interests ? selection : toFilter(selection);
   return {
     users: {
       ...{ id: userId, email: `${userId}@example.org`, passwordHash: '', createdAt: now },
@@ -11,7 +13,7 @@ function rowsOf(selection, now, seq) {
     },
     sessions: { tokenHash: sessionId, userId, expiresAt: now },
     preferences: {
-      ...{ userId, selection: JSON.stringify(selection), notifyEnabled: 1, locale: 'en' },
+      ...{ userId, feedFilter: JSON.stringify(filter), notifyEnabled: 1, locale: 'en' },
       ...{ updatedAt: now, version: 1 },
     },
     devices: {
@@ -20,7 +22,7 @@ function rowsOf(selection, now, seq) {
   };
 }
 
-/** Writes a reader with a device and notifications on for each selection. None can sign in. */
+/** Writes a reader with a device and notifications on for each selection or filter. None can sign in. */
 export function addSubscribers(context, selections, seenSeq = 0) {
   const now = context.clock().toISOString();
   return context.store.write(async (tx) => {

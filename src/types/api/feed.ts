@@ -2,19 +2,30 @@ import { z } from 'zod';
 import { articleCardSchema } from './articles';
 import { idSchema, languageSchema, momentSchema, okSchema } from './common';
 import type { Route } from './route';
-import { groupKindSchema, selectionQuerySchema } from './selection';
+import { feedFilterSchema, groupKindSchema, selectionQuerySchema } from './selection';
 
 /** A point in the store's history, which rises with every added or retagged article. */
 export const markSchema = z.int().min(0).max(2_000_000_000);
 
-const feedItemSchema = articleCardSchema.extend({
+/** `status.historyId` of the page that a mark came from. A mark of another history is ignored. */
+export const historyIdSchema = z.string().max(100).optional();
+
+export const feedItemSchema = articleCardSchema.extend({
   /** What the feed files it under: `indexedAt`, or the moment it came to match. */
   listedAt: momentSchema,
-  /** It matches only since its tags changed. */
+  /** It came to match after `since`, because its tags or text changed. */
   newlyMatched: z.boolean(),
   /** It arrived, or came to match, after `since`. */
   isNew: z.boolean(),
   read: z.boolean(),
+  /** The filter's interests that it matches. */
+  interestIds: z.array(idSchema),
+  /** The filter's terms, followed or muted, that it has. */
+  matchedTerms: z.array(z.string()),
+  /** Orders the articles of one day, highest first. */
+  importance: z.number(),
+  /** One of the few trials and guidelines that a neurologist would not want to miss. */
+  leading: z.boolean(),
 });
 export type FeedItem = z.infer<typeof feedItemSchema>;
 
@@ -24,7 +35,9 @@ export type Widening = z.infer<typeof wideningSchema>;
 
 const feedStatusSchema = z.object({
   /** `partial`: the last run could read only one source. */
-  state: z.enum(['awaitingFirstRun', 'current', 'partial', 'failed', 'overdue']),
+  state: z.enum(['awaitingFirstRun', 'current', 'partial', 'failed', 'overdue']).catch('current'),
+  /** Changes when the store is restored, after which earlier marks and revisions mean nothing. */
+  historyId: z.string(),
   lastUpdatedAt: momentSchema.nullable(),
 });
 export type FeedStatus = z.infer<typeof feedStatusSchema>;
@@ -37,6 +50,10 @@ const feedPageSchema = z.object({
   since: markSchema,
   /** How many articles of the whole feed are new, read or not. */
   newCount: z.int(),
+  /** The unread articles of the whole feed: all, the new ones, and those of the last 24 hours. */
+  unread: z.object({ total: z.int(), new: z.int(), today: z.int() }),
+  /** The articles that match an interest and are muted: all, and those of the last seven days. */
+  muted: z.object({ total: z.int(), week: z.int() }),
   preferenceVersion: z.int(),
   status: feedStatusSchema,
   /** Set on a first page when nothing matches and widening one group would help. */
@@ -44,21 +61,60 @@ const feedPageSchema = z.object({
 });
 export type FeedPage = z.infer<typeof feedPageSchema>;
 
+const limitSchema = z.int().min(1).max(100);
+
+const pageOptions = {
+  cursor: z.string().max(100).optional(),
+  /** The teasers' language; the reader's own by default. */
+  lang: languageSchema.optional(),
+  /** Narrows the feed to one of its interests. */
+  interestId: idSchema.optional(),
+};
+
 export const getFeed = {
   method: 'GET',
   path: '/feed',
   access: 'reader',
   summary: 'Matching articles; with none of the four id lists, the saved preferences apply',
   query: selectionQuerySchema.extend({
-    cursor: z.string().max(100).optional(),
-    limit: z.coerce.number<number>().int().min(1).max(100).default(30),
-    /** The teasers' language; the reader's own by default. */
-    lang: languageSchema.optional(),
+    ...pageOptions,
+    limit: z.coerce.number<number>().pipe(limitSchema).default(30),
     /** What counts as new; the reader's last recorded visit by default. */
     since: z.coerce.number<number>().pipe(markSchema).optional(),
     unreadOnly: z.stringbool().default(false),
+    /** Lists what the mutes hid, in place of the feed. */
+    mutedOnly: z.stringbool().default(false),
   }),
   response: feedPageSchema,
+} as const satisfies Route;
+
+export const queryFeed = {
+  method: 'POST',
+  path: '/feed/query',
+  access: 'reader',
+  summary: 'The feed under a filter of any length; without one, the saved preferences apply',
+  body: z.object({
+    ...pageOptions,
+    filter: feedFilterSchema.optional(),
+    limit: limitSchema.default(30),
+    since: markSchema.optional(),
+    unreadOnly: z.boolean().default(false),
+    mutedOnly: z.boolean().default(false),
+  }),
+  response: feedPageSchema,
+} as const satisfies Route;
+
+export const MOST_STATES_PER_CALL = 1000;
+
+export const queryStates = {
+  method: 'POST',
+  path: '/feed/states',
+  access: 'reader',
+  summary: 'Revision and read state of articles; one that no feed lists any more is left out',
+  body: z.object({ articleIds: z.array(idSchema).max(MOST_STATES_PER_CALL) }),
+  response: z.object({
+    items: z.array(z.object({ id: idSchema, revision: z.int(), read: z.boolean() })),
+  }),
 } as const satisfies Route;
 
 export const putVisit = {
@@ -66,7 +122,7 @@ export const putVisit = {
   path: '/feed/visit',
   access: 'reader',
   summary: 'Record that the reader has seen the feed up to `asOf`; the highest mark stands',
-  body: z.object({ asOf: markSchema }),
+  body: z.object({ asOf: markSchema, historyId: historyIdSchema }),
   response: okSchema,
 } as const satisfies Route;
 
@@ -92,4 +148,34 @@ export const getCounts = {
   summary: 'What a selection, and each further option, brought in the last four weeks',
   query: selectionQuerySchema,
   response: countsSchema,
+} as const satisfies Route;
+
+const rateSchema = z.object({ total: z.int(), perWeek: z.number() });
+const countsById = z.record(z.string(), z.int());
+
+/** `total`, `options`, `hiddenUntagged`, `widening` and `latest` are of the interest in focus. */
+const feedCountsSchema = countsSchema.extend({
+  /** 28, or fewer in a young store. Under 7, `perWeek` is `total` and not yet a week's worth. */
+  days: z.int(),
+  options: z.record(z.string(), countsById),
+  hiddenUntagged: countsById,
+  /** The widening's group may be `term`. */
+  widening: z.object({ group: z.string(), gain: z.int() }).nullable(),
+  /** By interest id. */
+  interests: z.record(z.string(), rateSchema),
+  /** All interests together, each article once. */
+  feed: rateSchema,
+  /** What the mutes hid from the feed, which no other count includes; `each` by group or `term`. */
+  muted: rateSchema.extend({ each: z.record(z.string(), countsById) }),
+});
+export type FeedCounts = z.infer<typeof feedCountsSchema>;
+
+export const queryCounts = {
+  method: 'POST',
+  path: '/feed/counts',
+  access: 'reader',
+  summary:
+    'The counts for a filter, or else the saved one, with `interestId` or the first in focus',
+  body: z.object({ filter: feedFilterSchema.optional(), interestId: idSchema.optional() }),
+  response: feedCountsSchema,
 } as const satisfies Route;

@@ -1,5 +1,5 @@
 import type { Catalog } from '../../types/api/catalog';
-import type { GroupKind, Selection } from '../../types/api/selection';
+import type { GroupId, GroupKind, Selection } from '../../types/api/selection';
 import { optionTree, type OptionNode } from './optionTree';
 import { mapGroups, SELECTION_FIELDS } from './selection';
 
@@ -22,7 +22,7 @@ function coversAll(ticked: OptionNode[], nodes: OptionNode[]): boolean {
 export function narrowingNodes(
   ticked: string[],
   catalog: Catalog,
-  kind: GroupKind,
+  kind: GroupId,
 ): OptionNode[] | null {
   if (ticked.length === 0) return null;
   const { roots, byId } = optionTree(catalog, kind);
@@ -31,7 +31,7 @@ export function narrowingNodes(
 }
 
 /** A ticked parent accepts all that lies beneath it today. */
-export function acceptedIds(ticked: string[], catalog: Catalog, kind: GroupKind): Accepted {
+export function acceptedIds(ticked: string[], catalog: Catalog, kind: GroupId): Accepted {
   const withDescendants = (node: OptionNode): string[] => [
     node.id,
     ...node.children.flatMap(withDescendants),

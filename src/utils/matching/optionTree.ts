@@ -1,5 +1,5 @@
 import type { Catalog } from '../../types/api/catalog';
-import type { GroupKind } from '../../types/api/selection';
+import type { GroupId } from '../../types/api/selection';
 
 /** An option, a journal or a journal section, placed in its group's tree. */
 export interface OptionNode {
@@ -25,8 +25,8 @@ interface Entry {
   mergedInto?: string | null;
 }
 
-function entriesOf(catalog: Catalog, kind: GroupKind): Entry[] {
-  if (kind !== 'journal') return catalog.options.filter((option) => option.groupId === kind);
+function entriesOf(catalog: Catalog, group: GroupId): Entry[] {
+  if (group !== 'journal') return catalog.options.filter((option) => option.groupId === group);
   return [
     ...catalog.journalSections,
     ...catalog.journals.map(({ id, sectionId, active }) => ({ id, parentId: sectionId, active })),
@@ -59,11 +59,17 @@ function buildTree(entries: Entry[]): OptionTree {
   return { roots, byId };
 }
 
-const trees = new WeakMap<Catalog, Partial<Record<GroupKind, OptionTree>>>();
+const trees = new WeakMap<Catalog, Map<GroupId, OptionTree>>();
 
 /** One group of the catalog as a tree, built once per catalog object. */
-export function optionTree(catalog: Catalog, kind: GroupKind): OptionTree {
+export function optionTree(catalog: Catalog, group: GroupId): OptionTree {
   let known = trees.get(catalog);
-  if (!known) trees.set(catalog, (known = {}));
-  return (known[kind] ??= buildTree(entriesOf(catalog, kind)));
+  if (!known) trees.set(catalog, (known = new Map()));
+  let tree = known.get(group);
+  if (!tree) {
+    tree = buildTree(entriesOf(catalog, group));
+    // A caller can name any group, and those that do not exist must not pile up.
+    if (tree.roots.length > 0) known.set(group, tree);
+  }
+  return tree;
 }

@@ -1,9 +1,12 @@
 import type { Article } from '../../types/api/articles';
 import type { Catalog } from '../../types/api/catalog';
-import type { GroupKind } from '../../types/api/selection';
+import type { GroupId } from '../../types/api/selection';
 import { optionTree, type OptionNode } from './optionTree';
 
-export type Tags = Pick<Article, 'topicIds' | 'designId' | 'phaseId' | 'journalId'>;
+export type Tags = Pick<Article, 'topicIds' | 'designId' | 'phaseId' | 'journalId'> & {
+  /** By group, for those beyond the four above. */
+  moreTags?: Record<GroupId, string[]>;
+};
 
 /**
  * An article stores its most specific topics. This adds each one's parent, and "General" for a
@@ -24,24 +27,28 @@ export function expandTopics(storedIds: string[], catalog: Catalog): string[] {
 }
 
 /** One group's stored ids as readers see them under today's catalog. */
-export function publicIds(storedIds: string[], catalog: Catalog, kind: GroupKind): string[] {
-  if (kind === 'topic') return expandTopics(storedIds, catalog);
-  const { byId } = optionTree(catalog, kind);
+export function publicIds(storedIds: string[], catalog: Catalog, group: GroupId): string[] {
+  if (group === 'topic') return expandTopics(storedIds, catalog);
+  const { byId } = optionTree(catalog, group);
   return storedIds.flatMap((id) => byId.get(id)?.id ?? []);
 }
 
 export function publicTags(stored: Tags, catalog: Catalog): Tags {
-  const ids = (kind: GroupKind): string[] => publicIds(tagsInGroup(stored, kind), catalog, kind);
+  const ids = (group: GroupId): string[] => publicIds(tagsInGroup(stored, group), catalog, group);
   return {
     topicIds: ids('topic'),
     designId: ids('design')[0] ?? null,
     phaseId: ids('phase')[0] ?? null,
     journalId: stored.journalId,
+    moreTags: Object.fromEntries(Object.keys(stored.moreTags ?? {}).map((g) => [g, ids(g)])),
   };
 }
 
-export function tagsInGroup(tags: Tags, kind: GroupKind): string[] {
-  if (kind === 'topic') return tags.topicIds;
-  const id = tags[`${kind}Id`];
+export function tagsInGroup(tags: Tags, group: GroupId): string[] {
+  if (group === 'topic') return tags.topicIds;
+  if (group !== 'design' && group !== 'phase' && group !== 'journal') {
+    return tags.moreTags?.[group] ?? [];
+  }
+  const id = tags[`${group}Id`];
   return id === null ? [] : [id];
 }

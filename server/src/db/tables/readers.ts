@@ -1,16 +1,17 @@
 import type { Language } from '../../../../src/types/api/common';
-import type { Selection } from '../../../../src/types/api/selection';
+import type { FeedFilter, Selection } from '../../../../src/types/api/selection';
+import type { TimedChoices } from '../../../../src/utils/matching/mergeEdits';
 import type { Flag, Json } from './columns';
 
 export interface PreferenceRow {
   userId: string;
-  selection: Json<Selection>;
+  feedFilter: Json<FeedFilter>;
   notifyEnabled: Flag;
   locale: Language;
   updatedAt: string;
   version: number;
-  /** The session that saved last. */
-  savedBy: string | null;
+  /** Null until the first edit that is timed apart: all then date from `updatedAt`. */
+  editTimes: Json<TimedChoices['times']> | null;
 }
 
 /** Every row of a reader references `users` with a cascade, and so goes with the account. */
