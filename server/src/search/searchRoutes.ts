@@ -1,50 +1,86 @@
-import { getSearch, RESULTS_PER_PAGE } from '../../../src/types/api/search';
+import { availableParallelism } from 'node:os';
+import type { Catalog } from '../../../src/types/api/catalog';
+import type { Language } from '../../../src/types/api/common';
+import type { RouteInput } from '../../../src/types/api/route';
+import {
+  getSearch,
+  LENGTH_RULE,
+  postSearch,
+  RESULTS_PER_PAGE,
+  type SearchPage,
+} from '../../../src/types/api/search';
+import type { Selection } from '../../../src/types/api/selection';
+import { toSelection } from '../../../src/utils/matching/selection';
+import { leavesOf, queryKey, type Filed } from '../../../src/utils/text/query';
+import { readSearch } from '../../../src/utils/text/readSearch';
 import { checkedSelection } from '../articles/checkedSelection';
-import { loadCards } from '../articles/loadArticles';
 import type { OpenIndex } from '../articles/matchIndex/openIndex';
 import type { Context } from '../db/context';
-import type { Db } from '../db/store';
-import { fromJson } from '../db/tables/columns';
-import type { Api } from '../http/api';
+import type { Api, Reader } from '../http/api';
 import { loadPreferences } from '../preferences/preferenceStore';
-import { findArticles } from './findArticles';
-import { createHighlighter } from './highlighter';
-import { leavesOf } from './query/query';
-import { rankHits } from './rankHits';
+import { Refusal } from '../runtime/refusal';
+import { openThreads } from '../textIndex/threads';
+import { idsWithin, rankHits } from './rankHits';
+import type * as SearchWorker from './search.worker';
 
-async function loadAbstracts(db: Db, ids: number[]): Promise<Map<string, { text: string }[]>> {
-  if (ids.length === 0) return new Map();
-  const rows = await db
-    .selectFrom('articleTexts')
-    .select(['articleId', 'abstract'])
-    .where('articleId', 'in', ids)
-    .execute();
-  return new Map(rows.map((row) => [String(row.articleId), fromJson(row.abstract)]));
+type Request = Omit<RouteInput<typeof postSearch>['body'], 'selection'>;
+
+// One core is left to the main thread. Each further thread takes some 25 MB.
+const THREADS = Math.min(Math.max(availableParallelism() - 1, 1), 3);
+
+function labelOf({ group, id }: Filed, catalog: Catalog, lang: Language): string {
+  if (group === 'journal') return catalog.journals.find((one) => one.id === id)!.abbreviation;
+  return catalog.options.find((one) => one.groupId === group && one.id === id)!.shortLabels[lang];
 }
 
-export function addSearchRoutes(api: Api, context: Context, openIndex: OpenIndex): void {
-  const { store } = context;
+/** Gives the function that ends its threads. */
+export function addSearchRoutes(
+  api: Api,
+  { store, config }: Context,
+  openIndex: OpenIndex,
+): () => Promise<void> {
+  const threads = openThreads<typeof SearchWorker>('search', config, THREADS);
 
-  api.on(getSearch, async ({ query: request, caller }) => {
+  async function answer(
+    request: Request,
+    sent: Partial<Selection>,
+    reader: Reader,
+  ): Promise<SearchPage> {
     const index = await openIndex();
-    const facets = checkedSelection(request, index.catalog);
-    const lang = request.lang ?? (await loadPreferences(store.db, caller.id)).locale;
-    const { query, grades } = await findArticles(store, index, request.q, request.scope);
-    const end = request.page * RESULTS_PER_PAGE;
-    const { ids, total } = rankHits(index, grades, facets, end - RESULTS_PER_PAGE, end);
+    const { catalog } = index;
+    const filters = checkedSelection(sent, catalog);
+    if (!request.q && Object.values(filters).flat().length === 0)
+      throw new Refusal('invalid', LENGTH_RULE);
+    const lang = request.lang ?? (await loadPreferences(store.db, reader.id)).locale;
 
-    const [cards, abstracts] = await Promise.all([
-      loadCards(context, ids, lang),
-      loadAbstracts(store.db, ids),
-    ]);
-    const highlight = createHighlighter(query);
-    const items = cards.map((card) => ({
-      ...card,
-      titleHits: highlight.title(card.title),
-      authorHits: highlight.authors(card.authors),
-      snippet: highlight.snippet(abstracts.get(card.id) ?? []),
-    }));
-    const tags = (query ? leavesOf(query) : []).filter((leaf) => leaf.kind === 'tag');
-    return { items, total, filedUnder: [...new Set(tags.map((tag) => tag.labels[lang]))] };
-  });
+    const search = readSearch(request.q, request.scope, catalog);
+    const filed = new Map<string, Int32Array>();
+    for (const leaf of leavesOf(search.whole)) {
+      if (leaf.kind !== 'filed' || filed.has(queryKey(leaf))) continue;
+      filed.set(queryKey(leaf), idsWithin(index, toSelection({ [`${leaf.group}Ids`]: [leaf.id] })));
+    }
+    const { foundBy, tiers } = request.q
+      ? await threads.run('find', { search, filed })
+      : { foundBy: 'words' as const, tiers: null };
+
+    const end = request.page * RESULTS_PER_PAGE;
+    const { ids, total } = rankHits(index, tiers, filters, end - RESULTS_PER_PAGE, end);
+    const query = foundBy === 'words' ? search.whole : search.loose;
+    const label = (one: Filed): string => labelOf(one, catalog, lang);
+    return {
+      items: ids.length > 0 ? await threads.run('loadItems', { ids, query, lang }) : [],
+      total,
+      foundBy,
+      problem: request.q && foundBy !== 'reference' ? search.problem : null,
+      filedUnder: foundBy === 'reference' ? [] : [...new Set(search.named.map(label))],
+      related:
+        foundBy === 'reference'
+          ? []
+          : search.related.map((one) => ({ group: one.group, id: one.id, label: label(one) })),
+    };
+  }
+
+  api.on(getSearch, ({ query, caller }) => answer(query, query, caller));
+  api.on(postSearch, ({ body, caller }) => answer(body, body.selection, caller));
+  return threads.close;
 }

@@ -1,7 +1,8 @@
 // Where a query's words stand in the text as it is shown.
-import type { TextRange } from '../../types/api/search';
-import { lineHolds, toLine } from './matchQuery';
+import type { Highlighted, HitMarks, TextRange } from '../../types/api/search';
+import { lineHolds, toLine, type ArticleText } from './matchQuery';
 import { wantedLeaves, type Field, type Phrase, type Query } from './query';
+import { splitSentences } from './sentences';
 import { authorWords, searchableWords, type Word } from './words';
 
 const MOST_AUTHORS = 5;
@@ -54,4 +55,26 @@ export function authorsHit(authors: string[], query: Query): string[] {
   return authors
     .filter((_, at) => wanted.some((phrase) => lineHolds(lines[at]!, phrase)))
     .slice(0, MOST_AUTHORS);
+}
+
+/** The sentence whose different hits are longest together. */
+function bestSentence(sections: { text: string }[], query: Query): Highlighted | null {
+  let best: Highlighted | null = null;
+  let bestScore = 0;
+  for (const text of sections.flatMap((section) => splitSentences(section.text))) {
+    const hits = hitsIn(text, query, 'abstract');
+    const distinct = new Set(hits.map(({ start, end }) => text.slice(start, end).toLowerCase()));
+    const score = [...distinct].join('').length;
+    if (score > bestScore) [best, bestScore] = [{ text, hits }, score];
+  }
+  return best;
+}
+
+export function markHits(article: ArticleText, query: Query): HitMarks {
+  const inAbstract = phrasesIn(query, 'abstract').length > 0;
+  return {
+    titleHits: hitsIn(article.title, query, 'title'),
+    authorHits: authorsHit(article.authors, query),
+    snippet: inAbstract ? bestSentence(article.abstractSections ?? [], query) : null,
+  };
 }

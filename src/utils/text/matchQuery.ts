@@ -13,21 +13,27 @@ export interface ArticleText {
 /** An article's words by field, each between spaces. The engines index these very lines. */
 export type SearchText = Record<Field, string>;
 
-// Far beyond any real article. Together they stay within PostgreSQL's 16,383 positions.
+// Far beyond any real article, and within PostgreSQL's 16,383 positions and one megabyte.
+const LONGEST_LINE = 100_000;
 const MOST_WORDS: Record<Field, number> = { title: 500, abstract: 5500, authors: 10_000 };
 
 export const toLine = (words: string[]): string => ` ${words.join(' ')} `;
 
 const proseWords = (text: string): string[] => searchableWords(text).map((word) => word.text);
 
+function fieldLine(field: Field, words: string[]): string {
+  const line = toLine(words.slice(0, MOST_WORDS[field]));
+  return line.slice(0, line.lastIndexOf(' ', LONGEST_LINE) + 1);
+}
+
 export function toSearchText(article: ArticleText): SearchText {
   const abstract = article.abstractSections?.map(({ text }) => text).join('\n') ?? article.abstract;
   const year = article.pubDate ? [yearWord(article.pubDate.slice(0, 4))] : [];
   const authors = [...year, ...article.authors.flatMap(authorWords)];
   return {
-    title: toLine(proseWords(article.title).slice(0, MOST_WORDS.title)),
-    abstract: toLine(proseWords(abstract ?? '').slice(0, MOST_WORDS.abstract)),
-    authors: toLine(authors.slice(0, MOST_WORDS.authors)),
+    title: fieldLine('title', proseWords(article.title)),
+    abstract: fieldLine('abstract', proseWords(abstract ?? '')),
+    authors: fieldLine('authors', authors),
   };
 }
 

@@ -1,6 +1,16 @@
 // The syntax of a query: quotes, brackets, AND, OR, NOT and PubMed's field tags.
 import { LONGEST_QUERY, type QueryProblem, type SearchScope } from '../../types/api/search';
-import { allOf, anyOf, FIELDS, NOTHING, queryKey, without, type Field, type Query } from './query';
+import {
+  allOf,
+  anyOf,
+  FIELDS,
+  isNothing,
+  NOTHING,
+  queryKey,
+  without,
+  type Field,
+  type Query,
+} from './query';
 import { readQuoted, readWords, type WordOptions } from './readWords';
 import { toWords } from './words';
 
@@ -136,7 +146,7 @@ export function parseTerm(text: string): { query: Query } | { problem: QueryProb
   if (/[\p{L}\p{N}]\*+(?![\p{L}\p{N}*])/u.test(text)) return { problem: 'unfinishedWord' };
   const { query, problem } = parseSearch(text);
   if (problem) return { problem };
-  return query === NOTHING ? { problem: 'noWords' } : { query };
+  return isNothing(query) ? { problem: 'noWords' } : { query };
 }
 
 /** Equal for two terms that differ only in such things as case and spacing. */

@@ -29,6 +29,9 @@ export type Query = Phrase | Filed | Combination;
 
 export const NOTHING: Query = { kind: 'any', parts: [] };
 
+export const isNothing = (query: Query): boolean =>
+  query.kind === 'any' && query.parts.length === 0;
+
 export function phrase(fields: readonly Field[], words: string[], prefix = false): Query {
   return fields.length > 0 ? { kind: 'phrase', fields, words, prefix } : NOTHING;
 }
@@ -53,10 +56,10 @@ function combine(kind: 'all' | 'any', parts: Query[]): Query {
 export const anyOf = (parts: Query[]): Query => combine('any', parts);
 
 export const allOf = (parts: Query[]): Query =>
-  parts.includes(NOTHING) ? NOTHING : combine('all', parts);
+  parts.some(isNothing) ? NOTHING : combine('all', parts);
 
 export const without = (wanted: Query, unwanted: Query): Query =>
-  wanted === NOTHING || unwanted === NOTHING
+  isNothing(wanted) || isNothing(unwanted)
     ? wanted
     : { kind: 'without', parts: [wanted, unwanted] };
 
@@ -64,4 +67,15 @@ export const without = (wanted: Query, unwanted: Query): Query =>
 export function wantedLeaves(query: Query): (Phrase | Filed)[] {
   if (!('parts' in query)) return [query];
   return (query.kind === 'without' ? query.parts.slice(0, 1) : query.parts).flatMap(wantedLeaves);
+}
+
+/** The query with each of its wanted leaves replaced, and all that follows a NOT left out. */
+export function mapWanted(query: Query, replace: (leaf: Phrase | Filed) => Query): Query {
+  if (!('parts' in query)) return replace(query);
+  if (query.kind === 'without') return mapWanted(query.parts[0]!, replace);
+  return (query.kind === 'all' ? allOf : anyOf)(query.parts.map((one) => mapWanted(one, replace)));
+}
+
+export function leavesOf(query: Query): (Phrase | Filed)[] {
+  return 'parts' in query ? query.parts.flatMap(leavesOf) : [query];
 }

@@ -1,0 +1,100 @@
+// All that differs between the databases. An engine stores ready-made words and gives ids back.
+import { CompiledQuery, sql } from 'kysely';
+import type { SearchText } from '../../../src/utils/text/matchQuery';
+import { FIELDS, isNothing, type Phrase, type Query } from '../../../src/utils/text/query';
+import type { Db, Store } from '../db/store';
+
+interface TextEngine {
+  put(tx: Db, texts: [id: number, text: SearchText][]): Promise<void>;
+  /** As one JSON array, since a row for each hit would cost more than finding it. */
+  find(db: Db, query: Query, lowestId: number): Promise<string | null>;
+}
+
+function toExpression(
+  query: Query,
+  operators: Record<'all' | 'any' | 'without', string>,
+  toPhrase: (phrase: Phrase) => string,
+): string {
+  if (query.kind === 'filed') throw new Error('The text index holds no tags');
+  if (query.kind === 'phrase') return toPhrase(query);
+  const parts = query.parts.map((part) => toExpression(part, operators, toPhrase));
+  return `(${parts.join(operators[query.kind])})`;
+}
+
+// Words hold only letters, digits, dots and underscores, so quotes keep them from being syntax.
+const toMatch = (query: Query): string =>
+  toExpression(query, { all: ' AND ', any: ' OR ', without: ' NOT ' }, (phrase) => {
+    const columns = phrase.fields.length < FIELDS.length ? `{${phrase.fields.join(' ')}}: ` : '';
+    return `${columns}"${phrase.words.join(' ')}"${phrase.prefix ? '*' : ''}`;
+  });
+
+const sqlite: TextEngine = {
+  async put(tx, texts) {
+    const rows = texts.map(() => '(?, ?, ?, ?)').join();
+    await tx.executeQuery(
+      CompiledQuery.raw(
+        `replace into "searchIndex" (rowid, title, abstract, authors) values ${rows}`,
+        texts.flatMap(([id, text]) => [id, text.title, text.abstract, text.authors]),
+      ),
+    );
+  },
+
+  async find(db, query, lowestId) {
+    const { rows } = await sql<{ ids: string }>`
+      select json_group_array(rowid) as ids from "searchIndex"
+      where "searchIndex" match ${toMatch(query)} and rowid >= ${BigInt(lowestId)}
+    `.execute(db);
+    return rows[0]!.ids;
+  },
+};
+
+const WEIGHTS = { title: 'A', abstract: 'B', authors: 'C' };
+
+// Written as literals, since PostgreSQL's parser would split and drop words in its own way.
+function toVector(text: SearchText): string {
+  const lexemes = [];
+  let position = 0;
+  for (const field of FIELDS) {
+    for (const word of text[field].split(' ').filter(Boolean))
+      lexemes.push(`'${word}':${++position}${WEIGHTS[field]}`);
+    position += 1;
+  }
+  return lexemes.join(' ');
+}
+
+const toTsquery = (query: Query): string =>
+  toExpression(query, { all: ' & ', any: ' | ', without: ' & !' }, ({ fields, words, prefix }) => {
+    const weights = fields.length < FIELDS.length ? fields.map((one) => WEIGHTS[one]).join('') : '';
+    const lexemes = words.map((word, at) => {
+      const marks = (prefix && at === words.length - 1 ? '*' : '') + weights;
+      return `'${word}'${marks && `:${marks}`}`;
+    });
+    return `(${lexemes.join(' <-> ')})`;
+  });
+
+const postgres: TextEngine = {
+  async put(tx, texts) {
+    const [ids, vectors] = [texts.map(([id]) => id), texts.map(([, text]) => toVector(text))];
+    await sql`
+      insert into "searchIndex" (rowid, words)
+      select id, words::tsvector from unnest(${ids}::integer[], ${vectors}::text[]) as given (id, words)
+      on conflict (rowid) do update set words = excluded.words
+    `.execute(tx);
+  },
+
+  async find(db, query, lowestId) {
+    const { rows } = await sql<{ ids: string | null }>`
+      select json_agg(rowid)::text as ids from "searchIndex"
+      where words @@ ${toTsquery(query)}::tsquery and rowid >= ${lowestId}
+    `.execute(db);
+    return rows[0]!.ids;
+  },
+};
+
+export const ENGINES: Record<Store['engine'], TextEngine> = { sqlite, postgres };
+
+/** The articles whose text fits, lowest id first. With SQLite this blocks, so call it in a thread. */
+export async function findIds(store: Store, query: Query, lowestId = 0): Promise<Int32Array> {
+  const ids = isNothing(query) ? null : await ENGINES[store.engine].find(store.db, query, lowestId);
+  return new Int32Array(JSON.parse(ids ?? '[]') as number[]).sort();
+}

@@ -1,0 +1,83 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { toSearchText, type SearchText } from '../../../src/utils/text/matchQuery';
+import { inChunks, insertRows } from '../db/bulk';
+import type { Context } from '../db/context';
+import type { Db, Store } from '../db/store';
+import { fromJson } from '../db/tables/columns';
+import { ENGINES } from './engines';
+
+const BATCH_SIZE = 500;
+
+// A literal, as SQLite uses a partial index only when it can see the value.
+const PENDING = sql<boolean>`"searchIndexed" = 0`;
+
+/** The present words of these articles, whether the index holds them yet or not. */
+export async function loadSearchTexts(db: Db, ids: number[]): Promise<Map<number, SearchText>> {
+  const rows = await inChunks(ids, (chunk) =>
+    db
+      .selectFrom('articles')
+      .leftJoin('articleTexts', 'articleId', 'id')
+      .select(['id', 'title', 'authors', 'pubDate', 'abstract'])
+      .where('id', 'in', chunk)
+      .orderBy('id')
+      .execute(),
+  );
+  return new Map(
+    rows.map(({ id, title, authors, pubDate, abstract }) => {
+      const abstractSections = abstract ? fromJson(abstract) : [];
+      return [id, toSearchText({ title, authors: fromJson(authors), pubDate, abstractSections })];
+    }),
+  );
+}
+
+/** Rises whenever any process indexes a text; 0 while the index is empty. */
+export async function lastStamp(db: Db): Promise<number> {
+  const { stamp } = await db
+    .selectFrom('searchStamps')
+    .select(({ fn }) => fn.max<number | null>('stamp').as('stamp'))
+    .executeTakeFirstOrThrow();
+  return stamp ?? 0;
+}
+
+/** Reads and marks in one transaction, so that a text changed meanwhile is not taken as done. */
+async function indexBatch(tx: Db, engine: Store['engine']): Promise<number> {
+  const pending = tx.selectFrom('articles').select('id').where(PENDING).orderBy('id');
+  const ids = (await pending.limit(BATCH_SIZE).execute()).map(({ id }) => id);
+  if (ids.length === 0) return 0;
+  const stamp = (await lastStamp(tx)) + 1;
+  await tx.deleteFrom('searchStamps').where('articleId', 'in', ids).execute();
+  await insertRows(
+    tx,
+    'searchStamps',
+    ids.map((articleId) => ({ articleId, stamp })),
+  );
+  await tx.updateTable('articles').set({ searchIndexed: 1 }).where('id', 'in', ids).execute();
+  await ENGINES[engine].put(tx, [...(await loadSearchTexts(tx, ids))]);
+  return ids.length;
+}
+
+/** Indexes the text of every article that is new or changed. Tags are not part of the index. */
+export async function indexPending({ store }: Context, signal?: AbortSignal): Promise<void> {
+  for (let indexed = BATCH_SIZE; indexed === BATCH_SIZE;) {
+    await letOthersRun();
+    signal?.throwIfAborted();
+    indexed = await store.write((tx) => indexBatch(tx, store.engine));
+  }
+}
+
+/** After an upgrade emptied the index, fills it before readers can ask and be told "no hits". */
+export async function rebuildEmptiedIndex(context: Context): Promise<void> {
+  const { db } = context.store;
+  const { pending } = await db
+    .selectFrom('articles')
+    .select(({ fn }) => fn.countAll<number>().as('pending'))
+    .where(PENDING)
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom('searchStamps').select('stamp').whereRef('articleId', '=', 'id'))),
+    )
+    .executeTakeFirstOrThrow();
+  if (pending === 0) return;
+  context.log.info(`Building the search index for ${pending} articles`);
+  await indexPending(context);
+}

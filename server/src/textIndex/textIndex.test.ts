@@ -1,0 +1,37 @@
+import { expect, it, onTestFinished } from 'vitest';
+import { addArticles } from '../../test/support/addArticles';
+import { testContext } from '../../test/support/testContext';
+import { indexPending, lastStamp } from './indexPending';
+import { openTextIndex } from './textIndex';
+
+it('tells what a term matches, and what was indexed after a stamp', async () => {
+  const context = await testContext();
+  const { store } = context;
+  const index = openTextIndex(context);
+  onTestFinished(index.close);
+  const find = async (term, after?) => [...(await index.findTerm(term, after))];
+
+  await addArticles(context, [{ title: 'Zebra' }, { title: 'Okapi' }, { title: 'Zebras' }]);
+  expect(await lastStamp(store.db)).toBe(0);
+  await indexPending(context);
+  const stamp = await lastStamp(store.db);
+  expect(await find('zebra')).toEqual([1, 3]);
+  expect(await find('zebr')).toEqual([]);
+  expect(await find('zebra OR')).toEqual([]);
+  expect(await find('zebra', stamp)).toEqual([]);
+
+  await addArticles(context, [{ abstract: 'A zebra.' }]);
+  await store.write((tx) =>
+    tx
+      .updateTable('articles')
+      .set({ title: 'Okapi', searchIndexed: 0 })
+      .where('id', '=', 1)
+      .execute(),
+  );
+  await indexPending(context);
+  expect(await lastStamp(store.db)).toBeGreaterThan(stamp);
+  expect(await index.changedSince(stamp)).toEqual([1, 4]);
+  expect(await find('zebra', stamp)).toEqual([4]);
+  expect(await find('okapi', stamp)).toEqual([1]);
+  expect(await find('zebra')).toEqual([3, 4]);
+});

@@ -1,0 +1,36 @@
+import { Piscina } from 'piscina';
+import type { Config } from '../runtime/config';
+import { packageFile } from '../runtime/packageFile';
+
+type Jobs = Record<string, (task: never) => Promise<unknown>>;
+
+export interface Threads<Module extends Jobs> {
+  /** Calls one of the worker's exports, in the first thread that is free. */
+  run<Name extends keyof Module & string>(
+    name: Name,
+    task: Parameters<Module[Name]>[0],
+  ): ReturnType<Module[Name]>;
+  close(): Promise<void>;
+}
+
+/** Threads of a `*.worker.ts` file, each with its own connection. They start when first needed. */
+export function openThreads<Module extends Jobs>(
+  worker: string,
+  config: Config,
+  maxThreads: number,
+): Threads<Module> {
+  const pool = new Piscina({
+    filename: packageFile(`dist/${worker}.worker.mjs`),
+    workerData: config,
+    minThreads: 0,
+    maxThreads,
+    idleTimeout: Infinity,
+    // A thread that sleeps between tasks could not look after its PostgreSQL connection.
+    atomics: 'disabled',
+    resourceLimits: { maxYoungGenerationSizeMb: 6 },
+  });
+  return {
+    run: (name, task) => pool.run(task, { name }) as ReturnType<Module[typeof name]>,
+    close: () => pool.close({ force: true }),
+  };
+}
