@@ -19,17 +19,20 @@ const article = (id: string) => ({
   ...{ pubDate: '2026-03-01', pubDatePrecision: 'day' as const, indexedAt: LAST_NIGHT },
   ...{ topicIds: ['stroke', 'stroke-general'], designId: 'rct', phaseId: null },
   ...{ sourceIds: ['pubmed' as const], summaryStatus: 'ready' as const },
+  ...{ volume: null, issue: null, pages: null, participants: null, moreTags: {} },
   ...{ retracted: false, expressionOfConcern: false, hasErratum: false, freeFullText: false },
 });
 
 export function testSummary(lang: Language, text: Partial<Summary> = {}): Summary {
   const facts = { articleId: '1', generatedAt: LAST_NIGHT, checkPassed: true };
-  return { ...TEXT, ...facts, lang, machineTranslated: lang !== 'en', ...text };
+  const findings = { en: TEXT.conclusion, [lang]: TEXT.conclusion };
+  return { ...TEXT, ...facts, findings, lang, machineTranslated: lang !== 'en', ...text };
 }
 
 export function testCard(id: string, fields: Partial<ArticleCard> = {}): ArticleCard {
   const { objective, conclusion } = TEXT;
-  return { ...article(id), teaser: { lang: 'en', objective, conclusion }, ...fields };
+  const finding = { text: conclusion, lang: 'en' as const };
+  return { ...article(id), teaser: { lang: 'en', objective, conclusion, finding }, ...fields };
 }
 
 export function testDetail(id: string, fields: Partial<ArticleDetail> = {}): ArticleDetail {

@@ -5,7 +5,7 @@ import { articlesHeld } from '../utils/store/articles/articlesSlice';
 import { loadArticle } from '../utils/store/articles/loadArticle';
 import { markRead } from '../utils/store/reads/readsThunks';
 import { useAppDispatch, useAppSelector } from './useAppStore';
-import { useOffline } from './useOffline';
+import { useOffline } from './useConnection';
 
 interface OpenArticle {
   /** Only its card while the rest loads. */

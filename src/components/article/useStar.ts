@@ -15,7 +15,7 @@ export interface Star {
 /** Saves and unsaves, with an undo for a removal and a word when a save falls short. */
 export function useStar(article: KnownArticle): Star {
   const { saved, save, unsave } = useSaving(article);
-  const [t, common, toast] = [useStrings('saved'), useStrings('common'), useToast()];
+  const [t, toast] = [useStrings('saved'), useToast()];
 
   async function keep(savedAt?: string): Promise<void> {
     const outcome = await save(savedAt);
@@ -24,8 +24,7 @@ export function useStar(article: KnownArticle): Star {
 
   function remove(): void {
     const savedAt = unsave();
-    const action = { label: common('undo'), onPress: () => void keep(savedAt) };
-    toast.show({ message: t('removed'), action });
+    toast.show({ message: t('removed'), undo: () => void keep(savedAt) });
   }
 
   return {

@@ -73,7 +73,7 @@ export function toCardData(
     topics: [...new Set(topics)],
     warning: article.retracted ? 'retracted' : article.expressionOfConcern ? 'concern' : null,
     freeFullText: article.freeFullText,
-    finding: teaser?.conclusion ? { text: teaser.conclusion, lang: teaser.lang } : null,
+    finding: teaser?.finding ?? null,
   };
 }
 export type Reading = CardContext;

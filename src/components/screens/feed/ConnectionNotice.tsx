@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Feed } from '../../../hooks/useFeed';
 import { useFeedActions } from '../../../hooks/useFeedActions';
-import { useOffline } from '../../../hooks/useOffline';
+import { useOffline } from '../../../hooks/useConnection';
 import { useStrings } from '../../../hooks/useStrings';
 import { Banner } from '../../ui/Banner';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Feed } from '../../../hooks/useFeed';
 import { useFeedActions } from '../../../hooks/useFeedActions';
-import { useOffline } from '../../../hooks/useOffline';
+import { useOffline } from '../../../hooks/useConnection';
 import { useStrings } from '../../../hooks/useStrings';
 import type { FeedList } from '../../../utils/articles/feedList';
 import { GUTTER } from '../../../utils/theme/metrics';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Feed } from '../../../hooks/useFeed';
-import { useOffline } from '../../../hooks/useOffline';
+import { useOffline } from '../../../hooks/useConnection';
 import { useSelectionSummary } from '../../../hooks/useSelectionSummary';
 import { useStrings } from '../../../hooks/useStrings';
 import { GUTTER, TARGET } from '../../../utils/theme/metrics';

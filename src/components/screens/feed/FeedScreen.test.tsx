@@ -37,7 +37,7 @@ test('a card names its journal, date, badges and topics, and opens the article',
 
 test('a card shows its whole finding, labelled when a machine translated it', async () => {
   const finding = 'No redujo las muertes.';
-  await show(oneCard({ teaser: { lang: 'es', conclusion: finding, finding } }), { locale: 'es' });
+  await show(oneCard({ teaser: { finding: { text: finding, lang: 'es' } } }), { locale: 'es' });
   const text = screen.getByText(`${finding} (traducción automática)`);
   expect(text.props.numberOfLines).toBeUndefined();
 });
