@@ -1,26 +1,46 @@
 import { useCallback } from 'react';
+import type { Choices } from '../types/api/preferences';
 import type { Selection } from '../types/api/selection';
-import type { PreferenceChanges } from '../utils/store/preferences/preferenceQueue';
+import type { FailureKind } from '../types/client';
+import { selectCatalogFailure } from '../utils/store/catalog/catalogSlice';
 import {
+  noticeDismissed,
   selectPreferenceValues,
   selectSelection,
+  type PreferenceNotice,
 } from '../utils/store/preferences/preferencesSlice';
-import { savePreferences } from '../utils/store/preferences/syncPreferences';
+import { refreshChoices, savePreferences } from '../utils/store/preferences/syncPreferences';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 
 interface Preferences {
-  /** Includes unsent edits. Null until this device knows the reader's choices. */
   selection: Selection | null;
   notifyEnabled: boolean;
   /** Takes only what the reader edited, so that it undoes nothing chosen on another device. */
-  save: (changes: PreferenceChanges) => void;
+  save: (changes: Partial<Choices & Selection>) => void;
 }
 
 export function usePreferences(): Preferences {
   const dispatch = useAppDispatch();
   return {
     selection: useAppSelector(selectSelection),
-    notifyEnabled: useAppSelector((state) => selectPreferenceValues(state).notifyEnabled ?? false),
+    notifyEnabled: useAppSelector((state) => selectPreferenceValues(state).notifyEnabled),
     save: useCallback((changes) => dispatch(savePreferences(changes)), [dispatch]),
+  };
+}
+
+export function usePreferenceNotice(): { notice: PreferenceNotice | null; dismiss: () => void } {
+  const dispatch = useAppDispatch();
+  return {
+    notice: useAppSelector((state) => state.preferences.notice),
+    dismiss: () => dispatch(noticeDismissed()),
+  };
+}
+
+/** For a screen that still waits for the catalog or the reader's preferences. */
+export function useChoicesLoading(): { failure: FailureKind | null; retry: () => void } {
+  const dispatch = useAppDispatch();
+  return {
+    failure: useAppSelector((state) => selectCatalogFailure(state) ?? state.preferences.failure),
+    retry: () => void dispatch(refreshChoices()),
   };
 }

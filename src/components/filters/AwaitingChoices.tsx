@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useChoicesLoading } from '../../hooks/useChoicesLoading';
+import { useChoicesLoading } from '../../hooks/usePreferences';
 import { useStrings } from '../../hooks/useStrings';
 import { EmptyState } from '../ui/EmptyState';
 import { Spinner } from '../ui/Spinner';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../../hooks/makeStyles';
 import { RADIUS, TARGET } from '../../utils/theme/metrics';
 import type { Action } from './Button';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,43 +11,57 @@ interface Props extends Action {
   selected?: boolean;
   /** A button with a cross, for a choice that a tap takes away. */
   removable?: boolean;
+  /** Selecting it hides articles, so it takes the notice's colours. */
+  muting?: boolean;
+  /** One of a list of options: it fills its line, so that the list is an even block. */
+  stretched?: boolean;
+  count?: string;
   'aria-label'?: string;
 }
 
-export function Chip({
-  label,
-  selected = false,
-  removable = false,
-  ...props
-}: Props): ReactElement {
+function iconOf({ selected, removable, muting, stretched }: Props): IconName | null {
+  if (removable) return null;
+  if (selected) return muting ? 'eye-off' : 'checkmark';
+  if (!stretched) return null;
+  return muting ? 'eye-outline' : 'add';
+}
+
+/** It has the same size on and off, so nothing moves under the finger. */
+export function Chip(props: Props): ReactElement {
+  const { label, selected = false, removable, muting, stretched, count, ...touchable } = props;
   const styles = useStyles();
-  const toggles = !removable;
-  const color = selected ? 'accent' : 'ink';
+  const lit = selected ? (muting ? 'notice' : 'accent') : null;
+  const icon = iconOf(props);
   return (
     <Touchable
-      role={toggles ? 'checkbox' : 'button'}
-      aria-checked={toggles ? selected : undefined}
-      style={styles.target}
-      {...props}
+      role={removable ? 'button' : 'checkbox'}
+      aria-checked={removable ? undefined : selected}
+      style={[styles.target, stretched && styles.stretched]}
+      {...touchable}
     >
-      {/* The tick's room is shared between both sides while it is off, so the width never changes. */}
-      <View style={[styles.chip, selected ? styles.on : toggles && styles.roomForTick]}>
-        {toggles && selected && <Icon name="checkmark" size={TICK} color="accent" />}
-        <Text variant="secondary" color={color} style={styles.label}>
+      <View style={[styles.chip, lit && styles[lit], !icon && !removable && styles.roomForIcon]}>
+        {icon && <Icon name={icon} size={ICON} color={lit ?? 'outline'} />}
+        <Text variant="secondary" color={lit ?? 'ink'} style={styles.label}>
           {label}
         </Text>
-        {removable && <Icon name="close" size={TICK} color={color} />}
+        {count !== undefined && (
+          <Text variant="meta" color={lit ?? 'muted'} style={styles.count}>
+            {count}
+          </Text>
+        )}
+        {removable && <Icon name="close" size={ICON} color={lit ?? 'ink'} />}
       </View>
     </Touchable>
   );
 }
 
-const [TICK, GAP, PADDING] = [16, 4, 8];
+const [ICON, GAP, PADDING] = [16, 4, 8];
 
 const useStyles = makeStyles((colors) => ({
-  target: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center', paddingVertical: 4 },
+  target: { minHeight: TARGET, maxWidth: '100%', paddingVertical: 4 },
+  stretched: { flexGrow: 1 },
   chip: {
-    minHeight: 36,
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP,
@@ -57,7 +71,9 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS,
     borderColor: colors.outline,
   },
-  on: { backgroundColor: colors.tint, borderColor: colors.accent },
-  roomForTick: { paddingHorizontal: PADDING + (TICK + GAP) / 2 },
-  label: { flexShrink: 1 },
+  accent: { borderColor: colors.accent, backgroundColor: colors.tint },
+  notice: { borderColor: colors.notice, backgroundColor: colors.noticeGround },
+  roomForIcon: { paddingHorizontal: PADDING + (ICON + GAP) / 2 },
+  label: { flexGrow: 1, flexShrink: 1 },
+  count: { flexShrink: 0, paddingRight: 2, fontVariant: ['tabular-nums'] },
 }));

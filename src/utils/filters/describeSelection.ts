@@ -1,6 +1,12 @@
 import type { Catalog } from '../../types/api/catalog';
 import type { Language } from '../../types/api/common';
-import { GROUP_KINDS, type GroupKind, type Selection } from '../../types/api/selection';
+import {
+  GROUP_KINDS,
+  type FeedFilter,
+  type GroupKind,
+  type Interest,
+  type Selection,
+} from '../../types/api/selection';
 import { translator } from '../i18n/translator';
 import { optionTree } from '../matching/optionTree';
 import { hasChanged, listChosen, listLeftOut, type Chosen } from './listChosen';
@@ -63,4 +69,28 @@ export function describeSelection(
       describeGroup(selection, catalog, kind, language) ??
       (kind === 'topic' || kind === 'journal' ? t(`allOf.${kind}`) : []),
   ).join(' · ');
+}
+
+export function interestName(interest: Interest, catalog: Catalog, language: Language): string {
+  const parts = GROUP_KINDS.flatMap(
+    (kind) => describeGroup(interest, catalog, kind, language) ?? [],
+  );
+  return (
+    interest.name ??
+    ([...interest.terms, ...parts].join(' · ') || describeSelection(interest, catalog, language))
+  );
+}
+
+export function describeFilter(filter: FeedFilter, catalog: Catalog, language: Language): string {
+  const [first, second] = filter.interests;
+  if (first && !second) return describeSelection(first, catalog, language);
+  return filter.interests.map((interest) => interestName(interest, catalog, language)).join(' + ');
+}
+
+export function subjectName(
+  { group, id }: { group: string; id: string },
+  catalog: Catalog,
+  language: Language,
+): string {
+  return group === 'term' ? id : standaloneName(catalog, group as GroupKind, id, language);
 }

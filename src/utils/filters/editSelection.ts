@@ -1,7 +1,20 @@
 import type { Catalog } from '../../types/api/catalog';
 import { GROUP_KINDS, type GroupKind, type Selection } from '../../types/api/selection';
-import { SELECTION_FIELDS, selectionKey, toSelection } from '../matching/selection';
-import { ancestorsOf, withDescendants, type Choice, type Offer } from './offerChoices';
+import { optionTree, type OptionNode } from '../matching/optionTree';
+import {
+  idsIn,
+  SELECTION_FIELDS,
+  selectionKey,
+  toSelection,
+  type Lists,
+} from '../matching/selection';
+import {
+  ancestorsOf,
+  offerChoices,
+  withDescendants,
+  type Choice,
+  type Offer,
+} from './offerChoices';
 import { standingId } from './optionLabels';
 import { tickState, type Ticks } from './ticks';
 
@@ -62,4 +75,18 @@ export function changedGroups(before: Selection, after: Selection): Partial<Sele
       .filter((field) => key(before[field]) !== key(after[field]))
       .map((field) => [field, after[field]]),
   );
+}
+
+/** Whether these ids hold an option, or something above it. */
+export function covers(ids: string[], group: string, id: string, catalog: Catalog): boolean {
+  const ticked = ids.map((each) => standingId(catalog, group as GroupKind, each));
+  const isCovered = (node?: OptionNode | null): boolean =>
+    !!node && (ticked.includes(node.id) || isCovered(node.parent));
+  return ids.includes(id) || isCovered(optionTree(catalog, group).byId.get(id));
+}
+
+export function withoutOption(lists: Lists, group: string, id: string, catalog: Catalog): string[] {
+  const ids = idsIn(lists, group);
+  if (!covers(ids, group, id, catalog)) return ids;
+  return without(new Set(ids), group as GroupKind, id, offerChoices(catalog, toSelection(lists)));
 }

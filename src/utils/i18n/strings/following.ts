@@ -4,9 +4,7 @@ export const followingStrings = defineStrings({
   en: {
     title: 'Follow or mute',
     follow: 'Follow',
-    following: 'Following',
     mute: 'Mute',
-    muted: 'Muted',
     followName: 'Follow {{name}}',
     muteName: 'Mute {{name}}',
     quoted: '“{{text}}”',
@@ -50,9 +48,7 @@ export const followingStrings = defineStrings({
   nl: {
     title: 'Volgen of dempen',
     follow: 'Volgen',
-    following: 'Gevolgd',
     mute: 'Dempen',
-    muted: 'Gedempt',
     followName: '{{name}} volgen',
     muteName: '{{name}} dempen',
     quoted: '‘{{text}}’',
@@ -96,9 +92,7 @@ export const followingStrings = defineStrings({
   es: {
     title: 'Seguir o silenciar',
     follow: 'Seguir',
-    following: 'Siguiendo',
     mute: 'Silenciar',
-    muted: 'Silenciado',
     followName: 'Seguir {{name}}',
     muteName: 'Silenciar {{name}}',
     quoted: '«{{text}}»',

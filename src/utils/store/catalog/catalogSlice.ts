@@ -1,12 +1,14 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Filters } from '../../../types/api/catalog';
+import { createSlice, original } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { getFilters, type Filters } from '../../../types/api/catalog';
 import type { FailureKind } from '../../../types/client';
-import type { RootState } from '../rootState';
+import { api, failureOf, request } from '../api';
+import type { Feature } from '../feature';
+import type { AppThunk, RootState } from '../rootState';
 
-export interface CatalogState {
+/** The last catalog that the server gave, kept for starting offline. */
+interface CatalogState {
   filters: Filters | null;
-  /** Why the last attempt to load it failed. */
-  failure: FailureKind | null;
 }
 
 declare module '../rootState' {
@@ -15,22 +17,41 @@ declare module '../rootState' {
   }
 }
 
-const initialState: CatalogState = { filters: null, failure: null };
-
-export const catalogSlice = createSlice({
-  name: 'catalog',
-  initialState,
-  reducers: {
-    catalogReceived: (_, { payload }: PayloadAction<Filters>) => ({
-      filters: payload,
-      failure: null,
+const { catalog: endpoint } = api.injectEndpoints({
+  endpoints: (build) => ({
+    catalog: build.query<Filters, void>({
+      query: () => request(getFilters, {}),
+      keepUnusedDataFor: Infinity,
     }),
-    catalogFailureSet(state, { payload }: PayloadAction<FailureKind | null>) {
-      state.failure = payload;
-    },
-  },
+  }),
+}).endpoints;
+
+const catalogSlice = createSlice({
+  name: 'catalog',
+  initialState: { filters: null } as CatalogState,
+  reducers: {},
+  // An unchanged catalog keeps its identity, on which every index and row built from it rests.
+  extraReducers: (builder) =>
+    builder.addMatcher(endpoint.matchFulfilled, (state, { payload }) =>
+      copyWithStructuralSharing(original(state), { ...state, filters: payload }),
+    ),
 });
 
-export const { catalogReceived, catalogFailureSet } = catalogSlice.actions;
+export const loadCatalog = (): AppThunk<Promise<unknown>> => (dispatch) =>
+  dispatch(endpoint.initiate(undefined, { forceRefetch: true, subscribe: false }));
+
+export const catalogFeature: Feature<CatalogState> = {
+  reducer: catalogSlice.reducer,
+  persist: { version: 1, fields: ['filters'] },
+  sync: loadCatalog,
+};
 
 export const selectCatalog = (state: RootState): Filters | null => state.catalog.filters;
+
+const selectRequest = endpoint.select();
+
+/** Why the last attempt to load it failed. */
+export function selectCatalogFailure(state: RootState): FailureKind | null {
+  const { isError, error } = selectRequest(state);
+  return (isError && failureOf(error)?.kind) || null;
+}

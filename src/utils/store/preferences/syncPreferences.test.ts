@@ -1,15 +1,24 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import released from '../../../../test/fixtures/device-1.0.json';
 import { preferenceServer } from '../../../../test/preferenceServer';
+import { testCatalog } from '../../../../test/testCatalog';
 import { failure, settle, signedInStore } from '../../../../test/testStore';
-import { putPreferences } from '../../../types/api/preferences';
+import { getFilters } from '../../../types/api/catalog';
+import { FIRST_INTEREST_ID, postEdits } from '../../../types/api/preferences';
+import { agreesWith, editKey, toChoices } from '../../matching/choices';
+import { toInterest } from '../../matching/selection';
 import { selectCatalog } from '../catalog/catalogSlice';
 import { selectLanguage } from '../session/selectLanguage';
-import { selectPreferenceValues, selectSelection } from './preferencesSlice';
-import { savePreferences } from './syncPreferences';
+import { selectChoices, selectPreferenceValues } from './preferencesSlice';
+import { refreshChoices, saveEdits } from './syncPreferences';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
+
+const minute = (n) => new Date(Date.UTC(2026, 2, 10, 10, n));
+const interest = (lists) => ({ kind: 'interest', interest: toInterest(lists) });
+const locale = (language) => ({ kind: 'locale', locale: language });
 
 async function phone(account, options = {}) {
   const app = await signedInStore({ replies: account.replies, ...options });
@@ -20,165 +29,237 @@ async function phone(account, options = {}) {
   return {
     ...app,
     state: () => app.store.getState().preferences,
-    selection: () => selectSelection(app.store.getState()),
-    at: (minute) => (app.clock.time = new Date(Date.UTC(2026, 2, 10, 10, minute))),
-    save: (changes) => settled(() => app.store.dispatch(savePreferences(changes))),
+    filter: () => selectChoices(app.store.getState()),
+    first: () => selectChoices(app.store.getState()).interests[0],
+    at: (n) => (app.clock.time = minute(n)),
+    save: (...edits) => settled(() => app.store.dispatch(saveEdits(edits))),
     connect: (connected) => settled(() => app.device.setConnected(connected)),
     resume: () => settled(app.device.foreground),
   };
 }
 
-async function twoPhones() {
-  const account = preferenceServer();
+async function twoPhones(saved = {}) {
+  const account = preferenceServer(saved);
   const [stale, other] = [await phone(account), await phone(account)];
   await stale.connect(false);
   return { account, stale, other };
 }
 
 describe('preferences', () => {
-  it('sends only the edited fields, with the times of the edit and of sending', async () => {
-    const { stale } = await twoPhones();
-    stale.at(1);
-    await stale.save({ locale: 'nl' });
-    expect(selectLanguage(stale.store.getState())).toBe('nl');
-    stale.at(5);
-    await stale.connect(true);
-    expect(stale.server.calls(putPreferences).map(({ body }) => body)).toEqual([
-      { locale: 'nl', updatedAt: '2026-03-10T10:01:00.000Z', sentAt: '2026-03-10T10:05:00.000Z' },
-    ]);
-  });
-
-  it('keeps an offline edit and the catalog through a restart, and then syncs', async () => {
+  it('keeps an offline edit and the catalog through a restart, and sends it under its own time', async () => {
     const { account, stale } = await twoPhones();
-    await stale.save({ topicIds: ['stroke'] });
+    stale.at(1);
+    await stale.save(locale('nl'));
     await Promise.all([stale.persistor.flush(), vi.advanceTimersByTimeAsync(10)]);
     const replies = (server) => (account.replies(server), server.setReachable(false));
     const again = await phone(account, { storage: stale.device.storage, replies });
-    expect(again.selection().topicIds).toEqual(['stroke']);
+    expect(selectLanguage(again.store.getState())).toBe('nl');
     expect(selectCatalog(again.store.getState()).journals).toHaveLength(5);
+    again.at(5);
     await again.connect(true);
-    expect(account.standing).toMatchObject({ topicIds: ['stroke'], version: 2 });
+    expect(again.server.calls(postEdits).map(({ body }) => body)).toEqual([
+      { edits: [{ edit: locale('nl'), at: minute(1).toJSON() }], sentAt: minute(5).toJSON() },
+    ]);
     expect(again.state().pending).toEqual([]);
   });
 
-  it('picks up another device on foreground, and otherwise keeps the same objects', async () => {
+  it('fetches the journals and preferences on a refresh, and keeps what did not change', async () => {
     const account = preferenceServer();
     const [first, second] = [await phone(account), await phone(account)];
-    const [selection, catalog] = [second.selection(), selectCatalog(second.store.getState())];
-    await second.resume();
-    expect(second.selection()).toBe(selection);
-    expect(selectCatalog(second.store.getState())).toBe(catalog);
-    await first.save({ designIds: ['rct'] });
-    await second.resume();
-    expect(second.selection().designIds).toEqual(['rct']);
+    const catalog = () => selectCatalog(second.store.getState());
+    const before = [second.filter(), catalog()];
+    await second.store.dispatch(refreshChoices());
+    expect(second.filter()).toBe(before[0]);
+    expect(catalog()).toBe(before[1]);
+    await first.save(interest({ designIds: ['rct'] }));
+    second.server.on(getFilters, () => testCatalog({ bmj: { title: 'The BMJ' } }));
+    await second.store.dispatch(refreshChoices());
+    expect(second.first().designIds).toEqual(['rct']);
+    expect(catalog().journals.at(-1).title).toBe('The BMJ');
   });
 
-  it('lets no fresh change of language carry old topics over later ones, and says so', async () => {
-    const { account, stale, other } = await twoPhones();
+  it('lets an older offline edit of an interest lose whole, and says so', async () => {
+    const { account, stale, other } = await twoPhones({ topicIds: ['stroke'] });
+    const older = interest({ topicIds: ['stroke'], journalIds: ['seizure'] });
     stale.at(1);
-    await stale.save({ topicIds: ['stroke'] });
+    await stale.save(older);
     other.at(2);
-    await other.save({ topicIds: ['epilepsy'] });
+    await other.save(interest({ topicIds: ['headache'] }));
     stale.at(3);
-    await stale.save({ locale: 'es' });
+    await stale.save(locale('es'));
     await stale.connect(true);
-    expect(account.standing).toMatchObject({ topicIds: ['epilepsy'], locale: 'es' });
-    expect(stale.selection().topicIds).toEqual(['epilepsy']);
-    expect(stale.state().notice).toEqual({ kind: 'overruled' });
+    expect(account.standing).toMatchObject({
+      topicIds: ['headache'],
+      journalIds: [],
+      locale: 'es',
+    });
+    expect(stale.first()).toMatchObject({ topicIds: ['headache'], journalIds: [] });
+    expect(stale.state().notice).toEqual({ kind: 'overruled', edit: older });
   });
 
-  it('keeps an earlier edit when the later write changed something else', async () => {
-    const { account, stale, other } = await twoPhones();
-    stale.at(1);
-    await stale.save({ topicIds: ['stroke'] });
-    other.at(2);
-    await other.save({ notifyEnabled: true });
-    stale.at(3);
+  it('raises no alarm when a reply was lost and two edits of one thing go again', async () => {
+    const { account, stale } = await twoPhones();
+    for (const [n, topic] of ['stroke', 'epilepsy'].entries()) {
+      stale.at(n);
+      await stale.save(interest({ topicIds: [topic] }));
+    }
+    stale.server.on(postEdits, (request) => (account.post(request), failure('server')));
     await stale.connect(true);
-    expect(account.standing).toMatchObject({ topicIds: ['stroke'], notifyEnabled: true });
-    expect(stale.state().notice).toBeNull();
+    stale.server.on(postEdits, account.post);
+    await vi.advanceTimersByTimeAsync(20_000);
+    expect(stale.state()).toMatchObject({ pending: [], notice: null });
+    expect(stale.first().topicIds).toEqual(['epilepsy']);
   });
 
   it('loses no edit made while a request is in flight', async () => {
     const account = preferenceServer();
     const app = await phone(account);
     const waiting = [];
-    app.server.on(putPreferences, async (request) => {
+    app.server.on(postEdits, async (request) => {
       await new Promise((resolve) => waiting.push(resolve));
-      return account.put(request);
+      return account.post(request);
     });
-    await app.save({ topicIds: ['stroke'], designIds: ['rct'] });
-    await app.save({ topicIds: ['epilepsy'] });
+    await app.save(interest({ topicIds: ['stroke'] }));
+    await app.save(interest({ topicIds: ['epilepsy'] }));
     expect(waiting).toHaveLength(1);
     while (waiting.length > 0) {
       waiting.shift()();
       await settle();
-      expect(app.selection()).toMatchObject({ topicIds: ['epilepsy'], designIds: ['rct'] });
+      expect(app.first().topicIds).toEqual(['epilepsy']);
     }
-    expect(account.standing).toMatchObject({ topicIds: ['epilepsy'], designIds: ['rct'] });
+    expect(account.standing.topicIds).toEqual(['epilepsy']);
   });
 
-  it('names refused ids and saves the rest, without widening a list to all', async () => {
-    const account = preferenceServer({ journalIds: ['bmj'] });
-    const app = await phone(account);
-    const refusal = failure('rejected', { code: 'unknownIds', ids: ['gone', 'lost'] });
-    app.server.on(putPreferences, (request) =>
-      request.body.topicIds.includes('gone') ? refusal : account.put(request),
-    );
-    await app.save({ topicIds: ['gone', 'stroke'], journalIds: ['lost'] });
-    expect(app.selection()).toMatchObject({ topicIds: ['stroke'], journalIds: ['bmj'] });
-    expect(app.state()).toMatchObject({ pending: [], notice: { ids: ['gone', 'lost'] } });
+  it('names the cause of a refusal, and saves the other edits', async () => {
+    const app = await phone(preferenceServer({ journalIds: ['bmj'] }));
+    await app.save(interest({ journalIds: ['lost'] }), locale('nl'));
+    expect(app.state()).toMatchObject({
+      ...{ pending: [], saved: { journalIds: ['bmj'], locale: 'nl' } },
+      notice: { kind: 'refused', problem: { code: 'unknownIds', values: ['lost'] } },
+    });
   });
 
-  it('tries again after a server error', async () => {
+  it('drops only the edit that makes the server refuse a whole call', async () => {
     const account = preferenceServer();
     const app = await phone(account);
-    app.server.on(putPreferences, () => failure('server'));
-    await app.save({ phaseIds: ['phase-3'] });
-    app.server.on(putPreferences, account.put);
-    await vi.advanceTimersByTimeAsync(6_000);
-    expect(account.standing.phaseIds).toEqual(['phase-3']);
+    app.server.on(postEdits, (request) =>
+      JSON.stringify(request).includes('"es"') ? failure('rejected') : account.post(request),
+    );
+    const notify = { kind: 'notify', notifyEnabled: true };
+    await app.save(interest({ topicIds: ['tia'] }), locale('es'), notify);
+    expect(account.standing).toMatchObject({
+      topicIds: ['tia'],
+      locale: 'en',
+      notifyEnabled: true,
+    });
+    expect(app.state()).toMatchObject({ pending: [], notice: { kind: 'refused' } });
   });
 
   it('ends onboarding here once it was finished on another device', async () => {
     const account = preferenceServer({ version: 0 });
     const app = await phone(account, { onboarded: false });
     expect(app.store.getState().session.onboarded).toBe(false);
-    await (await phone(account)).save({ topicIds: ['stroke'] });
+    await (await phone(account)).save(locale('en'));
     await app.resume();
     expect(app.store.getState().session.onboarded).toBe(true);
   });
 
-  it('brings two devices to the same values, and never drops the last edit of a field silently', async () => {
-    const step = fc.record({
-      device: fc.constantFrom(0, 1),
-      action: fc.constantFrom('topicIds', 'designIds', 'connect', 'disconnect'),
-    });
+  it('gives every device the last edit of each thing, whatever their clocks and connections', async () => {
+    const ids = fc.constantFrom('a', 'b', 'c');
+    const topicIds = fc.subarray(['stroke', 'epilepsy', 'headache'], { minLength: 1 });
+    const edits = fc.oneof(
+      fc.record({ id: ids, topicIds, terms: fc.subarray(['tau', 'Golla']) }).map(interest),
+      ids.map((id) => ({ kind: 'removeInterest', id })),
+      fc
+        .tuple(fc.constantFrom(['design', 'cohort'], ['term', 'mouse']), fc.boolean())
+        .map(([[group, value], muted]) => ({ kind: 'mute', group, value, muted })),
+      fc.constantFrom('nl', 'es').map(locale),
+      fc.boolean().map((notifyEnabled) => ({ kind: 'notify', notifyEnabled })),
+    );
+    const link = fc.constantFrom('up', 'down', 'losesReplies');
+    const step = fc.record({ device: fc.nat(2), action: fc.oneof(edits, edits, link) });
+    const CLOCK_ERRORS = [0, 500, -100_000];
+
     await fc.assert(
-      fc.asyncProperty(fc.array(step, { maxLength: 14 }), async (steps) => {
+      fc.asyncProperty(fc.array(step, { maxLength: 24, size: 'max' }), async (steps) => {
         const account = preferenceServer();
-        const phones = [await phone(account), await phone(account)];
-        const last = {};
-        for (const [minute, { device, action }] of steps.entries()) {
-          phones.forEach((each) => each.at(minute));
-          if (action.endsWith('connect')) await phones[device].connect(action === 'connect');
+        const phones = [await phone(account), await phone(account), await phone(account)];
+        const setTime = (n) => {
+          account.now = minute(n).getTime();
+          phones.forEach((each, device) => each.at(n + CLOCK_ERRORS[device]));
+        };
+        const setLink = async (each, state) => {
+          const lose = (request) => (account.post(request), failure('server'));
+          each.server.on(postEdits, state === 'losesReplies' ? lose : account.post);
+          await each.connect(state !== 'down');
+        };
+        const [last, made] = [new Map(), phones.map(() => new Set())];
+        for (const [n, { device, action }] of steps.entries()) {
+          setTime(n);
+          if (typeof action === 'string') await setLink(phones[device], action);
           else {
-            last[action] = { device, value: [`id-${minute}`] };
-            await phones[device].save({ [action]: last[action].value });
+            last.set(editKey(action), action);
+            made[device].add(JSON.stringify([action, phones[device].clock.time]));
+            await phones[device].save(action);
           }
         }
-        phones.forEach((each) => each.at(59));
-        for (const each of phones) await each.connect(true);
+        setTime(59);
+        for (const each of phones) await setLink(each, 'up').then(each.resume);
         for (const each of phones) await each.resume();
-        for (const each of phones) {
-          expect(selectPreferenceValues(each.store.getState())).toEqual(account.standing);
-        }
-        for (const [field, { device, value }] of Object.entries(last)) {
-          if (phones[device].state().notice) continue;
-          expect(account.standing[field]).toEqual(value);
-        }
+
+        const standing = toChoices(account.standing);
+        for (const edit of last.values()) expect(agreesWith(standing, edit)).toBe(true);
+        expect(standing.interests[0].id).toBe(FIRST_INTEREST_ID);
+        phones.forEach((each, device) => {
+          expect(selectPreferenceValues(each.store.getState())).toEqual(standing);
+          const sent = each.server.calls(postEdits).flatMap(({ body }) => body.edits);
+          expect(new Set(sent.map(({ edit, at }) => JSON.stringify([edit, at])))).toEqual(
+            made[device],
+          );
+          each.stop();
+        });
       }),
       { numRuns: 60 },
     );
+  });
+});
+
+describe('a device left by release 1.0', () => {
+  function storageWith(pending) {
+    const row = JSON.parse(released.reading['persist:preferences']);
+    row.pending = JSON.stringify([...JSON.parse(row.pending), ...pending]);
+    return new Map([['persist:preferences', JSON.stringify(row)]]);
+  }
+  const old = (n, changes) => ({ id: `e${n}`, changes, editedAt: minute(n), contested: [] });
+
+  async function open(account, pending) {
+    const replies = (server) => (account.replies(server), server.setReachable(false));
+    return phone(account, { storage: storageWith(pending), replies });
+  }
+
+  it('has its selection as the first interest, and sends its pending edits under their times', async () => {
+    const account = preferenceServer({ topicIds: ['stroke'] });
+    const pending = [old(1, { designIds: ['rct'], locale: 'nl' }), old(2, { journalIds: ['bmj'] })];
+    const app = await open(account, pending);
+    const wanted = { topicIds: ['stroke'], designIds: ['rct'], journalIds: ['bmj'] };
+    expect(app.filter().interests).toEqual([toInterest(wanted)]);
+    app.at(30);
+    await app.connect(true);
+    expect(account.standing).toMatchObject({ ...wanted, locale: 'nl', notifyEnabled: true });
+    expect(app.server.calls(postEdits)[0].body.edits.map(({ at }) => at.slice(11, 16))).toEqual([
+      ...['08:30', '10:01', '10:01', '10:02'],
+    ]);
+  });
+
+  it('loses its pending edit to a later one, and none of the interests added since', async () => {
+    const account = preferenceServer({ topicIds: ['stroke'] });
+    const app = await open(account, [old(1, { journalIds: ['seizure'] })]);
+    const other = await phone(account);
+    other.at(2);
+    await other.save(interest({ topicIds: ['headache'] }), interest({ id: 'b', terms: ['tau'] }));
+    app.at(3);
+    await app.connect(true);
+    expect(app.filter()).toEqual(other.filter());
+    expect(app.state().notice.kind).toBe('overruled');
   });
 });

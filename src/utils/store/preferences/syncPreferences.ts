@@ -1,46 +1,57 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { getPreferences, putPreferences } from '../../../types/api/preferences';
+import {
+  getPreferences,
+  MOST_EDITS_PER_CALL,
+  postEdits,
+  type Choices,
+  type Edit,
+} from '../../../types/api/preferences';
+import type { Selection } from '../../../types/api/selection';
 import type { Failure } from '../../../types/client';
-import type { PendingEdit, PreferenceChanges } from './preferenceQueue';
-import { loadCatalog } from '../catalog/loadCatalog';
+import { editKey, editsBetween } from '../../matching/choices';
+import { loadCatalog } from '../catalog/catalogSlice';
+import type { Feature } from '../feature';
 import { inTurns } from '../inTurns';
 import type { AppThunk } from '../rootState';
 import { onboardingFinished } from '../session/sessionSlice';
 import {
-  editAccepted,
-  editMade,
-  editOverruled,
-  editRefused,
+  editsJudged,
+  editsMade,
+  fromOneSelection,
   preferencesReceived,
+  preferencesSlice,
+  selectPreferenceValues,
   syncFailureSet,
+  type PendingEdit,
+  type PreferencesState,
 } from './preferencesSlice';
 
-// An edit that keeps being overruled waits for the next retry rather than hammering the server.
-const MOST_SENDS_PER_SYNC = 12;
+type Exchange = AppThunk<Promise<Failure | null>>;
 
 const send =
-  (sent: PendingEdit): AppThunk<Promise<Failure | null>> =>
+  (sent: PendingEdit[]): Exchange =>
   async (dispatch, _getState, { call, now }) => {
-    const body = { ...sent.changes, updatedAt: sent.editedAt, sentAt: now().toISOString() };
-    const result = await call(putPreferences, { body });
+    const edits = sent.map(({ edit, at }) => ({ edit, at }));
+    const result = await call(postEdits, { body: { edits, sentAt: now().toISOString() } });
     if (result.ok) {
-      const { accepted, ...standing } = result.data;
-      const answer = { sent, standing, now: now().toISOString() };
-      dispatch(accepted ? editAccepted(answer) : editOverruled(answer));
-    } else if (result.kind === 'rejected' && result.code !== 'tooManyAttempts') {
-      dispatch(editRefused({ sent, ids: result.ids ?? [] }));
-      void dispatch(loadCatalog());
-    } else return result;
-    return null;
+      dispatch(editsJudged({ sent, ...result.data }));
+      const unknown = result.data.outcomes.some(({ problem }) => problem?.code === 'unknownIds');
+      if (unknown) void dispatch(loadCatalog());
+      return null;
+    }
+    if (result.kind !== 'rejected' || result.code === 'tooManyAttempts') return result;
+    // The whole call was refused, and one edit that cannot be read must not sink the others.
+    if (sent.length === 1) dispatch(editsJudged({ sent, outcomes: [] }));
+    return sent.length === 1 ? null : dispatch(send(sent.slice(0, Math.ceil(sent.length / 2))));
   };
 
 const exchange =
-  (): AppThunk<Promise<Failure | null>> =>
+  (): Exchange =>
   async (dispatch, getState, { call }) => {
     const known = getState().preferences.saved;
-    for (let sends = 0; sends < MOST_SENDS_PER_SYNC; sends += 1) {
-      const [next] = getState().preferences.pending;
-      const failure = next && (await dispatch(send(next)));
+    while (getState().preferences.pending.length > 0) {
+      const next = getState().preferences.pending.slice(0, MOST_EDITS_PER_CALL);
+      const failure = await dispatch(send(next));
       if (failure) return failure;
     }
     if (getState().preferences.saved !== known) return null;
@@ -52,16 +63,45 @@ const exchange =
   };
 
 /** Sends the pending edits, or else reads. One request at a time, so no reply overtakes another. */
-export const syncPreferences = inTurns(async (dispatch) => {
+const syncPreferences = inTurns(async (dispatch) => {
   dispatch(syncFailureSet(null));
   const failure = await dispatch(exchange());
   if (failure && failure.kind !== 'cancelled') dispatch(syncFailureSet(failure.kind));
 });
 
-/** Takes effect at once, and reaches the server when it can. */
-export const savePreferences =
-  (changes: PreferenceChanges): AppThunk =>
+/** Fetches the journal list, the vocabularies and the preferences anew. */
+export const refreshChoices = (): AppThunk<Promise<unknown>> => (dispatch) =>
+  Promise.all([dispatch(loadCatalog()), dispatch(syncPreferences())]);
+
+/** They take effect at once, and reach the server when they can, under the time of this moment. */
+export const saveEdits =
+  (edits: Edit[]): AppThunk =>
   (dispatch, _getState, { now }) => {
-    dispatch(editMade({ id: nanoid(), changes, editedAt: now().toISOString() }));
+    if (edits.length === 0) return;
+    const at = now().toISOString();
+    dispatch(editsMade(edits.map((edit) => ({ id: nanoid(), edit, at }))));
     void dispatch(syncPreferences());
   };
+
+/** Of interests and mutes only the differences are edits. The other two are edited by being named. */
+export const savePreferences =
+  ({ locale, notifyEnabled, ...filter }: Partial<Choices & Selection>): AppThunk =>
+  (dispatch, getState) => {
+    const before = selectPreferenceValues(getState());
+    if (filter.topicIds) filter = { interests: [{ ...before.interests[0]!, ...filter }] };
+    const edits = editsBetween(before, { ...before, ...filter });
+    if (locale) edits.push({ kind: 'locale', locale });
+    if (notifyEnabled !== undefined) edits.push({ kind: 'notify', notifyEnabled });
+    dispatch(saveEdits(edits));
+  };
+
+export const preferencesFeature: Feature<PreferencesState> = {
+  reducer: preferencesSlice.reducer,
+  persist: {
+    version: 2,
+    fields: ['saved', 'pending', 'notice'],
+    migrations: { 2: fromOneSelection },
+  },
+  sync: syncPreferences,
+  unsynced: (state) => new Set(state.preferences.pending.map(({ edit }) => editKey(edit))).size,
+};
