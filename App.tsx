@@ -5,16 +5,12 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AppNavigation } from './src/components/navigation/AppNavigation';
 import { AppProviders } from './src/components/navigation/AppProviders';
-import { createSend } from './src/utils/api/send';
-import { createPlatform } from './src/utils/platform/createPlatform';
-import { whenShown } from './src/utils/platform/whenShown';
+import { realSurroundings, whenShown } from './src/utils/platform/device';
 import { createAppStore } from './src/utils/store/createAppStore';
 import { FONTS } from './src/utils/theme/typography';
 
 export function App(): ReactElement | null {
-  const [app] = useState(() =>
-    createAppStore({ send: createSend(), platform: createPlatform(), now: () => new Date() }),
-  );
+  const [app] = useState(() => createAppStore(realSurroundings()));
   useEffect(() => {
     void whenShown().then(app.start);
     return app.stop;

@@ -1,7 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
-import { createSend } from './src/utils/api/send';
-import { defineBackgroundTask } from './src/utils/platform/defineBackgroundTask';
+import { deliverMessage } from './src/utils/notifications/deliverMessage';
+import { realSurroundings } from './src/utils/platform/device';
+import { defineBackgroundTask } from './src/utils/platform/pushChannel';
 
-defineBackgroundTask(createSend());
+defineBackgroundTask(() => deliverMessage(realSurroundings()));
 registerRootComponent(App);

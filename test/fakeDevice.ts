@@ -75,7 +75,7 @@ export function fakeDevice(storage = new Map<string, string>()) {
     },
     push: push.channel,
     deviceLanguage: 'en',
-    server: { address: SERVER, fixed: false },
+    server: { address: SERVER, fixed: false, allowHttp: false },
     onConnectionChange: connection.on,
     onStorageChange: () => () => undefined,
     onForeground: foreground.on,
@@ -83,6 +83,7 @@ export function fakeDevice(storage = new Map<string, string>()) {
     openInBrowser: async (url) => void opened.push(url),
     shareLink: async (link) => (shared.push(link), 'shared'),
     shareFile: async (file) => (files.push(file), 'offered'),
+    removeSharedFiles: async () => void (files.length = 0),
     copyText: async (text) => (copied.push(text), true),
   };
   return {

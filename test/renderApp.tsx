@@ -30,9 +30,11 @@ export async function renderScreen(
           <Stack.Screen name="Tested" initialParams={options.params}>
             {() => element}
           </Stack.Screen>
-          {['Tabs', 'Article', 'Picks', 'Preferences', 'Journals', 'About'].map((name) => (
-            <Stack.Screen key={name} name={name} component={Elsewhere} />
-          ))}
+          {['Tabs', 'Article', 'Picks', 'Preferences', 'Journals', 'Password', 'About'].map(
+            (name) => (
+              <Stack.Screen key={name} name={name} component={Elsewhere} />
+            ),
+          )}
         </Stack.Navigator>
       </ToastProvider>
     </NavigationContainer>,

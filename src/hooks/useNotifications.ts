@@ -1,6 +1,6 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import type { NotificationPermission } from '../types/platform';
-import { askPermission } from '../utils/store/notifications/notificationThunks';
+import { askPermission } from '../utils/store/notifications/notificationsSlice';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 import { useServices } from './useServices';
 
@@ -19,4 +19,16 @@ export function useNotifications(): Notifications {
     requestPermission: useCallback(() => dispatch(askPermission()), [dispatch]),
     openSystemSettings: useCallback(() => void push.openSettings(), [push]),
   };
+}
+
+/** Refreshes and calls `onTap` for each tapped notification. While it is null, a tap waits. */
+export function useNotificationTap(onTap: (() => void) | null): void {
+  const { platform, sync } = useServices();
+  useEffect(() => {
+    if (!onTap) return;
+    return platform.push.onOpen(() => {
+      onTap();
+      void sync('foreground');
+    });
+  }, [onTap, platform, sync]);
 }

@@ -1,6 +1,9 @@
 import { useCallback } from 'react';
-import { finishOnboarding } from '../utils/store/onboarding/finishOnboarding';
-import { drafted, type OnboardingState } from '../utils/store/onboarding/onboardingSlice';
+import {
+  drafted,
+  finishOnboarding,
+  type OnboardingState,
+} from '../utils/store/onboarding/onboardingSlice';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 
 interface Onboarding extends OnboardingState {

@@ -16,6 +16,7 @@ export type StackParams = {
   Picks: undefined;
   Preferences: undefined;
   Journals: undefined;
+  Password: undefined;
   About: undefined;
 };
 

@@ -1,7 +1,7 @@
 import type { Language } from './api/common';
 import type { ArticleStorage } from './articleStorage';
 import type { Device } from './api/devices';
-import type { Credentials } from './client';
+import type { Credentials, Send } from './client';
 
 type Unsubscribe = () => void;
 
@@ -17,7 +17,12 @@ export interface CredentialStore {
   clear(): Promise<void>;
 }
 
-export type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
+/**
+ * None can arrive in a browser (`unsupported`), or where the system runs no background task, as in
+ * Expo Go and the iOS simulator (`noBackgroundTasks`).
+ */
+export type NotificationPermission =
+  'granted' | 'denied' | 'undetermined' | 'unsupported' | 'noBackgroundTasks';
 
 export interface PushChannel {
   getPermission(): Promise<NotificationPermission>;
@@ -53,8 +58,13 @@ export interface Platform {
   credentials: CredentialStore;
   push: PushChannel;
   deviceLanguage: Language;
-  /** The web app is `fixed` to the origin of its page; a phone's reader can name another. */
-  server: { address: string; fixed: boolean };
+  server: {
+    address: string;
+    /** The web app is fixed to the origin of its page; a phone's reader can name another. */
+    fixed: boolean;
+    /** Whether this build may use plain HTTP within a local network. */
+    allowHttp: boolean;
+  };
   onConnectionChange(listener: (connected: boolean) => void): Unsubscribe;
   /** Another copy of the app, in another browser tab, has written this row of `storage`. */
   onStorageChange(listener: (key: string) => void): Unsubscribe;
@@ -64,6 +74,15 @@ export interface Platform {
   shareLink(link: { title: string; url: string }): Promise<ShareOutcome>;
   /** A phone's share sheet, which never tells what was chosen, or a browser's download. */
   shareFile(file: TextFile): Promise<'offered' | 'downloaded' | 'failed'>;
+  /** Removes the copies that `shareFile` left on the device. */
+  removeSharedFiles(): Promise<void>;
   /** Tells whether the text is on the clipboard. */
   copyText(text: string): Promise<boolean>;
+}
+
+/** All that the store and the background task need from outside. */
+export interface Surroundings {
+  send: Send;
+  platform: Platform;
+  now: () => Date;
 }

@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
+import { KeyboardAvoidingView, StatusBar } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { makeStyles } from '../../hooks/makeStyles';
 import { useAppStatus } from '../../hooks/useAppStatus';
 import { useStrings } from '../../hooks/useStrings';
 import { useTheme } from '../../hooks/useTheme';
-import { GUTTER } from '../../utils/theme/metrics';
 import { Banner } from '../ui/Banner';
-import { Text } from '../ui/Text';
 
 /** Keeps every screen clear of the status bar and the keyboard, under the app-wide notices. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
@@ -18,13 +16,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <StatusBar barStyle={useTheme().dark ? 'light-content' : 'dark-content'} />
       <SafeAreaView role="main" edges={['top', 'left', 'right']} style={styles.page}>
-        {sample && (
-          <View style={styles.sample}>
-            <Text variant="meta" strong color="notice" maxFontSizeMultiplier={1.3}>
-              {t('sample')}
-            </Text>
-          </View>
-        )}
+        {sample && <Banner slim message={t('sample')} />}
         {storageFailed && <Banner tone="danger" message={t('storageFailed')} />}
         {children}
       </SafeAreaView>
@@ -34,10 +26,4 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
 
 const useStyles = makeStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  sample: {
-    alignItems: 'center',
-    paddingVertical: 4,
-    paddingHorizontal: GUTTER,
-    backgroundColor: colors.noticeGround,
-  },
 }));

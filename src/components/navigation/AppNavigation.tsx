@@ -6,14 +6,13 @@ import {
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useAppStatus } from '../../hooks/useAppStatus';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useNotificationTap } from '../../hooks/useNotificationTap';
+import { useNotificationTap } from '../../hooks/useNotifications';
 import { useStrings } from '../../hooks/useStrings';
 import { useTheme } from '../../hooks/useTheme';
 import type { StackParams } from '../../types/navigation';
 import { ToastProvider } from '../ui/ToastProvider';
 import { AppFrame } from './AppFrame';
-import { linking } from './linking';
-import { RootStack } from './RootStack';
+import { linking, RootStack } from './RootStack';
 
 export function AppNavigation(): ReactElement | null {
   const { stage } = useAppStatus();

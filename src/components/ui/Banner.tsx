@@ -17,22 +17,27 @@ interface Props {
   action?: Action | Action[];
   /** Rounded, for use inside a padded column; otherwise it runs from edge to edge. */
   inset?: boolean;
+  /** Small and centred, for a label that stays on every screen. */
+  slim?: boolean;
 }
 
-export function Banner({ message, tone = 'notice', icon, action, inset }: Props): ReactElement {
+export function Banner(props: Props): ReactElement {
+  const { message, tone = 'notice', icon, action, inset, slim } = props;
   const styles = useStyles();
   const color = COLORS[tone];
   useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View style={[styles.banner, styles[tone], inset && styles.inset]}>
-      <View style={styles.words}>
+      <View style={[styles.words, slim && styles.slimWords]}>
         {icon && <Icon name={icon} size={18} color={color} />}
         <Text
           role={tone === 'danger' ? 'alert' : 'status'}
           aria-live="polite"
-          variant="secondary"
+          variant={slim ? 'meta' : 'secondary'}
+          strong={slim}
           color={color}
-          style={styles.message}
+          maxFontSizeMultiplier={slim ? 1.3 : undefined}
+          style={[styles.message, slim && styles.centred]}
         >
           {message}
         </Text>
@@ -69,7 +74,9 @@ const useStyles = makeStyles((colors) => ({
     gap: 8,
     paddingVertical: 8,
   },
+  slimWords: { paddingVertical: 4 },
   message: { flex: 1 },
+  centred: { textAlign: 'center' },
   action: { minHeight: TARGET, minWidth: TARGET, maxWidth: '100%', justifyContent: 'center' },
   actionLabel: { paddingVertical: 8, textDecorationLine: 'underline' },
 }));

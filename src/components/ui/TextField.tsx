@@ -8,6 +8,15 @@ import { typography } from '../../utils/theme/typography';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
+/** For what must arrive exactly as typed. */
+export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
+/** For a field whose Enter key leads on to the next, with the keyboard staying open. */
+export const GOES_ON = {
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  blurOnSubmit: false,
+} as const;
+
 interface Props extends Omit<TextInputProps, 'style'> {
   label: string;
   /** Leaves the label to screen readers, as in a search box. */

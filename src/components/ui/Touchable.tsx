@@ -21,6 +21,13 @@ const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacit
 const DOUBLE_TAP = { distance: 32, ms: 350 };
 let lastTap: { x: number; y: number } | null = null;
 
+/** Makes a press at this place, in the next moment, a second tap. */
+export function countAsTap(x: number, y: number): void {
+  const tap = (lastTap = { x, y });
+  // Counted from the next frame, so that a slow render cannot use the time up.
+  requestAnimationFrame(() => setTimeout(() => lastTap === tap && (lastTap = null), DOUBLE_TAP.ms));
+}
+
 /**
  * Whether a press is the second half of a double tap. It goes by the place on the screen, not by
  * the control, because the first half may have put another row, step or screen under the finger.
@@ -30,9 +37,7 @@ function isSecondTap(event?: GestureResponderEvent): boolean {
   // A press by keyboard or screen reader has no place.
   if (!x || !y) return false;
   if (lastTap && Math.hypot(x - lastTap.x, y - lastTap.y) < DOUBLE_TAP.distance) return true;
-  const tap = (lastTap = { x, y });
-  // Counted from the next frame, so that a slow render cannot use the time up.
-  requestAnimationFrame(() => setTimeout(() => lastTap === tap && (lastTap = null), DOUBLE_TAP.ms));
+  countAsTap(x, y);
   return false;
 }
 

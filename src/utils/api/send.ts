@@ -56,3 +56,17 @@ export function createSend(timeout = 15_000): Send {
     return { ok: true, data: parsed.data as RouteResponse<typeof route> };
   };
 }
+
+/**
+ * For a build without plain HTTP. A session that an earlier build began over it ends as if the
+ * server had refused it, and its token never leaves the phone.
+ */
+export function httpsOnly(send: Send): Send {
+  return async (route, request, options) =>
+    options.server.startsWith('https://')
+      ? send(route, request, options)
+      : { ok: false, kind: 'unauthorized' };
+}
+
+/** Whether the server itself said no. After any other failure, it may have done what was asked. */
+export const isRefusal = (failure: Failure): boolean => failure.code !== undefined;

@@ -1,4 +1,6 @@
-type ParsedAddress = { origin: string } | { problem: 'invalid' | 'insecure' };
+import type { Platform } from '../../types/platform';
+
+export type ServerAddress = { origin: string } | { problem: 'invalid' | 'notLocal' | 'notHttps' };
 
 const PRIVATE_IPV4 = /^(127\.\d+|10\.\d+|192\.168|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+$/;
 
@@ -10,20 +12,24 @@ function isLocal({ hostname }: URL): boolean {
   );
 }
 
-/** The origin that a reader means. A password travels unencrypted only within a local network. */
-export function parseServerAddress(typed: string): ParsedAddress {
+/** The origin that a reader means. Plain HTTP needs a build that allows it, and a local network. */
+export function readServerAddress(
+  typed: string,
+  { fixed, allowHttp }: Platform['server'],
+): ServerAddress {
+  if (fixed) return { origin: typed };
   const text = typed.trim();
   const hasScheme = text.includes('://');
   let url: URL;
   try {
     url = new URL(hasScheme ? text : `https://${text}`);
-    if (!hasScheme && isLocal(url)) url = new URL(`http://${text}`);
+    if (!hasScheme && allowHttp && isLocal(url)) url = new URL(`http://${text}`);
   } catch {
     return { problem: 'invalid' };
   }
   // An e-mail address typed here would otherwise send the password to the reader's mail domain.
   if (!/^https?:$/.test(url.protocol) || text.includes('@')) return { problem: 'invalid' };
-  return url.protocol === 'http:' && !isLocal(url)
-    ? { problem: 'insecure' }
-    : { origin: url.origin };
+  if (url.protocol === 'https:') return { origin: url.origin };
+  if (!allowHttp) return { problem: 'notHttps' };
+  return isLocal(url) ? { origin: url.origin } : { problem: 'notLocal' };
 }

@@ -3,8 +3,7 @@ import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { fakeDevice, SERVER } from '../../../test/fakeDevice';
 import { failure, fakeServer } from '../../../test/fakeServer';
 import { collectMessage, unregisterDevice } from '../../types/api/devices';
-import { deliverMessage } from './deliverMessage';
-import { endOfQuietHours } from './quietHours';
+import { deliverMessage, endOfQuietHours } from './deliverMessage';
 
 const TEXT = '3 new articles match your filters';
 
@@ -17,7 +16,7 @@ async function phone(expiresAt = '2026-04-01T02:00:00Z') {
   Object.assign(push, { permission: 'granted', collecting: true });
   server.on(collectMessage, () => ({ message: { text: TEXT, count: 3, expiresAt } }));
   const wake = (at = '2026-03-10T12:00') =>
-    deliverMessage({ ...platform, send: server.send, now: () => new Date(at) });
+    deliverMessage({ platform, send: server.send, now: () => new Date(at) });
   return { server, platform, push, wake };
 }
 

@@ -1,19 +1,22 @@
 import { collectMessage, unregisterDevice } from '../../types/api/devices';
-import type { Send } from '../../types/client';
-import type { Platform } from '../../types/platform';
-import { endOfQuietHours } from './quietHours';
+import type { Surroundings } from '../../types/platform';
 
-interface Surroundings extends Pick<Platform, 'credentials' | 'push'> {
-  send: Send;
-  now: () => Date;
+const [QUIET_FROM, QUIET_UNTIL] = [22, 7];
+
+/** The end of the quiet hours that `now` falls in, by the device's clock; null during the day. */
+export function endOfQuietHours(now: Date): Date | null {
+  const hour = now.getHours();
+  if (hour >= QUIET_UNTIL && hour < QUIET_FROM) return null;
+  const day = now.getDate() + (hour >= QUIET_FROM ? 1 : 0);
+  return new Date(now.getFullYear(), now.getMonth(), day, QUIET_UNTIL);
 }
 
 /**
  * The background task: collects the day's message and raises it. It needs no store, so the system
  * can run it with the app closed. Gives false when the server could not be asked.
  */
-export async function deliverMessage(surroundings: Surroundings): Promise<boolean> {
-  const { send, credentials, push, now } = surroundings;
+export async function deliverMessage({ send, platform, now }: Surroundings): Promise<boolean> {
+  const { credentials, push } = platform;
   const session = await credentials.read();
   if (!session) return true;
 

@@ -1,18 +1,32 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
+import {
+  BackgroundTaskResult,
+  BackgroundTaskStatus,
+  getStatusAsync,
+  registerTaskAsync,
+  unregisterTaskAsync,
+} from 'expo-background-task';
 import { randomUUID } from 'expo-crypto';
 import * as Notifications from 'expo-notifications';
+import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 import type { NotificationPermission, PushChannel } from '../../types/platform';
 
-export const COLLECT_TASK = 'collect-message';
+const COLLECT_TASK = 'collect-message';
 const COLLECT_EVERY_MINUTES = 60;
 const TOKEN_KEY = 'deviceToken.v1';
 const ASKED_KEY = 'askedForNotifications.v1';
 /** Names both Android's channel and the one notification, so that a new one replaces the last. */
 const DIGEST = 'digest';
 
+/** Must be called as the bundle loads: the system may start it with no screen at all. */
+export function defineBackgroundTask(work: () => Promise<boolean>): void {
+  const { Success, Failed } = BackgroundTaskResult;
+  defineTask(COLLECT_TASK, async () => ((await work()) ? Success : Failed));
+}
+
 async function getPermission(): Promise<NotificationPermission> {
+  if ((await getStatusAsync()) === BackgroundTaskStatus.Restricted) return 'noBackgroundTasks';
   const { status, canAskAgain } = await Notifications.getPermissionsAsync();
   // Android reports "denied" before it has ever asked.
   const unasked = status === 'denied' && canAskAgain && !(await AsyncStorage.getItem(ASKED_KEY));
@@ -30,6 +44,7 @@ export const pushChannel: PushChannel = {
   getPermission,
 
   async requestPermission(channelName) {
+    if ((await getPermission()) === 'noBackgroundTasks') return 'noBackgroundTasks';
     // Android 13 and later ask nothing until the app has a channel.
     await nameChannel(channelName);
     await Notifications.requestPermissionsAsync();

@@ -1,7 +1,6 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 import { persistStore, type Persistor } from 'redux-persist';
-import type { Send } from '../../types/client';
-import type { Platform } from '../../types/platform';
+import type { Surroundings } from '../../types/platform';
 import { api, apiFeature } from './api';
 import { noteResult, storageFailedChanged } from './connection/connectionSlice';
 import { createClient } from './createClient';
@@ -19,12 +18,6 @@ export interface AppStore {
   /** Reads the device's storage, resumes the session and starts syncing. */
   start: () => Promise<void>;
   stop: () => void;
-}
-
-interface Surroundings {
-  send: Send;
-  platform: Platform;
-  now: () => Date;
 }
 
 export function createAppStore({ send, platform, now }: Surroundings): AppStore {

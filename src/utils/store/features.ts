@@ -1,14 +1,14 @@
 import { articlesFeature } from './articles/feature';
 import { catalogFeature } from './catalog/feature';
-import { connectionFeature } from './connection/feature';
+import { connectionFeature } from './connection/connectionSlice';
 import { feedFeature } from './feed/feature';
-import { notificationsFeature } from './notifications/feature';
-import { onboardingFeature } from './onboarding/feature';
+import { notificationsFeature } from './notifications/notificationsSlice';
+import { onboardingFeature } from './onboarding/onboardingSlice';
 import { preferencesFeature } from './preferences/feature';
 import { readsFeature } from './reads/feature';
 import { savedFeature } from './saved/feature';
 import { searchFeature } from './search/feature';
-import { sessionFeature } from './session/feature';
+import { sessionFeature } from './session/sessionSlice';
 
 /** These outlast a sign-out. */
 export const deviceFeatures = {

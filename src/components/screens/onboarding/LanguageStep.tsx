@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../../hooks/makeStyles';
 import { useAccount } from '../../../hooks/useAccount';
@@ -7,9 +7,9 @@ import { useStrings } from '../../../hooks/useStrings';
 import { LANGUAGES, type Language } from '../../../types/api/common';
 import { LANGUAGE_NAMES } from '../../../utils/i18n/languageNames';
 import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { TextAction } from '../../filters/TextAction';
 import { StepScreen } from './StepScreen';
 import { SummaryOutline } from './SummaryOutline';
 
@@ -20,9 +20,10 @@ interface Props {
 
 export function LanguageStep({ onChange, onContinue }: Props): ReactElement {
   const styles = useStyles();
-  const t = useStrings('onboarding');
+  const [t, settings] = [useStrings('onboarding'), useStrings('settings')];
   const current = useLanguage();
   const { owner, signOut } = useAccount();
+  const [leaving, setLeaving] = useState(false);
   return (
     <StepScreen
       step="language"
@@ -54,8 +55,19 @@ export function LanguageStep({ onChange, onContinue }: Props): ReactElement {
         <Text variant="secondary" color="muted" style={styles.email}>
           {owner?.email}
         </Text>
-        <TextAction label={t('signOut')} onPress={() => void signOut()} />
+        <Button variant="text" label={t('signOut')} onPress={() => setLeaving(true)} />
       </View>
+      {leaving && (
+        <Dialog
+          destructive
+          title={t('signOutTitle')}
+          message={t('signOutMessage')}
+          cancelLabel={settings('stay')}
+          confirmLabel={settings('signOutAnyway')}
+          onConfirm={() => void signOut()}
+          onCancel={() => setLeaving(false)}
+        />
+      )}
     </StepScreen>
   );
 }

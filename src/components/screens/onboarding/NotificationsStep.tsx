@@ -68,7 +68,8 @@ export function NotificationsStep({ selection, onBack, onFinish }: Props): React
         </View>
       </View>
       <Text variant="secondary" color="muted">
-        {permission === 'unsupported' && `${t('phoneOnly')} `}
+        {(permission === 'unsupported' || permission === 'noBackgroundTasks') &&
+          `${t(`cannotArrive.${permission}`)} `}
         {t('changeLater')}
       </Text>
       <View style={styles.feed}>

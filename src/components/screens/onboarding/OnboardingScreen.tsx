@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useHardwareBack } from '../../../hooks/useHardwareBack';
+import { useHardwareBack } from '../../../hooks/useDevice';
 import { useOnboarding } from '../../../hooks/useOnboarding';
 import { ChoicesStep } from './ChoicesStep';
 import { LanguageStep } from './LanguageStep';

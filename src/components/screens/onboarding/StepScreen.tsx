@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import { makeStyles } from '../../../hooks/makeStyles';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useStrings } from '../../../hooks/useStrings';
-import { ONBOARDING_STEPS, type OnboardingStep } from '../../../types/onboarding';
+import {
+  ONBOARDING_STEPS,
+  type OnboardingStep,
+} from '../../../utils/store/onboarding/onboardingSlice';
 import { Screen } from '../../ui/Screen';
 
 interface Props extends Omit<ComponentProps<typeof Screen>, 'title' | 'actions'> {

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/Swipeable';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { makeStyles } from '../../../hooks/makeStyles';
 import type { KnownArticle } from '../../../utils/articles/knownArticle';
 import { GUTTER } from '../../../utils/theme/metrics';
@@ -8,42 +8,71 @@ import { ArticleRow } from '../../article/ArticleRow';
 import { useStar } from '../../article/useStar';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
+import { countAsTap } from '../../ui/Touchable';
 
 const SWIPE_TO_REMOVE = 96;
+/** How far a finger moves before it counts as either a swipe or a scroll. */
+const SLACK = 16;
 
-/** A swipe to the left does what the star does, which is the way for those who cannot swipe. */
-export function SavedRow({ article }: { article: KnownArticle }): ReactElement {
+interface Props {
+  article: KnownArticle;
+  /** In place of the article's plain card. */
+  children?: ReactNode;
+}
+
+/**
+ * A swipe to the left does what the star does, which is the way for those who cannot swipe. It
+ * uses no ready-made Swipeable: one is deprecated, and the other needs all of Reanimated.
+ */
+export function SavedRow({ article, children }: Props): ReactElement {
   const styles = useStyles();
   const star = useStar(article);
-  const [swipedId, setSwipedId] = useState<string | null>(null);
+  const [shift] = useState(() => new Animated.Value(0));
+  const [swiping, setSwiping] = useState(false);
+
+  const swipe = Gesture.Pan()
+    .withTestId(`swipe-${article.id}`)
+    .runOnJS(true)
+    .activeOffsetX(-SLACK)
+    .failOffsetY([-SLACK, SLACK])
+    .onStart(() => setSwiping(true))
+    .onUpdate(({ translationX }) => shift.setValue(Math.min(translationX, 0)))
+    .onEnd(({ translationX, absoluteX, absoluteY }, completed) => {
+      // With a mouse, the end of a swipe is also a click on the card.
+      countAsTap(absoluteX, absoluteY);
+      const removed = completed && translationX < -SWIPE_TO_REMOVE && star.saved;
+      if (removed) star.toggle();
+      // A removed row is back in place at once, since the list recycles it for another article.
+      const back = { toValue: 0, duration: removed ? 0 : 150 };
+      Animated.timing(shift, { ...back, useNativeDriver: Platform.OS !== 'web' }).start(() =>
+        setSwiping(false),
+      );
+    });
+
   return (
-    // Keyed, or the list would recycle a row that is swiped open for the next article.
-    <Swipeable
-      key={article.id}
-      rightThreshold={SWIPE_TO_REMOVE}
-      onSwipeableOpenStartDrag={() => setSwipedId(article.id)}
-      onSwipeableClose={() => setSwipedId(null)}
-      onSwipeableOpen={() => {
-        setSwipedId(null);
-        if (star.saved) star.toggle();
-      }}
-      renderRightActions={() => (
-        <View aria-hidden style={styles.behind}>
-          <Icon name="trash-outline" color="page" />
-          <Text variant="secondary" strong color="page">
-            {star.label}
-          </Text>
-        </View>
-      )}
-    >
-      <ArticleRow article={article} swiping={swipedId === article.id} />
-    </Swipeable>
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View collapsable={false} style={styles.row}>
+        {swiping && (
+          <View aria-hidden style={styles.behind}>
+            <Icon name="trash-outline" color="page" />
+            <Text variant="secondary" strong color="page">
+              {star.label}
+            </Text>
+          </View>
+        )}
+        <Animated.View style={[styles.card, { transform: [{ translateX: shift }] }]}>
+          {children ?? <ArticleRow article={article} />}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
+  row: { overflow: 'hidden' },
+  card: { backgroundColor: colors.page },
   behind: {
-    flex: 1,
+    ...StyleSheet.absoluteFill,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -11,6 +11,7 @@ export function NotificationsRow(): ReactElement {
   const [t, onboarding] = [useStrings('settings'), useStrings('onboarding')];
   const { notifyEnabled, save } = usePreferences();
   const { permission, requestPermission, openSystemSettings } = useNotifications();
+  const canArrive = permission !== 'unsupported' && permission !== 'noBackgroundTasks';
   const ask = (): void => void requestPermission();
 
   const notice = {
@@ -25,13 +26,14 @@ export function NotificationsRow(): ReactElement {
     undetermined: notifyEnabled && (
       <Banner inset message={t('notAllowedYet')} action={{ label: t('allow'), onPress: ask }} />
     ),
-    unsupported: notifyEnabled && <Banner inset tone="info" message={onboarding('phoneOnly')} />,
+    unsupported: <Banner inset tone="info" message={onboarding('cannotArrive.unsupported')} />,
+    noBackgroundTasks: <Banner inset message={onboarding('cannotArrive.noBackgroundTasks')} />,
   }[permission];
 
   return (
     <View>
       <SwitchRow
-        label={onboarding('titles.notifications')}
+        label={canArrive ? onboarding('titles.notifications') : t('notificationsElsewhere')}
         description={onboarding('notificationsIntro')}
         value={notifyEnabled}
         onChange={(enabled) => {

@@ -1,19 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../../hooks/useAccount';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { useSelectionSummary } from '../../../hooks/useSelectionSummary';
 import { useStrings } from '../../../hooks/useStrings';
+import { LANGUAGE_OPTIONS } from '../../../utils/i18n/languageNames';
 import { PreferenceNotice } from '../../filters/PreferenceNotice';
 import { LinkRow } from '../../ui/LinkRow';
 import { RowLabel, rowStyles } from '../../ui/RowLabel';
 import { Screen } from '../../ui/Screen';
-import { DeleteAccountRow } from './DeleteAccountRow';
-import { LanguageRow } from './LanguageRow';
+import { Segmented } from '../../ui/Segmented';
+import { DeleteAccountRow, SignOutRow } from './LeavingRows';
 import { NotificationsRow } from './NotificationsRow';
 import { Section } from './Section';
-import { SignOutRow } from './SignOutRow';
+
+function LanguageRow(): ReactElement {
+  const t = useStrings('settings');
+  const { save } = usePreferences();
+  return (
+    <View style={styles.language}>
+      <View style={rowStyles.row}>
+        <RowLabel label={t('language')} detail={t('languageDetail')} />
+      </View>
+      <Segmented
+        label={t('language')}
+        options={LANGUAGE_OPTIONS}
+        value={useLanguage()}
+        onChange={(locale) => save({ locale })}
+      />
+    </View>
+  );
+}
 
 export function SettingsScreen(): ReactElement {
   const [t, common] = [useStrings('settings'), useStrings('common')];
@@ -45,9 +64,12 @@ export function SettingsScreen(): ReactElement {
             detail={owner ? t('signedInTo', { server: new URL(owner.server).host }) : ''}
           />
         </View>
+        <LinkRow label={t('changePassword')} onPress={() => navigation.navigate('Password')} />
         <SignOutRow />
         <DeleteAccountRow />
       </Section>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ language: { paddingBottom: 16 } });

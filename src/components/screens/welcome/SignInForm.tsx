@@ -1,24 +1,30 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useSignIn } from '../../../hooks/useSignIn';
 import { useStrings } from '../../../hooks/useStrings';
-import { passwordSchema } from '../../../types/api/accounts';
+import { signUp } from '../../../types/api/accounts';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { IconButton } from '../../ui/IconButton';
+import { PasswordField } from '../../ui/PasswordField';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
+import { GOES_ON, TextField, VERBATIM } from '../../ui/TextField';
 
-const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
-const GOES_ON = { returnKeyType: 'next', submitBehavior: 'submit', blurOnSubmit: false } as const;
+const LONGEST_INVITATION = Number(signUp.body.shape.invitation.unwrap().maxLength);
 
 export function SignInForm(): ReactElement {
   const t = useStrings('welcome');
-  const { form, errors, busy, asksServer, change, submit } = useSignIn();
-  const [revealed, setRevealed] = useState(false);
+  const { form, errors, busy, asksServer, signUpMode, change, askServer, submit } = useSignIn();
   const emailField = useRef<TextInput>(null);
   const passwordField = useRef<TextInput>(null);
   const isNew = form.mode === 'signUp';
+  const closed = isNew && signUpMode === 'closed';
+  const asksInvitation = signUpMode === 'invitation' || !!errors.invitation || !!form.invitation;
+
+  function switchMode(): void {
+    change({ mode: isNew ? 'signIn' : 'signUp' });
+    if (!isNew) askServer();
+  }
+
   return (
     <View style={styles.form}>
       <Text variant="articleTitle" heading={2}>
@@ -31,6 +37,7 @@ export function SignInForm(): ReactElement {
           error={errors.server}
           value={form.server}
           onChangeText={(server) => change({ server })}
+          onBlur={askServer}
           onSubmitEditing={() => emailField.current?.focus()}
           placeholder="digest.example.org"
           inputMode="url"
@@ -38,47 +45,57 @@ export function SignInForm(): ReactElement {
           {...GOES_ON}
         />
       )}
-      <TextField
-        ref={emailField}
-        label={t('email')}
-        error={errors.email}
-        value={form.email}
-        onChangeText={(email) => change({ email })}
-        onSubmitEditing={() => passwordField.current?.focus()}
-        inputMode="email"
-        autoComplete="username"
-        {...VERBATIM}
-        {...GOES_ON}
-      />
-      <TextField
-        ref={passwordField}
-        label={t('password')}
-        hint={isNew ? t('passwordHint', { least: Number(passwordSchema.minLength) }) : undefined}
-        error={errors.password}
-        value={form.password}
-        onChangeText={(password) => change({ password })}
-        onSubmitEditing={() => void submit()}
-        secureTextEntry={!revealed}
-        autoComplete={isNew ? 'new-password' : 'current-password'}
-        returnKeyType="go"
-        trailing={
-          <IconButton
-            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-            color="muted"
-            label={t(revealed ? 'conceal' : 'reveal')}
-            onPress={() => setRevealed(!revealed)}
+      {closed ? (
+        <Banner inset message={t('signUpClosed')} />
+      ) : (
+        <>
+          <TextField
+            ref={emailField}
+            label={t('email')}
+            error={errors.email}
+            value={form.email}
+            onChangeText={(email) => change({ email })}
+            onSubmitEditing={() => passwordField.current?.focus()}
+            inputMode="email"
+            autoComplete="username"
+            {...VERBATIM}
+            {...GOES_ON}
           />
-        }
-        {...VERBATIM}
-      />
+          <PasswordField
+            ref={passwordField}
+            isNew={isNew}
+            label={t('password')}
+            error={errors.password}
+            value={form.password}
+            onChangeText={(password) => change({ password })}
+            onSubmitEditing={() => void submit()}
+          />
+        </>
+      )}
+      {isNew && !closed && asksInvitation && (
+        <TextField
+          label={t('invitation')}
+          hint={t('invitationHint')}
+          error={errors.invitation}
+          value={form.invitation}
+          onChangeText={(invitation) => change({ invitation })}
+          onSubmitEditing={() => void submit()}
+          maxLength={LONGEST_INVITATION}
+          autoComplete="off"
+          returnKeyType="go"
+          {...VERBATIM}
+        />
+      )}
       {!!errors.form && <Banner inset tone="danger" message={errors.form} />}
       <View style={styles.buttons}>
-        <Button label={t(`${form.mode}.submit`)} busy={busy} onPress={() => void submit()} />
+        {!closed && (
+          <Button label={t(`${form.mode}.submit`)} busy={busy} onPress={() => void submit()} />
+        )}
         <Button
           variant="text"
           label={t(`${form.mode}.other`)}
           disabled={busy}
-          onPress={() => change({ mode: isNew ? 'signIn' : 'signUp' })}
+          onPress={switchMode}
         />
       </View>
     </View>

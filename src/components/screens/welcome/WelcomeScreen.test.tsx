@@ -44,7 +44,7 @@ it("creates an account in the device's language, and leads to onboarding", async
 it('names each bad field without sending anything, until that field changes', async () => {
   const { server } = await open();
   await submit({ 'Server address': 'http://example.org', Email: 'reader', Password: 'short' });
-  expect(screen.getByText(/must start with https/)).toBeOnTheScreen();
+  expect(screen.getByText(/connects only over https/)).toBeOnTheScreen();
   expect(screen.getByText(/Enter an email address/)).toBeOnTheScreen();
   expect(screen.getByText(/at least 8 characters/)).toBeOnTheScreen();
   expect(server.calls(signIn)).toEqual([]);

@@ -5,7 +5,7 @@ import { useStrings } from '../../../hooks/useStrings';
 import { Divider } from '../../ui/Divider';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { ExpiredNotice } from './ExpiredNotice';
+import { SessionNotice } from './SessionNotice';
 import { SignInForm } from './SignInForm';
 
 export function WelcomeScreen(): ReactElement {
@@ -23,7 +23,7 @@ export function WelcomeScreen(): ReactElement {
           </Text>
           <Text color="muted">{t('promise')}</Text>
         </View>
-        <ExpiredNotice />
+        <SessionNotice />
         <SignInForm />
         <View style={styles.foot}>
           <Divider />

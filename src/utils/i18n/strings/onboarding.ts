@@ -5,6 +5,8 @@ export const onboardingStrings = defineStrings({
     step: 'Step {{step}} of {{steps}}',
     continue: 'Continue',
     signOut: 'Sign out',
+    signOutTitle: 'Sign out before finishing?',
+    signOutMessage: 'Your choices are saved only at the last step. Signing out now loses them.',
     titles: {
       language: 'Summary language',
       choices: 'Your interests',
@@ -17,7 +19,11 @@ export const onboardingStrings = defineStrings({
     sample: '3 new articles match your filters',
     example: 'Example',
     yourFeed: 'Your feed',
-    phoneOnly: 'Notifications arrive in the phone app, not in this browser.',
+    cannotArrive: {
+      unsupported: 'Notifications arrive in the phone app, not in this browser.',
+      noBackgroundTasks:
+        'No notification can arrive in Expo Go or a simulator. They need an installed build of the app.',
+    },
     enable: 'Turn on notifications',
     notNow: 'Not now',
     blocked: 'Notifications blocked in system settings',
@@ -27,6 +33,9 @@ export const onboardingStrings = defineStrings({
     step: 'Stap {{step}} van {{steps}}',
     continue: 'Verder',
     signOut: 'Uitloggen',
+    signOutTitle: 'Uitloggen voordat u klaar bent?',
+    signOutMessage:
+      'Uw keuzes worden pas bij de laatste stap opgeslagen. Ze gaan verloren als u nu uitlogt.',
     titles: {
       language: 'Uw taal',
       choices: 'Uw interesses',
@@ -40,7 +49,11 @@ export const onboardingStrings = defineStrings({
     sample: '3 nieuwe artikelen passen bij uw filters',
     example: 'Voorbeeld',
     yourFeed: 'Uw overzicht',
-    phoneOnly: 'Meldingen komen in de app op uw telefoon, niet in deze browser.',
+    cannotArrive: {
+      unsupported: 'Meldingen komen in de app op uw telefoon, niet in deze browser.',
+      noBackgroundTasks:
+        'In Expo Go of een simulator komen geen meldingen aan. Daarvoor moet de app zelf geïnstalleerd zijn.',
+    },
     enable: 'Meldingen aanzetten',
     notNow: 'Niet nu',
     blocked: 'Meldingen geblokkeerd in de systeeminstellingen',
@@ -50,6 +63,9 @@ export const onboardingStrings = defineStrings({
     step: 'Paso {{step}} de {{steps}}',
     continue: 'Continuar',
     signOut: 'Cerrar sesión',
+    signOutTitle: '¿Cerrar la sesión sin terminar?',
+    signOutMessage:
+      'Lo que elija solo se guarda en el último paso. Si cierra la sesión ahora, se perderá.',
     titles: {
       language: 'Su idioma',
       choices: 'Sus intereses',
@@ -63,7 +79,11 @@ export const onboardingStrings = defineStrings({
     sample: '3 artículos nuevos coinciden con sus filtros',
     example: 'Ejemplo',
     yourFeed: 'Sus novedades',
-    phoneOnly: 'Las notificaciones llegan a la aplicación del teléfono, no a este navegador.',
+    cannotArrive: {
+      unsupported: 'Las notificaciones llegan a la aplicación del teléfono, no a este navegador.',
+      noBackgroundTasks:
+        'En Expo Go o en un simulador no llegan notificaciones. Hace falta instalar la propia aplicación.',
+    },
     enable: 'Activar notificaciones',
     notNow: 'Ahora no',
     blocked: 'Notificaciones bloqueadas en los ajustes del sistema',

@@ -10,8 +10,11 @@ export const welcomeStrings = defineStrings({
     serverHint: 'Your department or society gives you this.',
     serverProblems: {
       invalid: 'Enter the server’s address, such as digest.example.org.',
-      insecure: 'Outside your local network the address must start with https://.',
+      notLocal: 'Outside your local network the address must start with https://.',
+      notHttps:
+        'This app connects only over https://. Ask your administrator for a secure address.',
       unreached: 'If you are online, check this address.',
+      unreachedHttps: 'If you are online, check this address. The server must offer https://.',
     },
     email: 'Email',
     emailInvalid: 'Enter an email address, such as name@example.org.',
@@ -24,6 +27,13 @@ export const welcomeStrings = defineStrings({
     wrongPassword: 'Wrong password. If you have forgotten it, your administrator can reset it.',
     accountNotFound: 'Account not found. Check the address, or create an account.',
     emailTaken: 'This address already has an account. Sign in instead.',
+    invitation: 'Invitation code',
+    invitationHint: 'This server takes new accounts by invitation.',
+    invitationMissing: 'Enter the invitation code that your administrator gave you.',
+    invitationRefused:
+      'This code is unknown, used or expired. Ask your administrator for a new one.',
+    signUpClosed: 'This server takes no new accounts. Ask your administrator for access.',
+    deleted: 'Your account has been deleted. Nothing of it is left on this device.',
     tooManyAttempts: 'Too many attempts. Please try again later.',
     offline: "You're offline; sign-in needs a connection.",
     notOurServer: 'The answer did not come from a Neurology Literature Digest server.',
@@ -43,8 +53,11 @@ export const welcomeStrings = defineStrings({
     serverHint: 'Dit krijgt u van uw afdeling of vereniging.',
     serverProblems: {
       invalid: 'Vul het adres van de server in, zoals digest.example.org.',
-      insecure: 'Buiten uw lokale netwerk moet het adres met https:// beginnen.',
+      notLocal: 'Buiten uw lokale netwerk moet het adres met https:// beginnen.',
+      notHttps: 'Deze app verbindt alleen via https://. Vraag uw beheerder om een beveiligd adres.',
       unreached: 'Bent u wel online? Controleer dan dit adres.',
+      unreachedHttps:
+        'Bent u wel online? Controleer dan dit adres. De server moet https:// aanbieden.',
     },
     email: 'E-mailadres',
     emailInvalid: 'Vul een e-mailadres in, zoals naam@example.org.',
@@ -57,6 +70,13 @@ export const welcomeStrings = defineStrings({
     wrongPassword: 'Onjuist wachtwoord. Vergeten? Uw beheerder kan het opnieuw instellen.',
     accountNotFound: 'Account niet gevonden. Controleer het adres of maak een account.',
     emailTaken: 'Dit adres heeft al een account. Log in.',
+    invitation: 'Uitnodigingscode',
+    invitationHint: 'Op deze server maakt u een account op uitnodiging.',
+    invitationMissing: 'Vul de uitnodigingscode in die u van uw beheerder kreeg.',
+    invitationRefused:
+      'Deze code is onbekend, gebruikt of verlopen. Vraag uw beheerder om een nieuwe.',
+    signUpClosed: 'Deze server neemt geen nieuwe accounts aan. Vraag uw beheerder om toegang.',
+    deleted: 'Uw account is verwijderd. Er staat niets meer van op dit apparaat.',
     tooManyAttempts: 'Te veel pogingen. Probeer het later opnieuw.',
     offline: 'U bent offline; voor inloggen is een verbinding nodig.',
     notOurServer: 'Het antwoord kwam niet van een server van Neurology Literature Digest.',
@@ -76,8 +96,12 @@ export const welcomeStrings = defineStrings({
     serverHint: 'Se la facilita su servicio o su sociedad científica.',
     serverProblems: {
       invalid: 'Escriba la dirección del servidor, como digest.example.org.',
-      insecure: 'Fuera de su red local, la dirección debe empezar por https://.',
+      notLocal: 'Fuera de su red local, la dirección debe empezar por https://.',
+      notHttps:
+        'Esta aplicación solo se conecta por https://. Pida una dirección segura a su administrador.',
       unreached: 'Si tiene conexión, compruebe esta dirección.',
+      unreachedHttps:
+        'Si tiene conexión, compruebe esta dirección. El servidor debe ofrecer https://.',
     },
     email: 'Correo electrónico',
     emailInvalid: 'Escriba un correo electrónico, como nombre@example.org.',
@@ -91,6 +115,13 @@ export const welcomeStrings = defineStrings({
       'Contraseña incorrecta. Si la ha olvidado, su administrador puede restablecerla.',
     accountNotFound: 'Cuenta no encontrada. Compruebe la dirección o cree una cuenta.',
     emailTaken: 'Esta dirección ya tiene una cuenta. Inicie sesión.',
+    invitation: 'Código de invitación',
+    invitationHint: 'Este servidor admite cuentas nuevas por invitación.',
+    invitationMissing: 'Escriba el código de invitación que le dio su administrador.',
+    invitationRefused:
+      'Este código no existe, ya se usó o ha caducado. Pida otro a su administrador.',
+    signUpClosed: 'Este servidor no admite cuentas nuevas. Pida acceso a su administrador.',
+    deleted: 'Su cuenta se ha eliminado. No queda nada de ella en este dispositivo.',
     tooManyAttempts: 'Demasiados intentos. Inténtelo más tarde.',
     offline: 'Está sin conexión; debe conectarse para iniciar sesión.',
     notOurServer: 'La respuesta no procede de un servidor de Neurology Literature Digest.',

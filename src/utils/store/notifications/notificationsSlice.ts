@@ -1,7 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { registerDevice } from '../../../types/api/devices';
 import type { NotificationPermission } from '../../../types/platform';
+import { translator } from '../../i18n/translator';
+import type { Feature } from '../feature';
+import type { AppThunk, RootState, SyncReason } from '../rootState';
+import { selectLanguage } from '../session/selectLanguage';
 
-export interface NotificationsState {
+interface NotificationsState {
   permission: NotificationPermission;
 }
 
@@ -13,7 +18,7 @@ declare module '../rootState' {
 
 const initialState: NotificationsState = { permission: 'undetermined' };
 
-export const notificationsSlice = createSlice({
+const notificationsSlice = createSlice({
   name: 'notifications',
   initialState,
   reducers: {
@@ -23,4 +28,41 @@ export const notificationsSlice = createSlice({
   },
 });
 
-export const { permissionRead } = notificationsSlice.actions;
+const { permissionRead } = notificationsSlice.actions;
+
+const channelName = (state: RootState): string =>
+  translator(selectLanguage(state), 'common')('notificationChannel');
+
+/** Reads the permission, which the reader may have changed outside the app, and acts on it. */
+const registerIfAllowed =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { call, platform: { push } }) => {
+    const permission = await push.getPermission();
+    dispatch(permissionRead(permission));
+    const device = permission === 'granted' ? await push.getToken() : null;
+    if (!device) return;
+    const result = await call(registerDevice, { body: device });
+    if (result.ok) await push.start(channelName(getState()));
+  };
+
+const syncDevice =
+  (reason: SyncReason): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { platform }) => {
+    await dispatch(registerIfAllowed());
+    // A reader who has opened the app needs no calling to it.
+    if (reason === 'start' || reason === 'foreground') await platform.push.withdraw();
+  };
+
+export const askPermission =
+  (): AppThunk<Promise<NotificationPermission>> =>
+  async (dispatch, getState, { platform: { push } }) => {
+    const permission = await push.requestPermission(channelName(getState()));
+    dispatch(permissionRead(permission));
+    dispatch(registerIfAllowed()).catch(console.error);
+    return permission;
+  };
+
+export const notificationsFeature: Feature<NotificationsState> = {
+  reducer: notificationsSlice.reducer,
+  sync: syncDevice,
+};

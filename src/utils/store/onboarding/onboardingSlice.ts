@@ -1,8 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language } from '../../../types/api/common';
 import type { Selection } from '../../../types/api/selection';
-import type { OnboardingStep } from '../../../types/onboarding';
 import { toSelection } from '../../matching/selection';
+import type { Feature } from '../feature';
+import { savePreferences } from '../preferences/syncPreferences';
+import type { AppThunk } from '../rootState';
+import { selectLanguage } from '../session/selectLanguage';
+import { onboardingFinished } from '../session/sessionSlice';
+
+export const ONBOARDING_STEPS = ['language', 'choices', 'notifications'] as const;
+export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
 
 export interface OnboardingState {
   step: OnboardingStep;
@@ -23,7 +30,7 @@ const initialState: OnboardingState = {
   selection: toSelection({}),
 };
 
-export const onboardingSlice = createSlice({
+const onboardingSlice = createSlice({
   name: 'onboarding',
   initialState,
   reducers: {
@@ -34,3 +41,19 @@ export const onboardingSlice = createSlice({
 });
 
 export const { drafted } = onboardingSlice.actions;
+
+export const finishOnboarding =
+  (notifyEnabled: boolean): AppThunk =>
+  (dispatch, getState) => {
+    const state = getState();
+    // The reader finished on another device while the system's question was open here.
+    if (state.session.onboarded) return;
+    const locale = selectLanguage(state);
+    dispatch(savePreferences({ ...state.onboarding.selection, locale, notifyEnabled }));
+    dispatch(onboardingFinished());
+  };
+
+export const onboardingFeature: Feature<OnboardingState> = {
+  reducer: onboardingSlice.reducer,
+  persist: { version: 1 },
+};

@@ -13,7 +13,13 @@ const dropSession =
     dispatch(ending);
     dispatch(api.util.resetApiState());
     const { credentials, push } = platform;
-    await Promise.allSettled([credentials.clear(), push.stop(), push.withdraw(), flush()]);
+    await Promise.allSettled([
+      credentials.clear(),
+      push.stop(),
+      push.withdraw(),
+      platform.removeSharedFiles(),
+      flush(),
+    ]);
   };
 
 /** Removes the reader from this device without telling the server. */

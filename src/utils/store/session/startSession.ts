@@ -38,14 +38,19 @@ const enter =
 
 /** Signs in or creates an account. Gives null on success. */
 export const authenticate =
-  ({ mode, server, email, password }: SignInForm): AppThunk<Promise<Failure | null>> =>
+  ({ mode, server, email, password, invitation }: SignInForm): AppThunk<Promise<Failure | null>> =>
   async (dispatch, getState, { call }) => {
     dispatch(serverChosen(server));
+    const locale = selectLanguage(getState());
     const result =
       mode === 'signIn'
         ? await call(signIn, { body: { email, password } })
-        : await call(signUp, { body: { email, password, locale: selectLanguage(getState()) } });
+        : await call(signUp, {
+            body: { email, password, locale, invitation: invitation || undefined },
+          });
     if (!result.ok) {
+      // Whether sign-up is closed or needs an invitation, only the server's health tells.
+      if (result.code === 'forbidden') await dispatch(checkHealth());
       const { owner } = getState().session;
       const ownerIsGone =
         result.code === 'accountNotFound' && owner?.user.email === email && owner.server === server;

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Share } from 'react-native';
@@ -15,14 +15,22 @@ export const shareLink: Platform['shareLink'] = ({ title, url }) =>
     () => 'failed',
   );
 
+// Android's receiving app reads a file after the sheet has closed, so it cannot go at once.
+const sharedFiles = (): Directory => new Directory(Paths.cache, 'shared');
+
 export const shareFile: Platform['shareFile'] = async ({ name, mimeType, text }) => {
   try {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const file = new File(sharedFiles(), name);
+    file.create({ intermediates: true, overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
     return 'offered';
   } catch {
     return 'failed';
   }
+};
+
+export const removeSharedFiles: Platform['removeSharedFiles'] = async () => {
+  const folder = sharedFiles();
+  if (folder.exists) folder.delete();
 };

@@ -25,3 +25,5 @@ export const shareFile: Platform['shareFile'] = async ({ name, mimeType, text })
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
   return 'downloaded';
 };
+
+export const removeSharedFiles: Platform['removeSharedFiles'] = () => Promise.resolve();

@@ -1,1 +1,0 @@
-export { sessionFeature } from './sessionSlice';
