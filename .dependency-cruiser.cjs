@@ -5,7 +5,7 @@ const SHARED = '^src/(types/api|utils/matching|utils/text)/';
 const APP_LAYERS = [
   'components/navigation',
   'components/screens',
-  'components/(article|filters)',
+  'components/(article|filters|library)',
   'components/ui',
   'hooks',
   'utils/store',
@@ -18,11 +18,13 @@ const SERVER_LAYERS = [
   'pipeline',
   '(classify|summarize)',
   'sources',
+  '(picks|library)',
   '(feed|search|notifications|saved|health)',
   '(accounts|preferences|articles)',
   '(catalog|textIndex)',
   'http',
   'db',
+  'learning',
   'runtime',
 ];
 

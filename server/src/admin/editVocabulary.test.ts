@@ -5,7 +5,7 @@ import { addArticles } from '../../test/support/addArticles';
 import { curatedServer, labelsOf, optionIn } from '../../test/support/curating';
 import { buildCatalog } from '../catalog/buildCatalog';
 import { catalogProblems, completed } from '../catalog/catalogRules';
-import { mapKinds } from '../catalog/entries';
+import { fromKinds } from '../catalog/entries';
 import { addOption, editOption } from '../catalog/vocabulary/editOptions';
 import { Refusal } from '../runtime/refusal';
 
@@ -128,7 +128,7 @@ describe('curating the vocabulary', () => {
     );
     const start = ['a', 'b', 'c', 'd'].reduce(
       (entries, id) => addOption(entries, 'topic', { id, labels: labelsOf(id) }),
-      mapKinds(() => []),
+      fromKinds({ group: [{ id: 'topic', labels: {}, order: 0 }], topic: [] }),
     );
     fc.assert(
       fc.property(fc.array(fc.tuple(id, patch), { minLength: 10, maxLength: 40 }), (edits) => {
@@ -142,10 +142,10 @@ describe('curating the vocabulary', () => {
           }
         }
         const catalog = buildCatalog(entries);
-        expect(catalog.options).toHaveLength(entries.topic.length);
+        expect(catalog.options).toHaveLength(entries.options.topic.length);
         for (const option of catalog.options) {
           const tags = expandTopics([option.id], catalog).map((tag) =>
-            entries.topic.find((o) => o.id === tag),
+            entries.options.topic.find((o) => o.id === tag),
           );
           expect(tags.filter((tag) => !tag.parentId)).toHaveLength(1);
           if (option.active) expect(tags.every((tag) => tag.active)).toBe(true);

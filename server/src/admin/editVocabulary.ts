@@ -1,8 +1,11 @@
 import type { EditResult } from '../../../src/types/api/admin/edits';
-import type { NewOption, OptionGroup, OptionPatch } from '../../../src/types/api/admin/vocabulary';
+import type { NewOption, OptionPatch } from '../../../src/types/api/admin/vocabulary';
 import type { FilterOption } from '../../../src/types/api/catalog';
+import type { GroupId } from '../../../src/types/api/selection';
+import { inTreeOrder } from '../catalog/buildCatalog';
+import { loadEntries } from '../catalog/storedEntries';
 import { editCatalog, type Editor } from '../catalog/editCatalog';
-import { addOption, editOption } from '../catalog/vocabulary/editOptions';
+import { addOption, editOption, optionsOf } from '../catalog/vocabulary/editOptions';
 import type { Context } from '../db/context';
 
 function withAdvice(result: EditResult): EditResult {
@@ -13,17 +16,14 @@ function withAdvice(result: EditResult): EditResult {
   return { ...result, notes: result.applied && reworded ? [advice] : [] };
 }
 
-export async function listVocabulary(
-  context: Context,
-  group: OptionGroup,
-): Promise<FilterOption[]> {
-  return (await context.catalog()).options.filter(({ groupId }) => groupId === group);
+export async function listVocabulary(context: Context, group: GroupId): Promise<FilterOption[]> {
+  return inTreeOrder(optionsOf(await loadEntries(context.store.db), group));
 }
 
 export async function addToVocabulary(
   context: Context,
   editor: Editor,
-  group: OptionGroup,
+  group: GroupId,
   values: NewOption,
 ): Promise<EditResult> {
   return withAdvice(await editCatalog(context, editor, (all) => addOption(all, group, values)));
@@ -32,7 +32,7 @@ export async function addToVocabulary(
 export async function editVocabulary(
   context: Context,
   editor: Editor,
-  { group, id }: { group: OptionGroup; id: string },
+  { group, id }: { group: GroupId; id: string },
   patch: OptionPatch,
 ): Promise<EditResult> {
   return withAdvice(await editCatalog(context, editor, (all) => editOption(all, group, id, patch)));

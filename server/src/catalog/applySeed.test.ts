@@ -7,6 +7,8 @@ import {
   optionIn,
   PLOS_ONE,
 } from '../../test/support/curating';
+import { addArticles } from '../../test/support/addArticles';
+import { testServer } from '../../test/support/testServer';
 import { testContext } from '../../test/support/testContext';
 import { editJournal } from '../admin/editJournals';
 import { editVocabulary } from '../admin/editVocabulary';
@@ -34,6 +36,20 @@ const { nlmId, issn } = PLOS_ONE;
 const plos = { id: 'plos', nlmId, issn, title: 'PLOS ONE', category: 'general', reason: 'Broad.' };
 
 describe('applySeed', () => {
+  it('offers a new group that has nothing but seed entries', async () => {
+    const context = await testContext();
+    const labels = { nl: 'Kinderen', en: 'Children', es: 'Niños' };
+    await reseed(context, ({ groups, vocabulary }) => {
+      groups.push({ id: 'age', labels });
+      vocabulary.push({ groupId: 'age', id: 'children', labels });
+    });
+    const [children] = await addArticles(context, [{ moreTags: { age: ['children'] } }, {}]);
+    const reader = await (await testServer({}, context)).signUp();
+    expect((await reader.get('/filters')).body.groups.at(-1)).toMatchObject({ id: 'age' });
+    await reader.put('/preferences', { ageIds: ['children'] });
+    expect((await reader.get('/feed')).body.items).toMatchObject([{ id: children }]);
+  });
+
   it('fills a fresh store with the seed, and writes nothing while the files stay the same', async () => {
     const context = await testContext();
     expect(await context.catalog()).toEqual(seedCatalog());

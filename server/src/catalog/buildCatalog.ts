@@ -7,21 +7,9 @@ import {
   type StartingPoint,
 } from '../../../src/types/api/catalog';
 import type { Labels } from '../../../src/types/api/common';
-import { GROUP_KINDS, type GroupKind } from '../../../src/types/api/selection';
 import { optionTree } from '../../../src/utils/matching/optionTree';
-import { SELECTION_FIELDS } from '../../../src/utils/matching/selection';
-import { OPTION_GROUPS, sectionIdOf, slug, type Entries } from './entries';
-
-const GROUP_LABELS: Record<GroupKind, Labels> = {
-  topic: {
-    nl: 'Onderwerpen en subspecialismen',
-    en: 'Topics & subspecialties',
-    es: 'Temas y subespecialidades',
-  },
-  design: { nl: 'Onderzoeksopzet', en: 'Study designs', es: 'Diseños de estudio' },
-  phase: { nl: 'Onderzoeksfasen', en: 'Research phases', es: 'Fases de investigación' },
-  journal: { nl: 'Tijdschriften', en: 'Journals', es: 'Revistas' },
-};
+import { tickedGroups, withIds } from '../../../src/utils/matching/selection';
+import { sectionIdOf, slug, type Entries } from './entries';
 
 const CATEGORY_LABELS: Record<Journal['category'], Labels> = {
   neurology: { nl: 'Neurologie', en: 'Neurology', es: 'Neurología' },
@@ -70,24 +58,29 @@ function journalsBySection(entries: Entries, sections: JournalSection[]): Journa
 
 /** Leaves out what is retired. Nothing is offered when that would turn a group into "all". */
 function offered({ id, labels, selection }: StartingPoint, catalog: Catalog): StartingPoint[] {
-  const standing = { ...selection };
-  for (const kind of GROUP_KINDS) {
-    const field = SELECTION_FIELDS[kind];
-    const nodes = selection[field].flatMap((id) => optionTree(catalog, kind).byId.get(id) ?? []);
-    standing[field] = [...new Set(nodes.filter((node) => node.active).map((node) => node.id))];
-    if (selection[field].length > 0 && standing[field].length === 0) return [];
+  let standing = selection;
+  for (const [group, ticked] of tickedGroups(selection)) {
+    const nodes = ticked.flatMap((id) => optionTree(catalog, group).byId.get(id) ?? []);
+    const ids = [...new Set(nodes.filter((node) => node.active).map((node) => node.id))];
+    if (ids.length === 0) return [];
+    standing = withIds(standing, group, ids);
   }
   return [{ id, labels, selection: standing }];
 }
 
 export function buildCatalog(entries: Entries): Catalog {
   const sections = journalSections(entries);
+  const groups = inOrder(entries.group);
   const catalog: Catalog = {
-    groups: GROUP_KINDS.map((kind, order) => {
-      const { nl, en, es } = GROUP_LABELS[kind];
-      return { id: kind, kind, labelNl: nl, labelEn: en, labelEs: es, order };
-    }),
-    options: OPTION_GROUPS.flatMap((group) => inTreeOrder(entries[group])),
+    groups: groups.map(({ id, labels: { nl, en, es } }, order) => ({
+      id,
+      kind: id,
+      labelNl: nl,
+      labelEn: en,
+      labelEs: es,
+      order,
+    })),
+    options: groups.flatMap(({ id }) => inTreeOrder(entries.options[id] ?? [])),
     journalSections: sections,
     journals: journalsBySection(entries, sections),
     startingPoints: [],

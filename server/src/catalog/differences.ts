@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import { ENTRY_KINDS, type Entries, type Entry, type EntryKind } from './entries';
+import { byKind, type Entries, type Entry } from './entries';
 
 type Values = Record<string, unknown>;
 
 export interface Difference {
-  kind: EntryKind;
+  kind: string;
   entry: Entry;
   /** The changed properties, by a path such as `labels.nl`. Null for a new entry. */
   before: Values | null;
@@ -35,9 +35,9 @@ function compare(stored: Entry, entry: Entry): Pick<Difference, 'before' | 'afte
 }
 
 export function differences(before: Entries, after: Entries): Difference[] {
-  return ENTRY_KINDS.flatMap((kind) => {
-    const stored = new Map<string, Entry>(before[kind].map((entry) => [entry.id, entry]));
-    return after[kind].flatMap((entry): Difference[] => {
+  return Object.entries(byKind(after)).flatMap(([kind, entries]) => {
+    const stored = new Map<string, Entry>(byKind(before)[kind]?.map((entry) => [entry.id, entry]));
+    return entries.flatMap((entry): Difference[] => {
       const old = stored.get(entry.id);
       if (!old) return [{ kind, entry, before: null, after: byPath(entry) }];
       return isDeepStrictEqual(old, entry) ? [] : [{ kind, entry, ...compare(old, entry) }];

@@ -1,5 +1,6 @@
 import type { FilterOption, Journal, StartingPoint } from '../../../src/types/api/catalog';
 import type { Labels } from '../../../src/types/api/common';
+import type { GroupId } from '../../../src/types/api/selection';
 import { fold } from '../../../src/utils/text/fold';
 
 export type JournalEntry = Omit<Journal, 'sectionId'>;
@@ -15,25 +16,38 @@ export interface FieldEntry {
 
 type StartingPointEntry = StartingPoint & { order: number; active: boolean };
 
+interface GroupEntry {
+  id: GroupId;
+  labels: Labels;
+  order: number;
+}
+
 /** The catalog as it is stored and edited. `buildCatalog` makes it what readers get. */
 export interface Entries {
-  journal: JournalEntry[];
+  group: GroupEntry[];
   field: FieldEntry[];
-  topic: FilterOption[];
-  design: FilterOption[];
-  phase: FilterOption[];
+  journal: JournalEntry[];
+  /** For each group but the journals. */
+  options: Record<GroupId, FilterOption[]>;
   startingPoint: StartingPointEntry[];
 }
 
-export type EntryKind = keyof Entries;
-export type Entry = Entries[EntryKind][number];
+export type Entry = GroupEntry | FieldEntry | JournalEntry | FilterOption | StartingPointEntry;
 
-export const OPTION_GROUPS = ['topic', 'design', 'phase'] as const;
-export const ENTRY_KINDS = ['field', 'journal', ...OPTION_GROUPS, 'startingPoint'] as const;
+/** Entries as they are stored and logged. The kind of an option is its group. */
+export type EntriesByKind = Record<string, Entry[]>;
 
-export function mapKinds(entriesOf: (kind: EntryKind) => object[]): Entries {
-  const pairs = ENTRY_KINDS.map((kind) => [kind, entriesOf(kind)]);
-  return Object.fromEntries(pairs) as Entries;
+export function byKind({ options, startingPoint, ...others }: Entries): EntriesByKind {
+  return { ...others, ...options, startingPoint };
+}
+
+export function fromKinds(kinds: EntriesByKind): Entries {
+  const { group = [], field = [], journal = [], startingPoint = [], ...options } = kinds;
+  return { group, field, journal, options, startingPoint } as Entries;
+}
+
+export function withOptions(entries: Entries, group: GroupId, options: FilterOption[]): Entries {
+  return { ...entries, options: { ...entries.options, [group]: options } };
 }
 
 export function slug(text: string): string {

@@ -6,7 +6,7 @@ import type { Db } from '../db/store';
 import { fromJson, toJson } from '../db/tables/columns';
 import { logChanges } from './changeLog';
 import type { Difference } from './differences';
-import { mapKinds, type Entries, type EntryKind } from './entries';
+import { fromKinds, type Entries, type EntriesByKind, type Entry } from './entries';
 
 /** The key in `meta` whose value changes with every change of the catalog. */
 export const CATALOG_VERSION = 'catalogVersion';
@@ -23,11 +23,13 @@ interface History {
   activeSince: string;
 }
 
-export type HistoryOf = (kind: EntryKind, id: string) => History | undefined;
+export type HistoryOf = (kind: string, id: string) => History | undefined;
 
 export async function loadEntries(db: Db): Promise<Entries> {
   const rows = await db.selectFrom('catalogEntries').select(['kind', 'value']).execute();
-  return mapKinds((kind) => rows.flatMap((row) => (row.kind === kind ? fromJson(row.value) : [])));
+  const kinds: EntriesByKind = {};
+  for (const { kind, value } of rows) (kinds[kind] ??= []).push(fromJson(value) as Entry);
+  return fromKinds(kinds);
 }
 
 export async function loadHistory(db: Db): Promise<HistoryOf> {

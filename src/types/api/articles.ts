@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { byLanguage, idListParameter, idSchema, knownItems, momentSchema } from './common';
 import type { Route } from './route';
-import { groupKindSchema } from './selection';
+import { groupIdSchema } from './selection';
 import { summarySchema, summaryStatusSchema, teaserSchema } from './summaries';
 
 export const sourceIdSchema = z.enum(['pubmed', 'europepmc']);
@@ -9,7 +9,8 @@ export type SourceId = z.infer<typeof sourceIdSchema>;
 
 /** What one tag rests on. `detail` is NLM's heading or type, the matched phrase, or empty. */
 const evidenceSchema = z.object({
-  group: z.enum([...groupKindSchema.exclude(['journal']).options, 'relevance']),
+  /** One of the catalog's groups, or `relevance`. */
+  group: groupIdSchema,
   id: z.string(),
   basis: z.enum(['mesh', 'publicationType', 'phrase', 'model', 'journal', 'curator']),
   detail: z.string(),

@@ -1,28 +1,28 @@
 import { z } from 'zod';
 import { byLanguage, idSchema, labelsSchema } from './common';
 import type { Route } from './route';
-import { groupKindSchema, selectionSchema } from './selection';
+import { groupIdSchema, selectionSchema } from './selection';
 
 const filterGroupSchema = z.object({
-  id: groupKindSchema,
-  kind: groupKindSchema,
+  id: groupIdSchema,
+  kind: groupIdSchema,
   labelNl: z.string(),
   labelEn: z.string(),
   labelEs: z.string(),
   order: z.int(),
 });
 
-/** A topic, subspecialty, design or phase. Ids are unique within a group only. */
+/** A topic, subspecialty, design, phase or the like. Ids are unique within a group only. */
 export const filterOptionSchema = z.object({
   id: idSchema,
-  groupId: groupKindSchema.exclude(['journal']),
+  groupId: groupIdSchema,
   parentId: idSchema.nullable(),
   labels: labelsSchema,
   /** For badges and chips on a card: "RCT", "Stroke". */
   shortLabels: labelsSchema,
   synonyms: byLanguage(z.array(z.string())),
   explanations: labelsSchema.nullable(),
-  /** Among its siblings. For designs this is also the strength of evidence, strongest first. */
+  /** Among its siblings. */
   order: z.int(),
   /** The subspecialty that holds those articles of its topic that fit no sibling. */
   general: z.boolean(),

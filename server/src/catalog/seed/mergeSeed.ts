@@ -1,24 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
 import { catalogProblems, completed } from '../catalogRules';
-import {
-  ENTRY_KINDS,
-  mapKinds,
-  type Entries,
-  type Entry,
-  type EntryKind,
-  type JournalEntry,
-} from '../entries';
+import { byKind, fromKinds, type Entries, type Entry, type JournalEntry } from '../entries';
 import { identifiersOf } from '../journals/journalIndex';
 import { newJournalId, patchedJournal } from '../journals/journalValues';
 import type { HistoryOf } from '../storedEntries';
 import { mergeValues } from './mergeValues';
 
 interface Update {
-  kind: EntryKind;
+  kind: string;
   entry: Entry;
 }
 
-const byId = (entries: Entry[]): Map<string, Entry> => new Map(entries.map((e) => [e.id, e]));
+const byId = (entries: Entry[] = []): Map<string, Entry> => new Map(entries.map((e) => [e.id, e]));
 
 /** A curator may have added a seed's journal under another id, or given its id to a namesake. */
 function underStoredIds(
@@ -52,12 +45,12 @@ function mergedJournal(stored: JournalEntry, merged: Entry, base: Entry | undefi
 }
 
 function withUpdates(entries: Entries, updates: Update[]): Entries {
-  return completed(
-    mapKinds((kind) => {
-      const changed = updates.flatMap((update) => (update.kind === kind ? update.entry : []));
-      return [...byId([...entries[kind], ...changed]).values()];
-    }),
-  );
+  const kinds = byKind(entries);
+  for (const kind of new Set(updates.map((update) => update.kind))) {
+    const changed = updates.flatMap((update) => (update.kind === kind ? update.entry : []));
+    kinds[kind] = [...byId([...(kinds[kind] ?? []), ...changed]).values()];
+  }
+  return completed(fromKinds(kinds));
 }
 
 /** All of the updates if they fit, or else as many as do. One may only fit after another. */
@@ -96,9 +89,9 @@ export function mergeSeed(
   });
   const [base, seed] = [renamed(versions.base), renamed(versions.seed)];
   const notes: string[] = [];
-  const updates = ENTRY_KINDS.flatMap((kind) => {
-    const [inStore, inBase] = [byId(stored[kind]), byId(base[kind])];
-    return seed[kind].flatMap((seeded): Update[] => {
+  const updates = Object.entries(byKind(seed)).flatMap(([kind, seededEntries]) => {
+    const [inStore, inBase] = [byId(byKind(stored)[kind]), byId(byKind(base)[kind])];
+    return seededEntries.flatMap((seeded): Update[] => {
       const { id } = seeded;
       const old = inStore.get(id);
       if (!old) return [{ kind, entry: seeded }];

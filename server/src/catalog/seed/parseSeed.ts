@@ -1,17 +1,14 @@
 import { z } from 'zod';
 import { slugSchema } from '../../../../src/types/api/admin/edits';
 import { journalValuesSchema } from '../../../../src/types/api/admin/journals';
-import {
-  newOptionSchema,
-  optionGroupSchema,
-  typedLabelsSchema,
-} from '../../../../src/types/api/admin/vocabulary';
+import { newOptionSchema, typedLabelsSchema } from '../../../../src/types/api/admin/vocabulary';
 import type { FilterOption } from '../../../../src/types/api/catalog';
-import { selectionSchema } from '../../../../src/types/api/selection';
-import { toSelection, unknownIds } from '../../../../src/utils/matching/selection';
+import { idSchema } from '../../../../src/types/api/common';
+import { groupIdSchema } from '../../../../src/types/api/selection';
+import { TERM_GROUP, toSelection, unknownIds } from '../../../../src/utils/matching/selection';
 import { buildCatalog } from '../buildCatalog';
 import { catalogProblems, completed } from '../catalogRules';
-import { ENTRY_KINDS, sectionIdOf, type Entries } from '../entries';
+import { byKind, sectionIdOf, type Entries } from '../entries';
 import { newJournal } from '../journals/journalValues';
 import { parseJson, refuseProblems, validated } from '../validated';
 import { newOption } from '../vocabulary/editOptions';
@@ -21,9 +18,16 @@ const { category, field, nlmId, title, issn } = journalValuesSchema.shape;
 const journalSchema = journalValuesSchema
   .partial()
   .extend({ id: slugSchema, nlmId, title, issn, category });
+const groupSchema = z.strictObject({
+  id: groupIdSchema.refine(
+    (id) => !['group', 'field', 'startingPoint', TERM_GROUP].includes(id),
+    'is a reserved word',
+  ),
+  labels: typedLabelsSchema,
+});
 const fieldSchema = z.strictObject({ category, name: field, labels: typedLabelsSchema });
 const optionSchema = newOptionSchema.omit({ position: true }).extend({
-  groupId: optionGroupSchema,
+  groupId: groupIdSchema,
   general: z.boolean().default(false),
   active: z.boolean().default(true),
   mergedInto: slugSchema.nullable().default(null),
@@ -31,7 +35,7 @@ const optionSchema = newOptionSchema.omit({ position: true }).extend({
 const startingPointSchema = z.strictObject({
   id: slugSchema,
   labels: typedLabelsSchema,
-  selection: selectionSchema.partial().strict().transform(toSelection),
+  selection: z.record(z.string().endsWith('Ids'), z.array(idSchema)).transform(toSelection),
   active: z.boolean().default(true),
 });
 
@@ -60,9 +64,9 @@ function parseOptions(files: SeedFiles): FilterOption[] {
 }
 
 function repeatedIds(entries: Entries): string[] {
-  return ENTRY_KINDS.flatMap((kind) => {
+  return Object.entries(byKind(entries)).flatMap(([kind, list]) => {
     const seen = new Set<string>();
-    return entries[kind].flatMap(({ id }) =>
+    return list.flatMap(({ id }) =>
       seen.size === seen.add(id).size ? `the ${kind} ${id} is there twice` : [],
     );
   });
@@ -71,16 +75,23 @@ function repeatedIds(entries: Entries): string[] {
 /** The seed as a whole, valid catalog. */
 export function parseSeed(files: SeedFiles): Entries {
   const options = parseOptions(files);
+  const groups = parseList(files, 'groups', groupSchema).map((group, order) => ({
+    ...group,
+    order,
+  }));
+  const optionGroups = groups.map(({ id }) => id).filter((id) => id !== 'journal');
+  const homeless = options.filter(({ groupId }) => !optionGroups.includes(groupId));
   const listed: Entries = {
+    group: groups,
     journal: parseList(files, 'journals', journalSchema).map(newJournal),
     field: parseList(files, 'fields', fieldSchema).map((values, order) => ({
       id: sectionIdOf({ category: values.category, field: values.name }),
       ...values,
       order,
     })),
-    topic: options.filter(({ groupId }) => groupId === 'topic'),
-    design: options.filter(({ groupId }) => groupId === 'design'),
-    phase: options.filter(({ groupId }) => groupId === 'phase'),
+    options: Object.fromEntries(
+      optionGroups.map((id) => [id, options.filter(({ groupId }) => groupId === id)]),
+    ),
     startingPoint: parseList(files, 'startingPoints', startingPointSchema).map((values, order) => ({
       ...values,
       order,
@@ -88,7 +99,14 @@ export function parseSeed(files: SeedFiles): Entries {
   };
   const entries = completed(listed);
   const lead = 'The seed files do not fit together: ';
-  refuseProblems([...repeatedIds(listed), ...catalogProblems(entries)], lead);
+  refuseProblems(
+    [
+      ...homeless.map(({ id, groupId }) => `${id} is in ${groupId}, which is no group of options`),
+      ...repeatedIds(listed),
+      ...catalogProblems(entries),
+    ],
+    lead,
+  );
   const catalog = buildCatalog(entries);
   refuseProblems(
     entries.startingPoint.flatMap(({ id, selection }) =>

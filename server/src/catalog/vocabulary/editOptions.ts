@@ -1,15 +1,17 @@
-import type {
-  NewOption,
-  OptionGroup,
-  OptionPatch,
-} from '../../../../src/types/api/admin/vocabulary';
+import type { NewOption, OptionPatch } from '../../../../src/types/api/admin/vocabulary';
 import type { FilterOption } from '../../../../src/types/api/catalog';
+import type { GroupId } from '../../../../src/types/api/selection';
 import { Refusal } from '../../runtime/refusal';
 import { inTreeOrder } from '../buildCatalog';
-import type { Entries } from '../entries';
+import { withOptions, type Entries } from '../entries';
 
-function requireOption(entries: Entries, group: OptionGroup, id: string): FilterOption {
-  const option = entries[group].find((candidate) => candidate.id === id);
+export function optionsOf({ options }: Entries, group: GroupId): FilterOption[] {
+  if (Object.hasOwn(options, group)) return options[group]!;
+  throw new Refusal('invalid', `The group must be one of ${Object.keys(options).join(', ')}`);
+}
+
+function requireOption(entries: Entries, group: GroupId, id: string): FilterOption {
+  const option = optionsOf(entries, group).find((candidate) => candidate.id === id);
   if (!option) throw new Refusal('notFound', `There is no ${group} "${id}"`);
   return option;
 }
@@ -45,7 +47,9 @@ function checkRestructuring(entries: Entries, option: FilterOption, patch: Optio
   if (mergedInto && !requireOption(entries, groupId, mergedInto).active) {
     refuse(`${mergedInto} is retired or merged, so nothing can be merged into it`);
   }
-  const children = entries[groupId].filter((o) => o.parentId === id && !o.general && !o.mergedInto);
+  const children = optionsOf(entries, groupId).filter(
+    (o) => o.parentId === id && !o.general && !o.mergedInto,
+  );
   const orphans = mergedInto || parentId ? children : children.filter((child) => child.active);
   if ((mergedInto || parentId || active === false) && orphans.length > 0) {
     const remedy = mergedInto || parentId ? 'move or merge' : 'move, merge or retire';
@@ -72,7 +76,7 @@ function placed(others: FilterOption[], option: FilterOption, position?: number)
 
 export function editOption(
   entries: Entries,
-  group: OptionGroup,
+  group: GroupId,
   id: string,
   patch: OptionPatch,
 ): Entries {
@@ -82,12 +86,16 @@ export function editOption(
   const mergedInto = patch.mergedInto ?? (patch.active ? null : option.mergedInto);
   const active = patch.active ?? (option.active && !mergedInto);
   const edited = { ...reworded(option, patch), parentId, active, mergedInto };
-  const others = entries[group].filter((other) => other !== option);
+  const others = optionsOf(entries, group).filter((other) => other !== option);
   const stays = parentId === option.parentId && position === undefined;
-  return { ...entries, [group]: stays ? [...others, edited] : placed(others, edited, position) };
+  return withOptions(
+    entries,
+    group,
+    stays ? [...others, edited] : placed(others, edited, position),
+  );
 }
 
-export function newOption(groupId: OptionGroup, values: NewOption): FilterOption {
+export function newOption(groupId: GroupId, values: NewOption): FilterOption {
   const { id, labels, parentId = null } = values;
   const blank: FilterOption = {
     id,
@@ -105,11 +113,15 @@ export function newOption(groupId: OptionGroup, values: NewOption): FilterOption
   return reworded(blank, values);
 }
 
-export function addOption(entries: Entries, group: OptionGroup, values: NewOption): Entries {
+export function addOption(entries: Entries, group: GroupId, values: NewOption): Entries {
   const { id, position } = values;
-  if (entries[group].some((option) => option.id === id)) {
+  if (optionsOf(entries, group).some((option) => option.id === id)) {
     throw new Refusal('conflict', `There already is a ${group} "${id}"`);
   }
   if (id.endsWith('-general')) refuse("A General is made with its topic's first subspecialty");
-  return { ...entries, [group]: placed(entries[group], newOption(group, values), position) };
+  return withOptions(
+    entries,
+    group,
+    placed(optionsOf(entries, group), newOption(group, values), position),
+  );
 }

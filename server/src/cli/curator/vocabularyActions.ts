@@ -1,9 +1,9 @@
 import {
   newOptionSchema,
   optionPatchSchema,
-  type OptionGroup,
   type OptionPatch,
 } from '../../../../src/types/api/admin/vocabulary';
+import type { GroupId } from '../../../../src/types/api/selection';
 import type { FilterOption } from '../../../../src/types/api/catalog';
 import { LANGUAGES } from '../../../../src/types/api/common';
 import { addToVocabulary, editVocabulary, listVocabulary } from '../../admin/editVocabulary';
@@ -43,7 +43,7 @@ function stateOf({ active, mergedInto }: FilterOption): string {
   return active ? '' : 'retired';
 }
 
-export async function list(group: OptionGroup, output: Output): Promise<void> {
+export async function list(group: GroupId, output: Output): Promise<void> {
   const options = await withContext((context) => listVocabulary(context, group));
   print(output, options, () =>
     table(
@@ -53,7 +53,7 @@ export async function list(group: OptionGroup, output: Output): Promise<void> {
   );
 }
 
-export async function add(group: OptionGroup, id: string, options: EditOptions): Promise<void> {
+export async function add(group: GroupId, id: string, options: EditOptions): Promise<void> {
   const given = valuesOf(options);
   if (Object.keys(given.labels ?? {}).length < LANGUAGES.length) {
     throw new Refusal('invalid', `A new ${group} needs --label-en, --label-nl and --label-es`);
@@ -66,7 +66,7 @@ export async function add(group: OptionGroup, id: string, options: EditOptions):
 }
 
 export async function edit(
-  group: OptionGroup,
+  group: GroupId,
   id: string,
   options: EditOptions,
   state: OptionPatch = {},

@@ -1,12 +1,12 @@
 import type { Command } from 'commander';
-import type { OptionGroup } from '../../../../src/types/api/admin/vocabulary';
+import type { GroupId } from '../../../../src/types/api/selection';
 import { editCommand, listOf, reportCommand, type EditOptions, type Output } from './options';
 
 const LANGUAGE_NAMES = { en: 'English', nl: 'Dutch', es: 'Spanish' };
 
 const work = () => import('./vocabularyActions');
 
-function withWording(command: Command, group: OptionGroup): Command {
+function withWording(command: Command, group: GroupId): Command {
   for (const [code, language] of Object.entries(LANGUAGE_NAMES)) {
     command
       .option(`--label-${code} <text>`, `its ${language} name`)
@@ -18,7 +18,7 @@ function withWording(command: Command, group: OptionGroup): Command {
   return command.option('--position <number>', 'among its siblings, from 1', Number);
 }
 
-function addGroupCommands(program: Command, group: OptionGroup, description: string): void {
+function addGroupCommands(program: Command, group: GroupId, description: string): void {
   const parent = program.command(`${group}s`).description(description);
   reportCommand(parent, 'list', `list all ${group}s`).action(async (options: Output) =>
     (await work()).list(group, options),

@@ -3,7 +3,8 @@ import type { Json } from './columns';
 export interface CatalogTables {
   /** A few hundred rows that are always read together, and never deleted. */
   catalogEntries: {
-    kind: 'journal' | 'field' | 'topic' | 'design' | 'phase' | 'startingPoint';
+    /** `group`, `field`, `journal`, `startingPoint`, or for an option its group. */
+    kind: string;
     id: string;
     value: Json<object>;
     /** The properties that a curator has set, such as `labels.nl`. No seed overwrites them. */

@@ -17,12 +17,7 @@ export interface ArticleContent {
   texts: Omit<ArticleTables['articleTexts'], 'articleId'>;
 }
 
-export type Tagging = Omit<Classification, 'neurological'> & {
-  participants?: number | null;
-  pilot?: boolean;
-  centrality?: number;
-  moreTags?: Record<string, string[]>;
-};
+export type Tagging = Omit<Classification, 'neurological'>;
 
 const GROUP_OF = { topicIds: 'topic', designId: 'design', phaseId: 'phase' } as const;
 
@@ -65,9 +60,9 @@ export function articleContent(
       volume: merged.volume,
       issue: merged.issue,
       pages: merged.pages,
-      participants: tagging.participants ?? null,
-      pilot: toFlag(tagging.pilot ?? false),
-      centrality: tagging.centrality ?? 1,
+      participants: tagging.participants,
+      pilot: toFlag(tagging.pilot),
+      centrality: tagging.centrality,
       listed: toFlag(listed),
       topicIds: toJson(tagging.topicIds),
       designId: tagging.designId,

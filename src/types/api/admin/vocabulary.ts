@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { filterOptionSchema } from '../catalog';
 import type { Route } from '../route';
+import { groupIdSchema } from '../selection';
 import { dryRunSchema, editResultSchema, nameSchema, slugSchema } from './edits';
 
 function perLanguage<T extends z.ZodType>(
@@ -12,9 +13,6 @@ function perLanguage<T extends z.ZodType>(
 export const typedLabelsSchema = perLanguage(nameSchema(100));
 const synonymsSchema = perLanguage(z.array(nameSchema(100)).max(50));
 const explanationsSchema = perLanguage(nameSchema(300));
-
-export const optionGroupSchema = filterOptionSchema.shape.groupId;
-export type OptionGroup = z.infer<typeof optionGroupSchema>;
 
 /** A language that is left out keeps its value. */
 export const optionPatchSchema = z
@@ -38,7 +36,7 @@ export const newOptionSchema = optionPatchSchema
   .extend({ id: slugSchema, labels: typedLabelsSchema });
 export type NewOption = z.infer<typeof newOptionSchema>;
 
-const groupParams = z.object({ group: optionGroupSchema });
+const groupParams = z.object({ group: groupIdSchema });
 
 export const listOptions = {
   method: 'GET',
