@@ -23,6 +23,7 @@ function toArticle(row: ArticleRow, catalog: Catalog): Article {
     pubDatePrecision: row.pubDatePrecision,
     volume: row.volume,
     issue: row.issue,
+    issueYear: row.issueYear,
     pages: row.pages,
     indexedAt: row.indexedAt,
     participants: row.participants,

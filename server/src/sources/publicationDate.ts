@@ -47,3 +47,7 @@ export function firstPublished(
   if (!date) throw new Error('it has no date');
   return date;
 }
+
+export function yearOf(date: PublicationDate | null): number | null {
+  return date && parseInt(date.pubDate);
+}

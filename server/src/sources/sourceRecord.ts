@@ -34,6 +34,7 @@ export interface SourceRecord {
   pubDatePrecision: Article['pubDatePrecision'];
   volume: string | null;
   issue: string | null;
+  issueYear: number | null;
   pages: string | null;
   /** The day on which the record entered its source, `YYYY-MM-DD`. */
   enteredOn: string | null;

@@ -21,7 +21,8 @@ const tagColumns = ({ journalId, topicIds, designId, phaseId, ...rank }) => ({
 
 function rowsOf(article, id, seq) {
   const { title, authors, abstract, summaries, indexedAt, runId, quiet, evidence } = article;
-  const { doi, pmid, pmcid, volume, issue, pages, expressionOfConcern, freeFullText } = article;
+  const { doi, pmid, pmcid, volume, issue, issueYear, pages, expressionOfConcern, freeFullText } =
+    article;
   const tags = tagColumns(article);
   const sections = typeof abstract === 'string' ? [{ text: abstract }] : abstract;
   return {
@@ -35,7 +36,7 @@ function rowsOf(article, id, seq) {
         sourceIds: '["pubmed"]',
         summaryStatus: summaries.en ? 'ready' : 'failed',
         searchIndexed: 0,
-        ...{ volume, issue, pages },
+        ...{ volume, issue, issueYear, pages },
         expressionOfConcern: +expressionOfConcern,
         hasErratum: 0,
         freeFullText: +freeFullText,
@@ -78,7 +79,7 @@ export function addArticles(context, articles) {
         ...{ title: `Invented study ${id}`, authors: ['Example Study Group'], abstract: [] },
         ...{ pmid: String(90_000_000 + id), doi: `10.5555/test.${id}`, journalId: 'stroke' },
         ...{ topicIds: [], designId: null, phaseId: null, evidence: [], summaries: {} },
-        ...{ pmcid: null, volume: null, issue: null, pages: null },
+        ...{ pmcid: null, volume: null, issue: null, issueYear: null, pages: null },
         ...{ moreTags: {}, participants: null, pilot: false, centrality: 1, listed: true },
         ...{ retracted: false, expressionOfConcern: false, freeFullText: false },
         ...{ indexedAt: context.clock().toISOString(), runId: null, quiet: false },

@@ -33,6 +33,8 @@ const articleSchema = z.object({
   pubDatePrecision: z.enum(['year', 'month', 'day']).catch('year'),
   volume: z.string().nullable().default(null),
   issue: z.string().nullable().default(null),
+  /** A citation's year, which can be later than that of `pubDate`, the first publication. */
+  issueYear: z.int().nullable().default(null),
   /** As the source gives them: "1077-84" or "e123". */
   pages: z.string().nullable().default(null),
   indexedAt: momentSchema,

@@ -9,6 +9,7 @@ export async function upgradeRecords(tx: Db): Promise<void> {
     `
     alter table articles add volume text;
     alter table articles add issue text;
+    alter table articles add "issueYear" integer;
     alter table articles add pages text;
     alter table articles add "moreTags" text not null default '{}';
     alter table articles add participants integer;

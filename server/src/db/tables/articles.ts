@@ -37,6 +37,7 @@ export interface ArticleRow extends TagColumns, RankColumns {
   pubDatePrecision: Article['pubDatePrecision'];
   volume: string | null;
   issue: string | null;
+  issueYear: number | null;
   pages: string | null;
   indexedAt: string;
   sourceIds: Json<SourceId[]>;

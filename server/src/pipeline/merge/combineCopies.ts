@@ -8,7 +8,7 @@ const PARTS = {
   doi: ['doi'],
   title: ['title'],
   authors: ['authors'],
-  volume: ['volume', 'issue'],
+  volume: ['volume', 'issue', 'issueYear'],
   pages: ['pages'],
   enteredOn: ['enteredOn'],
   abstract: ['abstract', 'copyright'],

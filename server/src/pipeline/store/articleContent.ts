@@ -59,6 +59,7 @@ export function articleContent(
       pubDatePrecision: merged.pubDatePrecision,
       volume: merged.volume,
       issue: merged.issue,
+      issueYear: merged.issueYear,
       pages: merged.pages,
       participants: tagging.participants,
       pilot: toFlag(tagging.pilot),

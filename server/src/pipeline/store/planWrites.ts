@@ -97,12 +97,13 @@ function planUpdate(writes: Writes, decision: ArticleDecision, occasion: Occasio
       ...versionColumns(columns, texts),
     });
   }
+  const redated = columns.pubDate !== row.pubDate || columns.issueYear !== row.issueYear;
   writes.updates.push({
     id: row.id,
     columns: {
       ...columns,
       ...(rewritten && { summaryStatus: 'pending' }),
-      ...((reworded || columns.pubDate !== row.pubDate) && { searchIndexed: 0 }),
+      ...((reworded || redated) && { searchIndexed: 0 }),
     },
     texts: textsChanged ? texts : undefined,
   });

@@ -35,10 +35,11 @@ export function fromRecordRow(row: SourceRecordRow, articleAbstract = '[]'): Kep
   const { source, key, pmid, pmcid, doi, journalId } = row;
   const abstract = JSON.parse(row.abstract ?? articleAbstract) as KeptRecord['abstract'];
   const rest = JSON.parse(row.record) as KeptRecord;
-  const { volume = null, issue = null, pages = null } = rest;
+  // A record that was stored before citations were kept lacks these.
+  const { volume = null, issue = null, issueYear = null, pages = null } = rest;
   return Object.assign(
     rest,
-    { volume, issue, pages },
+    { volume, issue, issueYear, pages },
     { source, key, pmid, pmcid, doi, journalId, abstract },
   );
 }

@@ -6,6 +6,7 @@ import {
   dateOfText,
   firstPublished,
   wholeDay,
+  yearOf,
   type PublicationDate,
 } from '../publicationDate';
 import type { Element } from '../text/element';
@@ -85,6 +86,7 @@ export function adaptResult(result: Result): SourceRecord {
     ...firstPublished(readDay(result.electronicPublicationDate), readIssueDate(result), enteredOn),
     volume: result.journalInfo?.volume || null,
     issue: result.journalInfo?.issue || null,
+    issueYear: yearOf(readIssueDate(result)),
     pages: result.pageInfo || null,
     enteredOn,
     revisedOn: wholeDay(readDay(result.dateOfRevision)),

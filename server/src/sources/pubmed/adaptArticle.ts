@@ -6,6 +6,7 @@ import {
   dateOfText,
   firstPublished,
   wholeDay,
+  yearOf,
   type PublicationDate,
 } from '../publicationDate';
 import { child, children, type Element } from '../text/element';
@@ -116,9 +117,10 @@ export function adaptArticle(entry: Element): SourceRecord {
   const enteredOn = dayOf('entrez') ?? dayOf('pubmed');
   const revisedOn = wholeDay(readDate(child(citation, 'DateRevised')));
   const pmcid = readPmcid(ownId('pmc'));
+  const issueDate = readDate(child(issue, 'PubDate'));
   const { pubDate, pubDatePrecision } = firstPublished(
     readDate(child(article, 'ArticleDate')),
-    readDate(child(issue, 'PubDate')),
+    issueDate,
     enteredOn ?? revisedOn,
   );
 
@@ -140,6 +142,7 @@ export function adaptArticle(entry: Element): SourceRecord {
     pubDatePrecision,
     volume: field(issue, 'Volume') || null,
     issue: field(issue, 'Issue') || null,
+    issueYear: yearOf(issueDate),
     pages: readPages(article),
     enteredOn,
     revisedOn,
