@@ -1,12 +1,12 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { version } from '../../package.json';
-import { addAccountCommands } from './cli/accountCommands';
-import { addClassifyCommands } from './cli/classifyCommands';
-import { addCuratorCommands } from './cli/curatorCommands';
-import { addDemoCommands } from './cli/demoCommands';
-import { addPipelineCommands } from './cli/pipelineCommands';
-import { addServeCommands } from './cli/serveCommands';
+import { addJournalCommands } from './cli/curator/journalCommands';
+import { addReportCommands } from './cli/curator/reportCommands';
+import { addTokenCommands } from './cli/curator/tokenCommands';
+import { addVocabularyCommands } from './cli/curator/vocabularyCommands';
+import { addRetagCommands } from './cli/retagCommands';
+import { addServerCommands } from './cli/serverCommands';
 import { addStoreCommands } from './cli/storeCommands';
 import { addTranslateCommands } from './cli/translateCommands';
 import { describeError } from './runtime/describeError';
@@ -20,13 +20,13 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
 const program = new Command('neurodigest')
   .description('The server of Neurology Literature Digest')
   .version(version);
-addServeCommands(program);
-addDemoCommands(program);
-addPipelineCommands(program);
-addClassifyCommands(program);
+addServerCommands(program);
 addTranslateCommands(program);
-addCuratorCommands(program);
-addAccountCommands(program);
+addRetagCommands(program);
+addJournalCommands(program);
+addVocabularyCommands(program);
+addReportCommands(program);
+addTokenCommands(program);
 addStoreCommands(program);
 
 try {

@@ -80,6 +80,7 @@ export function addAccountRoutes(api: Api, context: Context): void {
       await markSessionsDeleted(tx, caller.id, clock());
       await tx.deleteFrom('users').where('id', '=', caller.id).execute();
     });
+    await store.eraseTraces();
     return { ok: true };
   });
 }

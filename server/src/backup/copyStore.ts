@@ -1,5 +1,6 @@
 import { sql, type Kysely } from 'kysely';
 import type { Store } from '../db/store';
+import type { Controls } from '../pipeline/runs/withLock';
 import { Refusal } from '../runtime/refusal';
 
 type AnyDb = Kysely<Record<string, Record<string, unknown>>>;
@@ -13,12 +14,18 @@ async function portableTables(embedded: Store): Promise<string[]> {
   return rows.map(({ name }) => name).filter((name) => !/^(sqlite_|search|migrations$)/.test(name));
 }
 
-async function copyTable(from: AnyDb, to: AnyDb, table: string): Promise<void> {
+async function copyTable(
+  from: AnyDb,
+  to: AnyDb,
+  table: string,
+  signal?: AbortSignal,
+): Promise<void> {
   if (await to.selectFrom(table).selectAll().limit(1).executeTakeFirst()) {
     throw new Refusal('conflict', 'The database already holds a store; name an empty one');
   }
   let rows: Record<string, unknown>[] = [];
   const flush = async (): Promise<void> => {
+    signal?.throwIfAborted();
     if (rows.length > 0) await to.insertInto(table).values(rows).execute();
     rows = [];
   };
@@ -36,7 +43,7 @@ async function copyTable(from: AnyDb, to: AnyDb, table: string): Promise<void> {
 export async function copyStore(
   from: Store,
   to: Store,
-  onTable: (name: string) => void,
+  { signal, onProgress }: Controls,
 ): Promise<void> {
   const tables = await portableTables(from.engine === 'sqlite' ? from : to);
   const reading = from.db.transaction();
@@ -45,8 +52,8 @@ export async function copyStore(
   await snapshot.execute((source) =>
     to.write(async (target) => {
       for (const table of tables) {
-        onTable(table);
-        await copyTable(source as unknown as AnyDb, target as unknown as AnyDb, table);
+        onProgress?.(`Copying ${table}`);
+        await copyTable(source as unknown as AnyDb, target as unknown as AnyDb, table, signal);
       }
     }),
   );

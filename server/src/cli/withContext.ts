@@ -1,10 +1,20 @@
 import type { Context } from '../db/context';
-import { readConfig } from '../runtime/config';
+import { describeLocation, readConfig } from '../runtime/config';
 
 /** Runs a command's work on the configured store, and closes it afterwards. */
 export async function withContext<T>(work: (context: Context) => Promise<T>): Promise<T> {
-  const { openContext } = await import('../openContext');
-  const context = await openContext(readConfig(process.env));
+  const [{ openContext }, { storeExists }] = await Promise.all([
+    import('../openContext'),
+    import('../db/openStore'),
+  ]);
+  const config = readConfig(process.env);
+  const existed = await storeExists(config);
+  const context = await openContext(config);
+  if (!existed) {
+    const setting = config.databaseUrl ? 'DATABASE_URL' : 'DIGEST_DATA_DIR';
+    const created = `Created a new, empty store at ${describeLocation(config)}`;
+    console.error(`${created}. If you meant an existing one, check ${setting}.`);
+  }
   try {
     return await work(context);
   } finally {

@@ -13,3 +13,7 @@ export async function writeMeta(tx: Db, key: string, value: string): Promise<voi
     .onConflict((conflict) => conflict.column('key').doUpdateSet({ value }))
     .execute();
 }
+
+export async function deleteMeta(tx: Db, key: string): Promise<void> {
+  await tx.deleteFrom('meta').where('key', '=', key).execute();
+}

@@ -44,6 +44,7 @@ export function openPostgres(connectionString: string): Store {
         return work(tx);
       }),
     tryLock: (name) => tryAdvisoryLock(settings, name),
+    eraseTraces: async () => undefined,
     close: async () => void (await Promise.all([db.destroy(), writerDb.destroy()])),
   };
 }

@@ -1,4 +1,4 @@
-import { writeMeta } from './meta';
+import { deleteMeta, writeMeta } from './meta';
 import type { Store } from './store';
 
 const VITAL_TABLES = [
@@ -22,6 +22,6 @@ export async function probeReading({ db }: Store): Promise<void> {
 export function probeWriting(store: Store): Promise<void> {
   return store.write(async (tx) => {
     await writeMeta(tx, 'probe', '1');
-    await tx.deleteFrom('meta').where('key', '=', 'probe').execute();
+    await deleteMeta(tx, 'probe');
   });
 }

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { chmodSync, existsSync, mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
@@ -8,6 +8,7 @@ import { Refusal } from '../runtime/refusal';
 import type { Db, Lock, Store } from './store';
 
 const LONGEST_WAIT_MS = 60_000;
+const ERASE_AGAIN_MS = 200;
 
 function withKysely(connection: Database.Database): Db {
   const statements = new LRUCache<string, Database.Statement>({
@@ -40,9 +41,22 @@ async function execInTurn(connection: Database.Database, statement: string): Pro
   }
 }
 
-// The operating system frees a file's lock when its holder dies, however it dies.
-function tryLockFile(file: string): Lock | null {
+/** The store holds password hashes. SQLite gives a new log the mode of its database. */
+function openPrivately(file: string): Database.Database {
   const connection = new Database(file, { timeout: 0 });
+  for (const path of [file, `${file}-wal`, `${file}-shm`].filter(existsSync)) {
+    try {
+      chmodSync(path, 0o600);
+    } catch {
+      // Only its owner may, and `doctor` reports a store that stays open to others.
+    }
+  }
+  return connection;
+}
+
+/** The operating system frees a file's lock when its holder dies, however it dies. */
+export function tryLockFile(file: string): Lock | null {
+  const connection = openPrivately(file);
   const release = async (): Promise<void> => void connection.close();
   if (tryExec(connection, 'begin immediate')) {
     return { lost: new AbortController().signal, release };
@@ -53,11 +67,23 @@ function tryLockFile(file: string): Lock | null {
 
 export async function openSqlite(file: string): Promise<Store> {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
-  const writer = new Database(file, { timeout: 0 });
+  const writer = openPrivately(file);
   await execInTurn(writer, 'pragma journal_mode = wal');
-  writer.exec('pragma synchronous = full; pragma secure_delete = fast');
+  writer.exec('pragma synchronous = full; pragma secure_delete = on');
   const reader = new Database(file, { readonly: true });
   const writerDb = withKysely(writer);
+  let nextErasing: NodeJS.Timeout | undefined;
+  const eraseTraces = (): Promise<void> =>
+    writerDb.connection().execute(async () => {
+      clearTimeout(nextErasing);
+      if (!writer.open) return;
+      try {
+        if (writer.pragma('wal_checkpoint(truncate)', { simple: true }) === 0) return;
+      } catch {
+        // A full disk is in the way, as a reader or writer in another process can be.
+      }
+      nextErasing = setTimeout(eraseTraces, ERASE_AGAIN_MS).unref();
+    });
   return {
     engine: 'sqlite',
     db: withKysely(reader),
@@ -73,6 +99,7 @@ export async function openSqlite(file: string): Promise<Store> {
         }
       }),
     tryLock: async (name) => tryLockFile(`${file}.${name}.lock`),
+    eraseTraces,
     close: () =>
       writerDb.connection().execute(async () => {
         reader.close();

@@ -21,5 +21,7 @@ export interface Store {
   write<T>(work: (tx: Db) => Promise<T>): Promise<T>;
   /** A lock across all processes that dies with its holder; null when another has it. */
   tryLock(name: string): Promise<Lock | null>;
+  /** After a deletion: clears the old rows from the embedded store's log, now or as soon as it can. */
+  eraseTraces(): Promise<void>;
   close(): Promise<void>;
 }

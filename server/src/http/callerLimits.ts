@@ -55,8 +55,8 @@ export function createCallerLimits(
   const rate = (max: number) => server.rateLimit({ max, timeWindow: 60_000, keyGenerator: keyOf });
   const [publicWrites, writes] = [rate(PUBLIC_WRITES_A_MINUTE), rate(WRITES_A_MINUTE)];
 
-  return ({ method, path, access, limits = {} }) => {
-    const usualRate = method === 'GET' ? undefined : access === 'public' ? publicWrites : writes;
+  return ({ method, path, access, readOnly = method === 'GET', limits = {} }) => {
+    const usualRate = readOnly ? undefined : access === 'public' ? publicWrites : writes;
     const count = limits.perMinute ? rate(limits.perMinute) : usualRate;
     return {
       async admit(request, reply) {
@@ -68,7 +68,7 @@ export function createCallerLimits(
         calls(`${method} ${path} ${keyOf(request)}`, limits.atOnce ?? AT_ONCE, async () => {
           await takeTurn(request);
           // Whoever types on has cancelled the searches and counts that were still waiting.
-          if (method === 'GET' && request.socket.destroyed) {
+          if (readOnly && request.socket.destroyed) {
             throw new Refusal('invalid', 'The caller has gone');
           }
           return work();

@@ -9,7 +9,7 @@ export function toPipelineRun(row: RunRow): PipelineRun {
   return { id, date, state, fetched, added, errors, kind, startedAt, finishedAt, details };
 }
 
-/** Newest first. */
+/** Newest first, by their ids, which no wrong clock can put out of order. */
 export async function listRuns(
   { store }: Pick<Context, 'store'>,
   limit: number,
@@ -19,7 +19,6 @@ export async function listRuns(
     .selectFrom('runs')
     .selectAll()
     .$if(kind !== undefined, (query) => query.where('kind', '=', kind!))
-    .orderBy('startedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit)
     .execute();

@@ -44,7 +44,7 @@ describe('windows', () => {
   });
 
   it('makes up for three nights on which PubMed failed', async () => {
-    const rig = await pipelineRig([], IMPATIENT);
+    const rig = await pipelineRig([on('03-08', '09')]);
     await rig.night('2026-03-09');
     rig.sources.records.push(on('03-09', '01', { sources: ['pubmed'] }));
     for (const [day, fault] of [
@@ -61,8 +61,8 @@ describe('windows', () => {
     }
     rig.sources.faults = {};
     const run = await rig.night('2026-03-13');
-    expect(run.details.sources.map(({ from }) => from)).toEqual(['2026-03-07', '2026-03-10']);
-    expect(await rig.versions()).toMatchObject([news(run)]);
+    expect(run.details.sources.map(({ from }) => from)).toEqual(['2026-03-07', '2026-03-07']);
+    expect(await rig.versions()).toMatchObject([backIssue('03-08'), news(run)]);
     expect((await rowsOf(rig.context, 'runs', 'id')).map((row) => row.sourcesDown)).toEqual([
       0, 1, 1, 1, 0,
     ]);

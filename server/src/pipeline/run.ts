@@ -4,29 +4,32 @@ import { journalFlags } from '../health/journalFlags';
 import { notifyReaders } from '../notifications/notifyReaders';
 import { describeError } from '../runtime/describeError';
 import { Refusal } from '../runtime/refusal';
-import { indexPending } from '../search/indexPending';
+import { indexPending } from '../textIndex/indexPending';
+import { countUnclassified, retryUnclassified } from './catchUpTags';
 import { currentRules } from './currentRules';
 import type { Fetching } from './fetch/intake';
 import { FIRST_FILL_DAYS } from './fetch/planWindows';
 import { readSources } from './fetch/readSources';
 import { readFiles } from './importing/readFiles';
-import type { Stage } from './importing/stageThreads';
 import { listRuns } from './listRuns';
-import { failRun, openRun, saveRun } from './runs/runRecord';
-import { withRunLock } from './runs/withRunLock';
-import { createSources } from '../sources/createSources';
+import { repairClock } from './runs/repairClock';
+import { failRun, openRun, saveRun } from './runs/runHistory';
+import { withLock, type Controls } from './runs/withLock';
+import { quietOccasion } from './store/planWrites';
 import { admitHeldBack } from './store/reviewStored';
 import { summarizePending } from '../summarize/summarizePending';
 import type { Summarizer } from '../summarize/summarizer';
 import { translateBacklog } from '../summarize/translateBacklog';
 import { unrecognisedJournals } from './unrecognisedJournals';
+import { beginUpgrade } from './upgrade';
 
-export interface RunOptions {
+export { completeArticles } from './upgrade';
+
+export interface RunOptions extends Controls {
   summarizer?: Summarizer;
-  /** Aborting throws its reason. What is stored by then stays, and the next run completes it. */
-  signal?: AbortSignal;
-  onProgress?: (text: string) => void;
 }
+
+const IN_TURN = { name: 'run', waitingText: 'Waiting for the run in progress to end' };
 
 type Reports = Partial<Pick<PipelineRun['details'], 'sources' | 'files'>>;
 
@@ -57,14 +60,23 @@ async function runStages(
   };
   try {
     const rules = () => currentRules(context);
+    await beginUpgrade(context, { signal, onProgress });
+    const quiet = quietOccasion(run.id, run.startedAt);
+    const news = { ...quiet, isBackIssue: () => false, quietRetags: false };
+    await retryUnclassified(context, kind === 'fetch' ? news : quiet);
     run = withReports(run, await fetch({ context, run, rules, signal, onProgress }));
+    run.details.unclassified = await countUnclassified(context);
+    run.errors += run.details.unclassified;
     await enter('summarizing', 'Summarizing');
     run.errors += (await summarizePending(context, { signal, summarizer })).errors;
     await enter('indexing', 'Indexing');
     await indexPending(context, signal);
-    if (kind === 'fetch') {
+    // A failed run is tried again, and the day's one message is kept for that.
+    if (kind === 'fetch' && endState(run) === 'done') {
       await enter('notifying', 'Notifying');
       await notifyReaders(context, run.id);
+    }
+    if (kind === 'fetch') {
       run.details.flags = await journalFlags(context, await unrecognisedJournals(context));
     }
     return await saveRun(context, run, endState(run));
@@ -111,17 +123,13 @@ export async function runPipeline(
     // A newer seed can widen a journal's scope, and then no curator's command recovers its records.
     const unscoped = journals.filter(({ scope }) => scope === 'all').map(({ id }) => id);
     await admitHeldBack(context, unscoped, await fetching.rules());
-    const sources = createSources(context.config);
-    return { sources: await readSources(fetching, sources, journals, options.days) };
+    return { sources: await readSources(fetching, journals, options.days) };
   };
-  const run = await withRunLock(
-    context.store,
-    { ...options, whenBusy: 'refuse' },
-    async (signal) => {
-      await finishAnnouncement(context);
-      return runStages(context, 'fetch', { ...options, signal }, fetchNight);
-    },
-  );
+  const run = await withLock(context.store, { ...options, name: 'run' }, async (signal) => {
+    await repairClock(context);
+    await finishAnnouncement(context);
+    return runStages(context, 'fetch', { ...options, signal }, fetchNight);
+  });
   // Translation takes minutes, so it comes when the feed is up to date and the lock is free.
   await translateNews(context, run.id, options);
   return run;
@@ -133,11 +141,9 @@ export function importFiles(
   files: readonly string[],
   options: RunOptions = {},
 ): Promise<PipelineRun> {
-  // A summarizer that was handed in cannot go to another thread.
-  const alongside: Stage[] = options.summarizer ? ['indexing'] : ['summarizing', 'indexing'];
-  return withRunLock(context.store, { ...options, whenBusy: 'wait' }, (signal) =>
+  return withLock(context.store, { ...options, ...IN_TURN }, (signal) =>
     runStages(context, 'import', { ...options, signal }, async (fetching) => ({
-      files: await readFiles(fetching, files, alongside),
+      files: await readFiles(fetching, files),
     })),
   );
 }
@@ -150,20 +156,9 @@ export async function fetchBackIssues(
 ): Promise<PipelineRun> {
   const journal = (await context.catalog()).journals.find(({ id }) => id === journalId);
   if (!journal?.active) throw new Refusal('notFound', `No active journal has the id ${journalId}`);
-  return withRunLock(context.store, { ...options, whenBusy: 'wait' }, (signal) =>
+  return withLock(context.store, { ...options, ...IN_TURN }, (signal) =>
     runStages(context, 'backIssues', { ...options, signal }, async (fetching) => ({
-      sources: await readSources(
-        fetching,
-        createSources(context.config),
-        [journal],
-        FIRST_FILL_DAYS,
-      ),
+      sources: await readSources(fetching, [journal], FIRST_FILL_DAYS),
     })),
   );
-}
-
-/** Summarizes and indexes articles that were added outside a run. */
-export async function completeArticles(context: Context, signal?: AbortSignal): Promise<void> {
-  await summarizePending(context, { signal });
-  await indexPending(context, signal);
 }

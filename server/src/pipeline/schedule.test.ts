@@ -2,30 +2,38 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { pipelineRig } from '../../test/support/pipelineRig';
 import { listRuns } from './listRuns';
 import { runPipeline } from './run';
-import { isRunDue } from './runs/isRunDue';
-import { spawnCommand } from './runs/spawnCommand';
-import { startSchedule } from './schedule';
+import { isRunDue, spawnCommand, startSchedule } from './schedule';
 
 const at = (moment) => `2026-03-${moment}:00.000Z`;
 const soon = (check) => vi.waitFor(check, { timeout: 120_000 });
 
 function started(context, runCommand) {
-  const schedule = startSchedule(context, runCommand);
+  const config = { ...context.config, schedule: true };
+  const schedule = startSchedule({ ...context, config }, runCommand);
   onTestFinished(() => schedule.stop());
   return schedule;
 }
 
 describe('when a run is due', () => {
+  const [down, short] = [{ failure: 'HTTP 502' }, { undelivered: 5 }];
   it.each([
-    ['done', '09T02:00', '09T02:05', '10T01:59', false],
-    ['done', '09T02:00', '09T02:05', '10T02:00', true],
-    ['done', '10T01:58', '10T02:03', '10T02:05', true],
-    ['done', '09T02:00', '09T02:05', '12T15:00', true],
-    ['failed', '10T02:00', '10T02:05', '10T03:00', false],
-    ['failed', '10T02:00', '10T02:05', '10T03:05', true],
-    ['fetching', '10T02:00', null, '10T02:05', true],
-  ])('%s from %s to %s, seen at %s: %s', (state, start, end, now, due) => {
-    const last = { state, startedAt: at(start), finishedAt: end && at(end) };
+    ['done', {}, '09T02:00', '09T02:05', '10T01:59', false],
+    ['done', {}, '09T02:00', '09T02:05', '10T02:00', true],
+    ['done', {}, '10T01:58', '10T02:03', '10T02:05', true],
+    ['done', {}, '09T02:00', '09T02:05', '12T15:00', true],
+    ['done', {}, '30T02:00', '30T02:05', '10T15:00', true],
+    ['done', down, '10T02:00', '10T02:05', '10T02:30', false],
+    ['done', down, '10T02:00', '10T02:05', '10T02:35', true],
+    ['done', down, '10T22:00', '10T22:05', '10T22:35', true],
+    ['done', short, '10T02:00', '10T02:05', '10T02:35', true],
+    ['done', short, '10T04:30', '10T04:35', '10T05:05', false],
+    ['failed', down, '10T02:00', '10T02:05', '10T02:30', false],
+    ['failed', down, '10T02:00', '10T02:05', '10T02:35', true],
+    ['failed', down, '10T20:00', '10T20:05', '10T03:00', true],
+    ['fetching', {}, '10T02:00', null, '10T02:05', true],
+  ])('%s with %j from %s to %s, seen at %s: %s', (state, source, start, end, now, due) => {
+    const details = { sources: [{}, source] };
+    const last = { state, details, startedAt: at(start), finishedAt: end && at(end) };
     expect(isRunDue(last, new Date(at(now)))).toBe(due);
   });
 });

@@ -16,6 +16,7 @@ const settingsSchema = z.object({
   NCBI_API_KEY: z.string().optional(),
   NCBI_EMAIL: z.string().optional(),
   DIGEST_SOURCE_TIMEOUT_SECONDS: z.coerce.number().positive().default(30),
+  DIGEST_SOURCE_RETRY_SECONDS: z.coerce.number().min(0).optional(),
   DIGEST_SCHEDULE: z.stringbool().default(true),
   DIGEST_TRANSLATE: z.stringbool().default(true),
   DIGEST_MODEL_DIR: z.string().optional(),
@@ -34,7 +35,11 @@ export interface Config {
   europepmcUrl: string;
   ncbiApiKey: string | undefined;
   ncbiEmail: string | undefined;
+  pubmedPerSecond: number;
+  europepmcPerSecond: number;
   sourceTimeoutMs: number;
+  /** For how long a run repeats a failing request. */
+  sourceRetryMs: number;
   schedule: boolean;
   translate: boolean;
   /** Translation models that the operator supplies; nothing is downloaded when it is set. */
@@ -62,7 +67,12 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     europepmcUrl: data.EUROPEPMC_URL,
     ncbiApiKey: data.NCBI_API_KEY,
     ncbiEmail: data.NCBI_EMAIL,
+    pubmedPerSecond: data.NCBI_API_KEY ? 10 : 3,
+    // The limit of 500 a minute is tighter than that of 10 a second.
+    europepmcPerSecond: 8,
     sourceTimeoutMs: data.DIGEST_SOURCE_TIMEOUT_SECONDS * 1000,
+    sourceRetryMs:
+      (data.DIGEST_SOURCE_RETRY_SECONDS ?? 5 * data.DIGEST_SOURCE_TIMEOUT_SECONDS) * 1000,
     schedule: data.DIGEST_SCHEDULE,
     translate: data.DIGEST_TRANSLATE,
     modelDir: data.DIGEST_MODEL_DIR,
@@ -70,4 +80,11 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     trustedProxies: data.DIGEST_TRUSTED_PROXIES,
     logLevel: data.DIGEST_LOG_LEVEL,
   };
+}
+
+/** Where the store is, without the database's password. */
+export function describeLocation({ databaseUrl, storeFile }: Config): string {
+  if (!databaseUrl) return storeFile;
+  const { host, pathname } = new URL(databaseUrl);
+  return `postgres://${host}${pathname}`;
 }

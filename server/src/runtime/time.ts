@@ -1,4 +1,5 @@
-export const DAY_MS = 86_400_000;
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
 
 /** The UTC day of a moment, `YYYY-MM-DD`. */
 export function isoDay(moment: Date): string {
@@ -7,6 +8,16 @@ export function isoDay(moment: Date): string {
 
 export function addDays(moment: Date, days: number): Date {
   return new Date(moment.getTime() + days * DAY_MS);
+}
+
+export function shiftDay(day: string, days: number): string {
+  return isoDay(addDays(new Date(day), days));
+}
+
+/** When the night in which a moment lies began: the last 02:00 UTC. */
+export function nightStart(moment: Date): Date {
+  const offset = 2 * HOUR_MS;
+  return new Date(Math.floor((moment.getTime() - offset) / DAY_MS) * DAY_MS + offset);
 }
 
 /**

@@ -1,3 +1,5 @@
+import { Refusal } from '../runtime/refusal';
+
 const MEGABYTE = 2 ** 20;
 
 /** NLM's files of 30,000 records unzip to about 300 MB. */
@@ -21,4 +23,21 @@ export const MOST_NESTING = 100;
 
 export function megabytes(bytes: number): string {
   return `${bytes / MEGABYTE} MB`;
+}
+
+export function refuseLargerThan(most: number, size: number): void {
+  if (size > most)
+    throw new Refusal('tooLarge', `it is larger than ${megabytes(most)}, which is the limit`);
+}
+
+export async function* limitBytes(
+  chunks: AsyncIterable<Uint8Array>,
+  most: number,
+): AsyncIterable<Uint8Array> {
+  let size = 0;
+  for await (const chunk of chunks) {
+    size += chunk.length;
+    refuseLargerThan(most, size);
+    yield chunk;
+  }
 }

@@ -1,6 +1,6 @@
+import { isUtf8 } from 'node:buffer';
 import { Refusal } from '../runtime/refusal';
-import { decodeUtf8, limitBytes } from './bytes';
-import { MOST_JSON_BYTES, MOST_JSON_VALUES, MOST_NESTING } from './limits';
+import { limitBytes, MOST_JSON_BYTES, MOST_JSON_VALUES, MOST_NESTING } from './limits';
 
 /** `JSON.parse` has no limits of its own, and needs tens of bytes for each `[` or `,`. */
 function refuseExcess(json: string): void {
@@ -23,7 +23,9 @@ function refuseExcess(json: string): void {
 export async function readJson(chunks: AsyncIterable<Uint8Array>): Promise<unknown> {
   const parts = [];
   for await (const chunk of limitBytes(chunks, MOST_JSON_BYTES)) parts.push(chunk);
-  const json = decodeUtf8(Buffer.concat(parts)).trim();
+  const bytes = Buffer.concat(parts);
+  if (!isUtf8(bytes)) throw new Refusal('invalid', 'it is not UTF-8 text, or is cut off');
+  const json = bytes.toString().trim();
   refuseExcess(json);
   try {
     return JSON.parse(json);

@@ -4,12 +4,11 @@ import { createGunzip } from 'node:zlib';
 import { describeError } from '../runtime/describeError';
 import { Refusal } from '../runtime/refusal';
 import type { SourceRecord } from './sourceRecord';
-import { limitBytes, refuseLargerThan } from './bytes';
 import { parsePage } from './europepmc/parsePage';
-import { MOST_FILE_BYTES } from './limits';
+import { limitBytes, MOST_FILE_BYTES, refuseLargerThan } from './limits';
 import { parsePubmedXml } from './pubmed/parsePubmedXml';
 import { readJson } from './readJson';
-import { problemsOf, type RecordBatch } from './recordBatch';
+import type { RecordBatch } from './source';
 
 type Chunks = AsyncIterable<Uint8Array>;
 
@@ -58,22 +57,31 @@ async function* readBatches(path: string): AsyncIterable<RecordBatch> {
 }
 
 /**
- * The records of a PubMed XML or Europe PMC `core` JSON file, gzipped or not, in batches. Each
- * record that cannot be read is told to `onBadRecord`; a file that cannot be read is a `Refusal`,
- * which may come after some good batches.
+ * What a PubMed XML or Europe PMC `core` JSON file holds, gzipped or not. A file that cannot be read
+ * whole is a `Refusal`, which comes after all that could be read of it.
  */
-export async function* readRecordFile(
-  path: string,
-  onBadRecord: (message: string) => void = () => {},
-): AsyncIterable<SourceRecord[]> {
+export async function* readFileBatches(path: string): AsyncIterable<RecordBatch> {
   try {
+    let damaged: RecordBatch['problems'][0] | undefined;
     for await (const batch of readBatches(path)) {
-      for (const problem of problemsOf(batch)) onBadRecord(problem);
-      if (batch.records.length > 0) yield batch.records;
+      damaged ??= batch.problems.find(({ kind }) => kind === 'damaged');
+      yield batch;
     }
+    if (damaged) throw new Refusal('invalid', `${damaged.message}. All whole records were read`);
   } catch (error) {
     const cause = CAUSES[(error as NodeJS.ErrnoException).code ?? ''] ?? describeError(error);
     const code = error instanceof Refusal ? error.code : 'invalid';
     throw new Refusal(code, `Cannot read ${path}: ${cause}`);
+  }
+}
+
+/** Just the records of such a file. Each that is damaged or unfit is told to `onBadRecord`. */
+export async function* readRecordFile(
+  path: string,
+  onBadRecord: (message: string) => void = () => {},
+): AsyncIterable<SourceRecord[]> {
+  for await (const { records, problems } of readFileBatches(path)) {
+    for (const { message } of problems) onBadRecord(message);
+    if (records.length > 0) yield records;
   }
 }

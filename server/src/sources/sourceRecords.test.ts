@@ -207,8 +207,8 @@ describe('a Europe PMC result', () => {
   });
 
   it('is skipped when its markup has no end', () => {
-    const { skipped } = fromResults([{ ...europepmcResult(), title: '<i>a'.repeat(200_000) }]);
-    expect(skipped[0].problem).toContain('more than 500000 characters');
+    const { problems } = fromResults([{ ...europepmcResult(), title: '<i>a'.repeat(200_000) }]);
+    expect(problems[0].message).toContain('more than 500000 characters');
   });
 
   it('survives any one field of a wrong shape', () => {

@@ -8,7 +8,7 @@ import { pubmedXml } from './pubmedXml';
 import { startSourceStandIn } from './sourceStandIn';
 import { temporaryFolder, testContext } from './testContext';
 
-/** Retries come quickly under this time-out, for tests in which a source stays down. */
+/** For tests in which a source hangs. */
 export const IMPATIENT = { DIGEST_SOURCE_TIMEOUT_SECONDS: '1' };
 
 export const RCT = [['D016449', 'Randomized Controlled Trial']];

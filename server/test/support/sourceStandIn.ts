@@ -23,8 +23,10 @@ function esearch(records, form, unknownNlmIds) {
   const term = form.get('term');
   const asked = captures(term, /(\w+)\[jid\]/g);
   const known = new Set(asked.filter((id) => !unknownNlmIds.includes(id)));
+  const pmids = captures(term, /(\d+)\[uid\]/g);
   const [name] = captures(term, /"(.*)"\[ta\]/g);
-  const fits = ({ journal, created, revised }) =>
+  const fits = ({ pmid, journal, created, revised }) =>
+    (pmids.length === 0 || pmids.includes(pmid)) &&
     (name ? Object.values(journal).includes(name) : known.size === 0 || known.has(journal.nlmId)) &&
     within(created, term, /([\d-]+):([\d-]+)\[crdt\]/) &&
     within(revised, term, /([\d-]+):([\d-]+)\[lr\]/);
@@ -100,9 +102,10 @@ export async function startSourceStandIn(records = []) {
   standIn.settings = {
     PUBMED_URL: `${base}/pubmed`,
     EUROPEPMC_URL: `${base}/europepmc`,
-    // A key raises the pace, and the pauses between retries shrink with the time-out.
+    // A key raises the pace.
     NCBI_API_KEY: 'stand-in-key',
     DIGEST_SOURCE_TIMEOUT_SECONDS: '4',
+    DIGEST_SOURCE_RETRY_SECONDS: '0.2',
   };
   return standIn;
 }

@@ -38,6 +38,7 @@ export async function testSettings(overrides = {}) {
     DATABASE_URL: process.env.TEST_DATABASE_URL ? await temporarySchema() : '',
     PUBMED_URL: 'http://127.0.0.1:9',
     EUROPEPMC_URL: 'http://127.0.0.1:9',
+    DIGEST_SOURCE_RETRY_SECONDS: '0',
     DIGEST_SCHEDULE: 'off',
     DIGEST_TRANSLATE: 'off',
     DIGEST_LOG_LEVEL: 'silent',

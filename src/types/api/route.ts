@@ -13,9 +13,11 @@ export interface Route {
   response: z.ZodType;
   /** Set where the reply is a file of one of these media types; `response` is then its text. */
   produces?: readonly string[];
+  /** Set on a call that changes nothing, though it is no GET. */
+  readOnly?: boolean;
   /** What one caller may ask of this route. On a public route, a caller is an address. */
   limits?: {
-    /** Further calls get 429. Without it, all but GETs share the caller's allowance of writes. */
+    /** Further calls get 429. Without it, writes share one allowance and reads have none. */
     perMinute?: number;
     /** Further calls wait for their turn. */
     atOnce?: number;

@@ -22,7 +22,7 @@ const intakeSchema = z.object({
   fetched: z.int(),
   /** These add up to `fetched`. */
   outcomes: z.partialRecord(recordOutcomeSchema, z.int()),
-  /** Unreadable records, plus one for `failure`. */
+  /** Records that were damaged or did not come, plus one for `failure` or for silence. */
   errors: z.int(),
   /** Why it could not be read to the end. */
   failure: z.string().nullable(),
@@ -38,6 +38,12 @@ const sourceReportSchema = intakeSchema.extend({
   to: z.string(),
   firstFill: z.boolean(),
   unrecognisedJournalIds: z.array(idSchema),
+  /** Records that the source announced for these days and did not deliver. */
+  undelivered: z.int().default(0),
+  /** Records of this and earlier runs that each run asks for again. */
+  awaited: z.int().default(0),
+  /** Set when the source answers, but has had nothing new from this day on. */
+  silentSince: z.string().nullable().default(null),
 });
 export type SourceReport = z.infer<typeof sourceReportSchema>;
 
@@ -48,6 +54,10 @@ export const runDetailsSchema = z.object({
   sources: z.array(sourceReportSchema).default([]),
   files: z.array(fileReportSchema).default([]),
   flags: z.array(journalFlagSchema).default([]),
+  /** Records on which the classifier failed. Each run tries them again. */
+  unclassified: z.int().default(0),
+  /** What keeps summaries from being translated. */
+  translationProblem: z.string().nullable().default(null),
   /** What stopped the run itself, such as a full disk. */
   failure: z.string().nullable().default(null),
   /** Earlier attempts that were cut short, and that this one completes. */

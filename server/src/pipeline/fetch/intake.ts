@@ -3,9 +3,10 @@ import type { Intake, PipelineRun } from '../../../../src/types/api/runs';
 import { chunksOf } from '../../db/bulk';
 import type { Context } from '../../db/context';
 import { describeError } from '../../runtime/describeError';
+import type { RecordBatch } from '../../sources/source';
 import type { Rules } from '../store/decide';
 import type { Occasion } from '../store/planWrites';
-import { storeRecords, type Batch } from '../store/storeRecords';
+import { storeRecords } from '../store/storeRecords';
 
 /** Bounds the time for which a reader's write waits on ours. */
 const RECORDS_PER_TRANSACTION = 500;
@@ -26,8 +27,7 @@ export function emptyIntake(): Intake {
 }
 
 export function noteWarning({ context }: Fetching, intake: Intake, message: string): void {
-  if (intake.warnings.length >= MOST_WARNINGS) return;
-  intake.warnings.push(message);
+  if (intake.warnings.length < MOST_WARNINGS) intake.warnings.push(message);
   context.log.warn(message);
 }
 
@@ -51,23 +51,25 @@ export async function* untilFailure<T>(
   }
 }
 
+/** Stores a batch, and counts what became of it. */
 export async function takeIn(
-  { context, rules, signal }: Fetching,
+  fetching: Fetching,
   intake: Intake,
-  batch: Batch,
+  { records, deleted, problems, revised }: RecordBatch & { revised?: boolean },
   occasion: Occasion,
 ): Promise<void> {
-  for (const records of chunksOf(batch.records, RECORDS_PER_TRANSACTION)) {
+  const { context, rules, signal } = fetching;
+  for (const { message } of problems) noteBadRecord(fetching, intake, message);
+  const parts = [
+    ...chunksOf(records, RECORDS_PER_TRANSACTION).map((some) => ({ records: some, revised })),
+    ...chunksOf(deleted, RECORDS_PER_TRANSACTION).map((some) => ({ records: [], deleted: some })),
+  ];
+  for (const part of parts) {
     // The embedded store never yields by itself, and signals are only heard between turns.
     await nextTurn();
     signal.throwIfAborted();
-    const outcomes = await storeRecords(
-      context.store,
-      { ...batch, records },
-      await rules(),
-      occasion,
-    );
-    intake.fetched += records.length;
+    const outcomes = await storeRecords(context.store, part, await rules(), occasion);
+    intake.fetched += part.records.length;
     for (const outcome of outcomes) intake.outcomes[outcome] = (intake.outcomes[outcome] ?? 0) + 1;
   }
 }

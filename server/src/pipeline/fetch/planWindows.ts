@@ -1,38 +1,67 @@
-import type { SourceId } from '../../../../src/types/api/articles';
+import { sourceIdSchema, type SourceId } from '../../../../src/types/api/articles';
 import { insertRows } from '../../db/bulk';
-import { readMeta, writeMeta } from '../../db/meta';
+import { deleteMeta, readMeta, writeMeta } from '../../db/meta';
 import type { Db } from '../../db/store';
-import { addDays, isoDay } from '../../runtime/time';
+import { addDays, isoDay, nightStart, shiftDay } from '../../runtime/time';
 import type { DayWindow, SourceJournal } from '../../sources/source';
 
 export const FIRST_FILL_DAYS = 30;
 /** The sources index late, and date their records in other time zones. */
 const OVERLAP_DAYS = 2;
 
-export interface JournalWindow extends DayWindow {
+/** As a `newsFrom`: no record entered its source this late. */
+export const NEVER_NEWS = '9999';
+
+interface JournalWindow extends DayWindow {
   journals: SourceJournal[];
 }
 
 export interface WindowPlan {
-  /** The source has never been read to the end. */
-  firstFill: boolean;
-  /** The first day of the ordinary window. What a wider one finds before it is a back issue. */
+  source: SourceId;
+  now: Date;
+  /** Up to when the store has all of the source's records; undefined before its first fill. */
+  completeUpTo: string | undefined;
+  /** The first day whose records are news. What a window finds before it is a back issue. */
   newsFrom: string;
-  /** The source has never been read for these, so all that it has of them are back issues. */
-  newJournalIds: Set<string>;
+  /** A later such day, by id, for journals that are new or have missed nights on their own. */
+  journalNewsFrom: Map<string, string>;
+  /** The store was restored, and readers may have been told of what the source has had since. */
+  afterRestore: boolean;
   /** Shortest first. */
   windows: JournalWindow[];
 }
 
-const successKey = (source: SourceId): string => `lastSuccess:${source}`;
+/** What came of reading all the windows of a plan. */
+export interface WindowResult {
+  /** The latest day on which one of its new records entered the source. */
+  newestDay: string;
+  /** Some records did not come, and cannot be asked for by name. */
+  short: boolean;
+  unrecognisedIds: string[];
+}
+
+const KEYS = {
+  completeUpTo: (source: SourceId) => `lastSuccess:${source}`,
+  earliestNews: (source: SourceId) => `earliestNews:${source}`,
+  afterRestore: (source: SourceId) => `afterRestore:${source}`,
+};
+
+export const latest = (...texts: string[]): string => texts.sort().at(-1)!;
+const earliest = (...texts: string[]): string => texts.sort()[0]!;
+/** A window that starts from this moment is as long as a first fill's. */
+const aFillAgo = (now: Date): string => addDays(now, OVERLAP_DAYS - FIRST_FILL_DAYS).toISOString();
 
 function identifiers({ nlmId, formerNlmIds, issns }: SourceJournal): string {
   return [nlmId, ...formerNlmIds, ...issns].sort().join(' ');
 }
 
+export function completeUpTo(db: Db, source: SourceId): Promise<string | undefined> {
+  return readMeta(db, KEYS.completeUpTo(source));
+}
+
 /**
  * Which days to search for which journals. One that missed nights on its own, by being new,
- * inactive, unrecognised or wrongly identified, gets a longer window, so that it is left no hole.
+ * inactive, unrecognised or listed under other identifiers, gets a longer window.
  */
 export async function planWindows(
   db: Db,
@@ -41,45 +70,50 @@ export async function planWindows(
   now: Date,
   days = 0,
 ): Promise<WindowPlan> {
-  const earliest = (...moments: Date[]): string => moments.map(isoDay).sort()[0]!;
-  const startAfter = (success: string | undefined): Date =>
-    success
-      ? addDays(new Date(Math.min(Date.parse(success), now.getTime())), -OVERLAP_DAYS)
-      : addDays(now, -FIRST_FILL_DAYS);
-  const lastSuccess = await readMeta(db, successKey(source));
+  // A moment in the future says nothing about what has been read.
+  const startAfter = (moment?: string): string => {
+    const trusted = moment && moment <= now.toISOString() ? moment : aFillAgo(now);
+    return shiftDay(trusted.slice(0, 10), -OVERLAP_DAYS);
+  };
+  const complete = await completeUpTo(db, source);
   const rows = await db.selectFrom('coverage').selectAll().where('source', '=', source).execute();
   const coverage = new Map(rows.map((row) => [row.journalId, row]));
+  const lastRead = latest('', ...rows.map(({ coveredAt }) => coveredAt));
 
   const windows = new Map<string, JournalWindow>();
+  const journalNewsFrom = new Map<string, string>();
   for (const journal of journals) {
     const covered = coverage.get(journal.id);
+    const same = covered?.identifiers === identifiers(journal);
+    if (!covered) journalNewsFrom.set(journal.id, NEVER_NEWS);
+    else if (!same || covered.coveredAt < lastRead)
+      journalNewsFrom.set(journal.id, startAfter(lastRead));
     const from = earliest(
-      addDays(now, -days),
-      startAfter(lastSuccess),
+      isoDay(addDays(now, -days)),
+      startAfter(complete),
       startAfter(covered?.coveredAt),
-      covered?.identifiers === identifiers(journal) ? now : startAfter(undefined),
+      same ? isoDay(now) : startAfter(),
     );
     if (!windows.has(from)) windows.set(from, { from, to: isoDay(now), journals: [] });
     windows.get(from)!.journals.push(journal);
   }
   return {
-    firstFill: lastSuccess === undefined,
-    newsFrom: isoDay(startAfter(lastSuccess)),
-    newJournalIds: new Set(journals.map(({ id }) => id).filter((id) => !coverage.has(id))),
+    source,
+    now,
+    completeUpTo: complete,
+    newsFrom: latest(startAfter(complete), (await readMeta(db, KEYS.earliestNews(source))) ?? ''),
+    journalNewsFrom,
+    afterRestore: (await readMeta(db, KEYS.afterRestore(source))) !== undefined,
     windows: [...windows.values()].sort((a, b) => b.from.localeCompare(a.from)),
   };
 }
 
-/** Records that a window was read to its end. An unrecognised journal's days stay uncovered. */
-export async function markCovered(
-  tx: Db,
-  source: SourceId,
-  { journals }: JournalWindow,
-  unrecognisedIds: readonly string[],
-  coveredAt: string,
-): Promise<void> {
-  const unknown = journals.filter(({ id }) => unrecognisedIds.includes(id));
-  const known = journals.filter(({ id }) => !unrecognisedIds.includes(id));
+/** Records that the plan's journals were read. An unrecognised journal's days stay uncovered. */
+export async function markCovered(tx: Db, plan: WindowPlan, result: WindowResult): Promise<void> {
+  const { source, now } = plan;
+  const journals = plan.windows.flatMap((window) => window.journals);
+  const unknown = journals.filter(({ id }) => result.unrecognisedIds.includes(id));
+  const known = journals.filter((journal) => !unknown.includes(journal));
   const clear = async (table: 'coverage' | 'unrecognisedJournals', some: SourceJournal[]) => {
     const ids = some.map(({ id }) => id);
     if (ids.length === 0) return;
@@ -92,6 +126,7 @@ export async function markCovered(
     unknown.map(({ id }) => ({ source, journalId: id })),
   );
   await clear('coverage', known);
+  const coveredAt = latest(now.toISOString(), plan.completeUpTo ?? '');
   await insertRows(
     tx,
     'coverage',
@@ -99,6 +134,53 @@ export async function markCovered(
   );
 }
 
-export function markSuccess(tx: Db, source: SourceId, at: string): Promise<void> {
-  return writeMeta(tx, successKey(source), at);
+/**
+ * Moves the source's window on, but never past the newest record that it gave. So neither a clock
+ * that runs ahead nor a source that answers "no hits" can skip a day. After a shortfall the window
+ * stays for as long as a first fill's, as the count can also be wrong for good.
+ * Gives the day from which the source has had nothing new.
+ */
+export async function moveWindow(tx: Db, plan: WindowPlan, result: WindowResult): Promise<string> {
+  const { source, now, completeUpTo: before } = plan;
+  const dayAfter = result.newestDay && new Date(shiftDay(result.newestDay, 1)).toISOString();
+  const reached = result.short ? aFillAgo(now) : now.toISOString();
+  const upTo = before
+    ? latest(before, earliest(dayAfter, reached))
+    : dayAfter
+      ? reached
+      : aFillAgo(now);
+  await writeMeta(tx, KEYS.completeUpTo(source), upTo);
+
+  const key = KEYS.earliestNews(source);
+  if (!before) await writeMeta(tx, key, shiftDay(isoDay(now), -OVERLAP_DAYS));
+  else if (plan.afterRestore && result.short) await writeMeta(tx, key, isoDay(now));
+  await deleteMeta(tx, KEYS.afterRestore(source));
+  const earliestNews = await readMeta(tx, key);
+  const filledOn = earliestNews ? shiftDay(earliestNews, OVERLAP_DAYS) : '';
+  return latest(dayAfter, upTo, filledOn).slice(0, 10);
+}
+
+/** For a restored store. If a night has begun since its last run, that night may have been run. */
+export async function noteRestore(tx: Db, now: Date): Promise<void> {
+  const { lastRun } = await tx
+    .selectFrom('runs')
+    .select(({ fn }) => fn.max<string | null>('startedAt').as('lastRun'))
+    .where('kind', '=', 'fetch')
+    .where('state', '=', 'done')
+    .where('startedAt', '<=', now.toISOString())
+    .executeTakeFirstOrThrow();
+  if (!lastRun || lastRun >= nightStart(now).toISOString()) return;
+  for (const source of sourceIdSchema.options) await writeMeta(tx, KEYS.afterRestore(source), '1');
+}
+
+/** Takes back what a run under a clock that was ahead claims to have read. */
+export async function forgetFutureWindows(tx: Db, now: Date, future: string): Promise<void> {
+  for (const source of sourceIdSchema.options) {
+    if (((await completeUpTo(tx, source)) ?? '') > future)
+      await writeMeta(tx, KEYS.completeUpTo(source), aFillAgo(now));
+    if (((await readMeta(tx, KEYS.earliestNews(source))) ?? '') > future)
+      await writeMeta(tx, KEYS.earliestNews(source), shiftDay(isoDay(now), -OVERLAP_DAYS));
+  }
+  const coveredAt = aFillAgo(now);
+  await tx.updateTable('coverage').set({ coveredAt }).where('coveredAt', '>', future).execute();
 }

@@ -1,10 +1,15 @@
 import type { SourceReport } from '../../../../src/types/api/runs';
 import { SOURCE_NAMES } from '../../catalog/sourceNames';
 import { inChunks } from '../../db/bulk';
+import { lastSeq } from '../../db/lastSeq';
+import { writeMeta } from '../../db/meta';
 import type { Db } from '../../db/store';
-import type { Source, SourceJournal } from '../../sources/source';
+import { shiftDay } from '../../runtime/time';
+import { europepmcSource } from '../../sources/europepmc/europepmcSource';
+import { pubmedSource } from '../../sources/pubmed/pubmedSource';
+import type { Source, SourceEvent, SourceJournal } from '../../sources/source';
 import type { Occasion } from '../store/planWrites';
-import type { Batch } from '../store/storeRecords';
+import { askAgain, awaitRecords, saveAwaited, type Awaited } from './awaitedRecords';
 import {
   emptyIntake,
   noteBadRecord,
@@ -14,12 +19,25 @@ import {
   type Fetching,
 } from './intake';
 import {
+  latest,
   markCovered,
-  markSuccess,
+  moveWindow,
+  NEVER_NEWS,
   planWindows,
-  type JournalWindow,
   type WindowPlan,
+  type WindowResult,
 } from './planWindows';
+
+/** So many journals never all rest for so many days. */
+const SILENCE = { journals: 10, days: 3 };
+
+/** One source's turn in a run. */
+interface SourceRead extends Fetching {
+  plan: WindowPlan;
+  report: SourceReport;
+  result: WindowResult;
+  awaited: Awaited;
+}
 
 async function storedPmids(db: Db, pmids: string[]): Promise<string[]> {
   const rows = await inChunks(pmids, (chunk) =>
@@ -28,46 +46,93 @@ async function storedPmids(db: Db, pmids: string[]): Promise<string[]> {
   return rows.flatMap((row) => row.pmid ?? []);
 }
 
-function occasionOf(
-  { run }: Fetching,
-  plan: WindowPlan,
-  window: JournalWindow,
-  { revised }: Batch,
-): Occasion {
-  const quiet = plan.firstFill || run.kind !== 'fetch';
-  const widened = window.from < plan.newsFrom && !revised;
+const isQuiet = ({ plan, run }: SourceRead): boolean => !plan.completeUpTo || run.kind !== 'fetch';
+
+function occasionOf(read: SourceRead, newsFrom: string | null): Occasion {
+  const { run, plan } = read;
   return {
     runId: run.id,
     now: run.startedAt,
-    quietRetags: quiet,
+    quietRetags: isQuiet(read),
     isBackIssue: ({ enteredOn, journalId }) =>
-      quiet || plan.newJournalIds.has(journalId) || (widened && (enteredOn ?? '') < plan.newsFrom),
+      isQuiet(read) ||
+      (newsFrom !== null &&
+        (enteredOn ?? '') < latest(newsFrom, plan.journalNewsFrom.get(journalId) ?? '')),
   };
 }
 
-async function readWindow(
-  fetching: Fetching,
-  source: Source,
-  plan: WindowPlan,
-  window: JournalWindow,
-  report: SourceReport,
+/** Stores a source's answers. Records that entered it before `newsFrom` are back issues. */
+async function takeEvents(
+  read: SourceRead,
+  events: AsyncIterable<SourceEvent>,
+  newsFrom: string,
 ): Promise<void> {
-  const { context, signal, onProgress } = fetching;
-  const events = source.fetch({
-    ...window,
-    signal,
-    storedPmids: (pmids) => storedPmids(context.store.db, pmids),
-  });
-  for await (const event of untilFailure(fetching, report, events)) {
-    if (event.kind === 'unrecognised') report.unrecognisedJournalIds.push(...event.journalIds);
-    else if (event.kind === 'badRecord') noteBadRecord(fetching, report, event.message);
-    else if (event.kind === 'warning') noteWarning(fetching, report, event.message);
-    else {
-      const batch = { records: event.records, revised: event.kind === 'revised' };
-      await takeIn(fetching, report, batch, occasionOf(fetching, plan, window, batch));
-      onProgress?.(`Reading ${SOURCE_NAMES[source.id]}: ${report.fetched} records`);
+  const { context, run, plan, report, result, awaited, onProgress } = read;
+  const lateNewsFrom = isQuiet(read) ? NEVER_NEWS : plan.afterRestore ? run.date : newsFrom;
+  const expect = (pmids: string[], revised: boolean): void =>
+    awaitRecords(awaited, pmids, revised ? null : lateNewsFrom, run.startedAt);
+
+  for await (const event of untilFailure(read, report, events)) {
+    if (event.kind === 'unrecognised') result.unrecognisedIds.push(...event.journalIds);
+    else if (event.kind === 'warning') noteWarning(read, report, event.message);
+    else if (event.kind === 'shortfall') {
+      result.short = true;
+      report.undelivered += event.count;
+      noteWarning(read, report, `${event.message}; these days will be searched again`);
+    } else if (event.kind === 'undelivered') {
+      report.undelivered += event.pmids.length;
+      expect(event.pmids, event.revised);
+      for (const pmid of event.pmids)
+        noteBadRecord(read, report, `Record ${pmid} is listed, but was not delivered`);
+    } else {
+      const { batch, revised } = event;
+      await takeIn(
+        read,
+        report,
+        { ...batch, revised },
+        occasionOf(read, revised ? null : newsFrom),
+      );
+      const skipped = batch.problems.filter(({ kind }) => kind !== 'mended').map(({ key }) => key);
+      expect(skipped, revised);
+      const days = revised ? [] : batch.records.map(({ enteredOn }) => enteredOn ?? '');
+      result.newestDay = latest(result.newestDay, ...days);
+      onProgress?.(`Reading ${SOURCE_NAMES[plan.source]}: ${report.fetched} records`);
     }
   }
+}
+
+async function readWindows(read: SourceRead, source: Source): Promise<void> {
+  const { context, run, plan, report, result } = read;
+  for (const window of plan.windows) {
+    const request = { ...window, storedPmids: storedPmids.bind(null, context.store.db) };
+    await takeEvents(read, source.fetch(request), window.from < plan.newsFrom ? plan.newsFrom : '');
+    if (report.failure) return;
+  }
+  const asked = plan.windows.flatMap((window) => window.journals).length;
+  if (asked > 1 && new Set(result.unrecognisedIds).size === asked) {
+    report.errors += 1;
+    report.failure = `${SOURCE_NAMES[source.id]} recognises none of the journals`;
+  } else if (run.kind === 'fetch') {
+    const late = askAgain(context, source, read.awaited);
+    for await (const { batch, newsFrom } of untilFailure(read, report, late)) {
+      const revised = newsFrom === null;
+      await takeIn(read, report, { ...batch, revised }, occasionOf(read, newsFrom));
+    }
+  }
+}
+
+/** Only now does the store count the days as read, and with them the records that are still due. */
+async function finishSource(tx: Db, read: SourceRead, source: Source): Promise<void> {
+  const { run, plan, report, result } = read;
+  await markCovered(tx, plan, result);
+  if (source.byPmid) report.awaited = await saveAwaited(tx, source.id, read.awaited);
+  if (run.kind !== 'fetch') return;
+  const since = await moveWindow(tx, plan, result);
+  const journals = plan.windows.flatMap((window) => window.journals);
+  if (journals.length < SILENCE.journals || shiftDay(since, SILENCE.days) > run.date) return;
+  report.silentSince = since;
+  const silence = `${SOURCE_NAMES[source.id]} has had no new record from ${since} on`;
+  noteBadRecord(read, report, `${silence}; run \`neurodigest doctor\``);
 }
 
 async function readSource(
@@ -76,39 +141,40 @@ async function readSource(
   plan: WindowPlan,
 ): Promise<SourceReport> {
   const { context, run, onProgress } = fetching;
+  const result: WindowResult = { newestDay: '', short: false, unrecognisedIds: [] };
   const report: SourceReport = {
     source: source.id,
     from: plan.windows.at(-1)?.from ?? plan.newsFrom,
     to: run.date,
-    firstFill: plan.firstFill,
+    firstFill: !plan.completeUpTo,
     ...emptyIntake(),
-    unrecognisedJournalIds: [],
+    unrecognisedJournalIds: result.unrecognisedIds,
+    undelivered: 0,
+    awaited: 0,
+    silentSince: null,
   };
+  const read = { ...fetching, plan, report, result, awaited: { due: new Map(), settled: [] } };
   onProgress?.(`Searching ${SOURCE_NAMES[source.id]} from ${report.from}`);
-  for (const window of plan.windows) {
-    await readWindow(fetching, source, plan, window, report);
-    if (report.failure) {
-      context.log.error({ source: source.id }, report.failure);
-      return report;
-    }
-    await context.store.write((tx) =>
-      markCovered(tx, source.id, window, report.unrecognisedJournalIds, run.startedAt),
-    );
-  }
-  if (run.kind === 'fetch') {
-    await context.store.write((tx) => markSuccess(tx, source.id, run.startedAt));
-  }
+  await readWindows(read, source);
+  if (report.failure) context.log.error({ source: source.id }, report.failure);
+  await context.store.write(async (tx) => {
+    // The feed shows these as new, but readers may have had a message about them already.
+    if (plan.afterRestore && report.fetched > 0)
+      await writeMeta(tx, 'announceAfterSeq', String(await lastSeq(tx)));
+    if (!report.failure) await finishSource(tx, read, source);
+  });
   return report;
 }
 
-/** Reads each source in turn, whatever becomes of the others. */
+/** Reads each source in turn, whatever becomes of the other. PubMed's records are the fuller ones. */
 export async function readSources(
   fetching: Fetching,
-  sources: readonly Source[],
   journals: readonly SourceJournal[],
   days?: number,
 ): Promise<SourceReport[]> {
-  const { context, run } = fetching;
+  const { context, run, signal, onProgress } = fetching;
+  const options = { signal, patient: run.kind === 'fetch', onRetry: onProgress };
+  const sources = [pubmedSource(context.config, options), europepmcSource(context.config, options)];
   const now = new Date(run.startedAt);
   const turns = await Promise.all(
     sources.map(async (source) => ({
@@ -117,7 +183,7 @@ export async function readSources(
     })),
   );
   // A first fill announces nothing, so it must not get to tonight's articles before the other source.
-  turns.sort((a, b) => Number(a.plan.firstFill) - Number(b.plan.firstFill));
+  turns.sort((a, b) => Number(!a.plan.completeUpTo) - Number(!b.plan.completeUpTo));
   const reports: SourceReport[] = [];
   for (const { source, plan } of turns) reports.push(await readSource(fetching, source, plan));
   return reports;

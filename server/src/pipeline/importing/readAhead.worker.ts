@@ -1,8 +1,8 @@
 import { on } from 'node:events';
 import { parentPort, workerData } from 'node:worker_threads';
 import { describeError } from '../../runtime/describeError';
-import { fileBatches } from './fileBatches';
-import type { ReaderMessage } from './readAhead';
+import { readFileBatches } from '../../sources/readRecordFile';
+import type { ReaderMessage } from './readFiles';
 
 const { file } = workerData as { file: string };
 const port = parentPort!;
@@ -12,7 +12,7 @@ const requests = on(port, 'message');
 const send = (message: ReaderMessage): void => port.postMessage(JSON.stringify(message));
 
 try {
-  for await (const batch of fileBatches(file)) {
+  for await (const batch of readFileBatches(file)) {
     await requests.next();
     send({ batch });
   }

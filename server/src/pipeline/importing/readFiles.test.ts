@@ -11,7 +11,7 @@ import {
 } from '../../../test/support/pipelineRig';
 import { chunksOf } from '../../db/bulk';
 import { importFiles } from '../run';
-import { isWorthAThread } from './readAhead';
+import { isWorthAThread } from './readFiles';
 
 const RECORDS = [
   ...inventedRecords(600),
@@ -45,7 +45,7 @@ describe('a file that is large enough for threads', () => {
     const file = recordFile(RECORDS);
     writeFileSync(file, readFileSync(file).subarray(0, -100));
     const run = await importFiles(rig.context, [file]);
-    expect(run).toMatchObject({ state: 'failed', errors: 1, added: 600 });
+    expect(run).toMatchObject({ state: 'failed', errors: 2, added: 600 });
     expect(run.details.files[0].failure).toContain(`Cannot read ${file}: `);
   });
 

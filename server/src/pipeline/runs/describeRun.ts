@@ -1,4 +1,4 @@
-import type { Intake, PipelineRun, RecordOutcome } from '../../../../src/types/api/runs';
+import type { Intake, PipelineRun, RecordOutcome, SourceReport } from '../../../../src/types/api/runs';
 import { SOURCE_NAMES } from '../../catalog/sourceNames';
 
 const OUTCOMES: Record<RecordOutcome, string> = {
@@ -13,11 +13,12 @@ const OUTCOMES: Record<RecordOutcome, string> = {
   untitled: 'skipped for want of a title',
 };
 
-function describeIntake(name: string, intake: Intake): string[] {
-  const unreadable = intake.errors - (intake.failure ? 1 : 0);
+function describeIntake(name: string, intake: Intake & Partial<SourceReport>): string[] {
+  const faulty = intake.errors - (intake.failure || intake.silentSince ? 1 : 0);
   const counts = [
     ...Object.entries(OUTCOMES).map(([id, words]) => [intake.outcomes[id as RecordOutcome], words]),
-    [unreadable, 'skipped as unreadable'],
+    [faulty, 'damaged, unreadable or not delivered'],
+    [intake.awaited, 'to be asked for again'],
   ];
   return [
     `${name}: ${intake.fetched} fetched`,
@@ -29,7 +30,7 @@ function describeIntake(name: string, intake: Intake): string[] {
 
 /** A run as lines for a person. */
 export function describeRun(run: PipelineRun): string {
-  const { sources, files, flags, failure, interruptions } = run.details;
+  const { sources, files, flags, failure, interruptions, unclassified, translationProblem } = run.details;
   const counts = `fetched ${run.fetched}, added ${run.added}, errors ${run.errors}`;
   const details = [
     ...interruptions.map(({ startedAt, cause }) => `Attempt of ${startedAt}: ${cause}`),
@@ -37,6 +38,8 @@ export function describeRun(run: PipelineRun): string {
       describeIntake(`${SOURCE_NAMES[one.source]}, ${one.from} to ${one.to}`, one),
     ),
     ...files.flatMap((one) => describeIntake(one.file, one)),
+    ...(unclassified ? [`The classifier failed on ${unclassified}; each run tries again`] : []),
+    ...(translationProblem ? [`Translation: ${translationProblem}`] : []),
     ...flags.map((flag) => `Flag: ${flag.message}`),
     ...(failure ? [`Failed: ${failure}`] : []),
   ];

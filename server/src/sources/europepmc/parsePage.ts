@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Refusal } from '../../runtime/refusal';
 import { MOST_JSON_RECORDS } from '../limits';
-import { addRecord, emptyBatch, type RecordBatch } from '../recordBatch';
+import { addRecord, emptyBatch, type RecordBatch } from '../source';
 import { adaptResult } from './adaptResult';
 import { resultSchema } from './resultSchema';
 

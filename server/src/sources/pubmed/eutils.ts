@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import type { Config } from '../../runtime/config';
 import { Refusal } from '../../runtime/refusal';
-import { createPost } from '../createPost';
+import { createPost, type PostOptions } from '../createPost';
 import { readJson } from '../readJson';
-import { emptyBatch, type RecordBatch } from '../recordBatch';
+import { emptyBatch, type RecordBatch } from '../source';
 import { parsePubmedXml } from './parsePubmedXml';
+
+const DATE_TERM = /\b(crdt|lr|mhda)\]|^(crdt|lr|mhda|jid)$/i;
 
 const phrases = z.array(z.string()).default([]);
 const answerSchema = z.object({
@@ -28,6 +30,8 @@ interface Hits {
 export interface Eutils {
   search(term: string, start: number, most: number): Promise<Hits>;
   fetch(ids: string[]): Promise<RecordBatch>;
+  /** The same reply, for a reader of one's own. */
+  fetchXml<T>(ids: string[], read: (body: AsyncIterable<Uint8Array>) => Promise<T>): Promise<T>;
 }
 
 async function readHits(body: AsyncIterable<Uint8Array>, start: number): Promise<Hits> {
@@ -41,42 +45,46 @@ async function readHits(body: AsyncIterable<Uint8Array>, start: number): Promise
   if (idlist.length === 0 && count > start)
     throw new Refusal('invalid', `it counts ${count} hits but lists none`);
   const dropped = [...Object.values(errorlist), ...Object.values(warninglist)].flat();
+  // What is left of the query then finds nothing or the wrong things, and still looks like success.
+  const lost = errorlist.fieldsnotfound[0] ?? dropped.find((phrase) => DATE_TERM.test(phrase));
+  if (lost) throw new Refusal('invalid', `it ignores "${lost.slice(0, 80)}" in the search`);
   return { count, ids: idlist, dropped };
 }
 
 async function readRecords(body: AsyncIterable<Uint8Array>): Promise<RecordBatch> {
-  const whole = emptyBatch();
-  for await (const { records, skipped } of parsePubmedXml(body)) {
-    whole.records.push(...records);
-    whole.skipped.push(...skipped);
-  }
+  let whole = emptyBatch();
+  for await (whole of parsePubmedXml(body, Infinity));
   return whole;
 }
 
 /** PubMed's two calls, at one shared pace. */
-export function createEutils(config: Config, signal?: AbortSignal): Eutils {
+export function createEutils(config: Config, signal?: AbortSignal, options?: PostOptions): Eutils {
   const { ncbiApiKey, ncbiEmail } = config;
-  const post = createPost({
+  const provider = {
     name: 'PubMed',
     baseUrl: config.pubmedUrl,
-    perSecond: ncbiApiKey ? 10 : 3,
+    perSecond: config.pubmedPerSecond,
     timeoutMs: config.sourceTimeoutMs,
-    secret: ncbiApiKey,
+    retryMs: config.sourceRetryMs,
+    apiKey: ncbiApiKey,
     parameters: {
       db: 'pubmed',
       tool: 'neurodigest',
       ...(ncbiApiKey && { api_key: ncbiApiKey }),
       ...(ncbiEmail && { email: ncbiEmail }),
     },
-  });
+  };
+  const post = createPost(provider, { ...options, signal });
+  const fetchXml: Eutils['fetchXml'] = (ids, read) =>
+ post('efetch.fcgi', { id: ids.join(','), retmode: 'xml' }, read);
   return {
     search: (term, start, most) =>
       post(
         'esearch.fcgi',
         { term, retmode: 'json', retstart: String(start), retmax: String(most) },
         (body) => readHits(body, start),
-        signal,
       ),
-    fetch: (ids) => post('efetch.fcgi', { id: ids.join(','), retmode: 'xml' }, readRecords, signal),
+    fetch: (ids) => fetchXml(ids, readRecords),
+    fetchXml,
   };
 }

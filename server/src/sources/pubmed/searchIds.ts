@@ -1,5 +1,5 @@
 import { Refusal } from '../../runtime/refusal';
-import { halveWindow } from '../dayWindow';
+import { DAY_MS, shiftDay } from '../../runtime/time';
 import type { DayWindow } from '../source';
 import type { Eutils } from './eutils';
 
@@ -20,7 +20,7 @@ export interface FoundIds {
   dropped: string[];
 }
 
-function range({ from, to }: DayWindow, tag: string): string {
+export function range({ from, to }: DayWindow, tag: string): string {
   return `${from}:${to}[${tag}]`.replaceAll('-', '/');
 }
 
@@ -32,8 +32,14 @@ function termOf({ nlmIds, created, changed }: IdQuery): string {
 
 function halveQuery(query: IdQuery): IdQuery[] {
   const { nlmIds, created } = query;
-  if (created.from < created.to)
-    return halveWindow(created).map((half) => ({ ...query, created: half }));
+  const { from, to } = created;
+  if (from < to) {
+    const middle = shiftDay(from, Math.floor((Date.parse(to) - Date.parse(from)) / DAY_MS / 2));
+    return [
+      { ...query, created: { from, to: middle } },
+      { ...query, created: { from: shiftDay(middle, 1), to } },
+    ];
+  }
   if (nlmIds.length === 1) {
     const excess = `more than ${MOST_HITS} records of journal ${nlmIds[0]} on ${created.from}`;
     throw new Refusal('unavailable', `PubMed has ${excess}, and cannot list them all`);
@@ -58,8 +64,6 @@ export async function* searchIds(eutils: Eutils, query: IdQuery): AsyncIterable<
   // With every journal dropped only the dates are left, and the hits are all of PubMed's.
   const nlmIds = query.nlmIds.filter((id) => !unknownNlmIds.includes(id));
   if (nlmIds.length === 0) return;
-  if (hits.count > 0 && dropped.some((phrase) => /crdt|^jid$/i.test(phrase)))
-    throw new Refusal('unavailable', 'PubMed did not understand the dates or journals asked for');
   if (hits.count > MOST_HITS) {
     for (const half of halveQuery({ ...query, nlmIds })) yield* searchIds(eutils, half);
     return;

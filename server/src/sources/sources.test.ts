@@ -4,7 +4,8 @@ import { inventedRecords, LANCET, NEUROLOGY } from '../../test/support/inventedR
 import { pubmedXml } from '../../test/support/pubmedXml';
 import { startSourceStandIn } from '../../test/support/sourceStandIn';
 import { readConfig } from '../runtime/config';
-import { createSources } from './createSources';
+import { europepmcSource } from './europepmc/europepmcSource';
+import { pubmedSource } from './pubmed/pubmedSource';
 
 const DAY = '2026-03-10';
 const listed = ({ nlmId, issn, essn }, formerNlmIds = []) => ({
@@ -25,14 +26,26 @@ const hits = (count, idlist, rest = {}) => ({
   body: JSON.stringify({ esearchresult: { count: String(count), idlist, ...rest } }),
 });
 
-async function fetchAll(id, standIn, request = {}, settings = {}) {
-  const sources = createSources(readConfig({ ...standIn.settings, ...settings }));
-  const found = { added: [], revised: [], unrecognised: [], badRecord: [], warning: [] };
+async function fetchAll(id, standIn, { signal, ...request } = {}, settings = {}) {
+  const create = id === 'pubmed' ? pubmedSource : europepmcSource;
+  const config = readConfig({ ...standIn.settings, ...settings });
+  const source = create(config, { signal, patient: true });
+  const found = {
+    added: [],
+    revised: [],
+    problems: [],
+    unrecognised: [],
+    undelivered: [],
+    warning: [],
+    shortfall: [],
+  };
   const window = { journals: [listed(NEUROLOGY)], from: '2026-03-09', to: '2026-03-11' };
-  for await (const event of sources.find((one) => one.id === id).fetch({ ...window, ...request }))
-    found[event.kind].push(
-      ...(event.records?.map((record) => record.pmid) ?? event.journalIds ?? [event.message]),
-    );
+  for await (const event of source.fetch({ ...window, ...request })) {
+    const { kind, batch, revised, journalIds, pmids, message } = event;
+    if (!batch) found[kind].push(...(journalIds ?? pmids ?? [message]));
+    found[revised ? 'revised' : 'added'].push(...(batch?.records.map(({ pmid }) => pmid) ?? []));
+    found.problems.push(...(batch?.problems.map((problem) => problem.message) ?? []));
+  }
   return found;
 }
 
@@ -82,7 +95,7 @@ describe.each(['pubmed', 'europepmc'])('%s', (id) => {
     const standIn = await startSourceStandIn([...some(1), { pmid: '7', created: DAY, title: '' }]);
     expect(await fetchAll(id, standIn)).toMatchObject({
       added: ['90000001'],
-      badRecord: ['Record 7 was skipped: it has no title'],
+      problems: ['Record 7 was skipped: it has no title'],
     });
   });
 
@@ -101,11 +114,11 @@ describe.each(['pubmed', 'europepmc'])('%s', (id) => {
     ).rejects.toThrow(cause);
   });
 
-  it('gets past a passing failure and a spell of throttling', async () => {
+  it('gets past throttling, a relayed 400 and a spell of gateway errors', async () => {
     const standIn = await startSourceStandIn(some(2));
-    const statuses = [429, 500, 429, 502];
+    const statuses = [429, 500, 400, 502, 502, 502, 502];
     standIn.intercept = () => statuses.length > 0 && { status: statuses.shift() };
-    const { added } = await fetchAll(id, standIn, {}, { DIGEST_SOURCE_TIMEOUT_SECONDS: '2' });
+    const { added } = await fetchAll(id, standIn, {}, { DIGEST_SOURCE_RETRY_SECONDS: '5' });
     expect(added).toHaveLength(2);
   });
 
@@ -155,7 +168,21 @@ describe('PubMed alone', () => {
   it.each([
     ['hits are counted but not listed', hits(12, []), /counts 12 hits/],
     ['each page repeats the first', hits(2, ['1']), /listed 1 of its 2/],
-    ['the dates are dropped', hits(1, ['1'], { errorlist: { fieldsnotfound: ['crdt'] } }), /dates/],
+    [
+      'the dates are dropped',
+      hits(1, ['1'], { errorlist: { fieldsnotfound: ['crdt'] } }),
+      /ignores "crdt"/,
+    ],
+    [
+      'a field is unknown',
+      hits(0, [], { errorlist: { fieldsnotfound: ['jid'] } }),
+      /ignores "jid"/,
+    ],
+    [
+      'a range is dropped',
+      hits(0, [], { warninglist: { phrasesignored: ['2026[lr]'] } }),
+      /ignores/,
+    ],
   ])('fails when %s', async (_, answer, cause) => {
     const standIn = await startSourceStandIn();
     standIn.intercept = () => answer;
@@ -177,7 +204,7 @@ describe('PubMed alone', () => {
     standIn.intercept = ({ form }) => form.has('term') && hits(2, ['1', '2']);
     expect(await fetchAll('pubmed', standIn)).toMatchObject({
       added: ['1'],
-      badRecord: ['PubMed lists record 2 but does not deliver it'],
+      undelivered: ['2'],
     });
   });
 
@@ -197,15 +224,34 @@ describe('PubMed alone', () => {
   });
 
   it.each([
-    [400, 'PubMed failed at esearch.fcgi: HTTP 400; check NCBI_API_KEY'],
-    [200, /Bad key \(key\)$/],
-  ])('keeps the API key out of its errors (HTTP %i)', async (status, message) => {
-    const standIn = await startSourceStandIn();
-    standIn.intercept = ({ form }) => ({
-      status,
-      body: JSON.stringify({ esearchresult: { ERROR: `Bad key ${form.get('api_key')}` } }),
+    [400, { error: 'API key invalid', 'api-key': 'stand-in-key' }, /refused; check NCBI_API_KEY$/],
+    [400, { error: 'Backend failed' }, /esearch.fcgi: HTTP 400$/],
+    [200, { esearchresult: { ERROR: 'Bad stand-in-key' } }, /Bad \(key\)$/],
+  ])(
+    'blames the API key only as NCBI does, and never shows it (%#)',
+    async (status, body, message) => {
+      const standIn = await startSourceStandIn();
+      standIn.intercept = () => ({ status, body: JSON.stringify(body) });
+      await expect(fetchAll('pubmed', standIn)).rejects.toThrow(message);
+    },
+  );
+
+  it.each([
+    ['a control character', 'Sleep\u000bapnoea', 'was mended'],
+    ['a reference to one', 'Sleep&#xB;apnoea', 'was mended'],
+    ['an entity of HTML', 'Sleep&nbsp;apnoea', 'was mended'],
+    ['a bare ampersand', 'Sleep & apnoea', 'was mended'],
+    ['an unknown entity', 'Sleep &e; apnoea', 'was skipped'],
+    ['an open tag', '<i>Sleep', 'was skipped'],
+    ['a bare <', 'P<0.05', 'was skipped'],
+    ['too many levels', '<i>'.repeat(200), 'was skipped'],
+  ])('names a record with %s, and keeps its neighbours', async (_, title, outcome) => {
+    const standIn = await startSourceStandIn(some(3, {}, 1));
+    standIn.records[1].title = title;
+    expect(await fetchAll('pubmed', standIn)).toMatchObject({
+      added: outcome === 'was mended' ? ['1', '2', '3'] : ['1', '3'],
+      problems: [expect.stringContaining(`Record 2 ${outcome}: `)],
     });
-    await expect(fetchAll('pubmed', standIn)).rejects.toThrow(message);
   });
 });
 
@@ -224,7 +270,7 @@ describe('Europe PMC alone', () => {
     );
     expect(await fetchAll('europepmc', standIn)).toMatchObject({
       added: ['1', '2', '3'],
-      warning: [],
+      shortfall: [],
     });
     expect(cursors(standIn)).toEqual(['*', 'Ao+x/1==']);
   });
@@ -234,9 +280,17 @@ describe('Europe PMC alone', () => {
     const standIn = await withPages(europepmcJson(some(2, {}, 1), page), europepmcJson([], page));
     expect(await fetchAll('europepmc', standIn)).toMatchObject({
       added: ['1', '2'],
-      warning: ['Europe PMC announced 3 records and delivered 2'],
+      shortfall: ['Europe PMC announced 3 records and delivered 2'],
     });
     expect(cursors(standIn)).toEqual(['*', 'A']);
+  });
+
+  it.each([
+    ['one of 29 comes', europepmcJson(some(1), { hitCount: 29 })],
+    ['each page repeats the first', europepmcJson(some(1), { hitCount: 29, nextCursorMark: 'A' })],
+  ])('fails when %s', async (_, page) => {
+    const standIn = await withPages(page);
+    await expect(fetchAll('europepmc', standIn)).rejects.toThrow('29 records and delivered 1');
   });
 
   it('fails when hits are announced and none comes', async () => {

@@ -78,7 +78,7 @@ export async function saveRun(
         fetched,
         errors,
         finishedAt: state === 'done' || state === 'failed' ? clock().toISOString() : null,
-        sourcesDown: details.sources.filter((source) => source.failure).length,
+        sourcesDown: details.sources.filter((one) => one.failure ?? one.silentSince).length,
         details: JSON.stringify(details),
       })
       .where('id', '=', id)

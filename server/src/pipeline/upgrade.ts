@@ -1,0 +1,37 @@
+import type { Context } from '../db/context';
+import { indexPending } from '../textIndex/indexPending';
+import { summarizePending } from '../summarize/summarizePending';
+import { retagAfterUpgrade, tagsAreOutdated } from './catchUpTags';
+import { withLock, type Controls } from './runs/withLock';
+
+/** Whether stored articles have the tags, summaries or search index of another release. */
+export async function needsUpgrade(context: Context): Promise<boolean> {
+  const any = context.store.db.selectFrom('articles').select('id').limit(1);
+  if (!(await any.executeTakeFirst())) return false;
+  return Boolean(
+    (await any.where('summaryStatus', '=', 'pending').executeTakeFirst()) ??
+    (await any.where('searchIndexed', '=', 0).executeTakeFirst()) ??
+    (await tagsAreOutdated(context)),
+  );
+}
+
+/** Marks what this release does differently, and retags it. Waits for a process that is at it. */
+export function beginUpgrade(context: Context, controls: Controls): Promise<void> {
+  const options = { ...controls, name: 'upgrade', waitingText: 'Waiting for the upgrade to end' };
+  return withLock(context.store, options, (signal) => retagAfterUpgrade(context, signal));
+}
+
+/** Summarizes and indexes articles that were added or changed outside a run. */
+export async function completeArticles(context: Context, signal?: AbortSignal): Promise<void> {
+  await indexPending(context, signal);
+  await summarizePending(context, { signal });
+}
+
+/** Brings the articles of an earlier release up to date, while readers go on. Safe to repeat. */
+export async function upgradeStore(context: Context, controls: Controls = {}): Promise<void> {
+  controls.onProgress?.('Bringing the stored articles up to date');
+  // Search finds nothing in articles that are not indexed, while old tags and summaries still serve.
+  await indexPending(context, controls.signal);
+  await beginUpgrade(context, controls);
+  await completeArticles(context, controls.signal);
+}
