@@ -134,6 +134,6 @@ if (only !== 'app') {
   });
 }
 if (!only) {
-  const app = ['App.tsx', 'index.ts', 'app.json', 'assets', 'src', ...SET_UP];
+  const app = ['App.tsx', 'index.ts', 'app.json', 'app.config.ts', 'assets', 'src', ...SET_UP];
   await unlessFresh('dist/web', app, () => step('Building the web app', buildWeb));
 }
