@@ -5,6 +5,7 @@ import { failuresStrings } from './strings/failures';
 import { feedStrings } from './strings/feed';
 import { filtersStrings } from './strings/filters';
 import { followingStrings } from './strings/following';
+import { interestsStrings } from './strings/interests';
 import { journalsStrings } from './strings/journals';
 import { onboardingStrings } from './strings/onboarding';
 import { preferencesStrings } from './strings/preferences';
@@ -14,18 +15,19 @@ import { settingsStrings } from './strings/settings';
 import { welcomeStrings } from './strings/welcome';
 
 export const namespaces = {
+  about: aboutStrings,
+  article: articleStrings,
   common: commonStrings,
   failures: failuresStrings,
-  welcome: welcomeStrings,
-  settings: settingsStrings,
-  about: aboutStrings,
+  feed: feedStrings,
   filters: filtersStrings,
   following: followingStrings,
+  interests: interestsStrings,
+  journals: journalsStrings,
   onboarding: onboardingStrings,
   preferences: preferencesStrings,
-  journals: journalsStrings,
-  feed: feedStrings,
-  article: articleStrings,
   saved: savedStrings,
   search: searchStrings,
+  settings: settingsStrings,
+  welcome: welcomeStrings,
 };
