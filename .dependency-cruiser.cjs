@@ -14,7 +14,7 @@ const APP_LAYERS = [
 ];
 const SERVER_LAYERS = [
   'cli',
-  '(admin|demo|backup)',
+  '(admin|demo|backup|doctor)',
   'pipeline',
   '(classify|summarize)',
   'sources',

@@ -7,6 +7,7 @@ import { runCli } from '../../test/support/runCli';
 import { temporaryFolder, testContext, testSettings } from '../../test/support/testContext';
 import { testServer } from '../../test/support/testServer';
 import { packageFile } from '../runtime/packageFile';
+import { rebuildEmptiedIndex } from '../textIndex/indexPending';
 
 const fixture = (name) => gunzipSync(readFileSync(packageFile(`test/fixtures/${name}.gz`)));
 
@@ -32,6 +33,7 @@ it.each([
   const print = async (...args) => (await runCli(settings, args)).stdout;
   await bring(settings);
   const context = await testContext(settings);
+  await rebuildEmptiedIndex(context);
   context.setNow('2027-01-05T08:00:00Z');
   const reader = await (await testServer({}, context)).signIn('reader@example.org');
   const get = async (path) => (await reader.get(path)).body;

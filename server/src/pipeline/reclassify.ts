@@ -4,7 +4,8 @@ import type { TagColumns } from '../db/tables/articles';
 import { fromJson } from '../db/tables/columns';
 import type { RecordIds } from './merge/publications';
 import { currentRules } from './currentRules';
-import { completeArticles, type RunOptions } from './run';
+import type { RunOptions } from './run';
+import { completeArticles } from './upgrade';
 import { differs, sameTags } from './store/articleContent';
 import { applyReview, storedPages, PAGE_SIZE, reviewPage, type Page } from './store/reviewStored';
 

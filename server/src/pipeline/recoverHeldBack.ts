@@ -1,6 +1,6 @@
 import type { Context } from '../db/context';
 import { currentRules } from './currentRules';
-import { completeArticles } from './run';
+import { completeArticles } from './upgrade';
 import { admitHeldBack } from './store/reviewStored';
 
 /**
