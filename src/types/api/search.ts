@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { articleCardSchema } from './articles';
 import { idSchema, languageSchema } from './common';
 import type { Route } from './route';
-import { groupKindSchema, selectionQuerySchema, selectionSchema } from './selection';
+import { groupIdSchema, selectionQuerySchema, selectionSchema } from './selection';
 
 export const SHORTEST_QUERY = 2;
 export const LONGEST_QUERY = 200;
@@ -46,13 +46,13 @@ const searchPageSchema = z.object({
   items: z.array(searchItemSchema),
   total: z.int(),
   /** Whole words; a looser reading, as whole words found nothing; or an identifier or citation. */
-  foundBy: z.enum(['words', 'guess', 'reference']),
+  foundBy: z.enum(['words', 'guess', 'reference']).catch('guess'),
   /** What was wrong with the query, which was then read as well as it could be. */
-  problem: queryProblemSchema.nullable(),
+  problem: queryProblemSchema.nullable().catch(null),
   /** The topics, designs, phases and journals that the query names, whose articles it also finds. */
   filedUnder: z.array(z.string()),
   /** Those that list one of its words as a synonym. Their articles are not among the hits. */
-  related: z.array(z.object({ group: groupKindSchema, id: idSchema, label: z.string() })),
+  related: z.array(z.object({ group: groupIdSchema, id: idSchema, label: z.string() })),
 });
 export type SearchPage = z.infer<typeof searchPageSchema>;
 

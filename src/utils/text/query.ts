@@ -1,4 +1,4 @@
-import type { GroupKind } from '../../types/api/selection';
+import type { GroupId } from '../../types/api/selection';
 
 export const FIELDS = ['title', 'abstract', 'authors'] as const;
 export type Field = (typeof FIELDS)[number];
@@ -15,7 +15,7 @@ export interface Phrase {
 /** The articles filed under a topic, design, phase or journal. Followed terms never hold one. */
 export interface Filed {
   kind: 'filed';
-  group: GroupKind;
+  group: GroupId;
   id: string;
 }
 
