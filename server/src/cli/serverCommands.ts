@@ -1,8 +1,9 @@
 import { InvalidArgumentError, type Command } from 'commander';
 import type { PipelineRun } from '../../../src/types/api/runs';
 import { demoSettings } from '../demo/demoSettings';
-import { withContext } from './withContext';
-import { lowerPriority, withLongWork } from './withLongWork';
+import { readConfig } from '../runtime/config';
+import { openConfigured, withContext } from './withContext';
+import { lowerPriority, withControls, withLongWork } from './withLongWork';
 
 const MOST_DAYS = 3650;
 
@@ -32,6 +33,19 @@ async function demo(): Promise<void> {
     console.error('These articles are invented. Sign up with any e-mail address.');
     await serve(context);
   });
+}
+
+async function examine({ json }: Output): Promise<void> {
+  const [{ doctor }, { describeCheck }] = await Promise.all([
+    import('../doctor/doctor'),
+    import('../doctor/check'),
+  ]);
+  const config = readConfig(process.env);
+  const checks = await withControls((controls) => doctor(config, openConfigured, controls));
+  const failed = checks.filter(({ state }) => state === 'failed').map(({ name }) => name);
+  const ok = failed.length === 0;
+  console.log(json ? JSON.stringify({ ok, checks }) : checks.map(describeCheck).join('\n'));
+  if (!ok) throw new Error(`These checks failed: ${failed.join(', ')}`);
 }
 
 /** The commands that serve articles and bring them in. */
@@ -71,6 +85,12 @@ export function addServerCommands(program: Command): void {
       const run = await withLongWork((context, controls) => importFiles(context, files, controls));
       await report(run, options);
     });
+
+  program
+    .command('doctor')
+    .description('check this installation against its sources and models; changes no article')
+    .option('--json', 'print the checks as JSON')
+    .action(examine);
 
   program
     .command('upgrade')

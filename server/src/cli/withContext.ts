@@ -1,8 +1,8 @@
 import type { Context } from '../db/context';
 import { describeLocation, readConfig } from '../runtime/config';
 
-/** Runs a command's work on the configured store, and closes it afterwards. */
-export async function withContext<T>(work: (context: Context) => Promise<T>): Promise<T> {
+/** Opens the configured store, and says so when that creates it. */
+export async function openConfigured(): Promise<Context> {
   const [{ openContext }, { storeExists }] = await Promise.all([
     import('../openContext'),
     import('../db/openStore'),
@@ -15,6 +15,12 @@ export async function withContext<T>(work: (context: Context) => Promise<T>): Pr
     const created = `Created a new, empty store at ${describeLocation(config)}`;
     console.error(`${created}. If you meant an existing one, check ${setting}.`);
   }
+  return context;
+}
+
+/** Runs a command's work on the configured store, and closes it afterwards. */
+export async function withContext<T>(work: (context: Context) => Promise<T>): Promise<T> {
+  const context = await openConfigured();
   try {
     return await work(context);
   } finally {

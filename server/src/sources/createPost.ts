@@ -28,6 +28,8 @@ export interface PostOptions {
   /** Repeat a failing request for minutes, as the night does, and not just for seconds. */
   patient?: boolean;
   onRetry?: (text: string) => void;
+  /** Told the provider's own time, with each reply that gives it. */
+  onDate?: (date: Date) => void;
 }
 
 /** Sends a form and reads the reply. A reply that `read` refuses is asked for again. */
@@ -87,7 +89,8 @@ function paced<Result>(
   return result;
 }
 
-export function createPost(provider: Provider, { signal, patient, onRetry }: PostOptions): Post {
+export function createPost(provider: Provider, options: PostOptions): Post {
+  const { signal, patient, onRetry, onDate } = options;
   const { name, baseUrl, timeoutMs, apiKey } = provider;
   const retryMs = patient ? provider.retryMs : Math.min(provider.retryMs, BRIEF_RETRY_MS);
   const longestPauseMs = patient ? retryMs / 10 : retryMs / 2;
@@ -109,6 +112,8 @@ export function createPost(provider: Provider, { signal, patient, onRetry }: Pos
           body: new URLSearchParams({ ...provider.parameters, ...parameters }),
           signal: stop.signal,
         });
+        const date = Date.parse(response.headers.get('date') ?? '');
+        if (date) onDate?.(new Date(date));
         if (response.status !== 200 || !response.body) throw await statusError(response);
         return await read(limitBytes(response.body, MOST_REPLY_BYTES));
       } catch (error) {

@@ -34,7 +34,7 @@ function journalQueries(journals: SourceJournal[], dates: string): string[] {
 const keysOf = ({ records, problems }: Page): string[] =>
   [...records, ...problems].map(({ key }, index) => key || `unnamed ${index}`);
 
-export function searchPage(post: Post, query: string, cursorMark = FIRST_CURSOR): Promise<Page> {
+function searchPage(post: Post, query: string, cursorMark: string): Promise<Page> {
   return post('searchPOST', { query, cursorMark }, async (body) => {
     const page = parsePage(await readJson(body));
     if (cursorMark === FIRST_CURSOR && page.hitCount > 0 && keysOf(page).length === 0)
