@@ -1,6 +1,10 @@
 import { expect, it } from 'vitest';
-import { seedCatalog } from '../catalog/seedCatalog';
-import { countCitations, readCitation } from './citedJournals';
+import { LANCET } from '../../test/support/inventedRecords';
+import { NOT_NEUROLOGICAL, pipelineRig } from '../../test/support/pipelineRig';
+import { runCli } from '../../test/support/runCli';
+import { reclassify } from '../pipeline/reclassify';
+import { readCitation } from '../sources/references';
+import { citationReport } from './citedJournals';
 
 it.each([
   [
@@ -20,25 +24,27 @@ it.each([
   expect(readCitation(citation)).toEqual({ name, year });
 });
 
-it('counts recent references by journal, however its name is written', () => {
-  const cite = (...journals) =>
-    journals.map((journal) => `Aa B. A study of rest. ${journal};1:2-3.`);
-  const articles = [
-    {
-      year: 2026,
-      citations: cite('J Neurosci. 2024', 'J Neurosci. 2025', 'Annals of Neurology. 2024'),
-    },
-    {
-      year: 2026,
-      citations: cite('The Journal of Neuroscience. 2023', 'Neuroimage. 2025', 'Glia. 2001'),
-    },
-    { year: 2026, citations: ['Aa B. A handbook. 3rd ed. Town: Press; 2024.'] },
-  ];
-  expect(countCitations(articles, seedCatalog().journals)).toEqual({
-    ...{ citingArticles: 3, recentReferences: 5, toListedJournals: 1 },
+it("counts the articles' recent references by journal, however its name is written", async () => {
+  const citing = (pmid, ...journals) => ({
+    ...{ pmid, published: '2026-03-01' },
+    citations: journals.map((journal) => `Aa B. A study of rest. ${journal};1:2-3.`),
+  });
+  const rig = await pipelineRig();
+  await rig.import([
+    citing('90000001', 'J Neurosci. 2024', 'J Neurosci. 2025', 'The Lancet. 2024'),
+    citing('90000002', 'The Journal of Neuroscience. 2023', 'Neuroimage. 2025', 'Glia. 2001'),
+    { pmid: '90000003', citations: ['Aa B. A handbook. 3rd ed. Town: Press; 2024.'] },
+    { ...citing('90000004', 'Breast. 2025'), ...NOT_NEUROLOGICAL, journal: LANCET },
+  ]);
+  await reclassify(rig.context);
+  await rig.import([{ pmid: '90000001', pmcid: 'PMC9000001' }], 'europepmc');
+  expect(await citationReport(rig.context)).toEqual({
+    ...{ citingArticles: 2, recentReferences: 5, toListedJournals: 1 },
     unlisted: [
       { name: 'J Neurosci', references: 3, citingArticles: 2 },
       { name: 'Neuroimage', references: 1, citingArticles: 1 },
     ],
   });
+  const { stdout } = await runCli(rig.context.settings, ['journals', 'cited', '--limit', '1']);
+  expect(stdout).toMatch(/J Neurosci +3 +2\n+20% of 5 recent references/);
 });

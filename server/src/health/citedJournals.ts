@@ -1,51 +1,23 @@
 import type { Journal } from '../../../src/types/api/catalog';
 import { fold } from '../../../src/utils/text/fold';
+import type { Context } from '../db/context';
 
-const RECENT_YEARS = 5;
-const LONGEST_CITATION = 1500;
+const NEWEST_RECORDS = 20_000;
 const MINOR_WORDS = new Set(['the', 'of', 'and', 'in', 'for', 'on', 's', 'de']);
 
-// What follows the journal's name: "2013 Aug;16", "(2021) 103:", "17, 661" or "36(4), 297".
-const NUMBERS =
-  /[.,]? \(?(?:19|20)\d\d\)?(?: [A-Z][a-z]{2}[\w -]{0,8})?(?:[;.]| \d+[(:]|$)|[.,]? \d{1,4}(?: ?\([\w -]{1,10}\))?[,:] ?[a-zA-Z]{0,4}\d/g;
-const NAME_PART = /^[A-Z](?:[\p{L}&'’:, -]){0,70}$/u;
-const ABBREVIATED_PART = /^[A-Z][\p{L}'’]*(?: (?:&|[A-Z][\p{L}'’]*)){0,2}$/u;
-
-export interface CitingArticle {
-  year: number;
-  citations: string[];
-}
-
-export interface CitedJournal {
+interface CitedJournal {
   /** As the references most often spell it. */
   name: string;
   references: number;
   citingArticles: number;
 }
 
-export interface CitationReport {
+interface CitationReport {
   citingArticles: number;
   /** Those of the five years before the citing article whose journal could be read. */
   recentReferences: number;
   toListedJournals: number;
   unlisted: CitedJournal[];
-}
-
-/** The journal and year of a reference in any of the usual styles, or null for a book or a site. */
-export function readCitation(citation: string): { name: string; year: number } | null {
-  const text = citation.slice(0, LONGEST_CITATION).replace(/\s(?:doi|https?):.*/i, '');
-  for (const { index } of text.matchAll(NUMBERS)) {
-    const parts = text.slice(0, index).split(/[.?!)] +(?=[A-Z&])|\. *$/);
-    const name = [parts.pop() ?? ''];
-    // In "Title. Nat. Neurosci." the name's own full stops look like the title's.
-    while (parts.length > 1 && ABBREVIATED_PART.test(parts.at(-1)!)) name.unshift(parts.pop()!);
-    const year = /\((\d{4})[a-z]?\)/.exec(text) ?? /^\D*((?:19|20)\d\d)\b/.exec(text.slice(index));
-    const isAuthors =
-      /et al|, [A-Z]\b|\b[A-Z]{1,2}(?:,|$)/.test(name.at(-1)!) && !/ [JA]$/.test(name.at(-1)!);
-    if (year && !isAuthors && NAME_PART.test(name.at(-1)!))
-      return { name: name.join(' '), year: Number(year[1]) };
-  }
-  return null;
 }
 
 function wordsOf(name: string): string[] {
@@ -60,7 +32,7 @@ function sameJournal(one: string[], other: string[]): boolean {
 }
 
 /** Which journals the articles' recent references are to, the unlisted ones most cited first. */
-export function countCitations(articles: CitingArticle[], journals: Journal[]): CitationReport {
+function countCitations(articles: string[][], journals: Journal[]): CitationReport {
   type Tally = {
     words: string[];
     listed: boolean;
@@ -80,18 +52,17 @@ export function countCitations(articles: CitingArticle[], journals: Journal[]): 
   for (const { title, abbreviation, shortNames } of journals.filter(({ active }) => active)) {
     for (const name of [title, abbreviation, ...shortNames]) tallyOf(name, true);
   }
-  articles.forEach(({ year, citations }, article) => {
-    for (const cited of citations.map(readCitation)) {
-      if (!cited || cited.year < year - RECENT_YEARS) continue;
-      const { spellings, citing } = tallyOf(cited.name);
-      spellings.set(cited.name, (spellings.get(cited.name) ?? 0) + 1);
+  articles.forEach((names, article) => {
+    for (const name of names) {
+      const { spellings, citing } = tallyOf(name);
+      spellings.set(name, (spellings.get(name) ?? 0) + 1);
       citing.push(article);
     }
   });
   const tallies = [...byInitials.values()].flat().filter(({ citing }) => citing.length > 0);
   const total = (some: Tally[]): number => some.reduce((sum, { citing }) => sum + citing.length, 0);
   return {
-    citingArticles: articles.filter(({ citations }) => citations.length > 0).length,
+    citingArticles: articles.length,
     recentReferences: total(tallies),
     toListedJournals: total(tallies.filter(({ listed }) => listed)),
     unlisted: tallies
@@ -103,4 +74,20 @@ export function countCitations(articles: CitingArticle[], journals: Journal[]): 
       }))
       .sort((a, b) => b.references - a.references),
   };
+}
+
+/** Of the newest articles that came with references. */
+export async function citationReport({ store, catalog }: Context): Promise<CitationReport> {
+  const rows = await store.db
+    .selectFrom('sourceRecords')
+    .select('cites')
+    .where('articleId', 'is not', null)
+    .where('cites', '!=', '')
+    .orderBy('articleId', 'desc')
+    .limit(NEWEST_RECORDS)
+    .execute();
+  return countCitations(
+    rows.map(({ cites }) => cites.split('\n')),
+    (await catalog()).journals,
+  );
 }

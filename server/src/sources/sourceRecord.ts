@@ -45,6 +45,8 @@ export interface SourceRecord {
   publicationTypes: { ui: string | null; name: string }[];
   mesh: MeshHeading[];
   keywords: string[];
+  /** The text of each reference, where the source gives them. */
+  references?: string[];
   freeFullText: boolean;
   /** What has been published about this record. */
   corrections: CorrectionKind[];

@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { extname } from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { z } from 'zod';
 import {
   journalPatchSchema,
   journalRequestSchema,
@@ -12,6 +13,7 @@ import type { Journal } from '../../../../src/types/api/catalog';
 import { LARGEST_FILE_BYTES, writeJournalFile } from '../../catalog/journalFile/journalFile';
 import { requireJournal } from '../../catalog/journals/journalIndex';
 import { validated } from '../../catalog/validated';
+import { citationReport } from '../../health/citedJournals';
 import { describeError } from '../../runtime/describeError';
 import { Refusal } from '../../runtime/refusal';
 import { withContext } from '../withContext';
@@ -52,6 +54,25 @@ export async function list(output: Output): Promise<void> {
 export async function show(name: string, output: Output): Promise<void> {
   const journal = requireJournal(await storedJournals(), name);
   print(output, journal, () => describeValues(journal));
+}
+
+export async function cited({ json, limit }: Output & { limit: string }): Promise<void> {
+  const most = validated(z.coerce.number().int().min(1), limit, '--limit');
+  const report = await withContext(citationReport);
+  const { citingArticles, recentReferences, toListedJournals } = report;
+  const unlisted = report.unlisted.slice(0, most);
+  const share = Math.round((100 * toListedJournals) / recentReferences);
+  print({ json }, { ...report, unlisted }, () =>
+    recentReferences === 0
+      ? ['No stored article has references yet; PubMed gives them for some of the new ones.']
+      : [
+          ...table(
+            ['Journal', 'References', 'Citing articles'],
+            unlisted.map((one) => [one.name, one.references, one.citingArticles]),
+          ),
+          `${share}% of ${recentReferences} recent references, in ${citingArticles} articles, are to listed journals.`,
+        ],
+  );
 }
 
 export async function add(query: string, { json, dryRun, ...values }: EditOptions): Promise<void> {

@@ -24,6 +24,9 @@ export function addJournalCommands(program: Command): void {
   reportCommand(journals, 'show <journal>', 'show one, by id, name, NLM id or ISSN').action(
     async (name: string, options: Output) => (await work()).show(name, options),
   );
+  reportCommand(journals, 'cited', 'list the unlisted journals that our articles cite most')
+    .option('--limit <number>', 'how many', '20')
+    .action(async (options: Output & { limit: string }) => (await work()).cited(options));
   withDescriptiveOptions(
     editCommand(journals, 'add <journal>', 'find by ISSN, NLM id or abbreviation in PubMed; add'),
   ).action(async (query: string, options: EditOptions) => (await work()).add(query, options));

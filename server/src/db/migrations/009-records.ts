@@ -30,6 +30,7 @@ export async function upgradeRecords(tx: Db): Promise<void> {
       where "articleId" in (select "articleId" from "articleTexts" where abstract = '[]');
 
     alter table "sourceRecords" add "titleKey" text not null default '';
+    alter table "sourceRecords" add cites text not null default '';
     alter table "sourceRecords" add unclassified integer not null default 0;
     create index "recordsByTitle" on "sourceRecords" ("titleKey", source);
     create index "recordsUnclassified" on "sourceRecords" (unclassified) where unclassified = 1;

@@ -14,6 +14,8 @@ export interface SourceRecordRow {
   heldBack: Flag;
   /** The same for records of one journal that have the same title. */
   titleKey: string;
+  /** The journal of each of its recent references, one to a line. */
+  cites: string;
   /** The classifier failed on its publication, so the next run tries again. */
   unclassified: Flag;
   /** The day on which it entered its source, or else the day on which it was first stored. */

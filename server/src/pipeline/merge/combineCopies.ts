@@ -21,8 +21,10 @@ export type Part = keyof typeof PARTS;
 export const PART_NAMES = Object.keys(PARTS) as Part[];
 
 /** All that one source has said about one publication. */
-export interface KeptRecord extends SourceRecord {
+export interface KeptRecord extends Omit<SourceRecord, 'references'> {
   journalId: string;
+  /** All that is kept of its references: see `recentJournals`. */
+  cites?: string[];
   /** PubMed has deleted its PMID, most often for being a duplicate. */
   deleted?: true;
   /** For each part that the newest copy lacks, the `revisedOn` of the copy that gave it. */

@@ -13,7 +13,7 @@ export interface Filing {
 }
 
 export function toRecordRow(kept: KeptRecord, filing: Filing): SourceRecordRow {
-  const { source, key, pmid, pmcid, doi, journalId, abstract, ...rest } = kept;
+  const { source, key, pmid, pmcid, doi, journalId, abstract, cites = [], ...rest } = kept;
   return {
     source,
     key,
@@ -24,6 +24,7 @@ export function toRecordRow(kept: KeptRecord, filing: Filing): SourceRecordRow {
     articleId: filing.articleId,
     heldBack: toFlag(filing.heldBack),
     titleKey: titleKey(kept),
+    cites: cites.join('\n'),
     unclassified: toFlag(filing.unclassified),
     arrivedOn: filing.arrivedOn,
     record: JSON.stringify(rest),
@@ -34,12 +35,9 @@ export function toRecordRow(kept: KeptRecord, filing: Filing): SourceRecordRow {
 export function fromRecordRow(row: SourceRecordRow, articleAbstract = '[]'): KeptRecord {
   const { source, key, pmid, pmcid, doi, journalId } = row;
   const abstract = JSON.parse(row.abstract ?? articleAbstract) as KeptRecord['abstract'];
-  const rest = JSON.parse(row.record) as KeptRecord;
+  const cites = row.cites ? row.cites.split('\n') : [];
   // A record that was stored before citations were kept lacks these.
-  const { volume = null, issue = null, issueYear = null, pages = null } = rest;
-  return Object.assign(
-    rest,
-    { volume, issue, issueYear, pages },
-    { source, key, pmid, pmcid, doi, journalId, abstract },
-  );
+  const uncited = { volume: null, issue: null, issueYear: null, pages: null };
+  const rest = JSON.parse(row.record) as KeptRecord;
+  return { ...uncited, ...rest, source, key, pmid, pmcid, doi, journalId, abstract, cites };
 }

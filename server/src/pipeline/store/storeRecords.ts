@@ -4,6 +4,8 @@ import type { Store } from '../../db/store';
 import type { RecordTables } from '../../db/tables/records';
 import { titleKey } from '../merge/lookAlikes';
 import { recordKey, type Publication } from '../merge/publications';
+import type { KeptRecord } from '../merge/combineCopies';
+import { recentJournals } from '../../sources/references';
 import type { SourceRecord } from '../../sources/sourceRecord';
 import { changeArticles } from './changeArticles';
 import { decideAll, type Decision, type Rules } from './decide';
@@ -34,6 +36,10 @@ function noteNotices(records: Batch['records'], snapshot: Snapshot): RecordTable
   return fresh;
 }
 
+function toKept({ references = [], ...record }: SourceRecord, journalId: string): KeptRecord {
+  return { ...record, journalId, cites: recentJournals(references, parseInt(record.pubDate)) };
+}
+
 /** Adds the batch's records to the snapshot, and returns why it left some out. */
 function admit(batch: Batch, snapshot: Snapshot, rules: Rules): Map<SourceRecord, RecordOutcome> {
   const journalOf = journalFinder(rules.journals.values());
@@ -42,8 +48,7 @@ function admit(batch: Batch, snapshot: Snapshot, rules: Rules): Map<SourceRecord
     const journal = journalOf(record.journal);
     const known = snapshot.publications.find(record)?.records[0];
     const welcome = known ?? (journal?.active && !batch.revised);
-    if (welcome)
-      snapshot.publications.add({ ...record, journalId: journal?.id ?? known!.journalId });
+    if (welcome) snapshot.publications.add(toKept(record, journal?.id ?? known!.journalId));
     else if (record.notice) leftOut.set(record, 'notice');
     else if (batch.revised) leftOut.set(record, 'unchanged');
     else leftOut.set(record, journal ? 'inactive' : 'unlisted');

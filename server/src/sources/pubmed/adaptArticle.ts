@@ -58,6 +58,16 @@ function readPages(article: Element | undefined): string | null {
   return field(pagination, 'MedlinePgn') || range.join('-') || null;
 }
 
+/** Lists can be nested. Only the journal is read from each, so a cheap joining of its text will do. */
+function readReferences(parent: Element | undefined): string[] {
+  const textOf = (node: Element | string): string =>
+    typeof node === 'string' ? node : node.children.map(textOf).join('');
+  return children(parent, 'ReferenceList').flatMap((list) => [
+    ...children(list, 'Reference').map((reference) => textOf(child(reference, 'Citation') ?? '')),
+    ...readReferences(list),
+  ]);
+}
+
 function readSection(section: Element): AbstractSection {
   const label = stripMarkup(section.attributes.Label ?? '');
   return {
@@ -155,6 +165,7 @@ export function adaptArticle(entry: Element): SourceRecord {
     keywords: children(citation, 'KeywordList')
       .flatMap((list) => children(list).map(prose))
       .filter(Boolean),
+    references: readReferences(data),
     // A PMC copy is under embargo until its release date.
     freeFullText: pmcid !== null && (dayOf('pmc-release') ?? '') <= (revisedOn ?? enteredOn ?? ''),
     corrections,
