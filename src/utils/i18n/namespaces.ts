@@ -7,6 +7,7 @@ import { filtersStrings } from './strings/filters';
 import { followingStrings } from './strings/following';
 import { interestsStrings } from './strings/interests';
 import { journalsStrings } from './strings/journals';
+import { libraryStrings } from './strings/library';
 import { onboardingStrings } from './strings/onboarding';
 import { preferencesStrings } from './strings/preferences';
 import { savedStrings } from './strings/saved';
@@ -24,6 +25,7 @@ export const namespaces = {
   following: followingStrings,
   interests: interestsStrings,
   journals: journalsStrings,
+  library: libraryStrings,
   onboarding: onboardingStrings,
   preferences: preferencesStrings,
   saved: savedStrings,
