@@ -6,7 +6,7 @@ import { readJournalFile } from '../catalog/journalFile/journalFile';
 import { requireJournal } from '../catalog/journals/journalIndex';
 import { patchedJournal } from '../catalog/journals/journalValues';
 import type { Context } from '../db/context';
-import { recoverHeldBack } from '../pipeline/recoverHeldBack';
+import { recoverHeldBack } from '../pipeline/reclassify';
 import { Refusal } from '../runtime/refusal';
 
 /** Recovers what a wider scope admits, and says what the next run will catch up on. */

@@ -6,7 +6,7 @@ import { curatedServer, labelsOf, optionIn } from '../../test/support/curating';
 import { buildCatalog } from '../catalog/buildCatalog';
 import { catalogProblems, completed } from '../catalog/catalogRules';
 import { fromKinds } from '../catalog/entries';
-import { addOption, editOption } from '../catalog/vocabulary/editOptions';
+import { addOption, editOption } from '../catalog/editOptions';
 import { Refusal } from '../runtime/refusal';
 
 const TOPICS = '/admin/vocabulary/topic';

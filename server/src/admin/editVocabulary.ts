@@ -5,7 +5,7 @@ import type { GroupId } from '../../../src/types/api/selection';
 import { inTreeOrder } from '../catalog/buildCatalog';
 import { loadEntries } from '../catalog/storedEntries';
 import { editCatalog, type Editor } from '../catalog/editCatalog';
-import { addOption, editOption, optionsOf } from '../catalog/vocabulary/editOptions';
+import { addOption, editOption, optionsOf } from '../catalog/editOptions';
 import type { Context } from '../db/context';
 
 function withAdvice(result: EditResult): EditResult {

@@ -11,7 +11,7 @@ export async function applySeed(context: Context, files = readSeedFiles()): Prom
   for (const bytes of Object.values(files)) hash.update(bytes);
   const fingerprint = hash.digest('hex');
   if ((await readMeta(context.store.db, FINGERPRINT)) === fingerprint) return;
-  const { storeSeed } = await import('./seed/storeSeed');
+  const { storeSeed } = await import('./seed/mergeSeed');
   await context.store.write(async (tx) => {
     await storeSeed(context, tx, files);
     await writeMeta(tx, FINGERPRINT, fingerprint);

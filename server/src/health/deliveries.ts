@@ -1,6 +1,6 @@
 import type { Db } from '../db/store';
 import { addDays, isoDay } from '../runtime/time';
-import type { Delivery } from './rhythm';
+import type { Delivery } from './journalFlags';
 
 const RHYTHM_DAYS = 365;
 

@@ -2,12 +2,19 @@ import { chunksOf } from '../db/bulk';
 import type { Context } from '../db/context';
 import type { TagColumns } from '../db/tables/articles';
 import { fromJson } from '../db/tables/columns';
-import type { RecordIds } from './merge/publications';
 import { currentRules } from './currentRules';
+import type { RecordIds } from './merge/publications';
 import type { RunOptions } from './run';
-import { completeArticles } from './upgrade';
 import { differs, sameTags } from './store/articleContent';
-import { applyReview, storedPages, PAGE_SIZE, reviewPage, type Page } from './store/reviewStored';
+import {
+  admitHeldBack,
+  applyReview,
+  PAGE_SIZE,
+  reviewPage,
+  storedPages,
+  type Page,
+} from './store/reviewStored';
+import { completeArticles } from './upgrade';
 
 type Tags = Pick<TagColumns, 'designId' | 'phaseId'> & { topicIds: string[] };
 
@@ -26,7 +33,7 @@ interface ReclassifyOptions extends Omit<RunOptions, 'summarizer'> {
   onChange?: (change: Retagging) => void;
 }
 
-export interface ReclassifyCounts {
+interface ReclassifyCounts {
   reviewed: number;
   retagged: number;
   recovered: number;
@@ -75,4 +82,17 @@ export async function reclassify(
   }
   await completeArticles(context, signal);
   return counts;
+}
+
+/**
+ * After a change of scope: makes articles of those held-back records of these journals that are now
+ * admitted, as back issues that notify nobody. Returns how many.
+ */
+export async function recoverHeldBack(
+  context: Context,
+  journalIds: readonly string[],
+): Promise<number> {
+  const recovered = await admitHeldBack(context, journalIds, await currentRules(context));
+  if (recovered > 0) await completeArticles(context);
+  return recovered;
 }

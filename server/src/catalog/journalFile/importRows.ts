@@ -4,8 +4,7 @@ import { describeIdentifier, identifiersOf, nameOf } from '../journals/journalIn
 import { newJournal, newJournalId, patchedJournal } from '../journals/journalValues';
 import { refuseProblems } from '../validated';
 import type { Column, FileRow } from './columns';
-import { canBeDamaged } from './nlmIdCell';
-import { parseRow, type ParsedRow } from './parseRow';
+import { canBeDamaged, parseRow, type ParsedRow } from './parseRow';
 
 type Complain = (column: Column, message: string) => undefined;
 

@@ -5,8 +5,7 @@ import type { ImportFormat, JournalFormat } from '../../../../src/types/api/admi
 import { Refusal } from '../../runtime/refusal';
 import type { JournalEntry } from '../entries';
 import { MOST_JOURNALS } from '../journals/journalIndex';
-import { escapeFormula, LIST_SEPARATOR } from './cellText';
-import { COLUMNS, type JournalFile } from './columns';
+import { COLUMNS, escapeFormula, LIST_SEPARATOR, type JournalFile } from './columns';
 import { readJsonList } from './readJsonList';
 import { readDelimited, readWorkbook } from './readTable';
 

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { Refusal } from '../../runtime/refusal';
 import { parseJson, refuseProblems } from '../validated';
-import { LIST_SEPARATOR, tidy } from './cellText';
-import { columnOf, type FileRow, type JournalFile } from './columns';
+import { columnOf, LIST_SEPARATOR, tidy, type FileRow, type JournalFile } from './columns';
 
 const listSchema = z.custom<unknown[]>(Array.isArray);
 const fileSchema = z.union([

@@ -5,8 +5,7 @@ import { describeError } from '../../runtime/describeError';
 import { Refusal } from '../../runtime/refusal';
 import { MOST_JOURNALS } from '../journals/journalIndex';
 import { refuseProblems } from '../validated';
-import { tidy, unescapeFormula } from './cellText';
-import { columnOf, type FileRow, type JournalFile } from './columns';
+import { columnOf, tidy, unescapeFormula, type FileRow, type JournalFile } from './columns';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_BEFORE_HEADER = 30;

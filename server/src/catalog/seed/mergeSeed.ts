@@ -1,10 +1,63 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { Context } from '../../db/context';
+import { readMeta, writeMeta } from '../../db/meta';
+import type { Db } from '../../db/store';
 import { catalogProblems, completed } from '../catalogRules';
-import { byKind, fromKinds, type Entries, type Entry, type JournalEntry } from '../entries';
+import { isValues } from '../differences';
+import { changeEntries } from '../editCatalog';
+import {
+  byKind,
+  fromKinds,
+  type Entries,
+  type EntriesByKind,
+  type Entry,
+  type JournalEntry,
+} from '../entries';
 import { identifiersOf } from '../journals/journalIndex';
 import { newJournalId, patchedJournal } from '../journals/journalValues';
-import type { HistoryOf } from '../storedEntries';
-import { mergeValues } from './mergeValues';
+import { loadEntries, loadHistory, type HistoryOf } from '../storedEntries';
+import { parseSeed } from './parseSeed';
+import type { SeedFiles } from './seedFiles';
+
+interface Versions {
+  stored: unknown;
+  /** What the previous seed said, if it knew the entry. */
+  base: unknown;
+  seeded: unknown;
+}
+
+/**
+ * The seed's value, except where a curator has set one. A list that both changed keeps the
+ * curator's items and gains those that are new in the seed. `onKept` hears of each change in the
+ * seed that had to give way.
+ */
+function mergeValues(
+  { stored, base, seeded }: Versions,
+  curated: string[],
+  onKept: (path: string) => void,
+  path = '',
+): unknown {
+  if (!curated.some((set) => path === '' || set === path || set.startsWith(`${path}.`)))
+    return seeded;
+  if (isValues(stored) && isValues(seeded)) {
+    return Object.fromEntries(
+      Object.keys(seeded).map((key) => {
+        const versions = {
+          stored: stored[key],
+          base: isValues(base) ? base[key] : undefined,
+          seeded: seeded[key],
+        };
+        return [key, mergeValues(versions, curated, onKept, path ? `${path}.${key}` : key)];
+      }),
+    );
+  }
+  if (Array.isArray(stored) && Array.isArray(seeded)) {
+    const known = new Set([...stored, ...(Array.isArray(base) ? base : [])]);
+    return [...stored, ...seeded.filter((item) => !known.has(item))];
+  }
+  if (!isDeepStrictEqual(seeded, base) && !isDeepStrictEqual(seeded, stored)) onKept(path);
+  return stored;
+}
 
 interface Update {
   kind: string;
@@ -110,4 +163,20 @@ export function mergeSeed(
       updates.push({ kind: 'startingPoint', entry: { ...point, active: false } });
   }
   return { entries: fitIn(stored, updates, notes), notes };
+}
+
+const LAST_SEED = 'lastSeed';
+
+/** Merges the seed into the store, and keeps it as the base of the next merge. */
+export async function storeSeed({ clock, log }: Context, tx: Db, files: SeedFiles): Promise<void> {
+  const seed = parseSeed(files);
+  const stored = await loadEntries(tx);
+  const last = JSON.parse((await readMeta(tx, LAST_SEED)) ?? '{}') as EntriesByKind;
+  const base = fromKinds(last);
+  const { entries, notes } = mergeSeed({ stored, base, seed }, await loadHistory(tx));
+  const author = { who: 'seed', at: clock().toISOString(), isCurator: false };
+  const { changes, readers } = await changeEntries(tx, stored, entries, author);
+  await writeMeta(tx, LAST_SEED, JSON.stringify(byKind(seed)));
+  for (const note of notes) log.warn(note);
+  if (stored.journal.length > 0) log.info({ changes: changes.length, readers }, 'Applied the seed');
 }

@@ -11,7 +11,7 @@ import { catalogProblems, completed } from '../catalogRules';
 import { byKind, sectionIdOf, type Entries } from '../entries';
 import { newJournal } from '../journals/journalValues';
 import { parseJson, refuseProblems, validated } from '../validated';
-import { newOption } from '../vocabulary/editOptions';
+import { newOption } from '../editOptions';
 import type { SeedFiles } from './seedFiles';
 
 const { category, field, nlmId, title, issn } = journalValuesSchema.shape;

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { fold } from '../../../../src/utils/text/fold';
 import type { SourceRecord } from '../../sources/sourceRecord';
-import type { KeptRecord } from './combineCopies';
+import type { KeptRecord } from './mergeRecords';
 
 const TELLING_TITLE_WORDS = 4;
 

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { combineCopies } from './combineCopies';
-import { mergeRecords } from './mergeRecords';
+import { combineCopies, mergeRecords } from './mergeRecords';
 import { Publications, recordKey } from './publications';
 
 const text = (words) => [{ label: null, category: null, text: words }];

@@ -1,6 +1,6 @@
 import type { SourceRecord } from '../../sources/sourceRecord';
-import { combineCopies, type KeptRecord } from './combineCopies';
 import { lookAlike, titleKey } from './lookAlikes';
+import { combineCopies, type KeptRecord } from './mergeRecords';
 
 export type RecordIds = Pick<SourceRecord, 'source' | 'key' | 'pmid' | 'pmcid' | 'doi'>;
 

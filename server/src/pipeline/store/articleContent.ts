@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sourceIdSchema, type Evidence } from '../../../../src/types/api/articles';
 import type { TagCorrection } from '../../../../src/types/api/runs';
+import type { Classification } from '../../classify/classification';
 import type { ArticleRow, ArticleTables, RankColumns, TagColumns } from '../../db/tables/articles';
 import { fromJson, toFlag, toJson, type Flag } from '../../db/tables/columns';
-import type { Classification } from '../../classify/classification';
-import type { KeptRecord } from '../merge/combineCopies';
 import { saysWithdrawn } from '../../sources/corrections';
 import type { CorrectionKind } from '../../sources/sourceRecord';
+import type { KeptRecord } from '../merge/mergeRecords';
 
 type Bookkeeping =
   'id' | 'revision' | 'mergedInto' | 'indexedAt' | 'summaryStatus' | 'searchIndexed';

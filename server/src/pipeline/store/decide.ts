@@ -4,8 +4,7 @@ import type { Classification, ClassifierInput } from '../../classify/classificat
 import type { Db } from '../../db/store';
 import { fromJson } from '../../db/tables/columns';
 import { saysWithdrawn } from '../../sources/corrections';
-import type { KeptRecord } from '../merge/combineCopies';
-import { mergeRecords } from '../merge/mergeRecords';
+import { mergeRecords, type KeptRecord } from '../merge/mergeRecords';
 import type { Publication } from '../merge/publications';
 import {
   articleContent,

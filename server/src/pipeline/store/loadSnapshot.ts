@@ -1,13 +1,13 @@
 import { sourceIdSchema } from '../../../../src/types/api/articles';
 import type { TagCorrection } from '../../../../src/types/api/runs';
+import { inChunks } from '../../db/bulk';
 import type { Db } from '../../db/store';
 import type { ArticleRow, ArticleTables } from '../../db/tables/articles';
 import { fromJson } from '../../db/tables/columns';
 import type { SourceRecordRow } from '../../db/tables/records';
-import { inChunks } from '../../db/bulk';
-import type { KeptRecord } from '../merge/combineCopies';
-import { Publications, recordKey, type RecordIds } from '../merge/publications';
 import type { CorrectionKind } from '../../sources/sourceRecord';
+import type { KeptRecord } from '../merge/mergeRecords';
+import { Publications, recordKey, type RecordIds } from '../merge/publications';
 import { fromRecordRow } from './recordRows';
 
 export interface StoredArticle {

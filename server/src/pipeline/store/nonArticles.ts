@@ -1,7 +1,7 @@
 import { inChunks } from '../../db/bulk';
 import type { Db } from '../../db/store';
-import type { KeptRecord } from '../merge/combineCopies';
 import { titleKey } from '../merge/lookAlikes';
+import type { KeptRecord } from '../merge/mergeRecords';
 
 const SUPPLEMENT = /sup|^s ?\d+$/i;
 const SESSION_NAME =

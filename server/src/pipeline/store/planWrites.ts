@@ -1,7 +1,7 @@
 import type { ArticleRow, ArticleTables, ArticleVersionRow } from '../../db/tables/articles';
 import { toFlag } from '../../db/tables/columns';
 import type { SourceRecordRow } from '../../db/tables/records';
-import type { KeptRecord } from '../merge/combineCopies';
+import type { KeptRecord } from '../merge/mergeRecords';
 import { recordKey } from '../merge/publications';
 import { differs, rankColumns, sameTags, versionColumns } from './articleContent';
 import type { Decision } from './decide';

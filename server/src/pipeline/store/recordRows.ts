@@ -1,7 +1,7 @@
 import { toFlag } from '../../db/tables/columns';
 import type { SourceRecordRow } from '../../db/tables/records';
-import type { KeptRecord } from '../merge/combineCopies';
 import { titleKey } from '../merge/lookAlikes';
+import type { KeptRecord } from '../merge/mergeRecords';
 
 /** Where a record stands. An abstract that its article holds is not stored a second time. */
 export interface Filing {

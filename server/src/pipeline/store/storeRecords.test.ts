@@ -8,7 +8,7 @@ import {
   rowsOf,
 } from '../../../test/support/pipelineRig';
 import { correctArticle } from '../correctArticle';
-import { recoverHeldBack } from '../recoverHeldBack';
+import { recoverHeldBack } from '../reclassify';
 
 const UNLISTED = { nlmId: '101285081', title: 'PloS one', issn: '1932-6203', essn: '1932-6203' };
 const BOTH = '["pubmed","europepmc"]';

@@ -4,7 +4,7 @@ import type { Store } from '../../db/store';
 import type { RecordTables } from '../../db/tables/records';
 import { titleKey } from '../merge/lookAlikes';
 import { recordKey, type Publication } from '../merge/publications';
-import type { KeptRecord } from '../merge/combineCopies';
+import type { KeptRecord } from '../merge/mergeRecords';
 import { recentJournals } from '../../sources/references';
 import type { SourceRecord } from '../../sources/sourceRecord';
 import { changeArticles } from './changeArticles';

@@ -1,9 +1,9 @@
-import type { NewOption, OptionPatch } from '../../../../src/types/api/admin/vocabulary';
-import type { FilterOption } from '../../../../src/types/api/catalog';
-import type { GroupId } from '../../../../src/types/api/selection';
-import { Refusal } from '../../runtime/refusal';
-import { inTreeOrder } from '../buildCatalog';
-import { withOptions, type Entries } from '../entries';
+import type { NewOption, OptionPatch } from '../../../src/types/api/admin/vocabulary';
+import type { FilterOption } from '../../../src/types/api/catalog';
+import type { GroupId } from '../../../src/types/api/selection';
+import { Refusal } from '../runtime/refusal';
+import { inTreeOrder } from './buildCatalog';
+import { withOptions, type Entries } from './entries';
 
 export function optionsOf({ options }: Entries, group: GroupId): FilterOption[] {
   if (Object.hasOwn(options, group)) return options[group]!;
