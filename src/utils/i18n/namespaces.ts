@@ -9,6 +9,7 @@ import { interestsStrings } from './strings/interests';
 import { journalsStrings } from './strings/journals';
 import { libraryStrings } from './strings/library';
 import { onboardingStrings } from './strings/onboarding';
+import { picksStrings } from './strings/picks';
 import { preferencesStrings } from './strings/preferences';
 import { savedStrings } from './strings/saved';
 import { searchStrings } from './strings/search';
@@ -27,6 +28,7 @@ export const namespaces = {
   journals: journalsStrings,
   library: libraryStrings,
   onboarding: onboardingStrings,
+  picks: picksStrings,
   preferences: preferencesStrings,
   saved: savedStrings,
   search: searchStrings,
