@@ -30,8 +30,13 @@ export function fakeServer() {
   return {
     send,
     log,
+    routes: () => [...handlers.keys()],
     on<R extends Route>(route: R, handler: Handler<R>) {
       handlers.set(route, handler as unknown as Handler<never>);
+    },
+    /** Takes away the handlers of every path that starts so. */
+    fail(path: string) {
+      for (const route of handlers.keys()) if (route.path.startsWith(path)) handlers.delete(route);
     },
     calls<R extends Route>(route: R) {
       return log.filter((call) => call.route === route).map((c) => c.request as RouteRequest<R>);

@@ -2,6 +2,7 @@ import { articlesFeature } from './articles/feature';
 import { catalogFeature } from './catalog/feature';
 import { connectionFeature } from './connection/connectionSlice';
 import { feedFeature } from './feed/feature';
+import { libraryFeature } from './library/librarySlice';
 import { notificationsFeature } from './notifications/notificationsSlice';
 import { onboardingFeature } from './onboarding/onboardingSlice';
 import { preferencesFeature } from './preferences/feature';
@@ -27,4 +28,5 @@ export const readerFeatures = {
   reads: readsFeature,
   saved: savedFeature,
   search: searchFeature,
+  library: libraryFeature,
 };
