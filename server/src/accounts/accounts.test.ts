@@ -1,9 +1,15 @@
+import { chmodSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { addArticles } from '../../test/support/addArticles';
 import { tableNames } from '../../test/support/dumpStore';
 import { runCli } from '../../test/support/runCli';
+import { testContext } from '../../test/support/testContext';
 import { PASSWORD, testServer } from '../../test/support/testServer';
+import { createInvitation } from './invitations';
+import { startSession } from './sessions';
+import { countAttempt } from './signInAttempts';
 
 const email = 'reader@example.org';
 
@@ -56,6 +62,39 @@ describe('signing up and in', () => {
     expect(await attempt(PASSWORD)).toBe(200);
   });
 
+  it('counts an IPv6 /64 as one address', async () => {
+    const { as, signUp } = await testServer();
+    await signUp(email);
+    const from = async (remoteAddress, password) =>
+      (await as().post('/auth/signin', { email, password }, { remoteAddress })).status;
+    for (let i = 1; i <= 10; i += 1) await from(`2001:db8:0:1::${i}`, 'a wrong guess');
+    expect([
+      await from('2001:db8:0:1::99', PASSWORD),
+      await from('2001:db8:0:2::1', PASSWORD),
+    ]).toEqual([429, 200]);
+  });
+
+  it('lets the owner in where they signed in before, while many networks guess', async () => {
+    const { as, context, signUp } = await testServer();
+    const { user } = await signUp(email);
+    await context.store.write(async (tx) => {
+      for (let i = 0; i < 100; i += 1)
+        await countAttempt(tx, user.id, `198.51.100.${i}`, context.clock());
+    });
+    const from = async (remoteAddress) =>
+      (await as().post('/auth/signin', { email, password: PASSWORD }, { remoteAddress })).status;
+    expect([await from('192.0.2.7'), await from('127.0.0.1')]).toEqual([429, 200]);
+  });
+
+  it('forgets wrong passwords that a clock running ahead recorded', async () => {
+    const { as, context, signUp, signIn } = await testServer();
+    await signUp(email);
+    context.setNow(Date.now() + 30 * 86_400_000);
+    for (let i = 0; i < 10; i += 1) await as().post('/auth/signin', { email, password: 'wrong' });
+    context.setNow(Date.now());
+    expect((await signIn(email)).user.email).toBe(email);
+  });
+
   it('tells callers apart behind a trusted proxy, by the address that the proxy added', async () => {
     const { as, signUp } = await testServer({ DIGEST_TRUSTED_PROXIES: '127.0.0.1' });
     await signUp(email);
@@ -74,7 +113,88 @@ describe('signing up and in', () => {
   });
 });
 
+describe('who may sign up', () => {
+  it('is nobody once the operator closes it, while readers still sign in', async () => {
+    const open = await testServer();
+    await open.signUp(email);
+    const { as, signIn } = await testServer({ ...open.context.settings, DIGEST_SIGNUP: 'closed' });
+    const invitation = await createInvitation(open.context);
+    const { status, body } = await as().post('/auth/signup', {
+      email,
+      password: PASSWORD,
+      invitation,
+    });
+    expect([status, body.message]).toEqual([403, 'Sign-up is closed on this server']);
+    expect((await as().get('/health')).body.signUp).toBe('closed');
+    await signIn(email);
+  });
+
+  it('is one reader for each invitation, within two weeks', async () => {
+    const { as, context } = await testServer({ DIGEST_SIGNUP: 'invitation' });
+    const attempt = async (name, invitation?) =>
+      (
+        await as().post('/auth/signup', {
+          email: `${name}@example.org`,
+          password: PASSWORD,
+          invitation,
+        })
+      ).status;
+    const printed = (await runCli(context.settings, ['invite'])).stdout;
+    const [second, third] = [await createInvitation(context), await createInvitation(context)];
+    expect([await attempt('a'), await attempt('a', 'guess')]).toEqual([403, 403]);
+    expect(await attempt('a', printed.toUpperCase().replaceAll('-', ' '))).toBe(200);
+    expect([await attempt('b', printed), await attempt('a', second)]).toEqual([403, 409]);
+    const race = await Promise.all([attempt('b', second), attempt('c', second)]);
+    expect(race.toSorted()).toEqual([200, 403]);
+    context.setNow(Date.now() + 15 * 86_400_000);
+    expect(await attempt('d', third)).toBe(403);
+  });
+});
+
+describe('changing the password', () => {
+  const newPassword = 'a new long password';
+
+  it('keeps this session, ends the others, and replaces the old password', async () => {
+    const { as, signUp, signIn } = await testServer();
+    const [phone, tablet] = [await signUp(email), await signIn(email)];
+    expect((await phone.put('/account/password', { password: PASSWORD, newPassword })).status).toBe(
+      200,
+    );
+    expect((await phone.get('/feed')).status).toBe(200);
+    expect((await tablet.get('/feed')).body.code).toBe('unauthorized');
+    const attempt = async (password) =>
+      (await as().post('/auth/signin', { email, password })).status;
+    expect([await attempt(PASSWORD), await attempt(newPassword)]).toEqual([401, 200]);
+  });
+
+  it('needs the present one, which cannot be guessed here either, and a long enough new one', async () => {
+    const { signUp, signIn } = await testServer();
+    const [phone, tablet] = [await signUp(email), await signIn(email)];
+    const change = async (body) => (await phone.put('/account/password', body)).body.code;
+    expect(await change({ password: PASSWORD, newPassword: 'short' })).toBe('invalid');
+    const codes = await Promise.all(
+      Array.from({ length: 11 }, () => change({ password: 'guess', newPassword })),
+    );
+    expect(codes).toEqual([...Array(10).fill('wrongPassword'), 'tooManyAttempts']);
+    expect((await tablet.get('/feed')).status).toBe(200);
+  });
+});
+
 describe('sessions', () => {
+  it('keeps the hundred that were used last', async () => {
+    const { context, signUp, signIn } = await testServer();
+    const first = await signUp(email);
+    await context.store.write(async (tx) => {
+      for (let i = 0; i < 120; i += 1)
+        await startSession(tx, first.user.id, new Date(Date.now() + 1000));
+    });
+    const last = await signIn(email);
+    expect([(await first.get('/feed')).status, (await last.get('/feed')).status]).toEqual([
+      401, 200,
+    ]);
+    expect(await context.store.db.selectFrom('sessions').selectAll().execute()).toHaveLength(100);
+  });
+
   it('ends only this device at sign-out, also when the call declares an empty JSON body', async () => {
     const { signUp, signIn } = await testServer();
     const [phone, tablet] = [await signUp(email), await signIn(email)];
@@ -141,4 +261,64 @@ it('deletes every row of a reader with the account, and nothing of anyone else',
   expect((await as().post('/auth/signin', { email, password: PASSWORD })).body.message).toBe(
     'account not found',
   );
+});
+
+it('tells each device of a deleted account so, and no other token', async () => {
+  const { as, signUp, signIn } = await testServer();
+  const [phone, tablet, left] = [await signUp(email), await signIn(email), await signIn(email)];
+  await left.post('/auth/signout');
+  await phone.delete('/account');
+  await signUp(email);
+  const replies = [
+    await phone.delete('/account'),
+    await tablet.get('/feed'),
+    await left.get('/feed'),
+    await as('x').get('/feed'),
+  ];
+  expect(replies.map(({ body }) => body.code)).toEqual([
+    'accountNotFound',
+    'accountNotFound',
+    'unauthorized',
+    'unauthorized',
+  ]);
+});
+
+describe.skipIf(process.env.TEST_DATABASE_URL)('the files of the embedded store', () => {
+  const filesOf = ({ config }) =>
+    readdirSync(config.dataDir).map((name) => join(config.dataDir, name));
+
+  it('hold no address of a deleted reader, in the log or in a page that was split or freed', async () => {
+    const { as, context } = await testServer();
+    const addresses = Array.from({ length: 600 }, (_, i) => `r${(i * 7919) % 1009}x@example.org`);
+    const tokens = await context.store.write(async (tx) => {
+      const started = [];
+      for (const [i, address] of addresses.entries()) {
+        const user = { id: `u${i}`, email: address, passwordHash: 'h'.repeat(97), createdAt: '' };
+        await tx
+          .insertInto('users')
+          .values({ ...user, joinedAtSeq: 0, seenSeq: 0 })
+          .execute();
+        started.push(await startSession(tx, user.id, new Date()));
+      }
+      return started;
+    });
+    const leaves = (_, i) => i % 6 !== 0;
+    for (const token of tokens.filter(leaves)) await as(token).delete('/account');
+    const bytes = filesOf(context)
+      .map((file) => readFileSync(file, 'latin1'))
+      .join();
+    expect(addresses.filter((address) => bytes.includes(address))).toEqual(
+      addresses.filter((_, i) => !leaves(_, i)),
+    );
+  });
+
+  it("are their owner's alone, also in a folder and a store that others could read", async () => {
+    const context = await testContext();
+    const modes = () => new Set(filesOf(context).map((file) => statSync(file).mode & 0o777));
+    await (await context.store.tryLock('run')).release();
+    expect(modes()).toEqual(new Set([0o600]));
+    for (const file of filesOf(context)) chmodSync(file, 0o644);
+    await (await (await testContext(context.settings)).store.tryLock('run')).release();
+    expect(modes()).toEqual(new Set([0o600]));
+  });
 });

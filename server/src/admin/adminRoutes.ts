@@ -14,9 +14,9 @@ import type { Editor } from '../catalog/editCatalog';
 import { writeJournalFile } from '../catalog/journalFile/journalFile';
 import type { Context } from '../db/context';
 import { healthReport } from '../health/healthReport';
+import { translationModels } from '../health/translationModels';
 import type { Api } from '../http/api';
-import { listRuns } from '../pipeline/listRuns';
-import { unrecognisedJournals } from '../pipeline/unrecognisedJournals';
+import { listRuns } from '../pipeline/runs/runHistory';
 import { addJournal } from './addJournal';
 import { editJournal, importJournals } from './editJournals';
 import { addToVocabulary, editVocabulary, listVocabulary } from './editVocabulary';
@@ -50,6 +50,7 @@ export function addAdminRoutes(api: Api, context: Context): void {
   api.on(getChanges, async ({ query }) => ({ items: await listChanges(context.store.db, query) }));
   api.on(getRuns, async ({ query }) => ({ items: await listRuns(context, query.limit) }));
   api.on(getJournalHealth, async () => ({
-    items: await healthReport(context, await unrecognisedJournals(context)),
+    items: await healthReport(context),
+    translationModels: await translationModels(context),
   }));
 }

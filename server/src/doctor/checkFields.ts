@@ -44,7 +44,8 @@ function pubmedFields(config: Config, known: Known, options: PostOptions): Field
     async count(query) {
       const { count, dropped } = await eutils.search(query, 0, 1);
       // The hits of what is left of a query prove nothing about the part that was dropped.
-      return dropped.length >= Math.max(1, query.split(' OR ').length) ? 0 : count;
+      if (dropped[0]) throw new Error(`PubMed ignores "${dropped[0].slice(0, 80)}"`);
+      return count;
     },
   };
 }

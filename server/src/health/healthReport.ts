@@ -36,14 +36,16 @@ async function figuresOf(db: Db, journalId: string, now: Date): Promise<Figures>
   return { lastArticleAt, heldBack: Number(heldBack), unclassified };
 }
 
+/** The journals that a source did not know when it was last asked for them. */
+export function unrecognisedJournals({ store }: Context): Promise<Unrecognised> {
+  return store.db.selectFrom('unrecognisedJournals').selectAll().orderBy('journalId').execute();
+}
+
 /** Every journal, flagged ones first. */
-export async function healthReport(
-  context: Context,
-  unrecognised: Unrecognised,
-): Promise<JournalHealth[]> {
+export async function healthReport(context: Context): Promise<JournalHealth[]> {
   const { db } = context.store;
   const now = context.clock();
-  const flags = await journalFlags(context, unrecognised);
+  const flags = await journalFlags(context, await unrecognisedJournals(context));
   const [rates, reads] = [await weeklyRates(db, now), await lastReads(db)];
   const report: JournalHealth[] = [];
   for (const { id, title, active } of (await context.catalog()).journals) {

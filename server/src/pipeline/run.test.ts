@@ -9,9 +9,9 @@ import {
   rowsOf,
 } from '../../test/support/pipelineRig';
 import { summarizerStandIn } from '../../test/support/summarizerStandIn';
-import { listRuns } from './listRuns';
+import { unrecognisedJournals } from '../health/healthReport';
+import { listRuns } from './runs/runHistory';
 import { fetchBackIssues } from './run';
-import { unrecognisedJournals } from './unrecognisedJournals';
 
 const on = (day, pmid, changes = {}) => ({
   pmid: `900000${pmid}`,

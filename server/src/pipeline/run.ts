@@ -1,6 +1,8 @@
 import type { PipelineRun } from '../../../src/types/api/runs';
 import type { Context } from '../db/context';
 import { journalFlags } from '../health/journalFlags';
+import { unrecognisedJournals } from '../health/healthReport';
+import { translationModels } from '../health/translationModels';
 import { notifyReaders } from '../notifications/notifyReaders';
 import { describeError } from '../runtime/describeError';
 import { Refusal } from '../runtime/refusal';
@@ -11,19 +13,15 @@ import type { Fetching } from './fetch/intake';
 import { FIRST_FILL_DAYS } from './fetch/planWindows';
 import { readSources } from './fetch/readSources';
 import { readFiles } from './importing/readFiles';
-import { listRuns } from './listRuns';
 import { repairClock } from './runs/repairClock';
-import { failRun, openRun, saveRun } from './runs/runHistory';
+import { addDetails, failRun, listRuns, openRun, saveRun } from './runs/runHistory';
 import { withLock, type Controls } from './runs/withLock';
 import { quietOccasion } from './store/planWrites';
 import { admitHeldBack } from './store/reviewStored';
 import { summarizePending } from '../summarize/summarizePending';
 import type { Summarizer } from '../summarize/summarizer';
 import { translateBacklog } from '../summarize/translateBacklog';
-import { unrecognisedJournals } from './unrecognisedJournals';
 import { beginUpgrade } from './upgrade';
-
-export { completeArticles } from './upgrade';
 
 export interface RunOptions extends Controls {
   summarizer?: Summarizer;
@@ -132,7 +130,7 @@ export async function runPipeline(
   });
   // Translation takes minutes, so it comes when the feed is up to date and the lock is free.
   await translateNews(context, run.id, options);
-  return run;
+  return addDetails(context, run, { translationModels: await translationModels(context) });
 }
 
 /** Sends files through the pipeline, notifying nobody. A file that cannot be read fails the run. */

@@ -1,6 +1,6 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { pipelineRig } from '../../test/support/pipelineRig';
-import { listRuns } from './listRuns';
+import { listRuns } from './runs/runHistory';
 import { runPipeline } from './run';
 import { isRunDue, spawnCommand, startSchedule } from './schedule';
 

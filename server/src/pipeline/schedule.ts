@@ -6,7 +6,7 @@ import type { Context } from '../db/context';
 import { describeError } from '../runtime/describeError';
 import { packageFile } from '../runtime/packageFile';
 import { HOUR_MS, nightStart } from '../runtime/time';
-import { listRuns } from './listRuns';
+import { listRuns } from './runs/runHistory';
 import { needsUpgrade } from './upgrade';
 
 // 02:00 is one of these. The others make up for a failed night, a dead server or a sleeping machine.

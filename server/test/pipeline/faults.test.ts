@@ -4,7 +4,7 @@ import { text } from 'node:stream/consumers';
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { openContext } from '../../src/openContext';
-import { listRuns } from '../../src/pipeline/listRuns';
+import { listRuns } from '../../src/pipeline/runs/runHistory';
 import { runPipeline } from '../../src/pipeline/run';
 import { addSubscribers } from '../support/addSubscribers';
 import { inventedRecords } from '../support/inventedRecords';

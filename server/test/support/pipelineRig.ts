@@ -31,20 +31,24 @@ export const rowsOf = ({ store }, table, ...order) =>
     .reduce((query, column) => query.orderBy(column), store.db.selectFrom(table).selectAll())
     .execute();
 
-const editJournals = (context, changesFor) =>
+export const editJournals = (context, changesFor) =>
   editCatalog(context, { who: 'test' }, (entries) => ({
     ...entries,
     journal: entries.journal.map((journal) => ({ ...journal, ...changesFor(journal) })),
   }));
 
+/** A stand-in needs no protection from a fast client. */
+export const unpaced = (config) => ({ ...config, pubmedPerSecond: 5000, europepmcPerSecond: 5000 });
+
 /**
  * A store, both sources' stand-ins, and short ways to run the pipeline and look at the result.
- * Only Neurology and the Lancet are active, which keeps the paced requests few.
+ * Only Neurology and the Lancet are active, which keeps the requests few.
  */
 export async function pipelineRig(records = [], settings = {}) {
   const sources = await startSourceStandIn(records);
   const context = await testContext({ ...sources.settings, ...settings });
   await editJournals(context, ({ id }) => ({ active: ['neurology', 'lancet'].includes(id) }));
+  context.config = unpaced(context.config);
   const articles = () => rowsOf(context, 'articles', 'id');
   return {
     context,

@@ -19,7 +19,11 @@ function within(day, query, pattern) {
   return !from || (day >= from && day <= to);
 }
 
-function esearch(records, form, unknownNlmIds) {
+function esearch(records, form, { unknownNlmIds, faults }) {
+  if (faults.pubmed === 'unknownField')
+    return JSON.stringify({
+      esearchresult: { count: '0', idlist: [], errorlist: { fieldsnotfound: ['jid'] } },
+    });
   const term = form.get('term');
   const asked = captures(term, /(\w+)\[jid\]/g);
   const known = new Set(asked.filter((id) => !unknownNlmIds.includes(id)));
@@ -38,12 +42,15 @@ function esearch(records, form, unknownNlmIds) {
   return JSON.stringify({ esearchresult });
 }
 
-function efetch(records, form) {
+function efetch(records, form, { omitted, damaged }) {
   const ids = new Set(form.get('id').split(','));
-  return pubmedXml(records.filter((record) => ids.has(record.pmid)));
+  const sent = records.filter(({ pmid }) => ids.has(pmid) && !omitted.includes(pmid));
+  return pubmedXml(
+    sent.map((one) => (damaged.includes(one.pmid) ? { ...one, title: '<i>' } : one)),
+  );
 }
 
-function searchPOST(records, form) {
+function searchPOST(records, form, { faults }) {
   const query = form.get('query');
   const hits = records.filter(
     ({ journal, created, revised }) =>
@@ -51,6 +58,8 @@ function searchPOST(records, form) {
       within(created, query, /FIRST_IDATE:\[(\S+) TO (\S+)\]/) &&
       within(revised, query, /UPDATE_DATE:\[(\S+) TO (\S+)\]/),
   );
+  if (faults.europepmc === 'short')
+    return europepmcJson(hits.slice(0, 1), { hitCount: hits.length });
   const start = Number(/^Ao\+(\d+)\/==$/.exec(form.get('cursorMark'))?.[1] ?? 0);
   const end = start + Number(form.get('pageSize'));
   const nextCursorMark = end < hits.length ? `Ao+${end}/==` : undefined;
@@ -67,8 +76,15 @@ export async function startSourceStandIn(records = []) {
   const standIn = {
     /** Each is an `inventedRecord`, or just its changes. */
     records,
-    /** For `pubmed` and `europepmc`: '503', 'hang', 'stall' (mid-body), 'truncate' or 'error200'. */
+    /**
+     * For `pubmed` and `europepmc`: an HTTP status such as '503', 'hang', 'stall' (mid-body),
+     * 'truncate', 'error200' or 'empty' (no hits). PubMed also has 'unknownField', and Europe PMC
+     * 'short' (one record of those announced).
+     */
     faults: {},
+    /** PMIDs that efetch leaves out, and that it sends as broken XML. */
+    omitted: [],
+    damaged: [],
     /** Dropped from a search, as PubMed drops a term that it does not know. */
     unknownNlmIds: [],
     /** `{source, path, form}` of each request so far. */
@@ -89,10 +105,10 @@ export async function startSourceStandIn(records = []) {
     if (own) return response.writeHead(own.status ?? 200, own.headers).end(own.body);
     const fault = standIn.faults[source];
     if (fault === 'hang' || request.form.size === 0) return;
-    if (fault === '503') return response.writeHead(503).end('<html>Service Unavailable</html>');
+    if (Number(fault)) return response.writeHead(Number(fault)).end('<html>Not now</html>');
     if (fault === 'error200') return response.end(ERRORS_SENT_AS_SUCCESS[path]);
     const held = standIn.records.map(inventedRecord).filter((one) => one.sources.includes(source));
-    const body = ANSWERS[path](held, request.form, standIn.unknownNlmIds);
+    const body = ANSWERS[path](fault === 'empty' ? [] : held, request.form, standIn);
     if (fault === 'stall') return response.write(body.slice(0, body.length / 2));
     response.end(fault === 'truncate' ? body.slice(0, body.length / 2) : body);
   });

@@ -3,6 +3,7 @@ import { journalFlagSchema } from './admin/health';
 import { sourceIdSchema } from './articles';
 import { idSchema, momentSchema } from './common';
 import type { Route } from './route';
+import { translationModelSchema } from './summaries';
 
 /** What became of a record. `unlisted` and `inactive` speak of its journal. */
 const recordOutcomeSchema = z.enum([
@@ -56,8 +57,8 @@ export const runDetailsSchema = z.object({
   flags: z.array(journalFlagSchema).default([]),
   /** Records on which the classifier failed. Each run tries them again. */
   unclassified: z.int().default(0),
-  /** What keeps summaries from being translated. */
-  translationProblem: z.string().nullable().default(null),
+  /** As they stood after the run's own translating. */
+  translationModels: z.array(translationModelSchema).default([]),
   /** What stopped the run itself, such as a full disk. */
   failure: z.string().nullable().default(null),
   /** Earlier attempts that were cut short, and that this one completes. */

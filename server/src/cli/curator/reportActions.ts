@@ -3,9 +3,9 @@ import type { JournalHealth } from '../../../../src/types/api/admin/health';
 import { listChanges } from '../../catalog/changeLog';
 import { validated } from '../../catalog/validated';
 import { healthReport } from '../../health/healthReport';
-import { listRuns } from '../../pipeline/listRuns';
-import { describeRun } from '../../pipeline/runs/describeRun';
-import { unrecognisedJournals } from '../../pipeline/unrecognisedJournals';
+import { translationModels } from '../../health/translationModels';
+import { listRuns } from '../../pipeline/runs/runHistory';
+import { describeModel, describeRun, describeSourceFaults } from '../../pipeline/runs/describeRun';
 import { withContext } from '../withContext';
 import { describeChange } from './describeEdit';
 import type { Output } from './options';
@@ -40,8 +40,8 @@ function healthTable(journals: JournalHealth[]): string[] {
 }
 
 export async function health(options: Output & { flagged?: boolean }): Promise<void> {
-  const report = await withContext(async (context) =>
-    healthReport(context, await unrecognisedJournals(context)),
+  const [report, lastRuns, models] = await withContext((context) =>
+    Promise.all([healthReport(context), listRuns(context, 1, 'fetch'), translationModels(context)]),
   );
   const flagged = report.filter(({ flags }) => flags.length > 0);
   const active = report.filter((journal) => journal.active);
@@ -55,6 +55,8 @@ export async function health(options: Output & { flagged?: boolean }): Promise<v
     oldestRead
       ? `The least recent read of a journal was at ${oldestRead}.`
       : 'The sources have never been read.',
+    ...lastRuns.flatMap(describeSourceFaults).map((fault) => `At the last run: ${fault}`),
+    ...models.map(describeModel),
   ]);
 }
 

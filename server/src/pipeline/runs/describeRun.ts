@@ -1,4 +1,10 @@
-import type { Intake, PipelineRun, RecordOutcome, SourceReport } from '../../../../src/types/api/runs';
+import type {
+  Intake,
+  PipelineRun,
+  RecordOutcome,
+  SourceReport,
+} from '../../../../src/types/api/runs';
+import type { TranslationModel } from '../../../../src/types/api/summaries';
 import { SOURCE_NAMES } from '../../catalog/sourceNames';
 
 const OUTCOMES: Record<RecordOutcome, string> = {
@@ -28,9 +34,27 @@ function describeIntake(name: string, intake: Intake & Partial<SourceReport>): s
   ];
 }
 
+export function describeModel({ lang, state, reason }: TranslationModel): string {
+  return `Translation to ${lang} is ${state}${reason ? `: ${reason}` : ''}`;
+}
+
+/** What was wrong with each source in a run. */
+export function describeSourceFaults({ details }: PipelineRun): string[] {
+  return details.sources.flatMap(({ source, failure, silentSince, awaited }) => [
+    ...(failure ? [failure] : []),
+    ...(silentSince
+      ? [`${SOURCE_NAMES[source]} has had no new record from ${silentSince} on`]
+      : []),
+    ...(awaited
+      ? [`${SOURCE_NAMES[source]} has yet to deliver ${awaited} of the records it listed`]
+      : []),
+  ]);
+}
+
 /** A run as lines for a person. */
 export function describeRun(run: PipelineRun): string {
-  const { sources, files, flags, failure, interruptions, unclassified, translationProblem } = run.details;
+  const { sources, files, flags, failure, interruptions, unclassified, translationModels } =
+    run.details;
   const counts = `fetched ${run.fetched}, added ${run.added}, errors ${run.errors}`;
   const details = [
     ...interruptions.map(({ startedAt, cause }) => `Attempt of ${startedAt}: ${cause}`),
@@ -39,7 +63,9 @@ export function describeRun(run: PipelineRun): string {
     ),
     ...files.flatMap((one) => describeIntake(one.file, one)),
     ...(unclassified ? [`The classifier failed on ${unclassified}; each run tries again`] : []),
-    ...(translationProblem ? [`Translation: ${translationProblem}`] : []),
+    ...translationModels
+      .filter(({ state }) => state === 'unavailable' || state === 'failed')
+      .map(describeModel),
     ...flags.map((flag) => `Flag: ${flag.message}`),
     ...(failure ? [`Failed: ${failure}`] : []),
   ];

@@ -1,6 +1,29 @@
 import { runDetailsSchema, type PipelineRun } from '../../../../src/types/api/runs';
 import type { Context } from '../../db/context';
-import { listRuns, toPipelineRun } from '../listRuns';
+import type { RunRow } from '../../db/tables/pipeline';
+
+function toPipelineRun(row: RunRow): PipelineRun {
+  const { id, state, fetched, added, errors, kind, startedAt, finishedAt } = row;
+  const details = runDetailsSchema.parse(JSON.parse(row.details));
+  const date = startedAt.slice(0, 10);
+  return { id, date, state, fetched, added, errors, kind, startedAt, finishedAt, details };
+}
+
+/** Newest first, by their ids, which no wrong clock can put out of order. */
+export async function listRuns(
+  { store }: Pick<Context, 'store'>,
+  limit: number,
+  kind?: PipelineRun['kind'],
+): Promise<PipelineRun[]> {
+  const rows = await store.db
+    .selectFrom('runs')
+    .selectAll()
+    .$if(kind !== undefined, (query) => query.where('kind', '=', kind!))
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
+  return rows.map(toPipelineRun);
+}
 
 /** Killed, or stopped by a fault of the machine: its articles may not have been announced. */
 function wasCutShort(run: PipelineRun): boolean {
@@ -86,4 +109,21 @@ export async function saveRun(
       .executeTakeFirstOrThrow(),
   );
   return toPipelineRun(row);
+}
+
+/** Adds to the report of a run that has ended. */
+export async function addDetails(
+  { store }: Context,
+  run: PipelineRun,
+  more: Partial<PipelineRun['details']>,
+): Promise<PipelineRun> {
+  const details = { ...run.details, ...more };
+  await store.write((tx) =>
+    tx
+      .updateTable('runs')
+      .set({ details: JSON.stringify(details) })
+      .where('id', '=', run.id)
+      .execute(),
+  );
+  return { ...run, details };
 }

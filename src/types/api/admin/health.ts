@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, momentSchema } from '../common';
 import type { Route } from '../route';
+import { translationModelSchema } from '../summaries';
 
 export const journalFlagSchema = z.object({
   journalId: idSchema,
@@ -31,6 +32,9 @@ export const getJournalHealth = {
   method: 'GET',
   path: '/admin/health',
   access: 'curator',
-  summary: 'What each journal delivers, flagged journals first',
-  response: z.object({ items: z.array(journalHealthSchema) }),
+  summary: 'What each journal delivers, flagged journals first, and the translation models',
+  response: z.object({
+    items: z.array(journalHealthSchema),
+    translationModels: z.array(translationModelSchema),
+  }),
 } as const satisfies Route;
