@@ -67,7 +67,7 @@ async function takeEvents(
   events: AsyncIterable<SourceEvent>,
   newsFrom: string,
 ): Promise<void> {
-  const { context, run, plan, report, result, awaited, onProgress } = read;
+  const { run, plan, report, result, awaited, onProgress } = read;
   const lateNewsFrom = isQuiet(read) ? NEVER_NEWS : plan.afterRestore ? run.date : newsFrom;
   const expect = (pmids: string[], revised: boolean): void =>
     awaitRecords(awaited, pmids, revised ? null : lateNewsFrom, run.startedAt);
