@@ -37,3 +37,13 @@ export function preferenceServer(saved = {}, catalog = testCatalog()) {
   };
   return state;
 }
+
+/** An answer of the counts route, for a reader with one interest. */
+export function testCounts({ total = 92, perWeek = 23, ...changes } = {}) {
+  return {
+    ...{ from: '2026-02-10T00:00:00.000Z', days: 28, total, perWeek, widening: null, latest: [] },
+    ...{ options: { topic: { stroke: 40 }, design: { rct: 7 } }, hiddenUntagged: {} },
+    ...{ interests: {}, feed: { total, perWeek }, muted: { total: 0, perWeek: 0, each: {} } },
+    ...changes,
+  };
+}

@@ -1,45 +1,84 @@
-import { startTransition, useEffect, useRef, useState } from 'react';
-import { getCounts, type Counts } from '../types/api/feed';
-import type { Selection } from '../types/api/selection';
-import { toSelectionQuery } from '../utils/filters/toSelectionQuery';
-import { useCatalog } from './useCatalog';
-import { useOffline } from './useOffline';
-import { useServices } from './useServices';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useMemo, useState } from 'react';
+import type { Language } from '../types/api/common';
+import {
+  queryCounts,
+  queryFeed,
+  type FeedCounts,
+  type FeedItem,
+  type FeedPage,
+} from '../types/api/feed';
+import type { FeedFilter } from '../types/api/selection';
+import type { FailureKind } from '../types/client';
+import { api, failureOf, request } from '../utils/store/api';
+import { useOffline } from './useConnection';
+import { useLanguage } from './useLanguage';
 
+/** Ticks in quick succession ask only once. */
 const PAUSE_MS = 200;
 
+type CountsOf = { filter: FeedFilter; interestId?: string };
+
+const { useCountsQuery, useHiddenInfiniteQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    counts: build.query<FeedCounts, CountsOf>({
+      query: (body) => request(queryCounts, { body }),
+    }),
+    hidden: build.infiniteQuery<FeedPage, { filter: FeedFilter; lang: Language }, string | null>({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      query: ({ queryArg, pageParam }) =>
+        request(queryFeed, {
+          body: { ...queryArg, mutedOnly: true, cursor: pageParam ?? undefined },
+        }),
+    }),
+  }),
+});
+
 export interface CountsState {
-  /** While `stale`, these are still those of an earlier selection. */
-  counts: Counts | null;
+  /** While `stale`, these are still those of an earlier filter. */
+  counts: FeedCounts | null;
   stale: boolean;
 }
 
-/** What a selection brings. Nothing is asked for null. */
-export function useCounts(selection: Selection | null): CountsState {
-  const { call } = useServices();
+/** What a filter brings, with one of its interests in focus. Nothing is asked for null. */
+export function useCounts(of: FeedFilter | { topicIds: string[] } | null, interestId?: string): CountsState {
+  const filter = of && 'interests' in of ? of : null;
   const offline = useOffline();
-  const catalog = useCatalog();
-  const [answer, setAnswer] = useState<{ selection: Selection; counts: Counts | null }>();
-  const asked = useRef(false);
-
+  const interests = filter?.interests.map((interest) => ({ ...interest, name: null }));
+  const wanted = JSON.stringify(filter && { filter: { ...filter, interests }, interestId });
+  const [asked, setAsked] = useState(wanted);
   useEffect(() => {
-    if (!selection || offline) return;
-    const abort = new AbortController();
-    const ask = async (): Promise<void> => {
-      const query = toSelectionQuery(selection);
-      const result = await call(getCounts, { query }, { signal: abort.signal });
-      if (abort.signal.aborted) return;
-      // Hundreds of chips may change, and the reader's next tap goes first.
-      startTransition(() => setAnswer({ selection, counts: result.ok ? result.data : null }));
-    };
-    const timer = setTimeout(() => void ask(), asked.current ? PAUSE_MS : 0);
-    asked.current = true;
-    return () => {
-      clearTimeout(timer);
-      abort.abort();
-    };
-  }, [call, selection, offline, catalog]);
+    const timer = setTimeout(() => setAsked(wanted), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [wanted]);
 
-  if (!selection || offline) return { counts: null, stale: false };
-  return { counts: answer?.counts ?? null, stale: answer?.selection !== selection };
+  const body = useMemo(() => JSON.parse(asked) as CountsOf | null, [asked]);
+  const { data, isFetching, isError } = useCountsQuery(body && !offline ? body : skipToken);
+  if (!filter || offline) return { counts: null, stale: false };
+  return { counts: (!isError && data) || null, stale: isFetching || asked !== wanted };
+}
+
+interface HiddenArticles {
+  /** Null until the first page is there. */
+  total: number | null;
+  items: FeedItem[];
+  failure: FailureKind | null;
+  /** Fetches the next page, or again the one that failed. */
+  more: () => void;
+}
+
+/** The articles that match one of a filter's interests and that its mutes hide. */
+export function useHiddenArticles(filter: FeedFilter): HiddenArticles {
+  const query = useHiddenInfiniteQuery({ filter, lang: useLanguage() });
+  const pages = query.currentData?.pages;
+  return {
+    total: pages?.[0]?.muted.total ?? null,
+    items: useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]),
+    failure: (query.isError && failureOf(query.error)?.kind) || null,
+    more() {
+      if (query.isFetching) return;
+      if (!pages) void query.refetch();
+      else if (query.hasNextPage) void query.fetchNextPage();
+    },
+  };
 }

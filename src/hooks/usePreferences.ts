@@ -9,7 +9,11 @@ import {
   selectSelection,
   type PreferenceNotice,
 } from '../utils/store/preferences/preferencesSlice';
-import { refreshChoices, savePreferences } from '../utils/store/preferences/syncPreferences';
+import {
+  awaitOutcome,
+  refreshChoices,
+  savePreferences,
+} from '../utils/store/preferences/syncPreferences';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 
 interface Preferences {
@@ -26,6 +30,11 @@ export function usePreferences(): Preferences {
     notifyEnabled: useAppSelector((state) => selectPreferenceValues(state).notifyEnabled),
     save: useCallback((changes) => dispatch(savePreferences(changes)), [dispatch]),
   };
+}
+
+export function useSaveOutcome(): () => ReturnType<ReturnType<typeof awaitOutcome>> {
+  const dispatch = useAppDispatch();
+  return () => dispatch(awaitOutcome());
 }
 
 export function usePreferenceNotice(): { notice: PreferenceNotice | null; dismiss: () => void } {

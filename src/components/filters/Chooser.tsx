@@ -1,95 +1,134 @@
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { useChoiceSearch } from '../../hooks/useChoiceSearch';
+import { useChoiceSearch, type DraftEditor } from '../../hooks/useChooser';
 import { useCounts } from '../../hooks/useCounts';
-import { useKeyboardShown } from '../../hooks/useKeyboardShown';
-import { useSelectionEditor } from '../../hooks/useSelectionEditor';
 import { useStrings } from '../../hooks/useStrings';
-import type { Filters } from '../../types/api/catalog';
-import { GROUP_KINDS, type GroupKind, type Selection } from '../../types/api/selection';
-import { listChosen } from '../../utils/filters/listChosen';
+import type { FeedFilter } from '../../types/api/selection';
+import type { Layout } from '../../utils/filters/buildChooserRows';
+import { listChosen } from '../../utils/filters/describeSelection';
+import { interestInFocus, listsInFocus, ticksIn } from '../../utils/filters/editDraft';
+import { withInterest } from '../../utils/filters/editInterests';
 import { GUTTER } from '../../utils/theme/metrics';
-import type { Action } from '../ui/Button';
 import { Divider } from '../ui/Divider';
-import { BrowseList } from './BrowseList';
-import { ChooserContext, TrailingChooserContext } from './ChooserContext';
-import { ChooserFooter } from './ChooserFooter';
 import { SearchField } from '../ui/SearchField';
-import { SearchResults } from './SearchResults';
+import { Segmented } from '../ui/Segmented';
+import { ChooserContext, TrailingChooserContext, useChooser } from './ChooserContext';
+import { ChooserFooter, useRoom } from './ChooserFooter';
+import { BrowseList, SearchResults } from './ChooserLists';
+import { InterestList } from './InterestRows';
 import { SelectedList } from './SelectedList';
-import { ViewSwitch, type ChooserView } from './ViewSwitch';
 
-// A browser tells of its keyboard only by shrinking the window, as does a phone on its side.
-const SHORTEST_ROOMY_WINDOW = 500;
+type ChooserView = 'browse' | 'selected';
 
-export interface ChooserOptions {
-  groups?: readonly GroupKind[];
-  showCounts?: boolean;
+interface SwitchProps {
+  view: ChooserView;
+  onChange: (view: ChooserView) => void;
 }
 
-interface Props extends ChooserOptions {
-  catalog: Filters;
-  value: Selection;
-  onChange: (selection: Selection) => void;
-  /** The footer's one button. */
-  action: Action;
-}
-
-/** The one chooser of topics, designs, phases and journals. It fills its parent, footer included. */
-export function Chooser(props: Props): ReactElement {
-  const { catalog, value, groups = GROUP_KINDS, showCounts = true } = props;
+const ViewSwitch = memo(function ViewSwitch({ view, onChange }: SwitchProps): ReactElement {
   const t = useStrings('filters');
-  const editor = useSelectionEditor(catalog, value, props.onChange);
-  const { counts, stale } = useCounts(showCounts ? value : null);
-  const { query, setQuery, sought, hits } = useChoiceSearch(editor.offer, groups);
-  const [view, setView] = useState<ChooserView>('browse');
-  const { height } = useWindowDimensions();
-  const cramped = useKeyboardShown() || height < SHORTEST_ROOMY_WINDOW;
+  const { layout, lists, catalog } = useChooser('trailing');
+  const { length } = layout.groups.flatMap((group) => listChosen(lists, catalog, group));
+  const selected = length > 0 ? `${t('selected')} ${length}` : t('selected');
+  return (
+    <Segmented
+      label={t('view')}
+      options={[
+        { value: 'browse', label: t('browse') },
+        { value: 'selected', label: selected },
+      ]}
+      value={view}
+      onChange={onChange}
+    />
+  );
+});
 
-  const state = useMemo(() => {
-    const chosen = groups.flatMap((kind) => listChosen(editor.selection, catalog, kind));
-    return { ...editor, counts, stale, showCounts, chosen };
-  }, [editor, counts, stale, showCounts, groups, catalog]);
-  const trailing = useDeferredValue(state);
+type PaneProps = SwitchProps & Pick<DraftEditor, 'offer'> & { layout: Layout };
+
+/** The search and the lists. It holds the query, so that a keystroke redraws nothing else. */
+const Options = memo(function Options({ offer, layout, view, onChange }: PaneProps): ReactElement {
+  const t = useStrings('filters');
+  const { query, setQuery, found } = useChoiceSearch(offer, layout.groups);
+  const tight = useRoom() !== 'ample';
   const show = useCallback(
     (next: ChooserView) => {
       setQuery('');
-      setView(next);
+      onChange(next);
     },
-    [setQuery],
+    [setQuery, onChange],
   );
-  const review = useCallback(() => show('selected'), [show]);
-  const onPress = useLatestCallback(props.action.onPress);
+  return (
+    <>
+      <View style={styles.pinned}>
+        <SearchField
+          label={t('search')}
+          placeholder={t('searchHint')}
+          value={query}
+          onChange={setQuery}
+        />
+        {!(tight && found) && <ViewSwitch view={found ? 'browse' : view} onChange={show} />}
+      </View>
+      <Divider />
+      <View style={styles.fill}>
+        {/* It stays mounted, so the reader comes back to the same open sections at once. */}
+        <View style={found || view === 'selected' ? styles.away : styles.fill}>
+          <BrowseList offer={offer} layout={layout} />
+        </View>
+        {found && <SearchResults offer={offer} layout={layout} found={found} />}
+        {!found && view === 'selected' && <SelectedList />}
+      </View>
+    </>
+  );
+});
+
+interface Props {
+  editor: DraftEditor;
+  /** It must keep its identity. */
+  layout: Layout;
+  showCounts?: boolean;
+  /** The footer's one button. */
+  label: string;
+  onDone: (filter: FeedFilter) => void;
+}
+
+/** The one chooser, of a selection, an interest or the mutes. It fills its parent, footer included. */
+export function Chooser({ editor, layout, showCounts = true, label, onDone }: Props): ReactElement {
+  const { draft, offer } = editor;
+  const open = interestInFocus(draft);
+  const counted = open ? withInterest(draft.filter, open) : draft.filter;
+  const { counts, stale } = useCounts(showCounts ? counted : null, open?.id);
+  // Hundreds of chips may change, and the reader's next tap goes first.
+  const lateCounts = useDeferredValue(counts);
+  const [view, setView] = useState<ChooserView>('browse');
+  const review = useCallback(() => setView('selected'), []);
+  const done = useLatestCallback(onDone);
+
+  const state = useMemo(
+    () => ({
+      ...editor,
+      layout,
+      lists: listsInFocus(editor.draft),
+      ticks: new Map(layout.groups.map((id) => [id, ticksIn(editor.draft, id, editor.offer)])),
+      counts: lateCounts,
+      stale: stale || counts !== lateCounts,
+      showCounts: showCounts && layout.of !== 'mutes',
+    }),
+    [editor, layout, counts, lateCounts, stale, showCounts],
+  );
 
   return (
     <ChooserContext value={state}>
-      <TrailingChooserContext value={trailing}>
-        <View style={styles.pinned}>
-          <SearchField
-            label={t('search')}
-            placeholder={t('searchHint')}
-            value={query}
-            onChange={setQuery}
-          />
-          {!(cramped && hits) && <ViewSwitch view={hits ? 'browse' : view} onChange={show} />}
-        </View>
-        <Divider />
-        <View style={styles.fill}>
-          {/* It stays mounted, so the reader comes back to the same open sections at once. */}
-          <View style={hits || view === 'selected' ? styles.away : styles.fill}>
-            <BrowseList offer={editor.offer} groups={groups} />
-          </View>
-          {hits && (
-            <SearchResults offer={editor.offer} groups={groups} query={sought} hits={hits} />
-          )}
-          {!hits && view === 'selected' && <SelectedList groups={groups} />}
-        </View>
+      <TrailingChooserContext value={useDeferredValue(state)}>
+        {draft.focus.view === 'interests' ? (
+          <InterestList />
+        ) : (
+          <Options offer={offer} layout={layout} view={view} onChange={setView} />
+        )}
         <ChooserFooter
-          catalog={catalog}
-          cramped={cramped}
-          label={props.action.label}
-          onPress={onPress}
+          counted={showCounts}
+          label={label}
+          onDone={done}
           onReview={view === 'browse' ? review : undefined}
         />
       </TrailingChooserContext>

@@ -1,15 +1,18 @@
 import { createContext, useContext } from 'react';
-import type { SelectionEditor } from '../../hooks/useSelectionEditor';
-import type { Counts } from '../../types/api/feed';
-import type { Chosen } from '../../utils/filters/listChosen';
+import type { DraftEditor } from '../../hooks/useChooser';
+import type { CountsState } from '../../hooks/useCounts';
+import type { GroupId } from '../../types/api/selection';
+import type { Layout } from '../../utils/filters/buildChooserRows';
+import type { Ticks } from '../../utils/filters/editSelection';
+import type { Lists } from '../../utils/matching/selection';
 
-export interface ChooserState extends SelectionEditor {
-  /** Whether room is kept for counts, also while there are none. */
+export interface ChooserState extends DraftEditor, CountsState {
+  layout: Layout;
+  /** The selection, interest or mutes that the boxes stand for. */
+  lists: Lists;
+  ticks: ReadonlyMap<GroupId, Ticks>;
+  /** Whether options keep room for a count, also while there is none. */
   showCounts: boolean;
-  counts: Counts | null;
-  /** The counts are still those of an earlier selection. */
-  stale: boolean;
-  chosen: Chosen[];
 }
 
 export const ChooserContext = createContext<ChooserState | null>(null);

@@ -1,23 +1,20 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { preferenceServer } from '../../../test/preferenceServer';
+import { preferenceServer, testCounts as counts } from '../../../test/preferenceServer';
 import { renderScreen } from '../../../test/renderApp';
 import { testCatalog } from '../../../test/testCatalog';
 import { failure, settle } from '../../../test/testStore';
 import { getFilters } from '../../types/api/catalog';
-import { getCounts } from '../../types/api/feed';
+import { queryCounts } from '../../types/api/feed';
+import { postEdits } from '../../types/api/preferences';
 import { toSelection } from '../../utils/matching/selection';
 import { ChooserSheet } from './ChooserSheet';
 
-const counts = (changes = {}) => ({
-  ...{ from: '2026-02-10T00:00:00.000Z', total: 92, perWeek: 23, widening: null, latest: [] },
-  options: { topic: { stroke: 40 }, design: { rct: 7 }, phase: {}, journal: {} },
-  hiddenUntagged: { topic: 0, design: 0, phase: 0 },
-  ...changes,
-});
-
 const box = (name) => screen.getByRole('checkbox', { name });
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
-const pause = () => act(() => jest.advanceTimersByTimeAsync(300));
+// Once for the pause before the counts are asked, and once for their answer.
+async function pause() {
+  for (const ms of [300, 50]) await act(() => jest.advanceTimersByTimeAsync(ms));
+}
 
 async function open({
   value = {},
@@ -32,7 +29,7 @@ async function open({
       replies(server) {
         preferenceServer({}, catalog).replies(server);
         if (!catalog) server.on(getFilters, () => failure('server'));
-        server.on(getCounts, reply);
+        server.on(queryCounts, reply);
       },
     },
   );
@@ -62,7 +59,7 @@ describe('the chooser', () => {
     fireEvent.changeText(screen.getByRole('searchbox'), 'rct');
     expect(screen.getByText('People were assigned by chance.')).toBeOnTheScreen();
     fireEvent.changeText(screen.getByRole('searchbox'), 'xyz');
-    expect(screen.getByText('Nothing found for “xyz”')).toBeOnTheScreen();
+    expect(screen.getByText('No topic, design or journal has that name.')).toBeOnTheScreen();
   });
 
   it("fills from a starting point, and can bring the reader's own choices back", async () => {
@@ -94,7 +91,10 @@ describe('the chooser', () => {
   it('never lets late counts of an earlier selection replace newer ones', async () => {
     let answerFirst;
     const first = new Promise((resolve) => (answerFirst = resolve));
-    await open({ reply: ({ query }) => (query.designIds ? counts({ perWeek: 2 }) : first) });
+    await open({
+      reply: ({ body }) =>
+        body.filter.interests[0].designIds.length > 0 ? counts({ perWeek: 2 }) : first,
+    });
     fireEvent.press(box('Practice-changing only'));
     await pause();
     await act(async () => answerFirst(counts()));
@@ -122,18 +122,50 @@ describe('the chooser', () => {
     expect(onApply).not.toHaveBeenCalled();
   });
 
-  it('shows only the groups asked for, and asks for no counts when they are off', async () => {
-    const { server } = await open({ groups: ['topic', 'journal'], showCounts: false });
-    expect(screen.getByText('Journals')).toBeOnTheScreen();
-    expect(screen.queryByText(/Study designs|Practice-changing|a week/)).toBeNull();
-    expect(server.calls(getCounts)).toEqual([]);
+  it('asks for no counts when they are off', async () => {
+    const { server } = await open({ showCounts: false });
+    expect(screen.queryByText(/a week/)).toBeNull();
+    expect(server.calls(queryCounts)).toEqual([]);
+  });
+
+  it('offers a group that only the catalog knows', async () => {
+    const catalog = testCatalog();
+    const label = 'Populations';
+    catalog.groups.push({ id: 'age', kind: 'age', labelEn: label, labelNl: label, labelEs: label });
+    for (const id of ['Children', 'Adults']) {
+      const labels = { en: id, nl: id, es: id };
+      catalog.options.push({
+        ...catalog.options[0],
+        groupId: 'age',
+        id,
+        labels,
+        shortLabels: labels,
+      });
+    }
+    const { onApply } = await open({ catalog });
+    press('Populations: All');
+    expect(box('Select all: Populations: all')).toBeChecked();
+    fireEvent.press(box('Children'));
+    press('Apply');
+    expect(onApply).toHaveBeenCalledWith({ ...toSelection({}), ageIds: ['Children'] });
+  });
+
+  it('follows a word that no option is called, in the saved choices', async () => {
+    const { server } = await open();
+    fireEvent.changeText(screen.getByRole('searchbox'), 'orvenamate');
+    fireEvent.press(box('Follow “orvenamate”'));
+    await act(settle);
+    expect(server.calls(postEdits)[0].body.edits).toMatchObject([
+      { edit: { interest: { terms: ['orvenamate'] } } },
+    ]);
+    expect(box('Follow “orvenamate”')).toBeChecked();
   });
 
   it('offers another try when the catalog did not load', async () => {
     const { server } = await open({ catalog: null });
     server.on(getFilters, () => testCatalog());
     press('Try again');
-    await act(settle);
+    await pause();
     expect(screen.getByText('Study designs')).toBeOnTheScreen();
   });
 });

@@ -1,9 +1,60 @@
 import { memo, useState, type ReactElement, type Ref } from 'react';
-import { FlatList, View } from 'react-native';
-import { rowHeights, type RowHeights } from '../../utils/filters/rowHeights';
-import { rowLayout } from './rowLayout';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { GUTTER } from '../../utils/theme/metrics';
 
-export interface RowListProps<Row> {
+/** How far a field of journals, and its chips, stand in from their category. */
+export const INDENT = 16;
+
+export const rowLayout = StyleSheet.create({
+  padded: { paddingHorizontal: GUTTER },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, paddingHorizontal: GUTTER },
+  heading: { paddingHorizontal: GUTTER, paddingTop: 16, paddingBottom: 4 },
+  list: { paddingBottom: 24 },
+});
+
+interface Keyed {
+  key: string;
+}
+
+interface RowHeights {
+  note: (key: string, height: number) => void;
+  layoutOf: (
+    rows: ArrayLike<Keyed>,
+    index: number,
+  ) => { index: number; length: number; offset: number };
+}
+
+const UNMEASURED_HEIGHT = 72;
+
+/** Where each row of a list lies, going by the heights measured so far. */
+function rowHeights(): RowHeights {
+  const heights = new Map<string, number>();
+  let known: { rows: ArrayLike<Keyed>; offsets: number[] } | null = null;
+
+  function offsetsOf(rows: ArrayLike<Keyed>): number[] {
+    if (known?.rows !== rows) {
+      let end = 0;
+      const ends = Array.from(rows, ({ key }) => (end += heights.get(key) ?? UNMEASURED_HEIGHT));
+      known = { rows, offsets: [0, ...ends] };
+    }
+    return known.offsets;
+  }
+
+  return {
+    note(key, height) {
+      // A hidden list reports every row as 0 high.
+      if (height === 0 || heights.get(key) === height) return;
+      heights.set(key, height);
+      known = null;
+    },
+    layoutOf(rows, index) {
+      const [offset = 0, end = offset] = offsetsOf(rows).slice(index, index + 2);
+      return { index, offset, length: end - offset };
+    },
+  };
+}
+
+interface RowListProps<Row> {
   rows: Row[];
   renderRow: (row: Row) => ReactElement;
 }

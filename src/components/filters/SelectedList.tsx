@@ -2,65 +2,87 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useStrings } from '../../hooks/useStrings';
-import type { GroupKind } from '../../types/api/selection';
-import { isFlatGroup } from '../../utils/filters/buildChooserRows';
-import { describeChosen } from '../../utils/filters/describeSelection';
-import { widen } from '../../utils/filters/editSelection';
+import type { GroupId } from '../../types/api/selection';
+import { aboutGroup, describeChosen, listChosen } from '../../utils/filters/describeSelection';
+import { isFlat } from '../../utils/filters/offerChoices';
+import { formats } from '../../utils/i18n/formats';
+import { idsIn, TERM_GROUP } from '../../utils/matching/selection';
 import { GUTTER } from '../../utils/theme/metrics';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
 import { useChooser } from './ChooserContext';
-import { GroupHeading } from './GroupHeading';
-import { HiddenNote } from './HiddenNote';
-import { rowLayout } from './rowLayout';
-import { TextAction } from './TextAction';
+import { GroupHeading, HiddenNote, TextAction } from './GroupRows';
+import { rowLayout } from './RowList';
 
-/** The reader's choices by group, each removed with a tap. */
-export function SelectedList({ groups }: { groups: readonly GroupKind[] }): ReactElement {
-  const t = useStrings('filters');
-  const language = useLanguage();
-  const { offer, selection, chosen, perform } = useChooser();
-  const clear = (): void =>
-    perform({ type: 'fill', selection: groups.reduce(widen, selection), undoable: true });
+/** A group's choices, each removed with a tap. A mute shows how many recent articles it hid. */
+export function ChosenChips({ group }: { group: GroupId }): ReactElement {
+  const [t, language] = [useStrings('filters'), useLanguage()];
+  const { catalog, lists, layout, counts, perform } = useChooser();
+  const muting = layout.of === 'mutes';
+  return (
+    <View style={rowLayout.chips}>
+      {listChosen(lists, catalog, group).map((chosen) => {
+        const name = describeChosen(chosen, catalog, language);
+        const count = muting ? counts?.muted.each[group]?.[chosen.id] : undefined;
+        const spoken = count === undefined ? name : t('withCount', { name, count });
+        return (
+          <Chip
+            key={chosen.id}
+            removable
+            label={name}
+            aria-label={t('remove', { name: spoken })}
+            selected={!chosen.retired}
+            muting={muting}
+            count={count === undefined ? undefined : formats(language).number(count)}
+            onPress={() => perform({ type: 'remove', subject: chosen })}
+          />
+        );
+      })}
+    </View>
+  );
+}
 
-  const group = (kind: GroupKind): ReactElement => {
-    const own = chosen.filter((entry) => entry.kind === kind);
+export function SelectedList(): ReactElement {
+  const [t, interests, language] = [useStrings('filters'), useStrings('interests'), useLanguage()];
+  const { catalog, offer, lists, layout, perform } = useChooser();
+  const muting = layout.of === 'mutes';
+  const isTicked = (group: GroupId): boolean => idsIn(lists, group).length > 0;
+
+  const drawGroup = (group: GroupId): ReactElement | null => {
+    const narrows = !muting && group !== TERM_GROUP;
+    if (!narrows && !isTicked(group)) return null;
     return (
-      <View key={kind}>
-        <GroupHeading kind={kind} />
-        <View style={rowLayout.chips}>
-          {own.length === 0 && <Text color="muted">{t(`allOf.${kind}`)}</Text>}
-          {own.map((entry) => {
-            const name = describeChosen(entry, offer.catalog, language);
-            return (
-              <Chip
-                key={entry.id}
-                label={name}
-                aria-label={t('remove', { name })}
-                selected={!entry.retired}
-                removable
-                onPress={() => perform({ type: 'remove', kind, id: entry.id })}
-              />
-            );
-          })}
-        </View>
-        {own.length > 0 && isFlatGroup(kind) && <HiddenNote kind={kind} />}
+      <View key={group}>
+        <GroupHeading group={group} />
+        <ChosenChips group={group} />
+        {!isTicked(group) && (
+          <Text color="muted" style={rowLayout.padded}>
+            {t('allOf', aboutGroup(catalog, group, language))}
+          </Text>
+        )}
+        {narrows && isTicked(group) && isFlat(offer, group) && <HiddenNote group={group} />}
       </View>
     );
   };
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={rowLayout.list}>
-      {chosen.length === 0 ? (
-        <EmptyState title={t('nothingSelected')} message={t('nothingSelectedHint')} />
-      ) : (
+      {layout.groups.some(isTicked) ? (
         <>
-          {groups.map(group)}
+          {layout.groups.map(drawGroup)}
           <View style={styles.clear}>
-            <TextAction label={t('clearAll')} onPress={clear} />
+            <TextAction
+              label={t('clearAll')}
+              onPress={() => perform({ type: 'clear', groups: layout.groups })}
+            />
           </View>
         </>
+      ) : (
+        <EmptyState
+          title={muting ? interests('nothingMuted') : t('nothingSelected')}
+          message={muting ? interests('aboutMutes') : t('nothingSelectedHint')}
+        />
       )}
     </ScrollView>
   );

@@ -1,7 +1,7 @@
 import { memo, useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useStrings } from '../../hooks/useStrings';
-import { LONGEST_CHOICE_QUERY } from '../../utils/filters/searchChoices';
+import { LONGEST_QUERY } from '../../types/api/search';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
@@ -19,7 +19,7 @@ export const SearchField = memo(function SearchField({
   placeholder,
   value,
   onChange,
-  maxLength = LONGEST_CHOICE_QUERY,
+  maxLength = LONGEST_QUERY,
   onSubmit,
 }: Props): ReactElement {
   const t = useStrings('common');

@@ -1,13 +1,18 @@
 import type { ArticleDetail, Evidence } from '../../types/api/articles';
 import type { Catalog } from '../../types/api/catalog';
 import type { Language } from '../../types/api/common';
-import { GROUP_KINDS, type GroupKind, type Selection } from '../../types/api/selection';
+import type { FeedFilter, GroupId } from '../../types/api/selection';
+import { interestName, subjectName } from '../filters/describeSelection';
+import { narrowedGroups } from '../filters/editInterests';
 import { groupLabel, optionLabel, standingId } from '../filters/optionLabels';
-import { toCriteria } from '../matching/criteria';
-import { excludingGroups } from '../matching/matches';
+import { translator } from '../i18n/translator';
+import { acceptedIds } from '../matching/criteria';
 import { optionTree, type OptionNode } from '../matching/optionTree';
-import { SELECTION_FIELDS } from '../matching/selection';
+import { createRule, type InterestVerdict, type Verdict } from '../matching/rule';
+import { groupsOf, idsIn, TERM_GROUP } from '../matching/selection';
 import { tagsInGroup } from '../matching/tags';
+import { matchesQuery, toSearchText, type SearchText } from '../text/matchQuery';
+import { parseTerm } from '../text/parseQuery';
 
 interface ExplainedTag {
   label: string;
@@ -16,7 +21,7 @@ interface ExplainedTag {
 }
 
 export interface ExplainedGroup {
-  kind: GroupKind;
+  group: GroupId;
   label: string;
   verdict: 'notNarrowed' | 'matched' | 'excluded';
   /** The reader's choices that the article matched. */
@@ -34,38 +39,127 @@ function groundsOf(evidence: Evidence[]): ExplainedTag['grounds'] {
   }));
 }
 
-/** For each group: whether it lets the article into the feed, and what its tags rest on. */
+interface Wording {
+  catalog: Catalog;
+  language: Language;
+}
+
+function explainTags(
+  article: ArticleDetail,
+  group: GroupId,
+  { catalog, language }: Wording,
+): ExplainedTag[] {
+  const ids = tagsInGroup(article, group);
+  return ids.flatMap((id) => {
+    const evidence = article.evidence.filter(
+      (e) => e.group === group && standingId(catalog, group, e.id) === id,
+    );
+    const node = optionTree(catalog, group).byId.get(id);
+    const implied =
+      node?.general || node?.children.some((child) => !child.general && ids.includes(child.id));
+    if (implied && evidence.length === 0) return [];
+    return { label: optionLabel(catalog, group, id, language), grounds: groundsOf(evidence) };
+  });
+}
+
+const termNames = (terms: string[], { catalog, language }: Wording): string[] =>
+  terms.map((id) => subjectName({ group: TERM_GROUP, id }, catalog, language));
+
+/** For each group of one interest: whether it lets the article in, and what its tags rest on. */
+function explainGroups(
+  article: ArticleDetail,
+  verdict: InterestVerdict,
+  wording: Wording,
+): ExplainedGroup[] {
+  const { interest, excludedBy, terms } = verdict;
+  const { catalog, language } = wording;
+  const groups = [...(interest.terms.length > 0 ? [TERM_GROUP] : []), ...groupsOf(catalog)];
+  return groups.map((group) => {
+    const label = groupLabel(catalog, group, language);
+    const outcome = excludedBy.includes(group) ? 'excluded' : 'matched';
+    if (group === TERM_GROUP) {
+      return { group, label, verdict: outcome, choices: termNames(terms, wording), tags: [] };
+    }
+    const tags = explainTags(article, group, wording);
+    if (!acceptedIds(idsIn(interest, group), catalog, group)) {
+      return { group, label, verdict: 'notNarrowed', choices: [], tags };
+    }
+    const { byId } = optionTree(catalog, group);
+    const reached = tagsInGroup(article, group).flatMap((id) => lineage(byId.get(id)));
+    const ticked = new Set(idsIn(interest, group).map((id) => standingId(catalog, group, id)));
+    const choices = [...ticked]
+      .filter((id) => reached.includes(id))
+      .map((id) => optionLabel(catalog, group, id, language));
+    return { group, label, verdict: outcome, choices, tags };
+  });
+}
+
+function judge(article: ArticleDetail, filter: FeedFilter, catalog: Catalog): Verdict {
+  let text: SearchText | undefined;
+  return createRule(filter, catalog)(article, (term) => {
+    const parsed = parseTerm(term);
+    return 'query' in parsed && matchesQuery(parsed.query, (text ??= toSearchText(article)));
+  });
+}
+
+export interface Explanation {
+  gist: string;
+  /** Names the interest that `groups` speak of, for a reader who has several. */
+  heading: string | null;
+  groups: ExplainedGroup[];
+}
+
+/** Why the saved choices let an article in or keep it out, and whether a temporary filter lists it. */
 export function explainMatch(
   article: ArticleDetail,
-  selection: Selection,
-  catalog: Catalog,
-  language: Language,
-): ExplainedGroup[] {
-  const criteria = toCriteria(selection, catalog);
-  const excluding = excludingGroups(article, criteria);
-  return GROUP_KINDS.map((kind) => {
-    const { byId } = optionTree(catalog, kind);
-    const label = (id: string): string => optionLabel(catalog, kind, id, language);
-    const ids = tagsInGroup(article, kind);
-    const reached = new Set(ids.flatMap((id) => lineage(byId.get(id))));
-    const ticked = selection[SELECTION_FIELDS[kind]].map((id) => standingId(catalog, kind, id));
-    const narrowed = criteria[kind] !== null;
-    const tags = ids.flatMap((id) => {
-      const evidence = article.evidence.filter(
-        (e) => e.group === kind && standingId(catalog, kind, e.id) === id,
+  { saved, temporary }: { saved: FeedFilter; temporary?: FeedFilter | null },
+  wording: Wording,
+): Explanation {
+  const { catalog, language } = wording;
+  const t = translator(language, 'following');
+  const { matches, interests, mutedBy } = judge(article, saved, catalog);
+  const matched = interests.filter(({ excludedBy }) => excludedBy.length === 0);
+  // Of those with the fewest objections, the one that asks the most.
+  const [nearest] = [...interests].sort(
+    (a, b) =>
+      a.excludedBy.length - b.excludedBy.length ||
+      narrowedGroups(b.interest).length - narrowedGroups(a.interest).length,
+  ) as [InterestVerdict];
+  const groups = explainGroups(article, nearest, wording);
+  const several = interests.length > 1;
+
+  function nameWithTerms({ interest, terms }: InterestVerdict): string {
+    const [name, found] = [
+      interestName(interest, catalog, language),
+      termNames(terms, wording).join(', '),
+    ];
+    return name === found || !found ? name : t('why.byTerms', { name, terms: found });
+  }
+
+  function gist(): string {
+    if (!matches && temporary && judge(article, temporary, catalog).matches)
+      return t('why.temporary');
+    if (mutedBy.length > 0) {
+      const names = mutedBy.map(({ group, value }) =>
+        subjectName({ group, id: value }, catalog, language),
       );
-      const node = byId.get(id);
-      const implied =
-        node?.general || node?.children.some((child) => !child.general && ids.includes(child.id));
-      if (implied && evidence.length === 0) return [];
-      return { label: label(id), grounds: groundsOf(evidence) };
-    });
-    return {
-      kind,
-      label: groupLabel(catalog, kind, language),
-      verdict: excluding.includes(kind) ? 'excluded' : narrowed ? 'matched' : 'notNarrowed',
-      choices: narrowed ? [...new Set(ticked)].filter((id) => reached.has(id)).map(label) : [],
-      tags,
-    };
-  });
+      return t('why.mutedBy', { names: names.join(', ') });
+    }
+    if (several && !matches) return t('why.noInterest');
+    if (several) {
+      return t('why.inInterests', {
+        count: matched.length,
+        names: matched.map(nameWithTerms).join('; '),
+      });
+    }
+    const excluding = groups.filter(({ verdict }) => verdict === 'excluded');
+    if (!matches)
+      return t('why.keptOut', { groups: excluding.map(({ label }) => label).join(', ') });
+    const choices = groups.flatMap((group) => group.choices).join(' · ');
+    return choices ? t('why.inFeed', { choices }) : t('why.everything');
+  }
+
+  const name = interestName(nearest.interest, catalog, language);
+  const heading = several ? t(matched.length > 0 ? 'why.interest' : 'why.nearest', { name }) : null;
+  return { gist: gist(), heading, groups };
 }

@@ -1,61 +1,57 @@
-import type { FilterOption } from '../../types/api/catalog';
-import { GROUP_KINDS, type GroupKind } from '../../types/api/selection';
-import type { Choice, Offer } from './offerChoices';
+import type { GroupId } from '../../types/api/selection';
+import { TERM_GROUP } from '../matching/selection';
+import { isFlat, type Choice, type Offer } from './offerChoices';
 import { rankByHits, type Hits } from './searchChoices';
 
 /** Rows know nothing of ticks or counts, so neither can move one. */
 export type ChooserRow = { key: string } & (
-  | { type: 'startingPoints' }
-  | { type: 'group'; kind: GroupKind; open: boolean; first: boolean }
-  | { type: 'groupEnd' }
-  | { type: 'groupActions'; kind: GroupKind; explained: boolean }
-  | { type: 'hiddenNote'; kind: FilterOption['groupId'] }
-  | { type: 'heading'; kind: GroupKind }
+  | { type: 'startingPoints' | 'name' | 'aboutMutes' | 'terms' | 'links' | 'groupEnd' }
+  | { type: 'group'; group: GroupId; open: boolean; first: boolean }
+  | { type: 'groupActions'; group: GroupId; explained: boolean }
+  | { type: 'hiddenNote' | 'heading'; group: GroupId }
   /** `open` is null for a section that does not fold. */
   | { type: 'section'; choice: Choice; open: boolean | null }
   | { type: 'chips'; choices: Choice[] }
   | { type: 'explained'; choice: Choice }
+  /** What was searched for, offered as a term. */
+  | { type: 'soughtTerm'; term: string; alone: boolean }
 );
+
+/** What the chooser edits, and with which of its parts. */
+export interface Layout {
+  /** A `selection` stands alone, as the feed's temporary filter does. */
+  of: 'selection' | 'interest' | 'mutes';
+  groups: readonly GroupId[];
+  startingPoints: boolean;
+}
 
 /** The keys of the open groups and sections, and `explainKey` of each explained group. */
 type Unfolded = ReadonlySet<string>;
 
-export function explainKey(kind: GroupKind): string {
-  return `explain/${kind}`;
-}
-
-/** Designs and phases are few, flat and come with explanations. */
-export function isFlatGroup(kind: GroupKind): kind is 'design' | 'phase' {
-  return kind === 'design' || kind === 'phase';
+export function explainKey(group: GroupId): string {
+  return `explain/${group}`;
 }
 
 // A list mounts its rows a few at a time, so a long section is cut into several.
-const CHIPS_PER_ROW = { topic: 4, design: 6, phase: 6, journal: 4 };
+const CHIPS_PER_ROW = { nested: 4, flat: 6 };
 
-const keyOf = ({ kind, id }: Choice): string => `${kind}/${id}`;
+const keyOf = ({ group, id }: Choice): string => `${group}/${id}`;
 
 function chipRows(choices: Choice[]): ChooserRow[] {
   const [first] = choices;
   if (!first) return [];
-  const size = CHIPS_PER_ROW[first.kind];
+  const size = CHIPS_PER_ROW[first.parent ? 'nested' : 'flat'];
   return [
     { type: 'chips', key: `chips/${keyOf(first)}`, choices: choices.slice(0, size) },
     ...chipRows(choices.slice(size)),
   ];
 }
 
-function choiceRows(siblings: Choice[], unfolded: Unfolded, hits: Hits | null): ChooserRow[] {
+function nestedRows(siblings: Choice[], unfolded: Unfolded, hits: Hits | null): ChooserRow[] {
   const shown = hits ? rankByHits(siblings, hits) : siblings;
-  const isSection = ({ kind, parent, children }: Choice): boolean =>
-    children.length > 0 || (!parent && !isFlatGroup(kind));
-  const leaves = shown.filter((choice) => !isSection(choice));
-  const explained = leaves.some(
-    ({ kind }) => isFlatGroup(kind) && (hits !== null || unfolded.has(explainKey(kind))),
-  );
+  const isSection = ({ parent, children }: Choice): boolean => children.length > 0 || !parent;
   return [
-    ...(explained
-      ? leaves.map((choice) => ({ type: 'explained' as const, key: keyOf(choice), choice }))
-      : chipRows(leaves)),
+    ...chipRows(shown.filter((choice) => !isSection(choice))),
     ...shown.filter(isSection).flatMap((choice) => sectionRows(choice, unfolded, hits)),
   ];
 }
@@ -63,63 +59,76 @@ function choiceRows(siblings: Choice[], unfolded: Unfolded, hits: Hits | null): 
 /** In a search a closed section still shows its hits, and opens to all that it holds. */
 function sectionRows(choice: Choice, unfolded: Unfolded, hits: Hits | null): ChooserRow[] {
   const key = keyOf(choice);
-  const found = hits ? choiceRows(choice.children, unfolded, hits) : [];
+  const found = hits ? nestedRows(choice.children, unfolded, hits) : [];
   const holdsSections = choice.children.some((child) => child.children.length > 0);
   if ((found.length > 0 && holdsSections) || choice.children.length === 0) {
     return [{ type: 'section', key, choice, open: null }, ...found];
   }
   const open = unfolded.has(key);
-  const inside = open ? choiceRows(choice.children, unfolded, null) : found;
+  const inside = open ? nestedRows(choice.children, unfolded, null) : found;
   return [{ type: 'section', key, choice, open }, ...inside];
 }
 
-function noteRows(kind: GroupKind): ChooserRow[] {
-  return kind === 'journal' ? [] : [{ type: 'hiddenNote', key: `note/${kind}`, kind }];
+const explainedRows = (choices: Choice[]): ChooserRow[] =>
+  choices.map((choice) => ({ type: 'explained', key: keyOf(choice), choice }));
+
+/** Every article has a journal, and a mute hides none for lacking a value. */
+function noteRows({ of }: Layout, group: GroupId): ChooserRow[] {
+  if (group === 'journal' || of === 'mutes') return [];
+  return [{ type: 'hiddenNote', key: `note/${group}`, group }];
 }
 
-function groupRows(offer: Offer, kind: GroupKind, unfolded: Unfolded): ChooserRow[] {
-  const explained = unfolded.has(explainKey(kind));
-  const actions: ChooserRow = { type: 'groupActions', key: `all/${kind}`, kind, explained };
-  const choices = choiceRows(offer.roots[kind], unfolded, null);
+function groupRows(offer: Offer, layout: Layout, group: GroupId, unfolded: Unfolded): ChooserRow[] {
+  if (group === TERM_GROUP) return [{ type: 'terms', key: 'terms' }];
+  const [roots, note] = [offer.rootsOf(group), noteRows(layout, group)];
+  const explained = unfolded.has(explainKey(group));
+  const actions: ChooserRow = { type: 'groupActions', key: `all/${group}`, group, explained };
   // Few articles lack a topic, so that note need not stand in the way.
-  return isFlatGroup(kind)
-    ? [actions, ...noteRows(kind), ...choices]
-    : [actions, ...choices, ...noteRows(kind)];
+  return isFlat(offer, group)
+    ? [actions, ...note, ...(explained ? explainedRows(roots) : chipRows(roots))]
+    : [actions, ...nestedRows(roots, unfolded, null), ...note];
 }
 
-/** Starting points set all four groups, so they show only where all four do. */
-export function buildBrowseRows(
-  offer: Offer,
-  groups: readonly GroupKind[],
-  unfolded: Unfolded,
-): ChooserRow[] {
-  const rows: ChooserRow[] = [];
-  if (groups.length === GROUP_KINDS.length && offer.catalog.startingPoints.length > 0) {
-    rows.push({ type: 'startingPoints', key: 'startingPoints' });
+const only = (
+  shown: boolean,
+  type: 'startingPoints' | 'name' | 'aboutMutes' | 'links',
+): ChooserRow[] => (shown ? [{ type, key: type }] : []);
+
+export function buildBrowseRows(offer: Offer, layout: Layout, unfolded: Unfolded): ChooserRow[] {
+  const rows = [
+    ...only(layout.startingPoints && offer.catalog.startingPoints.length > 0, 'startingPoints'),
+    ...only(layout.of === 'interest', 'name'),
+    ...only(layout.of === 'mutes', 'aboutMutes'),
+  ];
+  for (const group of layout.groups) {
+    const open = unfolded.has(group);
+    rows.push({ type: 'group', key: group, group, open, first: rows.length === 0 });
+    if (!open) continue;
+    rows.push(...groupRows(offer, layout, group, unfolded), {
+      type: 'groupEnd',
+      key: `end/${group}`,
+    });
   }
-  for (const kind of groups) {
-    const open = unfolded.has(kind);
-    rows.push({ type: 'group', key: kind, kind, open, first: rows.length === 0 });
-    if (open)
-      rows.push(...groupRows(offer, kind, unfolded), { type: 'groupEnd', key: `end/${kind}` });
-  }
-  return rows;
+  return [...rows, ...only(layout.of === 'interest', 'links')];
 }
 
-/** The hits under their group and parent. The group with the best hit comes first. */
+/** The hits under their group and parent, the group with the best hit first, and then the term. */
 export function buildFoundRows(
   offer: Offer,
-  groups: readonly GroupKind[],
+  layout: Layout,
   unfolded: Unfolded,
-  hits: Hits,
+  { hits, query }: { hits: Hits; query: string },
 ): ChooserRow[] {
-  const roots = rankByHits(
-    groups.flatMap((kind) => offer.roots[kind]),
-    hits,
-  );
-  return [...new Set(roots.map(({ kind }) => kind))].flatMap((kind): ChooserRow[] => [
-    { type: 'heading', key: `in/${kind}`, kind },
-    ...choiceRows(offer.roots[kind], unfolded, hits),
-    ...(isFlatGroup(kind) ? noteRows(kind) : []),
+  const roots = rankByHits(layout.groups.flatMap(offer.rootsOf), hits);
+  const found = [...new Set(roots.map(({ group }) => group))].flatMap((group): ChooserRow[] => [
+    { type: 'heading', key: `in/${group}`, group },
+    ...(isFlat(offer, group)
+      ? [...explainedRows(rankByHits(offer.rootsOf(group), hits)), ...noteRows(layout, group)]
+      : nestedRows(offer.rootsOf(group), unfolded, hits)),
   ]);
+  return [
+    ...found,
+    { type: 'soughtTerm', key: 'soughtTerm', term: query.trim(), alone: found.length === 0 },
+    ...only(layout.of === 'interest', 'links'),
+  ];
 }

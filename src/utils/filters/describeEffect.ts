@@ -1,57 +1,85 @@
 import type { Filters } from '../../types/api/catalog';
 import type { Language } from '../../types/api/common';
-import type { Counts, Widening } from '../../types/api/feed';
-import type { Selection } from '../../types/api/selection';
+import type { FeedCounts } from '../../types/api/feed';
+import type { GroupId } from '../../types/api/selection';
 import { formats } from '../i18n/formats';
-import type { Translate } from '../i18n/translator';
-import { SELECTION_FIELDS } from '../matching/selection';
+import { translator } from '../i18n/translator';
+import { TERM_GROUP, type Lists } from '../matching/selection';
+import { holdsOnly, narrowedGroups } from './editInterests';
 
 const FEW_PER_WEEK = 2;
+const [WEEK, FOUR_WEEKS] = [7, 28];
+
+type Rate = FeedCounts['feed'];
 
 /** The server has no articles yet, so a zero says nothing about the reader's choices. */
-function awaitsArticles(counts: Counts, catalog: Filters): boolean {
+function awaitsArticles(counts: FeedCounts, catalog: Filters): boolean {
   const delivering = catalog.journals.some((journal) => journal.articlesPerWeek > 0);
-  return counts.total === 0 && !counts.widening && !delivering;
+  return counts.feed.total + counts.muted.total === 0 && !counts.widening && !delivering;
 }
 
-export function describeRate(perWeek: number, t: Translate<'filters'>): string {
+export function describeRate(perWeek: number, language: Language): string {
+  const t = translator(language, 'filters');
   return perWeek < 1 ? t('underOneAWeek') : t('perWeek', { count: Math.round(perWeek) });
 }
 
+/** "92 in the last 4 weeks", or in as many days as a young store has. */
+export function describeTotal(total: number, days: number, language: Language): string {
+  const t = translator(language, 'filters');
+  return days >= FOUR_WEEKS ? t('inFourWeeks', { total }) : t('inDays', { total, count: days });
+}
+
+/** "≈ 23 a week". Less than a week of articles gives no weekly rate. */
+export function briefRate({ total, perWeek }: Rate, days: number, language: Language): string {
+  if (days < WEEK) return describeTotal(total, days, language);
+  const rate = perWeek < 1 ? perWeek : Math.round(perWeek);
+  return translator(language, 'filters')('perWeekShort', { rate });
+}
+
+/** Whose rate the footer gives: the open interest's, beside others or not, or the whole feed's. */
+export type EffectOf = 'onlyInterest' | 'oneOfSeveral' | 'feed' | 'mutes';
+
 /** The footer's two lines, and a brief form for where they do not fit. */
 export function describeEffect(
-  counts: Counts | null,
-  loading: boolean,
+  counts: FeedCounts,
+  of: EffectOf,
   catalog: Filters,
-  t: Translate<'filters'>,
+  language: Language,
 ): { headline: string; detail: string; brief?: string } {
-  if (!counts)
-    return {
-      headline: t(loading ? 'counting' : 'noCounts'),
-      detail: loading ? ' ' : t('noCountsHint'),
-    };
+  const [t, interests] = [translator(language, 'filters'), translator(language, 'interests')];
   if (awaitsArticles(counts, catalog)) {
     return { headline: t('awaitingArticles'), detail: t('awaitingArticlesHint') };
   }
+  const { days, feed, muted } = counts;
+  const rate = of === 'feed' || of === 'mutes' ? feed : counts;
+  const total = describeTotal(rate.total, days, language);
+  const own = days < WEEK ? t('tooEarly') : total;
+  const details = {
+    onlyInterest: own,
+    oneOfSeveral: interests('together', { rate: briefRate(feed, days, language) }),
+    feed: Object.keys(counts.interests).length > 1 ? interests('eachOnce') : own,
+    mutes: interests('hid', { total: describeTotal(muted.total, days, language) }),
+  };
+  const headline = days < WEEK ? total : describeRate(rate.perWeek, language);
   return {
-    headline: counts.total === 0 ? t('noneRecently') : describeRate(counts.perWeek, t),
-    detail: t('inFourWeeks', { count: counts.total }),
-    brief: t('perWeekShort', {
-      rate: counts.perWeek < 1 ? counts.perWeek : Math.round(counts.perWeek),
-    }),
+    headline: rate.total === 0 ? t('noneRecently') : headline,
+    detail: details[of],
+    brief: briefRate(rate, days, language),
   };
 }
 
 /** The way out when little matches: one group to widen, or `several` when no single one helps. */
 export function suggestWidening(
-  counts: Counts,
-  selection: Selection,
+  counts: FeedCounts,
+  lists: Lists,
   catalog: Filters,
-): Widening | 'several' | null {
+): { group: GroupId; gain: number } | 'several' | null {
   const { widening, total, perWeek } = counts;
   if (perWeek >= FEW_PER_WEEK || awaitsArticles(counts, catalog)) return null;
-  if (widening) return selection[SELECTION_FIELDS[widening.group]].length > 0 ? widening : null;
-  const narrowed = Object.values(SELECTION_FIELDS).filter((field) => selection[field].length > 0);
+  const narrowed = narrowedGroups(lists);
+  // A followed term is meant to be rare.
+  if (holdsOnly(lists, TERM_GROUP)) return null;
+  if (widening) return narrowed.includes(widening.group) ? widening : null;
   return total === 0 && narrowed.length > 1 ? 'several' : null;
 }
 

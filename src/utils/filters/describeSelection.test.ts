@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { testCatalog } from '../../../test/testCatalog';
-import { toSelection } from '../matching/selection';
-import { describeSelection } from './describeSelection';
+import { toFilter, toInterest, toMutes, toSelection } from '../matching/selection';
+import { describeFilter, describeSelection, interestName } from './describeSelection';
 
 const summary = (selection, changes = {}, language = 'en') =>
   describeSelection(toSelection(selection), testCatalog(changes), language);
@@ -45,5 +45,28 @@ describe('the summary of a selection', () => {
     expect(
       summary({ journalIds: ['field:neurology:epilepsy'] }, { seizure: { active: false } }),
     ).toBe('All topics · Epileptology (journals) (no longer read)');
+  });
+});
+
+describe('the name of an interest', () => {
+  it.each([
+    [{}, 'Every article'],
+    [{ journalIds: ['lancet', 'bmj'] }, 'The Lancet, BMJ'],
+    [
+      { topicIds: ['stroke'], terms: ['tenecteplase', '"Golla H"'] },
+      '“tenecteplase”, “Golla H” · Stroke',
+    ],
+    [{ designIds: ['guideline', 'rct'] }, 'Practice-changing only'],
+    [{ designIds: ['rct'], name: 'Trials' }, 'Trials'],
+  ])('is made of %j', (lists, name) => {
+    expect(interestName(toInterest(lists), testCatalog(), 'en')).toBe(name);
+  });
+
+  it('gives way to a count in the summary of several, which also names the mutes', () => {
+    const filter = toFilter({}, toMutes({ designIds: ['cohort'], terms: ['mouse'] }));
+    filter.interests.push(toInterest({ id: 'b' }));
+    expect(describeFilter(filter, testCatalog(), 'en')).toBe(
+      '2 interests · Muted: Cohort, “mouse”',
+    );
   });
 });

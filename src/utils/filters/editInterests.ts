@@ -2,10 +2,11 @@ import { nanoid } from '@reduxjs/toolkit';
 import type { Catalog } from '../../types/api/catalog';
 import type { Edit, Problem } from '../../types/api/preferences';
 import type { FeedFilter, GroupId, Interest, Selection } from '../../types/api/selection';
-import { editsBetween, toChoices } from '../matching/choices';
+import { applyEdit, editsBetween, toChoices } from '../matching/choices';
 import { findEditProblem } from '../matching/findProblem';
 import {
   idsIn,
+  interestsOf,
   selectionKey,
   TERM_GROUP,
   tickedGroups,
@@ -16,7 +17,7 @@ import {
   type Lists,
 } from '../matching/selection';
 import { termKey } from '../text/parseQuery';
-import { covers, withoutOption } from './editSelection';
+import { covers, without } from './editSelection';
 
 /** What can be followed or muted: an option of a group, or a term, whose text is its id. */
 export interface Subject {
@@ -73,7 +74,7 @@ export function withoutSubject<T extends Lists>(lists: T, subject: Subject, cata
   const rest =
     group === TERM_GROUP
       ? idsIn(lists, group).filter((term) => termKey(term) !== termKey(id))
-      : withoutOption(lists, group, id, catalog);
+      : without(idsIn(lists, group), group, id, catalog);
   return withIds(lists, group, rest);
 }
 
@@ -138,6 +139,11 @@ export function keepSelection(filter: FeedFilter, selection: Selection): FeedFil
 
 export function filterEdits(before: FeedFilter, after: FeedFilter): Edit[] {
   return editsBetween({ ...toChoices(), ...before }, { ...toChoices(), ...after });
+}
+
+export function withEdits(filter: FeedFilter, edits: Edit[]): FeedFilter {
+  const edited = edits.reduce(applyEdit, { ...toChoices(), ...filter });
+  return { interests: interestsOf(edited), muted: edited.muted };
 }
 
 /** Why the server would refuse this change, or null. */

@@ -1,29 +1,29 @@
 import type { Catalog } from '../../types/api/catalog';
-import { GROUP_KINDS, type GroupKind, type Selection } from '../../types/api/selection';
+import type { GroupId } from '../../types/api/selection';
 import { optionTree, type OptionNode } from '../matching/optionTree';
-import {
-  idsIn,
-  SELECTION_FIELDS,
-  selectionKey,
-  toSelection,
-  type Lists,
-} from '../matching/selection';
-import {
-  ancestorsOf,
-  offerChoices,
-  withDescendants,
-  type Choice,
-  type Offer,
-} from './offerChoices';
+import { tickedGroups, withIds, type Lists } from '../matching/selection';
+import { ancestorsOf, offerGroup, withDescendants, type Choice } from './offerChoices';
 import { standingId } from './optionLabels';
-import { tickState, type Ticks } from './ticks';
 
-export function withGroup(selection: Selection, kind: GroupKind, ids: string[]): Selection {
-  return { ...selection, [SELECTION_FIELDS[kind]]: ids };
+/** The ids ticked in one group, a merged one under its present id. */
+export type Ticks = ReadonlySet<string>;
+
+export type TickState = boolean | 'mixed';
+
+export function toTicks(ids: string[], group: GroupId, catalog: Catalog): Ticks {
+  return new Set(ids.map((id) => standingId(catalog, group, id)));
 }
 
-export function widen(selection: Selection, kind: GroupKind): Selection {
-  return withGroup(selection, kind, []);
+/**
+ * A section is ticked only by its own box, since it then covers what a curator adds. The exception
+ * is a topic, whose subspecialties and "General" hold all of its articles whatever is added.
+ */
+export function tickState(choice: Choice, ticks: Ticks): TickState {
+  if ([choice, ...ancestorsOf(choice)].some(({ id }) => ticks.has(id))) return true;
+  const states = choice.children.map((child) => tickState(child, ticks));
+  if (!states.some(Boolean)) return false;
+  const exhaustive = choice.children.some((child) => child.general);
+  return (exhaustive && states.every((state) => state === true)) || 'mixed';
 }
 
 function clear(ticks: Set<string>, choice: Choice): void {
@@ -44,49 +44,37 @@ function untick(ticks: Set<string>, choice: Choice): void {
   clear(ticks, choice);
 }
 
-/** The group's ids after a tap on `choice`. Ticking the last one gives the empty list: all. */
-export function toggle(before: Ticks, choice: Choice, offer: Offer): string[] {
+/** The group's ids after a tap on `choice`. */
+export function toggle(before: Ticks, choice: Choice): string[] {
   const ticks = new Set(before);
   if (tickState(choice, ticks) === true) untick(ticks, choice);
   else tick(ticks, choice);
-  const whole = offer.roots[choice.kind].every((root) => tickState(root, ticks) === true);
-  return whole ? [] : [...ticks];
-}
-
-/** The group's ids without this one, which may be one that the catalog lacks. */
-export function without(ticks: Ticks, kind: GroupKind, id: string, offer: Offer): string[] {
-  const choice = withDescendants(offer.roots[kind]).find((offered) => offered.id === id);
-  return choice ? toggle(ticks, choice, offer) : [...ticks].filter((other) => other !== id);
-}
-
-/** The same choices, each merged option under its present id. */
-export function settleMerges(selection: Selection, catalog: Catalog): Selection {
-  return GROUP_KINDS.reduce((settled, kind) => {
-    const ids = selection[SELECTION_FIELDS[kind]].map((id) => standingId(catalog, kind, id));
-    return withGroup(settled, kind, [...new Set(ids)]);
-  }, selection);
-}
-
-/** Only the lists that differ. */
-export function changedGroups(before: Selection, after: Selection): Partial<Selection> {
-  const key = (ids: string[]): string => selectionKey(toSelection({ topicIds: ids }));
-  return Object.fromEntries(
-    Object.values(SELECTION_FIELDS)
-      .filter((field) => key(before[field]) !== key(after[field]))
-      .map((field) => [field, after[field]]),
-  );
+  return [...ticks];
 }
 
 /** Whether these ids hold an option, or something above it. */
-export function covers(ids: string[], group: string, id: string, catalog: Catalog): boolean {
-  const ticked = ids.map((each) => standingId(catalog, group as GroupKind, each));
+export function covers(ids: string[], group: GroupId, id: string, catalog: Catalog): boolean {
+  const ticks = toTicks(ids, group, catalog);
   const isCovered = (node?: OptionNode | null): boolean =>
-    !!node && (ticked.includes(node.id) || isCovered(node.parent));
-  return ids.includes(id) || isCovered(optionTree(catalog, group).byId.get(id));
+    !!node && (ticks.has(node.id) || isCovered(node.parent));
+  return ticks.has(id) || isCovered(optionTree(catalog, group).byId.get(id));
 }
 
-export function withoutOption(lists: Lists, group: string, id: string, catalog: Catalog): string[] {
-  const ids = idsIn(lists, group);
+/** These ids without one option, which may lie under one of them, or be unknown to the catalog. */
+export function without(ids: string[], group: GroupId, id: string, catalog: Catalog): string[] {
   if (!covers(ids, group, id, catalog)) return ids;
-  return without(new Set(ids), group as GroupKind, id, offerChoices(catalog, toSelection(lists)));
+  const ticks = new Set(toTicks(ids, group, catalog));
+  const choice = withDescendants(offerGroup(catalog, group, [...ids, id])).find(
+    (it) => it.id === id,
+  );
+  if (choice) untick(ticks, choice);
+  return [...ticks].filter((other) => other !== id);
+}
+
+/** The same choices, each merged option under its present id. */
+export function settleMerges<T extends Lists>(lists: T, catalog: Catalog): T {
+  return tickedGroups(lists).reduce(
+    (settled, [group, ids]) => withIds(settled, group, [...toTicks(ids, group, catalog)]),
+    lists,
+  );
 }

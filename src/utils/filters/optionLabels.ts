@@ -1,7 +1,9 @@
 import type { Catalog, FilterOption, Journal, JournalSection } from '../../types/api/catalog';
 import type { Language } from '../../types/api/common';
-import type { GroupKind } from '../../types/api/selection';
+import type { GroupId } from '../../types/api/selection';
+import { translator } from '../i18n/translator';
 import { optionTree } from '../matching/optionTree';
+import { TERM_GROUP } from '../matching/selection';
 
 interface Lookup {
   options: Map<string, FilterOption>;
@@ -22,12 +24,8 @@ function lookupOf(catalog: Catalog): Lookup {
 }
 
 /** The option with exactly this id, also when it was merged into another. */
-export function findOption(
-  catalog: Catalog,
-  kind: GroupKind,
-  id: string,
-): FilterOption | undefined {
-  return lookupOf(catalog).options.get(`${kind}/${id}`);
+export function findOption(catalog: Catalog, group: GroupId, id: string): FilterOption | undefined {
+  return lookupOf(catalog).options.get(`${group}/${id}`);
 }
 
 export function findJournal(catalog: Catalog, id: string): Journal | undefined {
@@ -39,40 +37,40 @@ export function findSection(catalog: Catalog, id: string): JournalSection | unde
 }
 
 /** The id that stands for this one today: itself, or the option that it was merged into. */
-export function standingId(catalog: Catalog, kind: GroupKind, id: string): string {
-  return optionTree(catalog, kind).byId.get(id)?.id ?? id;
+export function standingId(catalog: Catalog, group: GroupId, id: string): string {
+  return optionTree(catalog, group).byId.get(id)?.id ?? id;
 }
 
 /** The full label, or a journal's title. An id that the catalog lacks stands for itself. */
 export function optionLabel(
   catalog: Catalog,
-  kind: GroupKind,
+  group: GroupId,
   id: string,
   language: Language,
 ): string {
-  if (kind === 'journal') {
+  if (group === 'journal') {
     return findJournal(catalog, id)?.title ?? findSection(catalog, id)?.labels[language] ?? id;
   }
-  return findOption(catalog, kind, standingId(catalog, kind, id))?.labels[language] ?? id;
+  return findOption(catalog, group, standingId(catalog, group, id))?.labels[language] ?? id;
 }
 
 /** For badges and summaries: "RCT", or a journal's abbreviation. */
 export function shortLabel(
   catalog: Catalog,
-  kind: GroupKind,
+  group: GroupId,
   id: string,
   language: Language,
 ): string {
   const short =
-    kind === 'journal'
+    group === 'journal'
       ? findJournal(catalog, id)?.abbreviation
-      : findOption(catalog, kind, standingId(catalog, kind, id))?.shortLabels[language];
-  return short || optionLabel(catalog, kind, id, language);
+      : findOption(catalog, group, standingId(catalog, group, id))?.shortLabels[language];
+  return short || optionLabel(catalog, group, id, language);
 }
 
 const GROUP_LABEL_FIELDS = { nl: 'labelNl', en: 'labelEn', es: 'labelEs' } as const;
 
-export function groupLabel(catalog: Catalog, kind: GroupKind, language: Language): string {
-  const group = catalog.groups.find((candidate) => candidate.kind === kind);
-  return group?.[GROUP_LABEL_FIELDS[language]] ?? kind;
+export function groupLabel(catalog: Catalog, group: GroupId, language: Language): string {
+  if (group === TERM_GROUP) return translator(language, 'interests')('terms');
+  return catalog.groups.find(({ id }) => id === group)?.[GROUP_LABEL_FIELDS[language]] ?? group;
 }

@@ -1,21 +1,21 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { seedCatalog } from '../../../server/src/catalog/seedCatalog';
-import { GROUP_KINDS, type GroupKind } from '../../types/api/selection';
-import { toSelection } from '../matching/selection';
+import { groupsOf } from '../matching/selection';
 import { buildBrowseRows, buildFoundRows } from './buildChooserRows';
 import { offerChoices, withDescendants } from './offerChoices';
 import { optionLabel } from './optionLabels';
 import { indexChoices, searchChoices } from './searchChoices';
 
 const catalog = seedCatalog();
-const offer = offerChoices(catalog, toSelection({}));
-const roots = GROUP_KINDS.flatMap((kind) => offer.roots[kind]);
+const offer = offerChoices(catalog);
+const roots = groupsOf(catalog).flatMap(offer.rootsOf);
 const index = indexChoices(roots, catalog);
 
 const choicesIn = (rows) => rows.flatMap((row) => row.choices ?? row.choice ?? []);
-const rowsFor = (query, groups: readonly GroupKind[] = GROUP_KINDS) =>
-  buildFoundRows(offer, groups, new Set(), searchChoices(index, query));
+const layout = (groups) => ({ of: 'selection', groups, startingPoints: false });
+const rowsFor = (query, groups = groupsOf(catalog)) =>
+  buildFoundRows(offer, layout(groups), new Set(), { query, hits: searchChoices(index, query) });
 const found = (query) => choicesIn(rowsFor(query)).map(({ id }) => id);
 
 describe('searching the shipped catalog', () => {
@@ -55,7 +55,7 @@ describe('searching the shipped catalog', () => {
   });
 
   it('keeps a hit under its group, category and field', () => {
-    expect(rowsFor('JNNP')[0]).toMatchObject({ type: 'heading', kind: 'journal' });
+    expect(rowsFor('JNNP')[0]).toMatchObject({ type: 'heading', group: 'journal' });
     expect(found('JNNP')).toEqual([
       'category:neurology',
       'field:neurology:general-neurology',
@@ -67,8 +67,8 @@ describe('searching the shipped catalog', () => {
     expect(found('MS')).not.toContain('subarachnoid-haemorrhage');
   });
 
-  it('shows only the groups asked for', () => {
-    expect(rowsFor('phase 3', ['topic', 'journal'])).toEqual([]);
+  it('offers what no option is called as a term', () => {
+    expect(rowsFor(' orvenamate ')).toMatchObject([{ term: 'orvenamate', alone: true }]);
   });
 
   it('takes spaces for no query, and punctuation for one that finds nothing', () => {
@@ -80,7 +80,7 @@ describe('searching the shipped catalog', () => {
     const choices = fc.constantFrom(...withDescendants(roots));
     fc.assert(
       fc.property(choices, fc.constantFrom('nl', 'en', 'es'), (choice, language) => {
-        const rows = rowsFor(optionLabel(catalog, choice.kind, choice.id, language).toUpperCase());
+        const rows = rowsFor(optionLabel(catalog, choice.group, choice.id, language).toUpperCase());
         expect(choicesIn(rows).includes(choice)).toBe(true);
         expect(new Set(rows.map(({ key }) => key)).size).toBe(rows.length);
       }),
@@ -90,10 +90,12 @@ describe('searching the shipped catalog', () => {
 
 describe('browsing', () => {
   it('builds nothing for a closed section, and each choice once when all are open', () => {
-    expect(choicesIn(buildBrowseRows(offer, ['journal'], new Set(['journal'])))).toHaveLength(3);
-    const all = withDescendants(offer.roots.journal);
+    expect(
+      choicesIn(buildBrowseRows(offer, layout(['journal']), new Set(['journal']))),
+    ).toHaveLength(3);
+    const all = withDescendants(offer.rootsOf('journal'));
     const open = new Set(all.map(({ id }) => `journal/${id}`));
-    const shown = choicesIn(buildBrowseRows(offer, ['journal'], open.add('journal')));
+    const shown = choicesIn(buildBrowseRows(offer, layout(['journal']), open.add('journal')));
     expect(shown.map(({ id }) => id)).toEqual(all.map(({ id }) => id));
   });
 });

@@ -4,8 +4,6 @@ import { spellingsIn, toWords } from '../text/words';
 import { withDescendants, type Choice } from './offerChoices';
 import { findJournal, findOption, findSection } from './optionLabels';
 
-export const LONGEST_CHOICE_QUERY = 80;
-
 // Dutch writes "hersenbloeding" as one word, so a longer word may also match inside one.
 const SHORTEST_INNER_MATCH = 4;
 
@@ -56,13 +54,13 @@ function fit(sought: SoughtWord[], { words, line }: Name): number {
   return starts ? START_OF_NAME : WORDS_OF_NAME;
 }
 
-function namesOf({ kind, id }: Choice, catalog: Catalog): string[] {
-  if (kind === 'journal') {
+function namesOf({ group, id }: Choice, catalog: Catalog): string[] {
+  if (group === 'journal') {
     const journal = findJournal(catalog, id);
     if (!journal) return Object.values(findSection(catalog, id)?.labels ?? {});
     return [journal.title, journal.abbreviation, ...journal.shortNames, ...journal.issns];
   }
-  const option = findOption(catalog, kind, id);
+  const option = findOption(catalog, group, id);
   if (!option) return [];
   // Its short label is its topic's, which the topic itself answers to.
   if (option.general) return Object.values(option.labels);

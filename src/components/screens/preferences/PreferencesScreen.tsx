@@ -1,58 +1,72 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useCatalog } from '../../../hooks/useCatalog';
+import { useSavedFilter, useSaveFilter } from '../../../hooks/useInterests';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { useOffline } from '../../../hooks/useOffline';
-import { usePreferences } from '../../../hooks/usePreferences';
+import { useSaveOutcome } from '../../../hooks/usePreferences';
 import { useStrings } from '../../../hooks/useStrings';
-import type { Selection } from '../../../types/api/selection';
-import { changedGroups, settleMerges } from '../../../utils/filters/editSelection';
-import { AwaitingChoices } from '../../filters/AwaitingChoices';
-import { Chooser } from '../../filters/Chooser';
-import { DiscardDialog } from '../../filters/DiscardDialog';
-import { PreferenceNotice } from '../../filters/PreferenceNotice';
+import type { Edit } from '../../../types/api/preferences';
+import type { FeedFilter } from '../../../types/api/selection';
+import type { StackProps } from '../../../types/navigation';
+import { describeProblem } from '../../../utils/filters/describeProblem';
+import { filterEdits, withEdits } from '../../../utils/filters/editInterests';
+import { settleMerges } from '../../../utils/filters/editSelection';
+import { InterestsEditor } from '../../filters/InterestsEditor';
+import { AwaitingChoices, DiscardDialog } from '../../filters/PreferenceNotice';
 import { Screen } from '../../ui/Screen';
 import { useToast } from '../../ui/ToastProvider';
 
 export function PreferencesScreen(): ReactElement {
-  const t = useStrings('preferences');
-  const common = useStrings('common');
-  const navigation = useNavigation();
-  const toast = useToast();
-  const offline = useOffline();
-  const catalog = useCatalog();
-  const { selection, save } = usePreferences();
-  // Only the edited groups, so that the others follow what another device saves meanwhile.
-  const [edits, setEdits] = useState<Partial<Selection>>({});
-  const draft = useMemo(() => selection && { ...selection, ...edits }, [selection, edits]);
-  const guard = useLeaveGuard(
-    !!selection && !!draft && Object.keys(changedGroups(selection, draft)).length > 0,
-  );
+  const [t, common, language] = [useStrings('preferences'), useStrings('common'), useLanguage()];
+  const [navigation, toast] = [useNavigation(), useToast()];
+  const { params } = useRoute<StackProps<'Preferences'>['route']>();
+  const [catalog, saved] = [useCatalog(), useSavedFilter()];
+  const [save, awaitOutcome] = [useSaveFilter(), useSaveOutcome()];
+  // Only the edits, so that the rest follows what another device saves meanwhile.
+  const [edits, setEdits] = useState<Edit[]>([]);
+  const draft = useMemo(() => saved && withEdits(saved, edits), [saved, edits]);
+  const guard = useLeaveGuard(edits.length > 0);
+  const leave = (): void => navigation.goBack();
 
-  const editor = (): ReactElement => {
-    if (!catalog || !selection || !draft) return <AwaitingChoices />;
-    const saveAndLeave = (): void => {
-      const changes = changedGroups(selection, settleMerges(draft, catalog));
-      if (Object.keys(changes).length > 0) {
-        save(changes);
-        toast.show({ message: t(offline ? 'savedOffline' : 'saved') });
-      }
-      guard.leave();
-    };
+  if (!catalog || !saved || !draft) {
     return (
-      <Chooser
-        catalog={catalog}
-        value={draft}
-        onChange={(next) => setEdits(changedGroups(selection, next))}
-        action={{ label: common('save'), onPress: saveAndLeave }}
-      />
+      <Screen title={t('title')} onBack={leave}>
+        <AwaitingChoices />
+      </Screen>
     );
+  }
+
+  const saveAndLeave = async ({ interests, muted }: FeedFilter): Promise<void> => {
+    const settled = {
+      interests: interests.map((interest) => settleMerges(interest, catalog)),
+      muted: settleMerges(muted, catalog),
+    };
+    const result = save(saved, settled, true);
+    if ('problem' in result)
+      return toast.show({ message: describeProblem(result.problem, language) });
+    guard.leave();
+    if (filterEdits(saved, settled).length === 0) return;
+    // An edit that did not stand has a notice of its own.
+    const outcome = await awaitOutcome();
+    if (outcome) toast.show({ message: t(outcome) });
   };
 
   return (
-    <Screen title={t('title')} onBack={() => navigation.goBack()} header={<PreferenceNotice />}>
-      {editor()}
-      {guard.asking && <DiscardDialog onDiscard={guard.leave} onKeep={guard.stay} />}
-    </Screen>
+    <InterestsEditor
+      catalog={catalog}
+      value={draft}
+      onChange={(next) => setEdits(filterEdits(saved, next))}
+      opensOn={(params as { view?: string } | undefined)?.view === 'hidden' ? { view: 'hidden' } : undefined}
+      label={common('save')}
+      onDone={(filter) => void saveAndLeave(filter)}
+      onLeave={leave}
+      frame={({ title = t('title'), onBack, children }) => (
+        <Screen title={title} onBack={onBack}>
+          {children}
+          {guard.asking && <DiscardDialog onDiscard={guard.leave} onKeep={guard.stay} />}
+        </Screen>
+      )}
+    />
   );
 }

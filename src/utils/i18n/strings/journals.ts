@@ -11,6 +11,7 @@ export const journalsStrings = defineStrings({
     leading: 'Leading',
     neurologyOnly: 'Neurology articles only',
     chosen: 'In your selection',
+    muted: 'Muted',
     inactive: 'No longer read',
   },
   nl: {
@@ -24,6 +25,7 @@ export const journalsStrings = defineStrings({
     leading: 'Toonaangevend',
     neurologyOnly: 'Alleen neurologische artikelen',
     chosen: 'In uw selectie',
+    muted: 'Gedempt',
     inactive: 'Niet meer gevolgd',
   },
   es: {
@@ -37,6 +39,7 @@ export const journalsStrings = defineStrings({
     leading: 'De referencia',
     neurologyOnly: 'Solo artículos de neurología',
     chosen: 'En su selección',
+    muted: 'Silenciada',
     inactive: 'Ya no se sigue',
   },
 });

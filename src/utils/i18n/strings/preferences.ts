@@ -4,7 +4,7 @@ export const preferencesStrings = defineStrings({
   en: {
     title: 'Preferences',
     saved: 'Preferences saved',
-    savedOffline: 'Kept on this device until the server has them',
+    keptOnDevice: 'Kept on this device until the server has them',
     overruled: 'A change made here was replaced by a later one from another device.',
     overruledNamed: 'Your change ({{name}}) was replaced by a later one from another device.',
     refused: 'The server did not accept your last change, so your earlier preferences stand.',
@@ -26,7 +26,7 @@ export const preferencesStrings = defineStrings({
   nl: {
     title: 'Voorkeuren',
     saved: 'Voorkeuren opgeslagen',
-    savedOffline: 'Bewaard op dit apparaat tot de server ze heeft',
+    keptOnDevice: 'Bewaard op dit apparaat tot de server ze heeft',
     overruled: 'Een wijziging van hier is vervangen door een latere van een ander apparaat.',
     overruledNamed: 'Uw wijziging ({{name}}) is vervangen door een latere van een ander apparaat.',
     refused:
@@ -50,7 +50,7 @@ export const preferencesStrings = defineStrings({
   es: {
     title: 'Preferencias',
     saved: 'Preferencias guardadas',
-    savedOffline: 'Se conservan en este dispositivo hasta que lleguen al servidor',
+    keptOnDevice: 'Se conservan en este dispositivo hasta que lleguen al servidor',
     overruled: 'Un cambio hecho aquí fue sustituido por otro posterior de otro dispositivo.',
     overruledNamed: 'Su cambio ({{name}}) fue sustituido por otro posterior de otro dispositivo.',
     refused: 'El servidor no aceptó su último cambio, así que siguen sus preferencias anteriores.',

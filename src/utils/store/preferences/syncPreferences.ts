@@ -83,6 +83,17 @@ export const saveEdits =
     void dispatch(syncPreferences());
   };
 
+/** What became of the edits just made, within two seconds. Null when one of them did not stand. */
+export const awaitOutcome =
+  (): AppThunk<Promise<'saved' | 'keptOnDevice' | null>> =>
+  async (_dispatch, getState, { sendUnsynced }) => {
+    const earlier = getState().preferences.notice;
+    await sendUnsynced();
+    const { pending, notice, saved } = getState().preferences;
+    if (pending.length > 0) return 'keptOnDevice';
+    return saved && (!notice || notice === earlier) ? 'saved' : null;
+  };
+
 /** Of interests and mutes only the differences are edits. The other two are edited by being named. */
 export const savePreferences =
   ({ locale, notifyEnabled, ...filter }: Partial<Choices & Selection>): AppThunk =>

@@ -1,0 +1,94 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { testCatalog } from '../../../test/testCatalog';
+import { createRule } from '../matching/rule';
+import { toFilter, toSelection } from '../matching/selection';
+import { expandTopics } from '../matching/tags';
+import { keepSelection, relationTo, WISHES } from './editInterests';
+
+const catalog = testCatalog();
+const term = (id) => ({ group: 'term', id });
+const topic = (id) => ({ group: 'topic', id });
+const wish = (filter, name, subject) => WISHES[name](filter, subject, catalog);
+
+describe('following and muting', () => {
+  it('counts a subject as followed only where nothing else narrows it', () => {
+    expect(relationTo(toFilter({ topicIds: ['stroke'] }), topic('tia'), catalog)).toBe('followed');
+    const trials = toFilter({ topicIds: ['stroke'], designIds: ['rct'] });
+    expect(relationTo(trials, topic('stroke'), catalog)).toBeNull();
+  });
+
+  it('takes two spellings of a term for one', () => {
+    const filter = wish(toFilter({ topicIds: ['tia'] }), 'follow', term('Tolebrutinib'));
+    expect(wish(filter, 'follow', term(' tolebrutinib '))).toEqual(filter);
+    expect(wish(filter, 'unfollow', term('TOLEBRUTINIB')).interests).toHaveLength(1);
+  });
+
+  it('leaves the siblings when one subspecialty of a muted topic is let back in', () => {
+    const filter = wish(wish(toFilter(), 'mute', topic('stroke')), 'unmute', topic('tia'));
+    expect(filter.muted.topicIds).toEqual(['ich', 'stroke-general']);
+  });
+
+  it('has room for far more follows than interests', () => {
+    const authors = Array.from({ length: 60 }, (_, n) => term(`"Author${n} A"`));
+    const filter = authors.reduce(
+      (all, one) => wish(all, 'follow', one),
+      toFilter({ topicIds: ['tia'] }),
+    );
+    expect(filter.interests).toHaveLength(12);
+    expect(authors.every((one) => relationTo(filter, one, catalog) === 'followed')).toBe(true);
+  });
+
+  it('never takes an article out by following, and hides just those with the subject by muting', () => {
+    const [topics, terms, journals] = [
+      ['tia', 'ich', 'sudep'],
+      ['tau', 'gait'],
+      ['brain', 'bmj'],
+    ];
+    const articles = topics.flatMap((id) =>
+      terms.flatMap((word) =>
+        journals.map((journalId) => ({
+          topicIds: expandTopics([id], catalog),
+          designId: null,
+          phaseId: null,
+          journalId,
+          word,
+        })),
+      ),
+    );
+    const subject = fc.constantFrom(
+      ...[...topics, 'stroke'].map(topic),
+      ...terms.map(term),
+      ...journals.map((id) => ({ group: 'journal', id })),
+    );
+    const has = (article, { id }) =>
+      [...article.topicIds, article.journalId, article.word].includes(id);
+    const feed = (filter) =>
+      articles.filter((it) => createRule(filter, catalog)(it, (word) => word === it.word).matches);
+    const steps = fc.array(fc.tuple(fc.constantFrom(...Object.keys(WISHES)), subject), {
+      maxLength: 15,
+    });
+    fc.assert(
+      fc.property(steps, (wishes) => {
+        let filter = toFilter({ topicIds: ['epilepsy'], journalIds: ['bmj'] });
+        for (const [name, one] of wishes) {
+          const before = feed(filter);
+          filter = wish(filter, name, one);
+          if (name === 'follow') expect(feed(filter)).toEqual(expect.arrayContaining(before));
+          if (name === 'mute') expect(feed(filter)).toEqual(before.filter((it) => !has(it, one)));
+          const relation = { follow: 'followed', mute: 'muted' }[name];
+          if (relation) expect(relationTo(filter, one, catalog)).toBe(relation);
+        }
+      }),
+    );
+  });
+});
+
+it('keeps a temporary filter in place of an only interest, and beside several', () => {
+  const trials = toSelection({ designIds: ['rct'] });
+  const one = toFilter({ topicIds: ['tia'] });
+  expect(keepSelection(one, trials)).toEqual(toFilter(trials));
+  const three = keepSelection(wish(one, 'follow', term('tau')), trials);
+  expect(three.interests).toHaveLength(3);
+  expect(keepSelection(three, trials)).toBe(three);
+});
