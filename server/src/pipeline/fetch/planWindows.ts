@@ -78,7 +78,8 @@ export async function planWindows(
   const complete = await completeUpTo(db, source);
   const rows = await db.selectFrom('coverage').selectAll().where('source', '=', source).execute();
   const coverage = new Map(rows.map((row) => [row.journalId, row]));
-  const lastRead = latest('', ...rows.map(({ coveredAt }) => coveredAt));
+  const reads = journals.flatMap(({ id }) => coverage.get(id)?.coveredAt ?? []).sort();
+  const usualRead = reads[Math.floor(reads.length / 2)] ?? '';
 
   const windows = new Map<string, JournalWindow>();
   const journalNewsFrom = new Map<string, string>();
@@ -86,8 +87,8 @@ export async function planWindows(
     const covered = coverage.get(journal.id);
     const same = covered?.identifiers === identifiers(journal);
     if (!covered) journalNewsFrom.set(journal.id, NEVER_NEWS);
-    else if (!same || covered.coveredAt < lastRead)
-      journalNewsFrom.set(journal.id, startAfter(lastRead));
+    else if (!same || covered.coveredAt < usualRead)
+      journalNewsFrom.set(journal.id, startAfter(usualRead));
     const from = earliest(
       isoDay(addDays(now, -days)),
       startAfter(complete),
@@ -126,12 +127,15 @@ export async function markCovered(tx: Db, plan: WindowPlan, result: WindowResult
     unknown.map(({ id }) => ({ source, journalId: id })),
   );
   await clear('coverage', known);
-  const coveredAt = latest(now.toISOString(), plan.completeUpTo ?? '');
-  await insertRows(
-    tx,
-    'coverage',
-    known.map((one) => ({ source, journalId: one.id, identifiers: identifiers(one), coveredAt })),
-  );
+  const rows = plan.windows.flatMap(({ from, journals: some }) => {
+    const coveredAt = result.short
+      ? latest(new Date(shiftDay(from, OVERLAP_DAYS)).toISOString(), aFillAgo(now))
+      : latest(now.toISOString(), plan.completeUpTo ?? '');
+    return some
+      .filter((journal) => known.includes(journal))
+      .map((one) => ({ source, journalId: one.id, identifiers: identifiers(one), coveredAt }));
+  });
+  await insertRows(tx, 'coverage', rows);
 }
 
 /**
