@@ -69,7 +69,7 @@ export const articleDetailSchema = articleSchema.extend({
   abstractSections: z.array(z.object({ label: z.string().nullable(), text: z.string() })),
   copyright: z.string().nullable(),
   evidence: knownItems(evidenceSchema),
-  summaries: byLanguage(summarySchema.optional()),
+  summaries: byLanguage(summarySchema.optional().catch(undefined)),
 });
 export type ArticleDetail = z.infer<typeof articleDetailSchema>;
 
