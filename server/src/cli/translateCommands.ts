@@ -1,8 +1,6 @@
 import type { Command } from 'commander';
 import { Refusal } from '../runtime/refusal';
-import { giveWay } from './giveWay';
-import { createProgress } from './progress';
-import { withContext } from './withContext';
+import { lowerPriority, withLongWork } from './withLongWork';
 
 interface Options {
   again?: true;
@@ -11,17 +9,19 @@ interface Options {
 
 async function translate({ again, json }: Options): Promise<void> {
   const { translateBacklog } = await import('../summarize/translateBacklog');
-  const { queueTranslations } = await import('../summarize/summaryRows');
+  const { queueTranslations } = await import('../summarize/translationQueue');
+  const { remakeSummaries } = await import('../summarize/summarizePending');
   // The backlog can take hours, and must give way to readers and to the night's run.
-  giveWay('everything');
-  const progress = createProgress();
-  const report = await withContext(async (context) => {
+  lowerPriority('lowest');
+  const report = await withLongWork(async (context, { signal, onProgress }) => {
+    await remakeSummaries(context, { signal });
     if (again) await context.store.write((tx) => queueTranslations(tx));
     return translateBacklog(context, {
+      signal,
       quiet: true,
-      onProgress: (done, total) => progress.show(`Translated ${done} of ${total}`),
+      onProgress: (done, total) => onProgress(`Translated ${done} of ${total}`),
     });
-  }).finally(progress.end);
+  });
 
   const { state, ready, missing, blocked, waiting, problem } = report;
   const line = {
@@ -37,7 +37,7 @@ export function addTranslateCommands(program: Command): void {
   program
     .command('translate')
     .description('translate the summaries that wait for Dutch or Spanish, newest first')
-    .option('--again', 'also retry those that could not be translated faithfully before')
+    .option('--again', 'also retry those that were left in English, in whole or in part')
     .option('--json', 'print the report as JSON')
     .action(translate);
 }

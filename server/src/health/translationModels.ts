@@ -1,16 +1,15 @@
-import { languageSchema } from '../../../src/types/api/common';
+import { LANGUAGES } from '../../../src/types/api/common';
 import type { TranslationModel } from '../../../src/types/api/summaries';
 import type { Context } from '../db/context';
 import { readMeta, writeMeta } from '../db/meta';
 
-const TARGET_LANGUAGES = languageSchema.options.filter((lang) => lang !== 'en');
 const keyOf = (lang: string): string => `translationModel.${lang}`;
 
 /** Each language's model as it was last found. This loads and downloads nothing. */
 export function translationModels({ config, store }: Context): Promise<TranslationModel[]> {
   return Promise.all(
-    TARGET_LANGUAGES.map(async (lang): Promise<TranslationModel> => {
-      const unseen = { lang, name: `Xenova/opus-mt-en-${lang}`, files: null, checkedAt: null };
+    LANGUAGES.filter((lang) => lang !== 'en').map(async (lang): Promise<TranslationModel> => {
+      const unseen = { lang, name: null, files: null, checkedAt: null };
       if (!config.translate) return { ...unseen, state: 'off', reason: 'DIGEST_TRANSLATE is off' };
       const last = await readMeta(store.db, keyOf(lang));
       if (last) return JSON.parse(last) as TranslationModel;

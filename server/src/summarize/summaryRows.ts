@@ -1,6 +1,10 @@
+import type { Language } from '../../../src/types/api/common';
 import type { SummaryStatus } from '../../../src/types/api/summaries';
+import { insertRows } from '../db/bulk';
 import type { Db } from '../db/store';
-import { TARGET_LANGUAGES } from './summarizer';
+import { toFlag, toJson } from '../db/tables/columns';
+import { SUMMARY_VERSION } from './english/extractSummary';
+import type { Draft } from './summarizer';
 
 /** Sets the status and tells devices, through the revision, that their copy is old. */
 export async function setSummaryStatus(
@@ -16,38 +20,34 @@ export async function setSummaryStatus(
     .execute();
 }
 
-/** Removes every language, written or waiting. */
-export async function dropSummaries(tx: Db, ids: number[]): Promise<void> {
-  await tx.deleteFrom('summaries').where('articleId', 'in', ids).execute();
-  await tx.deleteFrom('findings').where('articleId', 'in', ids).execute();
-  await tx.deleteFrom('translationQueue').where('articleId', 'in', ids).execute();
-}
-
-/** Queues each language that a ready article lacks: of `ids`, or else of every article. */
-export async function queueTranslations(tx: Db, ids?: number[]): Promise<void> {
-  for (const lang of TARGET_LANGUAGES) {
+/** Removes one language or else every one, written or waiting. */
+export async function dropSummaries(tx: Db, ids: number[], lang?: Language): Promise<void> {
+  if (ids.length === 0) return;
+  for (const table of ['summaries', 'findings', 'translationQueue'] as const) {
     await tx
-      .insertInto('translationQueue')
-      .columns(['articleId', 'lang', 'indexedAt', 'failures'])
-      .expression((eb) =>
-        eb
-          .selectFrom('articles')
-          .select(['id', eb.val(lang).as('lang'), 'indexedAt', eb.lit(0).as('failures')])
-          .where('summaryStatus', '=', 'ready')
-          .where('mergedInto', 'is', null)
-          .$if(ids !== undefined, (query) => query.where('id', 'in', ids!))
-          .where(({ not, exists, selectFrom }) =>
-            not(
-              exists(
-                selectFrom('summaries')
-                  .select('articleId')
-                  .whereRef('articleId', '=', 'articles.id')
-                  .where('summaries.lang', '=', lang),
-              ),
-            ),
-          ),
-      )
-      .onConflict((conflict) => conflict.doNothing())
+      .deleteFrom(table)
+      .where('articleId', 'in', ids)
+      .$if(lang !== undefined, (query) => query.where('lang', '=', lang!))
       .execute();
   }
+}
+
+/** Stores summaries that passed the number check, each with its finding. */
+export async function insertSummaries(
+  tx: Db,
+  drafts: (Draft & { articleId: number })[],
+  made: { lang: Language; generatedAt: string; model: string | null },
+): Promise<void> {
+  const rows = drafts.map(({ articleId, objective, methods, results, conclusion, ...more }) => ({
+    ...{ articleId, objective, methods, results, conclusion, ...made },
+    version: SUMMARY_VERSION,
+    abridged: toFlag(more.abridged ?? true),
+    abbreviations: toJson(more.abbreviations ?? []),
+    untranslated: toJson(more.untranslated ?? []),
+  }));
+  const findings = drafts.flatMap(({ articleId, finding }) =>
+    finding ? { articleId, lang: made.lang, text: finding, model: made.model } : [],
+  );
+  await insertRows(tx, 'summaries', rows);
+  await insertRows(tx, 'findings', findings);
 }

@@ -1,28 +1,33 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../db/context';
-import { fromJson } from '../db/tables/columns';
 import { describeError } from '../runtime/describeError';
-import { checkedSummary } from './checkedSummary';
-import { TARGET_LANGUAGES, type Summarizer } from './summarizer';
-import type { Translation } from './translate/openTranslation';
+import { TARGET_LANGUAGES } from './languages';
+import { checkedSummary, type Summarizer } from './summarizer';
+import { openModels, type Translation } from './translate/openModels';
 import {
   countWaiting,
   dropMergedJobs,
   finishJob,
+  hasFinding,
   nextJobs,
   postponeJob,
+  saveFinding,
   type Job,
+  type Scope,
 } from './translationQueue';
 
 /** More than this means a broken model, not an odd article. */
 const MOST_ERRORS = 5;
 /** Of a longer list, the rest is left to the backlog. It also bounds the query's parameters. */
 const MOST_CHOSEN_ARTICLES = 5000;
+/** A few nights' cards. The findings of an older backlog come with their summaries. */
+const MOST_EARLY_FINDINGS = 2000;
 
 export interface TranslateOptions {
   /** A run's own articles. They are done even while another process works the backlog. */
   articleIds?: readonly number[];
   signal?: AbortSignal;
+  /** In place of the models. */
   summarizer?: Summarizer;
   onProgress?: (done: number, total: number) => void;
   /** For a caller that shows the report's `problem` itself, so that it is not also logged. */
@@ -43,14 +48,69 @@ export interface TranslationReport {
   problem: string | null;
 }
 
-async function workQueue(
+const newest = (ids?: readonly number[]): number[] | undefined =>
+  ids?.toSorted((a, b) => b - a).slice(0, MOST_CHOSEN_ARTICLES);
+
+/** Opens the models for `work`, which is spared when there is none. Returns why one is lacking. */
+async function withModels(
+  context: Context,
+  { summarizer, articleIds, signal }: TranslateOptions & { signal: AbortSignal },
+  work: (translation: Translation, scope: Scope) => Promise<void>,
+): Promise<string | null> {
+  const translation: Translation = summarizer
+    ? { summarizer, languages: TARGET_LANGUAGES, models: {}, problem: null }
+    : await openModels(context, signal);
+  const { languages, problem } = translation;
+  try {
+    if (languages.length > 0)
+      await work(translation, { languages, articleIds: newest(articleIds) });
+    return problem;
+  } finally {
+    await translation.close?.();
+  }
+}
+
+async function workFindings(
+  { store }: Context,
+  { summarizer, models }: Translation,
+  scope: Scope,
+  signal: AbortSignal,
+): Promise<void> {
+  for (const job of await nextJobs(store.db, scope, 'desc', MOST_EARLY_FINDINGS)) {
+    await setImmediate();
+    signal.throwIfAborted();
+    if (!job.english.finding || (await hasFinding(store.db, job))) continue;
+    // An error comes up again with the whole summary, and is reported there.
+    const text = await summarizer
+      .translateFinding?.(job.english.finding, job.lang)
+      .catch(() => null);
+    if (text) await store.write((tx) => saveFinding(tx, job, text, models[job.lang] ?? null));
+  }
+}
+
+/** Translates only the cards' findings, so that they are there when readers are told of the news. */
+export async function translateFindings(
+  context: Context,
+  options: TranslateOptions & { withinMs: number },
+): Promise<void> {
+  const scope = { languages: TARGET_LANGUAGES, articleIds: newest(options.articleIds) };
+  if (!context.config.translate || (await countWaiting(context.store.db, scope)) === 0) return;
+  const deadline = AbortSignal.timeout(options.withinMs);
+  const signal = AbortSignal.any([deadline, options.signal ?? deadline]);
+  await withModels(context, { ...options, signal }, (translation, within) =>
+    workFindings(context, translation, within, signal),
+  ).catch((error: unknown) => {
+    if (!deadline.aborted) throw error;
+  });
+}
+
+async function workSummaries(
   { store, clock, log }: Context,
-  { summarizer, languages }: Translation,
-  { articleIds, signal, onProgress }: TranslateOptions,
-  direction: 'asc' | 'desc',
+  { summarizer, models }: Translation,
+  scope: Scope,
+  { signal, onProgress, direction }: TranslateOptions & { direction: 'asc' | 'desc' },
   report: TranslationReport,
 ): Promise<void> {
-  const scope = { languages, articleIds };
   const total = await countWaiting(store.db, scope);
   const keyOf = (job: Job): string => `${job.articleId} ${job.lang}`;
   const postponed = new Set<string>();
@@ -61,44 +121,44 @@ async function workQueue(
     const jobs = await nextJobs(store.db, scope, direction, postponed.size + 1);
     const job = jobs.find((one) => !postponed.has(keyOf(one)));
     if (!job) return;
-    const { articleId, lang } = job;
-    const outcome = await checkedSummary(summarizer, job.title, fromJson(job.abstract), lang).catch(
+    const { articleId, lang, title, abstract, english } = job;
+    const outcome = await checkedSummary(summarizer, title, abstract, lang, english).catch(
       (error: unknown) => {
         signal?.throwIfAborted();
         report.problem ??= `Translating article ${articleId} failed: ${describeError(error)}`;
       },
     );
+    const made = { generatedAt: clock().toISOString(), model: models[lang] ?? null };
     if (!outcome) {
       postponed.add(keyOf(job));
       await store.write((tx) => postponeJob(tx, job));
-    } else if (await store.write((tx) => finishJob(tx, job, outcome, clock().toISOString()))) {
+    } else if (await store.write((tx) => finishJob(tx, job, outcome, made))) {
       report[outcome.kind] += 1;
-      if (outcome.kind === 'blocked') {
+      if (outcome.kind === 'blocked')
         log.warn({ articleId, lang }, `Summary blocked: ${outcome.fault}`);
-      }
     }
     onProgress?.(done, Math.max(done, total));
   }
 }
 
 /**
- * Translates what waits, newest first, storing each as it is done. A missing model is no failure:
- * the report names it and the queue stays. An aborted `signal` throws.
+ * Translates what waits, findings first and newest first, storing each as it is done. A missing
+ * model is no failure: the report names it and the queue stays. An aborted `signal` throws.
  */
 export async function translateBacklog(
   context: Context,
   options: TranslateOptions = {},
 ): Promise<TranslationReport> {
   const { config, store, log } = context;
-  const count = (articleIds?: readonly number[]): Promise<number> =>
+  const articleIds = newest(options.articleIds);
+  const count = (): Promise<number> =>
     countWaiting(store.db, { languages: TARGET_LANGUAGES, articleIds });
-  const articleIds = options.articleIds?.toSorted((a, b) => b - a).slice(0, MOST_CHOSEN_ARTICLES);
   const report: TranslationReport = {
     state: config.translate ? 'done' : 'off',
     ready: 0,
     missing: 0,
     blocked: 0,
-    waiting: await count(articleIds),
+    waiting: await count(),
     problem: null,
   };
   if (config.translate && !articleIds) await store.write(dropMergedJobs);
@@ -107,21 +167,13 @@ export async function translateBacklog(
   const lock = await store.tryLock('translate');
   if (!lock && !articleIds) return { ...report, state: 'busy' };
   const signal = AbortSignal.any([options.signal, lock?.lost].filter((one) => one !== undefined));
-  let translation: Translation | undefined;
-  try {
-    translation = options.summarizer
-      ? { summarizer: options.summarizer, languages: TARGET_LANGUAGES, problem: null }
-      : await (await import('./translate/openTranslation')).openTranslation(context, signal);
-    report.problem = translation.problem;
-    // The lock's holder takes the newest, so a run starts at the other end and they meet halfway.
-    const direction = lock ? 'desc' : 'asc';
-    if (translation.languages.length > 0) {
-      await workQueue(context, translation, { ...options, articleIds, signal }, direction, report);
-    }
-  } finally {
-    await lock?.release();
-    await translation?.close?.();
-  }
-  if (report.problem && !options.quiet) log.warn(report.problem);
-  return { ...report, waiting: await count(articleIds) };
+  // The lock's holder takes the newest, so a run starts at the other end and they meet halfway.
+  const direction = lock ? 'desc' : 'asc';
+  const lacking = await withModels(context, { ...options, signal }, async (translation, scope) => {
+    await workFindings(context, translation, scope, signal);
+    await workSummaries(context, translation, scope, { ...options, signal, direction }, report);
+  }).finally(() => lock?.release());
+  const problem = lacking ?? report.problem;
+  if (problem && !options.quiet) log.warn(problem);
+  return { ...report, problem, waiting: await count() };
 }

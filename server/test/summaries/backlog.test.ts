@@ -1,6 +1,6 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { summarizePending } from '../../src/summarize/summarizePending';
-import { queueTranslations } from '../../src/summarize/summaryRows';
+import { queueTranslations } from '../../src/summarize/translationQueue';
 import { translateBacklog } from '../../src/summarize/translateBacklog';
 import { addArticles } from '../support/addArticles';
 import { rowsOf } from '../support/pipelineRig';

@@ -1,11 +1,14 @@
-import { createSummarizer } from '../../src/summarize/createSummarizer';
-import { PARTS } from '../../src/summarize/summarizer';
+import { PARTS } from '../../../src/types/api/summaries';
+import { extractSummary } from '../../src/summarize/english/extractSummary';
 
 /** Every part that the stand-in "translates" starts with these words. */
 export const STAND_IN_LEAD = { nl: 'In het Nederlands:', es: 'En español:' };
 
 const mapParts = (summary, change) =>
-  Object.fromEntries(PARTS.map((part) => [part, summary[part] && change(summary[part])]));
+  [...PARTS, 'finding'].reduce(
+    (changed, part) => ({ ...changed, [part]: summary[part] && change(summary[part]) }),
+    summary,
+  );
 
 // Dutch and Spanish readers take a point for a thousands mark and a comma for a decimal one.
 const swapMarks = (text) =>
@@ -20,14 +23,13 @@ const swapMarks = (text) =>
  * - `calls` lists every `{title, lang, attempt}` asked for.
  */
 export function summarizerStandIn({ missing = [], alter = (text, _call) => text } = {}) {
-  const english = createSummarizer();
   const calls = [];
   return {
     calls,
-    async summarize(title, abstract, lang, attempt) {
+    async summarize(title, abstract, lang, attempt, english?) {
       const call = { title, lang, attempt };
       calls.push(call);
-      const summary = await english.summarize(title, abstract, 'en', attempt);
+      const summary = english ?? extractSummary(title, abstract, attempt);
       if (!summary || missing.includes(lang)) return null;
       return mapParts(summary, (part) => {
         const text = alter(part, call);

@@ -1,52 +1,92 @@
-// npx tsx server/training/sentenceRoles/measure.ts FILE...   (PubMed XML, also .gz)
-import { checkedSummary } from '../../src/summarize/checkedSummary';
-import { createSummarizer } from '../../src/summarize/createSummarizer';
-import { assignRoles, loadWeights } from '../../src/summarize/english/roleModel';
-import { NO_HEADING } from '../../src/summarize/english/sectionLabels';
-import type { SourceRecord } from '../../src/sources/sourceRecord';
-import { isHeldOut, labelledSentences, readCorpus } from './readCorpus';
+// npx tsx server/training/sentenceRoles/measure.ts FOLDER [--tuning]   (the part that is not held out)
+import { PARTS } from '../../../src/types/api/summaries';
+import { englishSummarizer, extractSummary } from '../../src/summarize/english/extractSummary';
+import { assignParts } from '../../src/summarize/english/roleModel';
+import { checkedSummary, type Draft } from '../../src/summarize/summarizer';
+import { findDamage } from '../../src/summarize/translate/findDamage';
+import * as data from './examples';
 
-const LONG_ABSTRACT_WORDS = 250;
+const folder = process.argv[2] ?? '../shared';
+const heldOut = !process.argv.includes('--tuning');
 
-const share = (hits: boolean[]): string =>
-  `${((100 * hits.filter(Boolean).length) / hits.length).toFixed(2)}% of ${hits.length}`;
-
-function measureRoles(records: SourceRecord[]): void {
-  const weights = loadWeights();
-  const abstracts = records.map(labelledSentences).filter((examples) => examples !== null);
-  const verdicts = abstracts.map((examples) => {
-    const hidden = examples.map(({ text }) => ({ text, heading: NO_HEADING }));
-    return assignRoles(weights, hidden).map((role, i) => role === examples[i]!.role);
-  });
-  console.log(`Sentences with the right role, labels hidden: ${share(verdicts.flat())}`);
-  console.log(
-    `Abstracts with every role right: ${share(verdicts.map((all) => all.every(Boolean)))}`,
-  );
+function report(name: string, hits: boolean[]): void {
+  const count = hits.filter(Boolean).length;
+  console.log(`${name}: ${(count / hits.length).toFixed(3)} (${count} of ${hits.length})`);
 }
 
-async function measureSummaries(records: SourceRecord[]): Promise<void> {
-  const summarizer = createSummarizer();
-  const ready: boolean[] = [];
+const textOf = (summary: Draft | null): string => PARTS.map((part) => summary?.[part]).join(' ');
+const summarize = (title: string, text: string): Draft | null =>
+  extractSummary(title, [{ label: null, category: null, text }]);
+
+/** As a whole number or word: "12" is not kept by "2012" or "12.5". */
+function holds(text: string, marked: string): boolean {
+  const escaped = marked.replace(/[^\w ]/g, '\\$&');
+  return new RegExp(`(?<!\\w|\\d[.,])${escaped}(?!\\d|[.,]\\d)`).test(text);
+}
+
+function measureLabelled(): void {
+  const trials = data
+    .readLabelled(folder, 'trials')
+    .filter((one) => data.isHeldOut.item(one) === heldOut);
+  const kept = (field: 'participants' | 'armResults', how: 'some' | 'every'): boolean[] =>
+    trials.flatMap(({ title, abstract, [field]: marks }) => {
+      const stated = marks.filter((marked) => holds(abstract, marked));
+      const text = textOf(summarize(title, abstract));
+      return stated.length > 0 ? stated[how]((marked) => holds(text, marked)) : [];
+    });
+  report('Sample size kept', kept('participants', 'some'));
+  report('Results kept', kept('armResults', 'every'));
+
+  const items = data
+    .readLabelled(folder, 'roles')
+    .filter((one) => data.isHeldOut.item(one) === heldOut);
+  const empty = items.map((item) => {
+    const stated = data.labelledExample(item).flatMap(({ parts }) => parts);
+    const summary = summarize('', item.sentences.join(' '));
+    return PARTS.slice(1).flatMap((part) => (stated.includes(part) ? !summary?.[part] : []));
+  });
+  report('A stated part left empty, of parts', empty.flat());
+  report(
+    'A stated part left empty, of abstracts',
+    empty.map((parts) => parts.includes(true)),
+  );
+
+  const pairs = data.readLabelled(folder, 'parallel').filter((_, i) => (i % 2 === 1) === heldOut);
+  const refused = pairs.map(
+    ({ english, text, lang }) => findDamage(english, text, lang).length > 0,
+  );
+  report('Good translations refused', refused);
+}
+
+async function measureCorpus(): Promise<void> {
+  const records = (await data.readCorpus(folder)).filter(
+    (one) => data.isHeldOut.record(one) === heldOut,
+  );
+  const right = records
+    .flatMap(data.headedExample)
+    .flatMap((sentences) =>
+      assignParts(sentences.map(({ text }) => ({ text, parts: PARTS }))).map(
+        (part, i) => part === sentences[i]!.parts[0],
+      ),
+    );
+  report('Sentences with the right part, headings hidden', right);
+
+  const summaries: (Draft | null)[] = [];
   const lengths: number[] = [];
   for (const { title, abstract } of records) {
-    const outcome = await checkedSummary(summarizer, title, abstract, 'en');
-    ready.push(outcome.kind === 'ready');
-    const text = abstract.map((section) => section.text).join(' ');
-    if (outcome.kind === 'ready' && text.split(' ').length >= LONG_ABSTRACT_WORDS) {
-      lengths.push(Object.values(outcome.summary).join(' ').length / text.length);
-    }
+    const outcome = await checkedSummary(englishSummarizer, title, abstract, 'en');
+    summaries.push(outcome.kind === 'ready' ? outcome.summary : null);
+    const { length } = abstract.map(({ text }) => text).join(' ');
+    lengths.push(textOf(summaries.at(-1)!).length / length);
   }
-  const median = lengths.sort((a, b) => a - b)[lengths.length >> 1] ?? NaN;
-  console.log(`English summary ready: ${share(ready)}`);
-  console.log(
-    `Median length of the summary, for ${lengths.length} long abstracts: ${Math.round(100 * median)}%`,
+  report('English summary ready', summaries.map(Boolean));
+  report(
+    'With a finding',
+    summaries.map((summary) => Boolean(summary?.finding)),
   );
+  const median = lengths.sort((a, b) => a - b)[lengths.length >> 1]!;
+  console.log(`Median length, as a share of the abstract: ${median.toFixed(2)}`);
 }
 
-async function measure(files: string[]): Promise<void> {
-  const records = (await readCorpus(files)).filter(isHeldOut);
-  measureRoles(records);
-  await measureSummaries(records);
-}
-
-void measure(process.argv.slice(2));
+measureLabelled();
+void measureCorpus();

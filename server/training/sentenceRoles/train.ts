@@ -1,16 +1,31 @@
-// npx tsx server/training/sentenceRoles/train.ts FILE...   (PubMed XML, also .gz)
-import { writeFileSync } from 'node:fs';
-import { gzipSync } from 'node:zlib';
-import { WEIGHTS_FILE } from '../../src/summarize/english/roleModel';
-import { fitWeights } from './fitWeights';
-import { isHeldOut, labelledSentences, readCorpus } from './readCorpus';
+// npx tsx server/training/sentenceRoles/train.ts FOLDER   (with corpus/ and labelled/ in it)
+import { PARTS } from '../../../src/types/api/summaries';
+import { writeModel } from '../../src/learning/linearModel';
+import { train } from '../../src/learning/train';
+import { ROLE_MODEL_FILE, roleFeatures } from '../../src/summarize/english/roleModel';
+import * as data from './examples';
 
-async function train(files: string[]): Promise<void> {
-  const records = (await readCorpus(files)).filter((record) => !isHeldOut(record));
-  const abstracts = records.map(labelledSentences).filter((examples) => examples !== null);
-  if (abstracts.length === 0) throw new Error('Name PubMed XML files that hold labelled abstracts');
-  writeFileSync(WEIGHTS_FILE, gzipSync(fitWeights(abstracts), { level: 9 }));
-  console.log(`Trained on ${abstracts.length} abstracts; wrote ${WEIGHTS_FILE}`);
+/** The few abstracts that were written without headings are most like those the model is used on. */
+const UNHEADED_WEIGHT = 4;
+
+function examplesOf(sentences: data.Example, weight: number) {
+  return roleFeatures(sentences.map(({ text }) => text)).flatMap((features, i) => {
+    const allowed = sentences[i]!.parts.map((part) => PARTS.indexOf(part));
+    return allowed.length > 0 ? { features, allowed, weight } : [];
+  });
 }
 
-void train(process.argv.slice(2));
+async function trainRoles(folder: string): Promise<void> {
+  const records = (await data.readCorpus(folder)).filter((one) => !data.isHeldOut.record(one));
+  const headed = records.flatMap(data.headedExample);
+  const unheaded = data.readLabelled(folder, 'roles').filter((one) => !data.isHeldOut.item(one));
+  const examples = [
+    ...headed.flatMap((sentences) => examplesOf(sentences, 1)),
+    ...unheaded.flatMap((item) => examplesOf(data.labelledExample(item), UNHEADED_WEIGHT)),
+  ];
+  const settings = { bits: 20, epochs: 8, rate: 0.02, dropout: 0.3, leastExamples: 4 };
+  writeModel(ROLE_MODEL_FILE, train(examples, { outputs: PARTS.length, ...settings }));
+  console.log(`Trained on ${headed.length} + ${unheaded.length} abstracts: ${ROLE_MODEL_FILE}`);
+}
+
+void trainRoles(process.argv[2] ?? '../shared');

@@ -61,7 +61,7 @@ export function chooseFinding(
 
 export const translationModelSchema = z.object({
   lang: languageSchema,
-  name: z.string(),
+  name: z.string().nullable(),
   /**
    * Only a `ready` model translates. An `unavailable` one could not be loaded, a `failed` one got a
    * known sentence wrong, and `off` is the operator's setting.

@@ -16,11 +16,11 @@ describe('splitting sentences', () => {
     expect(splitSentences(sentences.join(' '))).toEqual(sentences);
   });
 
-  it('parts headings that lost their spaces from their text', () => {
-    expect(
-      splitSentences('AimTo test it.Methods24 adults took part.Trial registration: none'),
-    ).toEqual([
-      ...['Aim', 'To test it.', 'Methods', '24 adults took part.', 'Trial registration: none'],
+  it('parts sentences that lost the space between them', () => {
+    expect(splitSentences('We tested it.Results24 adults fell.Few died.')).toEqual([
+      'We tested it.',
+      'Results24 adults fell.',
+      'Few died.',
     ]);
   });
 

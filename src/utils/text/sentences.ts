@@ -1,13 +1,8 @@
 // `Intl.Segmenter` splits "12% vs. 18%", misses "mRS" at a sentence's start, and is far slower.
 
-/** Some publishers' headings lose their markup and their spaces: "in mice.MethodsWe". */
-const GLUED =
-  '(?:Background|Introduction|Objective|Purpose|Aim|Method|Result|Discussion|Conclusion)s?(?=[A-Z\\d])';
-const GLUED_HEADING = new RegExp(GLUED, 'y');
-const STOP = new RegExp(
-  String.raw`[.?!]["'”’)\]]?\s+|\n\s*|\.(?<=[\w)]{2}\.)(?=[A-Z][a-z]+[ :]|[A-Z]{6,}[ :]|${GLUED}|ClinicalT|©)`,
-  'g',
-);
+/** Some records have lost the space after a full stop: "in mice.MethodsWe". */
+const STOP =
+  /[.?!]["'”’)\]]?\s+|\n\s*|\.(?<=[\w)]{2}\.)(?=[A-Z][a-z]+[ :]|[A-Z][a-z]{4,}[A-Z\d]|[A-Z]{6,}[ :]|©)/g;
 /** Never ends a sentence. */
 const ABBREVIATION =
   /(?:^|[\s([])(?:[vV]s|v|e\.\s?g|i\.\s?e|eg|ie|cf|viz|ca|approx|incl|resp|Dr|Drs|Prof|St|Mr|Mrs|Ms|Figs?|Refs?|Suppl|Vol|p|c)$/;
@@ -43,18 +38,12 @@ function endsSentence(text: string, start: number, at: number, next: number): bo
   return !DOUBTFUL.test(before) || CAPITALISED.test(after);
 }
 
-/** Where each sentence of scientific prose starts, the first at 0. A fused heading counts as one. */
+/** Where each sentence of scientific prose starts, the first at 0. */
 export function sentenceStarts(text: string): number[] {
-  const starts: number[] = [];
-  const open = (start: number): void => {
-    starts.push(start);
-    GLUED_HEADING.lastIndex = start;
-    if (GLUED_HEADING.test(text)) starts.push(GLUED_HEADING.lastIndex);
-  };
-  open(0);
+  const starts = [0];
   for (const { 0: stop, index } of text.matchAll(STOP)) {
     const next = index + stop.length;
-    if (stop.includes('\n') || endsSentence(text, starts.at(-1)!, index, next)) open(next);
+    if (stop.includes('\n') || endsSentence(text, starts.at(-1)!, index, next)) starts.push(next);
   }
   return starts;
 }

@@ -1,97 +1,77 @@
-import type { Part } from '../summarizer';
-import {
-  ALLOCATION,
-  CLAIM,
-  CONCLUDING,
-  DEED,
-  GAP,
-  OWN_WORK,
-  REMARK,
-  SCOPE,
-  STATED_AIM,
-  STUDIED,
-} from './cues';
+import type { Part } from '../../../../src/types/api/summaries';
+import * as cue from './cues';
 import type { Sentence } from './readSentences';
-import { NO_HEADING } from './sectionLabels';
+import { assignParts } from './roleModel';
 
-/** A sentence's place in the summary. Background is used only when no aim is stated. */
+/** A sentence's place in the summary. Background has none. */
 export type Role = Part | 'background';
 
-/** A review's lead-up is short. What runs longer before "We review…" is its substance. */
-const LONGEST_LEAD_UP = 5;
+/** A lead-up is short. What runs longer before "We review…" is the paper's substance. */
+const LONGEST_LEAD_UP = 4;
 
 /** The model learnt from reports of studies. These rules fit its roles to reviews and laboratory papers. */
 function fitToProse(sentences: Sentence[], roles: Role[]): void {
-  const own = sentences.findIndex(({ text }) => OWN_WORK.test(text) || SCOPE.test(text));
-  const isReview = own >= 0 && SCOPE.test(sentences[own]!.text);
+  const own = sentences.findIndex(({ text }) => cue.OWN_WORK.test(text) || cue.SCOPE.test(text));
+  const isReview = own >= 0 && cue.SCOPE.test(sentences[own]!.text);
   // A case report may start with the case, and so have no background at all.
   const isStory = own < 0 && /\b(?:was|were|presented)\b/.test(sentences[0]!.text);
   const last = sentences.length - 1;
-  sentences.forEach(({ text, heading }, i) => {
-    if (heading !== NO_HEADING) return;
-    const role = roles[i];
-    if (isReview && i >= own && (i === own || SCOPE.test(text))) roles[i] = 'objective';
-    else if (isReview && i < own && own <= LONGEST_LEAD_UP) roles[i] = 'background';
-    else if (role === 'background' && own >= 0 && i >= own) {
-      if (CLAIM.test(text)) roles[i] = 'results';
-      else if (i > own && !OWN_WORK.test(text)) roles[i] = 'results';
-    } else if (role === 'background' && isStory && i > 0) roles[i] = 'methods';
-    else if (role === 'methods' && (REMARK.test(text) || (CLAIM.test(text) && !/\d/.test(text))))
-      roles[i] = 'results';
-    else if (role === 'methods' && (isReview ? !/search|database/.test(text) : !DEED.test(text))) {
-      roles[i] = 'background';
-    } else if (role === 'results' && i >= last - 2 && CONCLUDING.test(text))
-      roles[i] = 'conclusion';
-    else if (role === 'results' && roles[i - 1] === 'conclusion') roles[i] = 'conclusion';
+
+  function fit(role: Role, text: string, i: number): Role {
+    const isClaim = cue.CLAIM.test(text) || cue.REMARK.test(text);
+    const setsOut = i === own || (i < own && own <= LONGEST_LEAD_UP && !cue.DEED.test(text));
+    if (isReview && setsOut && !/search|database/.test(text)) return 'background';
+    if (role === 'background') {
+      if (isClaim) return 'results';
+      if (isStory && i > 0) return 'methods';
+      const isLate = own < 0 ? i >= LONGEST_LEAD_UP : i > own || (own > LONGEST_LEAD_UP && i > 1);
+      return isLate && i !== own && !cue.OWN_WORK.test(text) ? 'results' : role;
+    }
+    if (role === 'methods' && isClaim && !/\d/.test(text)) return 'results';
+    if (role !== 'results') return role;
+    const concludes = i >= last - 2 && cue.CONCLUDING.test(text);
+    return concludes || roles[i - 1] === 'conclusion' ? 'conclusion' : role;
+  }
+  sentences.forEach(({ text, under }, i) => {
+    if (under === 'nothing') roles[i] = fit(roles[i]!, text, i);
   });
 }
 
 /** Under "Methods and results", the first sentence and the allocation are methods, numbers or not. */
 function fitToJointHeading(sentences: Sentence[], roles: Role[]): void {
-  sentences.forEach(({ text, heading }, i) => {
-    if (roles[i] !== 'results' || heading === NO_HEADING || !heading.parts.includes('methods'))
-      return;
-    const opens = sentences[i - 1]?.heading !== heading && roles[i - 1] !== 'methods';
-    if (
-      roles[i + 1] === 'results' &&
-      (opens || (roles[i - 1] === 'methods' && ALLOCATION.test(text)))
-    )
+  sentences.forEach(({ text, parts, under }, i) => {
+    if (roles[i] !== 'results' || under !== 'heading' || !parts.includes('methods')) return;
+    const followsMethods = roles[i - 1] === 'methods';
+    const opens = sentences[i - 1]?.parts !== parts && !followsMethods;
+    if (roles[i + 1] === 'results' && (opens || (followsMethods && cue.ALLOCATION.test(text))))
       roles[i] = 'methods';
   });
 }
 
+/** The sentences that state the aim, or failing that the open question. There may be none. */
 function findAims(sentences: Sentence[], roles: Role[]): number[] {
-  const indexes = roles.map((_, i) => i);
-  const where = (role: Role, test: (sentence: Sentence) => boolean = () => true): number[] =>
-    indexes.filter((i) => roles[i] === role && test(sentences[i]!));
-  const isAim = ({ text }: Sentence): boolean =>
-    STATED_AIM.test(text) || OWN_WORK.test(text) || SCOPE.test(text);
-
-  const scope = where('objective');
-  if (scope.length > 0) return scope;
-  const headed = where('background', ({ heading }) => heading.aim);
-  if (headed.length === 1) return headed;
-  const stated = where('background', isAim);
-  if (stated.length > 0) return stated;
-  if (headed.length > 0) return headed.slice(-1);
-  const passive = where('background', ({ text }) => STUDIED.test(text));
+  const where = (role: Role, ...cues: RegExp[]): number[] =>
+    [...roles.keys()].filter(
+      (i) => roles[i] === role && (!cues[0] || cues.some((one) => one.test(sentences[i]!.text))),
+    );
+  const headed = where('background').filter((i) => sentences[i]!.under === 'aimHeading');
+  const stated = where('background', cue.STATED_AIM, cue.OWN_WORK, cue.SCOPE);
+  if (stated.length > 0) return [...stated, ...headed.filter((i) => i > stated[0]!)];
+  if (headed.length > 0) return headed;
+  const passive = where('background', cue.STUDIED, cue.PURPOSE);
   if (passive.length > 0) return passive.slice(-1);
-
-  // "In this study, we assessed…" often opens the methods, which can spare it if more follows.
-  const [first, second] = where('methods');
-  const background = where('background').filter((i) => i === 0 || roles[i - 1] === 'background');
-  if (first !== undefined && sentences[first]!.heading === NO_HEADING && isAim(sentences[first]!)) {
-    if (second !== undefined || background.length === 0) return [first];
-  }
-  // With no aim stated, the open question comes nearest, and after that the subject.
-  const gap = background.findLast((i) => GAP.test(sentences[i]!.text));
-  return gap === undefined ? background.slice(0, 1) : [gap];
+  // The methods can spare a sentence only if they have another.
+  const [purpose] = where('methods', cue.STATED_AIM, cue.PURPOSE);
+  if (purpose !== undefined && where('methods').length > 1) return [purpose];
+  return where('background', cue.GAP).slice(-1);
 }
 
 /** Settles each sentence's role, telling the aim from the background that the model lumps with it. */
-export function arrangeSentences(sentences: Sentence[], parts: Part[]): Role[] {
-  const roles = parts.map((part): Role => (part === 'objective' ? 'background' : part));
-  if (sentences.some(({ heading }) => heading === NO_HEADING)) fitToProse(sentences, roles);
+export function arrangeSentences(sentences: Sentence[]): Role[] {
+  const roles = assignParts(sentences).map((part): Role =>
+    part === 'objective' ? 'background' : part,
+  );
+  fitToProse(sentences, roles);
   fitToJointHeading(sentences, roles);
   for (const i of findAims(sentences, roles)) roles[i] = 'objective';
   return roles;

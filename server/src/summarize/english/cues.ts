@@ -36,6 +36,10 @@ export const REMARK =
 export const STUDIED =
   /\b(?:was|were) (?:\w+ly )?(?:studied|investigated|examined|evaluated|analy[sz]ed|assessed)/;
 
+/** An aim within the methods: "We conducted a trial to evaluate…". */
+export const PURPOSE =
+  /\b(?:to|[Ww]e|trial|study) (?:\w+ly )?(?:evaluat|assess|determin|investigat|examin|compar|test|explor)(?:e|ed|es|ing)? (?:whether|the (?:\w+ )?(?:effica|effect|safety|association|relation|impact|role|risk))|\b(?:trial|study|analysis|review)\b[^.]{0,60} to (?:evaluate|assess|determine|investigate|examine|compare|test)\b/;
+
 /** The open question that leads up to a study. */
 export const GAP =
   /\b(?:un(?:known|clear|certain|explored)|not (?:\w+ ){0,2}(?:known|clear|understood|established|studied)|poorly|little|limited|lack|elusive|controvers|whether|remains? to|yet to|no (?:\w+ ){0,3}stud)/i;
@@ -51,31 +55,30 @@ export const DEED =
 export const LEANING =
   /^(?:(?:\w+ ){1,3}(?:also|then) |And|However|But|Yet|Nevertheless|Nonetheless|Conversely|Instead|Similarly|Likewise|Otherwise|(?:In|By) (?:contrast|comparison),|On the (?:other hand|contrary)|Th(?:is|ese|ose) (?!(?:[\w,/()-]+ ){0,9}(?:study|trial|review|Review|article|paper|report|work|analysis|cohort|survey)\b|(?:was|is) an? )|They|Their|Its|Such|Both (?:were|had|are)|The (?:latter|former|same|remaining|other|corresponding)|(?:Of|Among|In|For|Under) (?:these|those|them|which)\b(?! with)|To (?:address|test|answer|overcome) th(?:is|ese)(?:,| \w+,)|Similar (?:results|findings)|[^.]{0,40}, (?:these|however)\b)/;
 
-/** Takes back part of the sentence before it. */
+/** Points back from anywhere in a sentence: "We tested these factors". */
+export const POINTING =
+  /\b(?:[Tt]h(?:is|ese) (?!(?:(?!(?:is|was|of|in|the|we) )[\w,/()-]+ ){0,7}(?:study|trial|review|Review|Seminar|article|paper|report|work|analysis|cohort|survey|guideline|chapter|research|case)\b|(?:was|is) an? )|[Ss]uch (?!as|that)|the (?:latter|former))/;
+
+/** Takes back part of what came before it. */
 export const QUALIFYING =
-  /^(?:However|But|Nevertheless|Nonetheless)\b|^(?:.{0,80})\b(?:no longer|attenuated after|disappeared after|did not (?:remain|persist|survive)|not (?:retained|sustained|maintained))/;
+  /^(?:However|But|Yet|Nevertheless|Nonetheless|Conversely|Unfortunately|Despite th|(?:In|By) contrast|On the (?:other hand|contrary))|^[^.]{0,60}, (?:however|though)\b|\b(?:no longer|attenuated after|disappeared after|did not (?:remain|persist|survive)|not (?:retained|sustained|maintained)|with caution|cautiously|low.(?:certainty|quality)|(?:certainty|quality)\b.{0,40} low)/;
 
-export const PRIMARY =
-  /\b(?:[Pp]rimary|coprimary|[Mm]ain|[Pp]rincipal) (?:[\w-]+ ){0,3}(?:outcome|end ?-?point|analysis|variable|measure)/;
-export const SECONDARY =
-  /\b(?:[Ss]econdary|[Ss]ubgroup|[Ee]xploratory|[Pp]ost.hoc|[Ss]ensitivity analys)/;
 export const HARM =
-  /\b(?:[Aa]dverse|[Ss]ide.effect|tolerated|[Ss]afety|[Ss]ymptomatic intra|[Mm]ajor bleeding)/;
-export const STATISTIC =
-  /\b(?:CI|CrI|a?[HOR]R|AUC|[Pp]\s?[<=>≤]|confidence interval|(?:odds|hazard|risk) ratio|sensitivity)/;
+  /\b(?:[Aa]dverse (?:\w+ )?(?:event|effect|reaction)|[Ss]ide.effect|[Tt]oxicit|[Hh]arms?\b|[Ss]afety (?:concern|signal)|[Ss]ymptomatic intra|(?:increased?|higher|greater|more|excess)\b.{0,40}(?:bleeding|ha?emorrhage|mortality|death))/;
 export const NULL_RESULT =
-  /\b(?:[Nn]o (?:\w+ ){0,2}(?:differen|benefit|effect|evidence)|not (?:\w+ ){0,2}(?:differ|signific)|(?:was|were) (?:\w+ )?(?:similar|the same|comparable))/;
-export const FINDING =
-  /\b(?:[Ss]ignific|associat|[Cc]ompared|than\b|v(?:s|ersus)\b|differ|correlat|predict|improve|reduc|increas|decreas|higher|lower|greater|similar|the same|should|recommend|[Ww]e (?:show|f[iou]+nd|demonstr|identif))/;
-/** Who took part, which is no finding. */
-export const BASELINE =
-  /\b(?:(?:were|was|[Ww]e) (?:\w+ )?(?:enrolled|included|screened|recruited|random|assigned|analy[sz]ed|eligible)|underwent random|met (?:the )?(?:inclusion|eligib)|(?:[Mm]ean|[Mm]edian) (?:\S+ )?age|[Bb]aseline characteristics)/;
-
-export const DESIGN =
-  /(?:[Rr]andomi[sz]ed|[Pp]lacebo|-blind|[Oo]pen-label|[Cc]ohort|[Cc]ase.control|[Cc]ross-sectional|spective|[Mm]eta-analys|[Ss]ystematic|search|[Pp]hase [1-4I])/;
+  /\b(?:[Nn]o (?:\w+ ){0,2}(?:differen|benefit|effect|evidence|improv)|not (?:\w+ ){0,2}(?:differ|signific|improv|reduc|superior|support)|failed to)/;
+export const STATISTIC = /\b(?:CI|CrI|a?[HOR]R|AUC)\b.{0,4}\d|\b[Pp]\s?[<=>≤]|confidence interval/;
+export const STOPPED =
+  /\b(?:terminated|stopped|halted|futility|(?:closed|ended|discontinued) (?:early|premature))/;
+export const RECOMMENDING = /\b(?:[Rr]ecommend|should\b|[Ww]e suggest)/;
 export const ALLOCATION =
   /\b(?:[Rr]andomly (?!s)|randomi[sz]ed (?:\S+ )?to|assigned|allocated|divided into|[Gg]roup [1AI]\b)/;
 export const SAMPLE =
-  /\d (?:[\w-]+ ){0,3}(?:patients|participants|adults|children|people|individuals|subjects|cases|controls|women)\b|\b[Nn]\s?=|\b(?:eligible|aged)\b/;
-export const ANALYSIS =
-  /\b(?:regression|[Ss]tatistic|tests?\b|software|SPSS|Kaplan|ANOVA|approved|consent|masked to)/;
+  /(?:\d|ty|teen|hundred)(?:-\w+)? (?!(?:million|billion|of|in)\b)(?:[\w-]+ ){0,4}(?:patients|participants|adults|children|infants|individuals|subjects|volunteers|controls|women|men|trials|studies)\b|\b[Nn]\s?=/;
+
+/** How the data were handled, which changes no reader's view of the result. */
+export const ROUTINE =
+  /\b(?:Cox|regression|[Ss]tatistical|[Cc]hi-square|t.tests?|Mann.Whitney|software|SPSS|Kaplan|ANOVA|ethics committee|review board|informed consent|independently (?:extracted|screened|assessed|selected)|standard (?:Cochrane|methodological)|Data (?:were analy[sz]ed|analysis was \w+) (?:from|between) [A-Z])/;
+/** What a sentence of routine may also hold. */
+export const ESSENTIAL =
+  /\b(?:[Pp]rimary|[Mm]ain|outcome|end ?point|inferior|intention|adjust|random|associat|[Cc]ohort|spective)|\d(?<!\b(?:19|20)\d{1,2})(?!\d)(?!, 20)/;

@@ -1,79 +1,81 @@
-import { LRUCache } from 'lru-cache';
-import type { AbstractSection } from '../../sources/sourceRecord';
+import { PARTS, type Part } from '../../../../src/types/api/summaries';
 import { splitSentences } from '../../../../src/utils/text/sentences';
-import type { Part } from '../summarizer';
-import { isBoilerplate, isListOfNames } from './boilerplate';
-import { NO_HEADING, readHeading, type Heading } from './sectionLabels';
+import { headedTexts, type HeadedText } from '../headings';
+import type { AbstractSection } from '../../sources/sourceRecord';
+import { SAMPLE, STATISTIC, STOPPED } from './cues';
 
 export interface Sentence {
   text: string;
-  heading: Heading;
-  /** Empty where the abstract gives none. */
-  label: string;
+  /** Those that it may belong to. The sentences under one heading share the array. */
+  parts: readonly Part[];
+  under: 'nothing' | 'unknownHeading' | 'aimHeading' | 'heading';
 }
 
-/** Some publishers leave their headings in the text: "Methods: We…", "(2) Methods:", "METHODS We…". */
-const INLINE_LABEL =
-  /^(?:\(\d\) ?|\*\*)?(?:([A-Z][A-Za-z.,&/()' -]{2,45}?) ?(?::\**|\.?[-—–] (?=[A-Z]))\s*|([A-Z][A-Z,&/ ]{2,45}[A-Z]) (?=[A-Z][a-z ])|(Background|Introduction|Objectives?|Purpose|Aims?|(?:Materials and )?Methods?|Results|Conclusions?|Discussion)(?:\.?$|\.? (?=[A-Z][a-z ])))/;
-/** What is left in the text when "CONCLUSIONS AND RELEVANCE" was cut after its first word. */
-const LABEL_REST = /^AND [A-Z]{4,20}:? /;
-/** Shows that the words before a colon are the start of a sentence. */
-const PROSE =
-  /\b(?:the|this|these|our|we|is|are|was|were|had|has|have|in|with|for|to|as|by|two|three|four|following|includ\w+|show\w*|reveal\w*)\b/i;
+const REGISTRY =
+  'Clinical ?Trials?\\.? ?gov|NCT ?\\d{6}|ISRCTN|PROSPERO|CRD ?42|EudraCT|ChiCTR|ACTRN|UMIN|DRKS|NTR ?\\d|CTRI/|IRCT ?\\d|jRCT|INPLASY';
 
-const headings = new LRUCache<string, { heading: Heading | null }>({ max: 2000 });
+/** Sentences that are about the paper and not the study, wherever they stand. */
+const OPENING = new RegExp(
+  '^[([]?(?:©|\\(c\\) ?\\d|Copyright\\b|All rights reserved|Published (?:by|\\d{4})|This article is (?:protected|part of|categorized|a U)|' +
+    '(?:Funded|Supported|Sponsored) (?:in part )?by (?:the )?[A-Z]|Funding\\b.{0,12}:|(?:Trial|Study|Clinical [Tt]rials?) [Rr]egist(?:ration|ry)|' +
+    'Unique identifier|(?:Registration )?URL|https?:|www\\.|Registered (?:on|at|in)? ?\\d|(?:Re|Pro)t?r?o?spectively registered|' +
+    '(?:This|The) (?:work|study|trial|research) (?:was|is) (?:funded|supported|sponsored)|ABSTRACT TRUNCATED|PsycI(?:NFO|nfo) Database|' +
+    'Key ?words?\\b|Video [Aa]bstract|Level of [Ee]vidence|Expected final online|Please see http|Communicated by|' +
+    'DOI:|Database URL|Supplement\\w+ (?:data|material)s? (?:for|is|are)|For (?:commercial re-use|permission)|To view the other|Clinical trial registered|' +
+    'No abstract|Abstract not available|Not (?:available|applicable)\\.?$|N/?A\\.?$|None\\.?$|' +
+    '(?:ANN NEUROL|Ann Neurol|Muscle Nerve|Mov Disord|Hum Brain Mapp|Laryngoscope|GLIA),? (?:\\d|[A-Z]\\W)|' +
+    `${REGISTRY})`,
+);
+const MENTION = /[Rr]egist|Periodic|behalf/;
+const ABOUT_THE_PAPER =
+  /^(?:Th(?:is|e|ese)|Our|A|Both) (?:[\w-]+ ){0,6}(?:is|was|are|were|been) (?:\w+ly |pre-?)?registered\b|^.{0,30}\bregistration (?:number|no|ID)|^.{0,60}published by .* on behalf of|^.{0,12}Wiley Periodicals/i;
 
-function headingOf(label: string, category: string | null): Heading | null {
-  const key = `${category}|${label}`;
-  let known = headings.get(key);
-  if (!known) headings.set(key, (known = { heading: readHeading(label.trim(), category) }));
-  return known.heading;
-}
+/** Names without a verb. At the very end, they are the funders of an abstract that lost its headings. */
+const LIST_OF_NAMES = /^(?:(?:[^\sa-z]\S*|of|and|for|the|on|in|de|des|du|la|van)(?: |$))+$/;
 
-const METHODS_AND_RESULTS: Heading = { parts: ['methods', 'results'], aim: false };
+/** "This trial is registered as NCT01234567, and was stopped early" is no boilerplate. */
+const isVital = (text: string): boolean =>
+  [STOPPED, SAMPLE, STATISTIC].some((cue) => cue.test(text));
 
-/** Some journals have no heading for results, and print them under the methods. A protocol has none. */
-function findHiddenResults(sentences: Sentence[]): void {
-  const has = (part: Part): boolean =>
-    sentences.some(({ heading }) => heading !== NO_HEADING && heading.parts.includes(part));
-  if (has('results') || !has('conclusion')) return;
-  const methods = sentences.filter(
-    ({ heading }) => heading.parts.length === 1 && heading.parts[0] === 'methods',
-  );
-  if (methods.some(({ text }) => text.includes(' will '))) return;
-  for (const sentence of methods) sentence.heading = METHODS_AND_RESULTS;
-}
+const isBoilerplate = (text: string): boolean =>
+  OPENING.test(text) || (MENTION.test(text) && ABOUT_THE_PAPER.test(text));
 
-/** The sentences that say something about the study, each with the heading that it stands under. */
-export function readSentences(abstract: AbstractSection[]): Sentence[] {
-  const sentences: Sentence[] = [];
-  for (const section of abstract) {
-    let label = section.label ?? '';
-    let heading = (label && headingOf(label, section.category)) || NO_HEADING;
-    for (let text of splitSentences(section.text.replace(LABEL_REST, ''))) {
-      const inline = INLINE_LABEL.exec(text);
-      const name = inline && (inline[1] ?? inline[2] ?? inline[3]);
-      const isCapitals = name === name?.toUpperCase();
-      // Within a labelled section, "Patients: 12 of 20" is content, unless it is set as a heading.
-      const found = name && (isCapitals || !PROSE.test(name)) && headingOf(name, null);
-      if (
-        found &&
-        (isCapitals ||
-          label !== section.label ||
-          heading === NO_HEADING ||
-          found.parts.length === 0 ||
-          found.aim)
-      ) {
-        [label, heading, text] = [name, found, text.slice(inline[0].length)];
-      }
-      if (heading.parts.length > 0 && /\p{L}/u.test(text) && !isBoilerplate(text)) {
-        sentences.push({ text, heading, label });
-      }
-    }
+/** The parts that a text may belong to, by its heading and those around it. */
+function partsOf(texts: HeadedText[], at: number): readonly Part[] {
+  const named = (some: HeadedText[]): Part[] => some.flatMap((one) => one.heading?.parts ?? []);
+  const { heading, text } = texts[at]!;
+  const [before, after] = [named(texts.slice(0, at)), named(texts.slice(at + 1))];
+  if (!heading?.parts.length) {
+    const first = PARTS.indexOf(before.at(-1) ?? 'objective');
+    return PARTS.slice(first, Math.max(first, PARTS.indexOf(after[0] ?? 'conclusion')) + 1);
   }
+  // Some journals print the results under the heading before or after. A protocol has none.
+  if ([...before, ...heading.parts, ...after].includes('results') || text.includes(' will '))
+    return heading.parts;
+  const [part] = heading.parts;
+  if (part === 'methods' && !after.includes('methods'))
+    return after.length > 0 ? ['methods', 'results'] : ['methods', 'results', 'conclusion'];
+  if (part === 'conclusion' && after.includes('conclusion')) return ['results', 'conclusion'];
+  if (part === 'objective' && !heading.aim && after.length === 0) return [...PARTS];
+  return heading.parts;
+}
+
+/** The sentences that say something about the study, each with what its heading says of it. */
+export function readSentences(abstract: AbstractSection[]): Sentence[] {
+  const texts = headedTexts(abstract);
+  const sentences = texts.flatMap(({ label, heading, text: whole }, at) => {
+    const parts = partsOf(texts, at);
+    const isAside = heading?.parts.length === 0;
+    const isUnknown = !heading && label !== null && !/^(?:unlabelled|abstract)$/i.test(label);
+    const known = heading?.aim ? 'aimHeading' : 'heading';
+    const under = heading ? known : isUnknown ? 'unknownHeading' : 'nothing';
+    return splitSentences(whole)
+      .filter((text) => /\p{L}/u.test(text))
+      .filter((text) => (isAside ? STOPPED.test(text) : !isBoilerplate(text) || isVital(text)))
+      .map((text): Sentence => ({ text, parts, under }));
+  });
   const last = sentences.at(-1);
-  if (sentences.length > 3 && last?.heading === NO_HEADING && isListOfNames(last.text))
+  if (sentences.length > 3 && last?.under === 'nothing' && LIST_OF_NAMES.test(last.text))
     sentences.pop();
-  findHiddenResults(sentences);
   return sentences;
 }

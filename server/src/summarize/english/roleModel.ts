@@ -1,76 +1,75 @@
-import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
+import { PARTS, type Part } from '../../../../src/types/api/summaries';
+import { hashOf, mix, presentFeatures, type Features } from '../../learning/features';
+import { readModel, scores, type LinearModel } from '../../learning/linearModel';
 import { packageFile } from '../../runtime/packageFile';
-import { PARTS, type Part } from '../summarizer';
-import { FEATURE_ROWS, roleFeatures } from './roleFeatures';
 
-export const ROLES = PARTS.length;
-export const WEIGHTS_FILE = packageFile('server/seed/models/sentenceRoles.bin.gz');
+export const ROLE_MODEL_FILE = packageFile('server/seed/models/sentenceRoles.bin');
 
-/** A weight per role for each feature row, then for each role that can precede, then for the start. */
-export type Weights = Int8Array | Float32Array;
-export const WEIGHT_COUNT = (FEATURE_ROWS + ROLES + 1) * ROLES;
-export const transitionAt = (from: number, to: number): number =>
-  (FEATURE_ROWS + from) * ROLES + to;
+/** The rest of a longer sentence adds time and no accuracy. */
+const LONGEST_READ = 600;
+const [START, PLACE, FROM_START, FROM_END, LENGTH, BEFORE, AFTER] = [1, 2, 3, 4, 5, 6, 7];
 
-export function loadWeights(): Weights {
-  return new Int8Array(gunzipSync(readFileSync(WEIGHTS_FILE)));
+/** Words, signs, and one token for any number. */
+function tokensOf(sentence: string): number[] {
+  const text = sentence.slice(0, LONGEST_READ).toLowerCase();
+  return (text.replace(/\d[\d.,·]*/g, '0').match(/[a-z]+|[0%<=>?±]/g) ?? []).map(hashOf);
 }
 
-export function scoreRoles(weights: Weights, rows: Int32Array): number[] {
-  let [objective, methods, results, conclusion] = [0, 0, 0, 0];
-  for (let i = 0; i < rows.length; i++) {
-    const at = rows[i]! * ROLES;
-    objective += weights[at]!;
-    methods += weights[at + 1]!;
-    results += weights[at + 2]!;
-    conclusion += weights[at + 3]!;
-  }
-  return [objective, methods, results, conclusion];
-}
-
-/** Viterbi: the best role for each sentence, where roles may be skipped but never go back. */
-export function bestPath(weights: Weights, scores: number[][]): number[] {
-  let totals = scores[0]!.map((score, role) => score + weights[transitionAt(ROLES, role)]!);
-  const origins = scores.slice(1).map((sentence) => {
-    const origin = [0, 0, 0, 0];
-    totals = sentence.map((score, to) => {
-      let best = -Infinity;
-      for (let from = 0; from <= to; from++) {
-        const total = totals[from]! + weights[transitionAt(from, to)]!;
-        if (total <= best) continue;
-        best = total;
-        origin[to] = from;
-      }
-      return best + score;
-    });
-    return origin;
+/** Each sentence's words, word pairs, place and neighbours. A change here needs a new model. */
+export function roleFeatures(sentences: string[]): Features[] {
+  const all = sentences.map(tokensOf);
+  const near = (kind: number, tokens: number[] = [START]): number[] =>
+    tokens.map((token) => mix(kind, token));
+  return all.map((tokens, i) => {
+    const pairs = tokens.map((token, at) => mix(tokens[at - 1] ?? START, token));
+    const shape = [
+      mix(START, pairs[1] ?? 0),
+      mix(PLACE, Math.floor((10 * i) / all.length)),
+      mix(FROM_START, Math.min(i, 6)),
+      mix(FROM_END, Math.min(all.length - i, 6)),
+      mix(LENGTH, Math.min(tokens.length >> 3, 6)),
+    ];
+    return presentFeatures([
+      { value: 1.5, ids: [...shape, pairs[0] ?? 0] },
+      { value: 1, ids: [...tokens, ...pairs] },
+      { value: 0.4, ids: [...near(BEFORE, all[i - 1]), ...near(AFTER, all[i + 1])] },
+    ]);
   });
-  const path = [totals.indexOf(Math.max(...totals))];
-  for (const origin of origins.reverse()) path.push(origin[path.at(-1)!]!);
-  return path.reverse();
 }
 
-/** The part of each sentence: its heading's, and the model's choice where that leaves several. */
-export function assignRoles(
-  weights: Weights,
-  sentences: { text: string; heading: { parts: readonly Part[] } }[],
-): Part[] {
-  const roles: Part[] = [];
-  while (roles.length < sentences.length) {
-    const { heading } = sentences[roles.length]!;
-    if (heading.parts.length === 1) {
-      roles.push(heading.parts[0]!);
+/** Viterbi: the best part for each sentence, where parts may be skipped but never go back. */
+function bestPath(sentenceScores: number[][]): Part[] {
+  let paths = PARTS.map(() => ({ total: 0, parts: [] as Part[] }));
+  const best = (some: typeof paths) => some.reduce((a, b) => (b.total > a.total ? b : a));
+  for (const row of sentenceScores) {
+    paths = PARTS.map((part, i) => {
+      const { total, parts } = best(paths.slice(0, i + 1));
+      return { total: total + row[i]!, parts: [...parts, part] };
+    });
+  }
+  return best(paths).parts;
+}
+
+let model: LinearModel | undefined;
+
+/** The part of each sentence: its heading's, or the model's choice among those that it allows. */
+export function assignParts(sentences: { text: string; parts: readonly Part[] }[]): Part[] {
+  const assigned: Part[] = [];
+  let features: Features[] | undefined;
+  while (assigned.length < sentences.length) {
+    const { parts } = sentences[assigned.length]!;
+    if (parts.length === 1) {
+      assigned.push(parts[0]!);
       continue;
     }
-    const scores: number[][] = [];
-    for (let i = roles.length; sentences[i]?.heading === heading; i++) {
-      const all = scoreRoles(weights, roleFeatures(sentences[i]!.text, i, sentences.length));
-      scores.push(
-        all.map((score, role) => (heading.parts.includes(PARTS[role]!) ? score : -Infinity)),
-      );
+    model ??= readModel(ROLE_MODEL_FILE);
+    features ??= roleFeatures(sentences.map(({ text }) => text));
+    const rows: number[][] = [];
+    for (let i = assigned.length; sentences[i]?.parts === parts; i++) {
+      const row = scores(model, features[i]!);
+      rows.push(PARTS.map((part, at) => (parts.includes(part) ? row[at]! : -Infinity)));
     }
-    for (const role of bestPath(weights, scores)) roles.push(PARTS[role]!);
+    assigned.push(...bestPath(rows));
   }
-  return roles;
+  return assigned;
 }

@@ -1,30 +1,9 @@
 import type { Language } from '../../../../src/types/api/common';
 import { splitSentences } from '../../../../src/utils/text/sentences';
-import type { Quantity } from './quantity';
+import type { Quantity } from './readFigures';
 import { readQuantities } from './readQuantities';
 
 const ORDERED_KINDS = ['percent', 'plain'] as const;
-
-const QUOTE_START = /(?<=^|\n|[.?!:]["'”’)\]]?\s+|[A-Z]{4} |[A-Za-z]:\**\s?)/y;
-const QUOTE_END = /\.\s|\.?(?:\n|$)/y;
-
-function matchesAt(pattern: RegExp, text: string, at: number): boolean {
-  pattern.lastIndex = at;
-  return pattern.test(text);
-}
-
-/** The quick way for English: all of it stands in the source word for word, from stop to stop. */
-function isQuoted(source: string, summary: string): boolean {
-  return summary.split(/\. |\.?\n|\.$/).every((quote) => {
-    const at = source.indexOf(quote);
-    return (
-      quote === '' ||
-      (at >= 0 &&
-        matchesAt(QUOTE_START, source, at) &&
-        matchesAt(QUOTE_END, source, at + quote.length))
-    );
-  });
-}
 
 function isSubsequence(keys: string[], of: Quantity[]): boolean {
   return of.reduce((found, { key }) => found + Number(key === keys[found]), 0) === keys.length;
@@ -47,9 +26,8 @@ export function findReordered(sentence: Quantity[], sources: Quantity[][]): stri
 
 /** Null when the English `source` bears out every number of `summary`, else the first fault. */
 export function checkNumbers(source: string, summary: string, lang: Language): string | null {
-  if (lang === 'en' && isQuoted(source, summary)) return null;
   const originals = splitSentences(source);
-  const quoted = new Set(lang === 'en' ? originals : []);
+  const quoted = new Set(lang === 'en' ? originals.flatMap((one) => [one, `${one}.`]) : []);
   const sentences = splitSentences(summary).filter((sentence) => !quoted.has(sentence));
   if (sentences.length === 0) return null;
   const sources = originals.map((sentence) => readQuantities(sentence, 'en'));

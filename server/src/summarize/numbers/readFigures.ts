@@ -1,7 +1,40 @@
 import type { Language } from '../../../../src/types/api/common';
-import { anyOf, NUMBER_WORDS, perLanguage } from './numberWords';
-import { NUMERAL, splitNumeral } from './numerals';
-import { PERCENT, type Quantity } from './quantity';
+import { anyOf, packOf, perLanguage } from '../languages';
+
+/** A number, or a name with digits, as a reader of the text understands it. */
+export interface Quantity {
+  /** The same for every notation of one value: comparator, value and percent sign, or the name. */
+  key: string;
+  /** Only quantities of one kind can be taken for each other, so only their order matters. */
+  kind: 'name' | 'phase' | 'percent' | 'plain';
+  /** "Both" or "one" bears out a number elsewhere, but may itself come and go in translation. */
+  loose: boolean;
+  start: number;
+  end: number;
+  /** The digits and separators as written, for a number in digits. */
+  numeral?: string;
+}
+
+const GROUPED = {
+  ',': String.raw`[1-9]\d{0,2}(?:,\d{3}){1,6}(?!\d)`,
+  '.': String.raw`[1-9]\d{0,2}(?:\.\d{3}){1,6}(?!\d)`,
+  ' ': String.raw`[1-9]\d{0,2}(?:[ \u00a0\u2008\u2009\u202f]\d{3}){1,6}(?!\d)`,
+};
+
+// A mark that cannot group thousands is a decimal mark, unless it is one of a list, as in "1,2,3".
+const DECIMAL_COMMA = String.raw`(?<!\d,\d{1,9}),\d+(?![.,·]?\d)`;
+const LEADING_POINT = String.raw`(?<![\p{L}\d.)\]%])[.·]\d+`;
+
+const THOUSANDS = { ',': new RegExp(`^${GROUPED[',']}`), '.': new RegExp(`^${GROUPED['.']}`) };
+
+/** The digits before and after the decimal mark. */
+export function splitNumeral(numeral: string, lang: Language): { whole: string; fraction: string } {
+  const ungrouped = numeral.replace(THOUSANDS[packOf(lang).numbers.groupedBy], (digits) =>
+    digits.replace(/\D/g, ''),
+  );
+  const [whole, fraction = ''] = ungrouped.split(/[.,·]/);
+  return { whole: whole || '0', fraction };
+}
 
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const DASH = '[-‐‑‒–—−]';
@@ -16,31 +49,28 @@ const COMPARATORS: Record<string, string> = {
 };
 
 const STAGE = String.raw`(?:IV|I{1,3}|[0-4])[abc]?(?![\p{L}\d%]|[.,·]\d)`;
-const PHASE = String.raw`(?<!\p{L})(?:ph|f)ases?[\s‐-]${STAGE}(?:(?:\/|${DASH}|\s(?:and|en|y|or|of|o)\s)${STAGE}){0,3}`;
-/** In "day-90" or "type-2", the number is a number. */
-const COUNTED = String.raw`(?:days?|weeks?|months?|years?|type|grade|dag|dagen|weken|maand|maanden|jaar|graad)-`;
-// The look-behinds keep the search linear in a long run of letters or digits.
-const WORD_WITH_DIGITS = String.raw`(?<!\p{L})(?!${COUNTED})\p{L}+(?:[-‐‑]?\d[\p{L}\d]*(?:\.\d+)*|⁻?[${SUPERSCRIPTS}]+)`;
 /** A date, a version or an enzyme's number, as opposed to "1.234.567". */
 const DOTTED = String.raw`(?<!\d\.?)(?!\d{1,3}(?:\.\d{3})+(?!\.?\d))\d+(?:\.\d+){2,}`;
-const NAME = `${WORD_WITH_DIGITS}|${DOTTED}`;
 // After a word or a number, a dash joins or spans; "5 - 7" is a range and "by - 7" a loss.
 const SIGN = String.raw`(?<![\p{L}\d%)\]])${DASH}|(?<![\p{L}\d%)\]]|[\d%)\]]\s)${DASH}\s`;
 const RAISED = String.raw`[⁻⁺]?[${SUPERSCRIPTS}]+|\^\(?${DASH}?\d+\)?`;
 const EXPONENT = String.raw`\s?[×x*]\s?10(?<times>${RAISED}|\(?${DASH}\d+\)?)|e(?<e>(?:${DASH}|\+)\d+)`;
 
-const PATTERNS = perLanguage((lang) => {
-  const scale = String.raw`(?<scale>(?:\s(?:${anyOf(NUMBER_WORDS[lang].scales)})(?!\p{L})){1,2})`;
+export const percentIn = (lang: Language): string =>
+  String.raw`\s?%|\s(?:${packOf(lang).numbers.percent})(?!\p{L})`;
+
+const patternOf = perLanguage((lang: Language) => {
+  const { groupedBy, scales, phase, either, counted } = packOf(lang).numbers;
+  const phases = String.raw`(?<!\p{L})(?:${phase})[\s‐-]${STAGE}(?:(?:\/|${DASH}|\s(?:${either})\s)${STAGE}){0,3}`;
+  // The look-behinds keep the search linear in a long run of letters or digits.
+  const name = String.raw`(?<!\p{L})(?!(?:${counted})-)\p{L}+(?:[-‐‑]?\d[\p{L}\d]*(?:\.\d+)*|⁻?[${SUPERSCRIPTS}]+)|${DOTTED}`;
+  const numeral = `(?:${GROUPED[groupedBy]}|${GROUPED[' ']}|\\d+)(?:[.·]\\d+|${DECIMAL_COMMA})?|${LEADING_POINT}`;
+  const scale = String.raw`(?<scale>(?:\s(?:${anyOf(scales.keys())})(?!\p{L})){1,2})`;
   const figure =
     String.raw`(?:(?<comparator>[<>](?:\/| ?or ?)?=|=<|[<>≤≥⩽⩾≦≧])\s?)?(?<sign>${SIGN})?` +
-    `(?<numeral>${NUMERAL[lang]})(?:${EXPONENT}|(?<raised>${RAISED}))?${scale}?`;
-  return new RegExp(`(?<phase>${PHASE})|(?<name>${NAME})|${figure}(?<percent>${PERCENT})?`, 'giu');
+    `(?<numeral>${numeral})(?:${EXPONENT}|(?<raised>${RAISED}))?${scale}?(?<percent>${percentIn(lang)})?`;
+  return new RegExp(`(?<phase>${phases})|(?<name>${name})|${figure}`, 'giu');
 });
-
-export interface Figure extends Quantity {
-  /** The digits and separators as written, when this is a number. */
-  numeral?: string;
-}
 
 function readExponent(text = '0'): number {
   const digits = [...text].map((char) =>
@@ -64,7 +94,7 @@ function readValue(
   const { comparator = '', sign, numeral, times, e, raised, scale, percent } = groups;
   const { whole, fraction } = splitNumeral(numeral!, lang);
   const power = (scale?.toLowerCase().match(/\S+/g) ?? []).reduce(
-    (sum, word) => sum + (NUMBER_WORDS[lang].scales.get(word) ?? 0),
+    (sum, word) => sum + (packOf(lang).numbers.scales.get(word) ?? 0),
     readExponent(times ?? e),
   );
   // Parsed from text and never multiplied, so that equal values come out equal to the last bit.
@@ -82,8 +112,8 @@ function readValue(
 }
 
 /** Everything that is written with digits, and phases in roman numerals. */
-export function readFigures(text: string, lang: Language): Figure[] {
-  return [...text.matchAll(PATTERNS[lang])].flatMap(({ 0: match, index, groups }): Figure[] => {
+export function readFigures(text: string, lang: Language): Quantity[] {
+  return [...text.matchAll(patternOf(lang))].flatMap(({ 0: match, index, groups }): Quantity[] => {
     const { phase, name, numeral } = groups!;
     const place = { loose: false, start: index, end: index + match.length };
     if (phase) return readPhases(phase).map((stage) => ({ ...stage, ...place }));

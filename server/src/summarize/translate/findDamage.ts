@@ -1,10 +1,9 @@
 import type { TargetLanguage } from '../../db/tables/translations';
+import { ENGLISH, targetPackOf } from '../languages';
 import { findReordered } from '../numbers/checkNumbers';
-import type { Quantity } from '../numbers/quantity';
+import type { Quantity } from '../numbers/readFigures';
 import { readQuantities } from '../numbers/readQuantities';
-import { changesNegation, isGarbled, reversesDirection } from './guardMeaning';
-import { lostNames, swapsTreatments } from './guardNames';
-import { lostTerms } from './guardTerms';
+import { lostNames, lostTerms, swapsTreatments } from './guardWords';
 
 export type Damage =
   'numbers' | 'names' | 'terms' | 'treatments' | 'negation' | 'direction' | 'garbled';
@@ -29,6 +28,36 @@ function changesNumbers(source: string, output: string, lang: TargetLanguage): b
   );
 }
 
+const count = (pattern: RegExp, text: string): number => text.match(pattern)?.length ?? 0;
+
+/** Whether `output` lost or gained a "not". */
+function changesNegation(source: string, output: string, lang: TargetLanguage): boolean {
+  const [from, to] = [ENGLISH.wording, targetPackOf(lang).wording];
+  const [denied, denying] = [count(from.denies, source), count(to.denies, output)];
+  if (denying + count(to.implies, output) < denied) return true;
+  // Spanish denies twice where English does once, so only a first denial counts as new.
+  return denying > 0 && denied + count(from.implies, source) === 0;
+}
+
+/** Whether a sentence that points one way only now points the other way only. */
+function reversesDirection(source: string, output: string, lang: TargetLanguage): boolean {
+  const way = (text: string, { up, down }: typeof ENGLISH.wording): number =>
+    Math.sign(count(up, text)) - Math.sign(count(down, text));
+  return way(source, ENGLISH.wording) * way(output, targetPackOf(lang).wording) < 0;
+}
+
+/** Whether the model stopped early, repeated itself or handed the English back. */
+function isGarbled(source: string, output: string, lang: TargetLanguage): boolean {
+  if (output.length < 0.8 * source.length - 10 || output.length > 1.7 * source.length + 25)
+    return true;
+  if (targetPackOf(lang).dangling.test(output)) return true;
+  const stutter = /(?<!\p{L})(\p{L}[\p{L} ]{1,40}?)(?:,? \1){2}(?!\p{L})/u;
+  if (stutter.test(output) && !stutter.test(source)) return true;
+  const written = new Set(output.match(/\p{L}+/gu));
+  const plain = source.match(/(?<![\p{L}-])[a-z]{3,}(?![\p{L}-])/gu) ?? [];
+  return plain.length >= 6 && plain.filter((word) => written.has(word)).length > 0.6 * plain.length;
+}
+
 /** Each way in which `output` fails as a translation of the English sentence `source`. */
 export function findDamage(source: string, output: string, lang: TargetLanguage): Damage[] {
   const names = lostNames(source, output, lang).length > 0;
@@ -39,7 +68,7 @@ export function findDamage(source: string, output: string, lang: TargetLanguage)
     treatments: !names && swapsTreatments(source, output),
     negation: changesNegation(source, output, lang),
     direction: reversesDirection(source, output, lang),
-    garbled: isGarbled(source, output),
+    garbled: isGarbled(source, output, lang),
   };
   return (Object.keys(found) as Damage[]).filter((kind) => found[kind]);
 }

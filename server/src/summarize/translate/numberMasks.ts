@@ -1,10 +1,12 @@
 import type { TargetLanguage } from '../../db/tables/translations';
+import { perLanguage, phrasePattern, targetPackOf } from '../languages';
+import { readFigures, splitNumeral } from '../numbers/readFigures';
 import { readQuantities } from '../numbers/readQuantities';
-import { phrasePattern, STATISTICS } from './glossary';
-import { localizeNumbers } from './localizeNumbers';
 import type { Mask } from './masks';
 
-const STATISTIC_WORD = phrasePattern(STATISTICS.keys());
+const statisticWord = perLanguage((lang: TargetLanguage) =>
+  phrasePattern(targetPackOf(lang).statistics.keys()),
+);
 const BRACKET = /\((?:[^()]|\([^()]*\))*\)|\[[^[\]]*\]/g;
 /** Symbols, abbreviations and units, which are the same in every language. */
 const NEUTRAL =
@@ -15,21 +17,45 @@ const SYMBOL_BEFORE = /(?<![\p{L}\d])\p{L}\s?=?\s?$/u;
 /** A word with a character that the model may drop without a trace. */
 const FRAGILE = /[^\s -;=?-~À-ÖØ-öø-ÿ‘’“”‐‑‒–—]/;
 
-/** Words that look like one of the glossary's but are not, such as "OR", stay as they are. */
-const lookUp = (word: string) =>
-  STATISTICS.get(word) ?? (/\p{Ll}/u.test(word) ? STATISTICS.get(word.toLowerCase()) : undefined);
+function localize(numeral: string, lang: TargetLanguage): string {
+  const { whole, fraction } = splitNumeral(numeral, 'en');
+  // Spaced groups stay: they read the same everywhere, and may be two numbers after all.
+  const wasGrouped = numeral.includes(',') && !numeral.startsWith(whole) && !/\s/.test(numeral);
+  const digits = wasGrouped
+    ? whole.replace(/\B(?=(?:\d{3})+$)/g, targetPackOf(lang).thousandsMark)
+    : whole;
+  return fraction ? `${digits},${fraction}` : digits;
+}
+
+/** Rewrites the separators of English numbers. Digits stay as reported, but for ".5" gaining its 0. */
+export function localizeNumbers(text: string, lang: TargetLanguage): string {
+  let [result, from, previous] = ['', 0, ''];
+  for (const { numeral, start } of readFigures(text, 'en')) {
+    if (!numeral) continue;
+    const at = text.indexOf(numeral, start);
+    const written = localize(numeral, lang);
+    // A comma between two numbers would now read as a decimal mark, or be lost among them.
+    const comma = (previous + written).includes(',') ? '; ' : ', ';
+    const gap = text.slice(from, at);
+    result += (previous ? gap.replace(/^,\s?(?=[-−–]?$)/, comma) : gap) + written;
+    [from, previous] = [at + numeral.length, written];
+  }
+  return result + text.slice(from);
+}
 
 function render(text: string, lang: TargetLanguage): string {
+  const { statistics } = targetPackOf(lang);
   const signs = text.replace(/< ?or ?=/g, '≤').replace(/> ?or ?=/g, '≥');
+  // A word that only looks like one of the glossary's, such as "OR", stays as it is.
   return localizeNumbers(signs, lang).replace(
-    STATISTIC_WORD,
-    (word) => lookUp(word)?.[lang] ?? word,
+    statisticWord(lang),
+    (word) => statistics.get(/\p{Ll}/u.test(word) ? word.toLowerCase() : word) ?? word,
   );
 }
 
-function* statisticBrackets(sentence: string): Generator<[number, number]> {
+function* statisticBrackets(sentence: string, lang: TargetLanguage): Generator<[number, number]> {
   for (const { 0: bracket, index } of sentence.matchAll(BRACKET)) {
-    const others = bracket.replace(STATISTIC_WORD, ' ').match(/\p{L}+/gu) ?? [];
+    const others = bracket.replace(statisticWord(lang), ' ').match(/\p{L}+/gu) ?? [];
     if (/\d/.test(bracket) && others.every((word) => NEUTRAL.test(word))) {
       yield [index + 1, index + bracket.length - 1];
     }
@@ -70,7 +96,7 @@ export function numberMasks(sentence: string, lang: TargetLanguage, every: boole
   const numbers = expressions(sentence).filter(
     ([start, end]) => every || !/^\d{1,4}$/.test(sentence.slice(start, end)),
   );
-  const masks = [...statisticBrackets(sentence), ...numbers].map(([start, end]) =>
+  const masks = [...statisticBrackets(sentence, lang), ...numbers].map(([start, end]) =>
     hide('number', start, end),
   );
 

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { localizeNumbers } from './localizeNumbers';
+import { localizeNumbers } from './numberMasks';
 import { translateSentences } from './translateSentences';
 
 /** Translates word by word, and copies what it does not know, as a model copies names. */
 function wordByWord(dictionary, damage = (text) => text) {
   const seen = [];
-  const engine = async (texts) => {
+  const model = async (texts) => {
     seen.push(...texts);
     return texts.map((text) =>
       damage(
@@ -15,7 +15,7 @@ function wordByWord(dictionary, damage = (text) => text) {
       ),
     );
   };
-  return Object.assign(engine, { seen });
+  return Object.assign(model, { seen });
 }
 
 const DUTCH = {
@@ -27,9 +27,9 @@ const DUTCH = {
   not: 'niet',
   rose: 'steeg',
 };
-const translate = async (engine, sentence, lang = 'nl', attempt = 1) => {
-  const translated = await translateSentences(engine, [sentence], lang, attempt);
-  return translated.sentences?.[0] ?? translated.damage;
+const translate = async (model, sentence, lang = 'nl', attempt = 1) => {
+  const [{ result, damage }] = await translateSentences(model, [sentence], lang, attempt);
+  return result ?? damage;
 };
 
 describe('numbers', () => {
@@ -47,13 +47,13 @@ describe('numbers', () => {
   });
 
   it('pass the model as plain stand-ins, and statistics are worded in code', async () => {
-    const engine = wordByWord(DUTCH);
+    const model = wordByWord(DUTCH);
     const sentence =
       'Risk fell 4.5% in 1,234 adults ≥65 (hazard ratio, 0·72; 95% CI −0.55 to 0.94; P<.01).';
-    expect(await translate(engine, sentence)).toBe(
+    expect(await translate(model, sentence)).toBe(
       'Risico daalde 4,5% bij 1.234 volwassenen ≥65 (hazardratio, 0,72; 95% BI −0,55 tot 0,94; P<0,01).',
     );
-    expect(engine.seen).toEqual([
+    expect(model.seen).toEqual([
       expect.stringMatching(/^Risk fell \d{3}% in \d{3} adults \d{3} \(\d{3}\)\.$/),
     ]);
   });
@@ -69,18 +69,18 @@ describe('numbers', () => {
   });
 
   it('are hidden too when the model gets their words wrong', async () => {
-    const engine = wordByWord({ ...DUTCH, forty: 'vier', two: 'twintig' });
-    expect(await translate(engine, 'Risk fell in forty-two adults.')).toBe(
+    const model = wordByWord({ ...DUTCH, forty: 'vier', two: 'twintig' });
+    expect(await translate(model, 'Risk fell in forty-two adults.')).toBe(
       'Risico daalde bij 42 volwassenen.',
     );
   });
 
   it('are all hidden at the second attempt', async () => {
-    const engine = wordByWord(DUTCH);
-    expect(await translate(engine, 'Risk fell in 60 adults.', 'nl', 2)).toBe(
+    const model = wordByWord(DUTCH);
+    expect(await translate(model, 'Risk fell in 60 adults.', 'nl', 2)).toBe(
       'Risico daalde bij 60 volwassenen.',
     );
-    expect(engine.seen[0]).not.toContain('60 ');
+    expect(model.seen[0]).not.toContain('60 ');
   });
 
   it('arrive right or not at all, whatever the model does to them', async () => {
@@ -114,23 +114,23 @@ describe('numbers', () => {
 
 describe('words', () => {
   it('survive a model that drops characters it does not know', async () => {
-    const engine = wordByWord(DUTCH, (text) => text.replace(/[^ -~]/g, ''));
-    expect(await translate(engine, 'Aβ42 and α-synuclein fell 3 ± 1 μg/mL.')).toBe(
+    const model = wordByWord(DUTCH, (text) => text.replace(/[^ -~]/g, ''));
+    expect(await translate(model, 'Aβ42 and α-synuclein fell 3 ± 1 μg/mL.')).toBe(
       'Aβ42 en α-synuclein daalde 3 ± 1 μg/mL.',
     );
   });
 
   it('are hidden once the model has damaged them', async () => {
-    const engine = wordByWord({
+    const model = wordByWord({
       ...DUTCH,
       DAWN: 'dageraad',
       lecanemab: 'lecanum',
       seizures: 'beslagen',
     });
-    expect(await translate(engine, 'In DAWN lecanemab and seizures fell.')).toBe(
+    expect(await translate(model, 'In DAWN lecanemab and seizures fell.')).toBe(
       'In DAWN lecanemab en aanvallen daalde.',
     );
-    expect(engine.seen).toHaveLength(2);
+    expect(model.seen).toHaveLength(2);
   });
 
   it.each([
@@ -142,8 +142,8 @@ describe('words', () => {
   });
 
   it('go clause by clause when the model drops the end of a sentence', async () => {
-    const engine = wordByWord({ ...DUTCH, but: 'Maar' }, (text) => text.replace(/,.*/, '.'));
-    expect(await translate(engine, 'Risk fell in adults, but not in 12 adults.')).toBe(
+    const model = wordByWord({ ...DUTCH, but: 'Maar' }, (text) => text.replace(/,.*/, '.'));
+    expect(await translate(model, 'Risk fell in adults, but not in 12 adults.')).toBe(
       'Risico daalde bij volwassenen, maar niet bij 12 volwassenen.',
     );
   });

@@ -1,6 +1,11 @@
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
 import { describeError } from '../../runtime/describeError';
-import type { Engine } from './translateSentences';
+
+/** A translation for each text, or null for one that the model cut off. */
+export type Translate = (texts: string[]) => Promise<(string | null)[]>;
 
 export interface ModelPlace {
   /** Holds a folder for each model, under the model's name. */
@@ -8,8 +13,10 @@ export interface ModelPlace {
   download: boolean;
 }
 
-export interface LoadedEngine {
-  engine: Engine;
+export interface LoadedModel {
+  translate: Translate;
+  /** A digest of the model's files. */
+  files: string;
   close(): Promise<void>;
 }
 
@@ -47,22 +54,39 @@ function impatientFetch(signal: AbortSignal): typeof fetch {
   };
 }
 
-async function importRuntime() {
-  try {
-    return await import('@huggingface/transformers');
-  } catch (error) {
-    throw new Error(
-      `@huggingface/transformers is not installed or does not run here (${describeError(error)}); ` +
-        'install again with ONNXRUNTIME_NODE_INSTALL=skip',
+/** Where onnxruntime-node has a build. */
+const PLATFORMS = ['linux x64', 'linux arm64', 'darwin arm64', 'win32 x64', 'win32 arm64'];
+
+export class NoRuntime extends Error {
+  constructor(cause: unknown, platform = `${process.platform} ${process.arch}`) {
+    super(
+      PLATFORMS.includes(platform)
+        ? `@huggingface/transformers is not installed or does not load (${describeError(cause)}). Install again with ONNXRUNTIME_NODE_INSTALL=skip`
+        : `The translation runtime does not exist for ${platform}. Translate on Linux, Windows or an Apple-silicon Mac, or set DIGEST_TRANSLATE=off`,
     );
   }
 }
 
-export async function loadEngine(
+const FILES = [
+  'config.json',
+  'tokenizer.json',
+  'onnx/encoder_model_quantized.onnx',
+  'onnx/decoder_model_merged_quantized.onnx',
+];
+
+async function digest(folder: string): Promise<string> {
+  const hash = createHash('sha256');
+  for (const file of FILES) {
+    for await (const chunk of createReadStream(join(folder, file))) hash.update(chunk as Buffer);
+  }
+  return hash.digest('hex').slice(0, 16);
+}
+
+export async function loadModel(
   name: string,
   { folder, download }: ModelPlace,
   signal: AbortSignal,
-): Promise<LoadedEngine> {
+): Promise<LoadedModel> {
   const {
     AutoModelForSeq2SeqLM,
     AutoTokenizer,
@@ -70,7 +94,9 @@ export async function loadEngine(
     LogLevel,
     StoppingCriteria,
     StoppingCriteriaList,
-  } = await importRuntime();
+  } = await import('@huggingface/transformers').catch((error: unknown) => {
+    throw new NoRuntime(error);
+  });
   Object.assign(env, {
     localModelPath: folder,
     cacheDir: folder,
@@ -135,7 +161,7 @@ export async function loadEngine(
   }
 
   return {
-    async engine(texts) {
+    async translate(texts) {
       // A batch takes as many steps as its longest text, so texts of like length go together.
       const order = [...texts.keys()].sort((a, b) => texts[a]!.length - texts[b]!.length);
       const outputs: (string | null)[] = [];
@@ -149,6 +175,7 @@ export async function loadEngine(
       }
       return outputs;
     },
+    files: await digest(join(folder, name)),
     close: async () => void (await model.dispose()),
   };
 }

@@ -1,11 +1,11 @@
 import { fold } from '../../../../src/utils/text/fold';
 import type { TargetLanguage } from '../../db/tables/translations';
+import { ENGLISH, perLanguage, phrasePattern, targetPackOf } from '../languages';
 import { readFigures } from '../numbers/readFigures';
-import { ABBREVIATIONS, DRUGS } from './glossary';
 import type { Mask } from './masks';
 
 const DRUG = new RegExp(
-  `(?<!\\p{L})(?:\\p{L}{3,20}(?:${DRUGS.endings.join('|')})|${DRUGS.names.join('|')})(?!\\p{L})`,
+  `(?<!\\p{L})(?:\\p{L}{3,20}(?:${ENGLISH.drugs.endings.join('|')})|${ENGLISH.drugs.names.join('|')})(?!\\p{L})`,
   'giu',
 );
 /** Two capitals, or one after a small letter: abbreviations, genes and most trials. */
@@ -40,7 +40,7 @@ export function lostNames(source: string, output: string, lang: TargetLanguage):
     /^\p{L}+$/u.test(name) ? written.has(name) : output.includes(name);
   const keepsAbbreviation = (name: string): boolean => {
     const singular = name.replace(/(?<=\p{Lu})s$/u, '');
-    const others = ABBREVIATIONS.get(singular)?.[lang] ?? [];
+    const others = targetPackOf(lang).abbreviations.get(singular) ?? [];
     return (
       [name, singular, ...others].some(stands) ||
       (name.length > 4 && written.has(name.toLowerCase()))
@@ -81,4 +81,34 @@ export function swapsTreatments(source: string, output: string): boolean {
   const spelled = skeleton(output);
   let from = 0;
   return [...new Set(treatments)].some((stem) => (from = spelled.indexOf(stem, from)) < 0);
+}
+
+const termPattern = perLanguage((lang: TargetLanguage) =>
+  phrasePattern(targetPackOf(lang).terms.keys()),
+);
+
+function findTerms(source: string, lang: TargetLanguage) {
+  return [...source.matchAll(termPattern(lang))].flatMap(({ 0: form, index: start }) => {
+    const term = targetPackOf(lang).terms.get(form.toLowerCase());
+    return term ? { ...term, start, end: start + form.length } : [];
+  });
+}
+
+/** Replaces the known wrong renderings of the terms that `source` uses. */
+export function mendTerms(source: string, output: string, lang: TargetLanguage): string {
+  const mends = new Map(findTerms(source, lang).flatMap(({ mend }) => Object.entries(mend)));
+  if (mends.size === 0) return output;
+  return output.replace(
+    phrasePattern(mends.keys()),
+    (wrong) => mends.get(wrong.toLowerCase()) ?? wrong,
+  );
+}
+
+/** Masks for the terms of `source` that `output` has no right rendering of. */
+export function lostTerms(source: string, output: string, lang: TargetLanguage): Mask[] {
+  const folded = fold(output);
+  return findTerms(source, lang).flatMap(({ say, also, write, start, end }): Mask[] => {
+    if ([...say, ...also].some((right) => folded.includes(fold(right)))) return [];
+    return [{ start, end, text: write, standIn: 'code' }];
+  });
 }

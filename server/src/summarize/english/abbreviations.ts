@@ -1,0 +1,42 @@
+import type { Abbreviation } from '../../../../src/types/api/summaries';
+
+const IN_BRACKETS = /(?<=\S )[([]([\p{L}\d][\p{L}\d/+‐-]{1,11})[)\];,]/gu;
+
+/**
+ * The fewest last words of `before` that hold the abbreviation's letters in order, with the first
+ * at a word's start (Schwartz and Hearst, 2003).
+ */
+function longForm(short: string, before: string): string | null {
+  const letters = short.toLowerCase().match(/[\p{L}\d]/gu) ?? [];
+  const words = before
+    .split(/[.,;:()] /)
+    .at(-1)!
+    .split(' ');
+  const text = words.slice(-Math.min(letters.length + 5, 2 * letters.length)).join(' ');
+  const lower = text.toLowerCase();
+  let at = text.length;
+  for (let i = letters.length - 1; i >= 0; i--) {
+    do at = at > 0 ? lower.lastIndexOf(letters[i]!, at - 1) : -1;
+    while (i === 0 && at > 0 && /[\p{L}\d]/u.test(lower[at - 1]!));
+    if (at < 0) return null;
+  }
+  return text.slice(text.lastIndexOf(' ', at) + 1);
+}
+
+function definitions(text: string): Abbreviation[] {
+  return [...text.matchAll(IN_BRACKETS)].flatMap(({ 1: written, index }) => {
+    const long = /\p{Lu}/u.test(written!) && longForm(written!, text.slice(0, index - 1));
+    return long && long.length > written!.length ? { short: written!, long } : [];
+  });
+}
+
+/** The abbreviations that `kept` uses and that only `leftOut` defines. */
+export function lostAbbreviations(kept: string, leftOut: string[]): Abbreviation[] {
+  const singular = (short: string): string => short.replace(/(?<=\p{Lu})s$/u, '');
+  const known = new Set(definitions(kept).map(({ short }) => singular(short)));
+  return leftOut.flatMap(definitions).filter(({ short }) => {
+    const stem = singular(short);
+    const use = new RegExp(`(?<![\\p{L}\\d])${stem.replace(/\+/g, '[+]')}s?(?!\\p{Ll})`, 'u');
+    return !known.has(stem) && use.test(kept) && known.add(stem);
+  });
+}

@@ -1,0 +1,51 @@
+import { CLAIM, HARM, LEANING, NULL_RESULT, QUALIFYING, SCOPE } from './cues';
+
+const WITHDRAWN_TITLE =
+  /^\W*(?:withdrawn|retracted|retraction|removed|temporary removal)\b[^a-z]*(?:$|[:.]|note|notice|article)/i;
+const WITHDRAWN_TEXT =
+  /\b(?:article|manuscript|paper|preprint|review) (?:\w+ ){0,4}(?:been|was|is) (?:withdrawn|retracted)|\bwithdrawn (?:their|this|the) (?:manuscript|article|paper|preprint)/i;
+
+export const isWithdrawn = (title: string, sentences: string[]): boolean =>
+  WITHDRAWN_TITLE.test(title) || sentences.some((text) => WITHDRAWN_TEXT.test(text));
+
+/** Says what a disease is, what the paper is, or that more work is due. */
+const IDLE = new RegExp(
+  [
+    String.raw`^(?:(?!that|study|result|finding)[^,.]){3,70} (?:is|are|remains?|represents?) (?:an? |the |one of the )(?:[\w-]+,? ){0,2}(?:rare|uncommon|common|leading|major|complex|chronic|devastating|debilitating|heterogeneous|progressive|neurodegenerative)\b[^.]{0,50}\b(?:disease|disorder|condition|syndrome|cause|problem|entity|tumou?r)`,
+    String.raw`^(?:To (?:the best of )?our knowledge, )?(?:[Tt]his|[Oo]urs?)(?: \w+)? (?:is|was|represents) (?:one of )?the (?:first|largest) (?!.*\b(?:show|demonstrat|that|find|reveal|identif))`,
+    String.raw`^(?:Further|Future|More|Additional|Larger)\b.{0,60}\b(?:needed|required|warranted|necessary|should)`,
+    String.raw`^(?:The )?(?:[Mm]ain |[Ss]tudy )?[Ll]imitations?\b|^(?:Finally|Lastly|We also)\b|\b(?:study|trial|results|findings|review) will\b|\bdiscussed\b`,
+    SCOPE.source,
+  ].join('|'),
+);
+
+/** "These findings suggest" can stand alone; "This effect" cannot. */
+const SELF_CONTAINED =
+  /^Th(?:is|ese) (?:[\w-]+ ){0,3}(?:results?|findings?|data|observations|cases?|evidence|research|meta-analysis|series|investigation|experiments|studies|analyses|guidelines?)\b|\balso\b/;
+
+/**
+ * What a card shows: the conclusion's first sentence of substance, with what it refers to and what
+ * takes it back. A paper without a conclusion may have "Here we show". Else the empty string.
+ */
+export function findFinding(results: string[], conclusion: string[]): string {
+  const sentences = [...results, ...conclusion];
+  const concluding = conclusion.findIndex((text) => !IDLE.test(text));
+  const first =
+    concluding >= 0 ? results.length + concluding : results.findIndex((text) => CLAIM.test(text));
+  if (first < 0) return '';
+
+  const chosen = new Set<number>();
+  const add = (i: number): void => {
+    chosen.add(i);
+    const text = sentences[i]!;
+    if (i > 0 && LEANING.test(text) && !SELF_CONTAINED.test(text)) chosen.add(i - 1);
+  };
+  add(first);
+  for (let i = first + 1; i < sentences.length; i++) {
+    const text = sentences[i]!;
+    const takesBack = QUALIFYING.test(text) && chosen.has(i - 1);
+    const weighs = concluding >= 0 && (HARM.test(text) || NULL_RESULT.test(text));
+    if (takesBack || weighs) add(i);
+  }
+  return sentences.filter((_, i) => chosen.has(i)).join(' ');
+}
