@@ -2,9 +2,10 @@ import { onTestFinished } from 'vitest';
 import { pipelineRig } from '../../server/test/support/pipelineRig';
 import { testServer } from '../../server/test/support/testServer';
 import { createSend } from '../../src/utils/api/send';
+import { toFilter } from '../../src/utils/matching/selection';
 import { deliverMessage } from '../../src/utils/notifications/deliverMessage';
 import { createAppStore } from '../../src/utils/store/createAppStore';
-import { askPermission } from '../../src/utils/store/notifications/notificationThunks';
+import { askPermission } from '../../src/utils/store/notifications/notificationsSlice';
 import { savePreferences } from '../../src/utils/store/preferences/syncPreferences';
 import { authenticate } from '../../src/utils/store/session/startSession';
 import { fakeDevice } from '../../test/fakeDevice';
@@ -28,7 +29,7 @@ export async function notifiedReader() {
   await start();
   const form = { mode: 'signUp', server, email: 'reader@example.org', password: PASSWORD };
   await store.dispatch(authenticate(form));
-  store.dispatch(savePreferences({ topicIds: ['epilepsy'], notifyEnabled: true }));
+  store.dispatch(savePreferences({ ...toFilter({ topicIds: ['epilepsy'] }), notifyEnabled: true }));
   await store.dispatch(askPermission());
   await services.sync('foreground');
   stop();
@@ -40,7 +41,7 @@ export async function notifiedReader() {
     async night(records) {
       rig.sources.records.push(...records.map((record) => ({ ...record, created: '2026-03-09' })));
       const run = await rig.night('2026-03-10');
-      return { run, asked: await deliverMessage({ ...platform, send, now }) };
+      return { run, asked: await deliverMessage({ platform, send, now }) };
     },
   };
 }

@@ -4,7 +4,7 @@ import { findReader } from './accounts/sessions';
 import { addAdminRoutes } from './admin/adminRoutes';
 import { addArticleAdminRoutes } from './admin/articleRoutes';
 import { addArticleRoutes } from './articles/articleRoutes';
-import { openIndex } from './articles/matchIndex/openIndex';
+import { openIndex, openMatcher } from './articles/matchIndex/openIndex';
 import { addCatalogRoutes } from './catalog/catalogRoutes';
 import { findCurator } from './catalog/curatorTokens';
 import type { Context } from './db/context';
@@ -19,12 +19,16 @@ import { addDeviceRoutes } from './notifications/deviceRoutes';
 import { addPreferenceRoutes } from './preferences/preferenceRoutes';
 import { addSavedRoutes } from './saved/savedRoutes';
 import { addSearchRoutes } from './search/searchRoutes';
+import { openTextIndex } from './textIndex/textIndex';
 
 /** The whole HTTP server, with its match index loaded. It opens no port. */
 export async function buildApp(context: Context): Promise<FastifyInstance> {
   const server = await createServer(context);
   await addOpenApi(server);
   const index = openIndex(context);
+  const textIndex = openTextIndex(context);
+  server.addHook('onClose', textIndex.close);
+  const matcher = openMatcher(context, index, textIndex);
   const api = createApi(server, {
     reader: (token) => findReader(context, token),
     curator: (token) => findCurator(context, token),
@@ -34,10 +38,10 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   addAccountRoutes(api, context);
   addCatalogRoutes(api, context);
   addPreferenceRoutes(api, context);
-  addFeedRoutes(api, context, index);
-  addReadRoutes(api, context, index);
+  addFeedRoutes(api, context, matcher);
+  addReadRoutes(api, context, matcher);
   addArticleRoutes(api, context);
-  addSearchRoutes(api, context, index);
+  server.addHook('onClose', addSearchRoutes(api, context, index));
   addSavedRoutes(api, context);
   addDeviceRoutes(api, context);
   addAdminRoutes(api, context);

@@ -1,102 +1,143 @@
 import type { ReadersAffected } from '../../../src/types/api/admin/edits';
 import type { Catalog } from '../../../src/types/api/catalog';
-import { GROUP_KINDS, type GroupKind, type Selection } from '../../../src/types/api/selection';
-import { acceptedIds } from '../../../src/utils/matching/criteria';
+import type { FeedFilter, GroupId, Interest } from '../../../src/types/api/selection';
+import { acceptedIds, idsUnder } from '../../../src/utils/matching/criteria';
 import { optionTree } from '../../../src/utils/matching/optionTree';
-import { SELECTION_FIELDS, toFilter } from '../../../src/utils/matching/selection';
+import { groupsOf, idsIn, interestsOf, withIds } from '../../../src/utils/matching/selection';
 import type { Db } from '../db/store';
 import { fromJson, toJson } from '../db/tables/columns';
 
 interface ReaderImpact {
   readers: ReadersAffected;
-  /** By reader: the selection that keeps the subspecialties that moved away. */
-  rewrites: Map<string, Selection>;
+  /** By reader: the filter that keeps the subspecialties that moved away. */
+  rewrites: Map<string, FeedFilter>;
 }
 
-/** Whether a reader with these ticks gets new articles of an option or journal. */
-function reach(ticked: string[], catalog: Catalog, kind: GroupKind): (id: string) => boolean {
-  const accepted = acceptedIds(ticked, catalog, kind);
-  const { byId } = optionTree(catalog, kind);
+type Gets = (id: string) => boolean;
+
+/** Whether an interest brings new articles of an option or journal. */
+function reach(interest: Interest, mutedIds: string[], catalog: Catalog, group: GroupId): Gets {
+  const accepted = acceptedIds(idsIn(interest, group), catalog, group);
+  const muted = idsUnder(mutedIds, catalog, group);
+  const { byId } = optionTree(catalog, group);
   return (id) => {
     const node = byId.get(id);
-    return node !== undefined && node.active && (accepted?.has(node.id) ?? true);
+    return !!node?.active && (accepted?.has(node.id) ?? true) && !muted.has(node.id);
   };
 }
 
-interface Effect {
-  narrowed: boolean;
-  emptied: boolean;
-  widened: boolean;
-  /** Subspecialties that a ticked topic no longer covers. */
-  moved: string[];
+/** Whether `wide` lets through all that `narrow` does, in every group but one. */
+function includes(wide: Interest, narrow: Interest, catalog: Catalog, aside: GroupId): boolean {
+  const holds = (all: ReadonlySet<string> | null, some: Iterable<string> | null): boolean =>
+    !all || (!!some && [...some].every((id) => all.has(id)));
+  const termsOf = ({ terms }: Interest): Set<string> | null => (terms[0] ? new Set(terms) : null);
+  return (
+    holds(termsOf(wide), termsOf(narrow)) &&
+    groupsOf(catalog).every((group) => {
+      const idsOf = (of: Interest): ReadonlySet<string> | null =>
+        acceptedIds(idsIn(of, group), catalog, group);
+      return group === aside || holds(idsOf(wide), idsOf(narrow));
+    })
+  );
 }
 
-function leafIds(catalog: Catalog, kind: GroupKind): string[] {
+function leafIds(catalog: Catalog, group: GroupId): string[] {
   // An emptied section has no children either.
-  if (kind === 'journal') return catalog.journals.map(({ id }) => id);
-  return [...optionTree(catalog, kind).byId].flatMap(([id, node]) => (node.children[0] ? [] : id));
+  if (group === 'journal') return catalog.journals.map(({ id }) => id);
+  return [...optionTree(catalog, group).byId].flatMap(([id, node]) => (node.children[0] ? [] : id));
 }
 
-/** Judges one group's ticks. Null when no option of it changed its place, state or identity. */
+interface Effect {
+  /** What the reader's filter has to become, or the same object. */
+  filter: FeedFilter;
+  narrowed: boolean;
+  widened: boolean;
+  /** The ids of the interests that nothing can match any more. */
+  emptied: string[];
+}
+
+/** Judges one group. Null when no option of it changed its place, state or identity. */
 function judgeOf(
   before: Catalog,
   after: Catalog,
-  kind: GroupKind,
-): ((ticked: string[]) => Effect) | null {
-  const later = optionTree(after, kind).byId;
-  const shifted = [...optionTree(before, kind).byId].flatMap(([id, was]) => {
+  group: GroupId,
+): ((filter: FeedFilter) => Effect) | null {
+  const later = optionTree(after, group).byId;
+  const shifted = [...optionTree(before, group).byId].flatMap(([id, was]) => {
     const now = later.get(id);
     const same = now?.id === was.id && now.active === was.active;
     return same && now.parent?.id === was.parent?.id ? [] : id;
   });
   if (shifted.length === 0) return null;
-  const movable = shifted.filter(
-    (id) => kind === 'topic' && later.get(id)?.id === id && later.get(id)?.active,
-  );
-  const [oldLeaves, newLeaves] = [leafIds(before, kind), leafIds(after, kind)];
-  return (ticked) => {
-    const [got, left] = [reach(ticked, before, kind), reach(ticked, after, kind)];
-    const moved = movable.filter((id) => got(id) && !left(id));
-    const gets = moved.length > 0 ? reach([...ticked, ...moved], after, kind) : left;
-    const narrowed = shifted.some((id) => got(id) && !gets(id));
-    const widened = oldLeaves.some((id) => !got(id) && gets(id));
-    return { narrowed, emptied: narrowed && !newLeaves.some(gets), widened, moved };
+  const standing = shifted.filter((id) => later.get(id)?.active);
+  const movable = standing.filter((id) => group === 'topic' && later.get(id)?.id === id);
+  const [oldLeaves, newLeaves] = [leafIds(before, group), leafIds(after, group)];
+
+  return (filter) => {
+    const mutedIds = idsIn(filter.muted, group);
+    const interests = interestsOf(filter).map((was) => {
+      const [had, has] = [reach(was, [], before, group), reach(was, [], after, group)];
+      const moved = movable.filter((id) => had(id) && !has(id));
+      const now = moved.length > 0 ? withIds(was, group, [...idsIn(was, group), ...moved]) : was;
+      const [got, gets] = [reach(was, mutedIds, before, group), reach(now, mutedIds, after, group)];
+      // Who takes all of a group has not chosen the option that is retired.
+      return { was, now, got, gets, chosen: idsIn(was, group).length > 0 ? shifted : standing };
+    });
+    const anyBrings = (id: string, like: Interest, when: 'got' | 'gets'): boolean =>
+      interests.some((other) => other[when](id) && includes(other.was, like, before, group));
+    const rewritten = interests.some(({ was, now }) => now !== was);
+    return {
+      filter: rewritten ? { ...filter, interests: interests.map(({ now }) => now) } : filter,
+      narrowed: interests.some(({ was, got, gets, chosen }) =>
+        chosen.some((id) => got(id) && !gets(id) && !anyBrings(id, was, 'gets')),
+      ),
+      widened: interests.some(({ was, got, gets, chosen }) =>
+        (chosen === shifted ? oldLeaves : mutedIds[0] ? standing : []).some(
+          (id) => gets(id) && !got(id) && !anyBrings(id, was, 'got'),
+        ),
+      ),
+      emptied: interests.filter(({ gets }) => !newLeaves.some(gets)).map(({ was }) => was.id),
+    };
   };
 }
 
-/** What a change of the catalog does to the readers who narrowed a group that it touches. */
+/** What a change of the catalog does to the feeds of those who chose or muted in a group it touches. */
 export async function readerImpact(db: Db, before: Catalog, after: Catalog): Promise<ReaderImpact> {
-  const readers = { narrowed: 0, emptied: 0, widened: 0, keptMoved: 0 };
-  const rewrites = new Map<string, Selection>();
-  const judges = GROUP_KINDS.flatMap((kind) => {
-    const judge = judgeOf(before, after, kind);
-    return judge ? { judge, field: SELECTION_FIELDS[kind] } : [];
+  const readers = { narrowed: 0, emptied: 0, widened: 0 };
+  const rewrites = new Map<string, FeedFilter>();
+  const judges = groupsOf(after).flatMap((group) => {
+    const judge = judgeOf(before, after, group);
+    return judge ? { group, judge } : [];
   });
-  if (judges.length === 0) return { readers, rewrites };
-  for (const row of await db.selectFrom('preferences').select(['userId', 'feedFilter']).execute()) {
-    const selection = fromJson(row.feedFilter).interests[0]!;
-    const effects = judges.flatMap(({ judge, field }) =>
-      selection[field].length > 0 ? judge(selection[field]) : [],
-    );
-    for (const effect of ['narrowed', 'emptied', 'widened'] as const) {
-      if (effects.some((group) => group[effect])) readers[effect] += 1;
+  const stored = db.selectFrom('preferences').select(['userId', 'feedFilter']);
+  for (const { userId, feedFilter } of judges.length > 0 ? await stored.execute() : []) {
+    const original = fromJson(feedFilter);
+    let filter = original;
+    const effects: Effect[] = [];
+    for (const { group, judge } of judges) {
+      if ([...filter.interests, filter.muted].every((lists) => !idsIn(lists, group)[0])) continue;
+      effects.push(judge(filter));
+      filter = effects.at(-1)!.filter;
     }
-    const moved = effects.flatMap((group) => group.moved);
-    if (moved.length === 0) continue;
-    rewrites.set(row.userId, { ...selection, topicIds: [...selection.topicIds, ...moved] });
+    const narrowed = effects.some((effect) => effect.narrowed);
+    const emptied = new Set(effects.flatMap((effect) => effect.emptied));
+    if (narrowed) readers.narrowed += 1;
+    if (narrowed && emptied.size === interestsOf(filter).length) readers.emptied += 1;
+    if (effects.some((effect) => effect.widened)) readers.widened += 1;
+    if (filter !== original) rewrites.set(userId, filter);
   }
   return { readers: { ...readers, keptMoved: rewrites.size }, rewrites };
 }
 
 /**
  * A reader who ticked a topic would lose a subspecialty that moves away, and never be told. So it
- * is ticked for them. `updatedAt` stays, which lets an edit that they made offline still win.
+ * is ticked for them. The edit times stay, which lets an edit that they made offline still win.
  */
 export async function keepMovedChoices(tx: Db, { rewrites }: ReaderImpact): Promise<void> {
-  for (const [userId, selection] of rewrites) {
+  for (const [userId, filter] of rewrites) {
     await tx
       .updateTable('preferences')
-      .set((row) => ({ feedFilter: toJson(toFilter(selection)), version: row('version', '+', 1) }))
+      .set((row) => ({ feedFilter: toJson(filter), version: row('version', '+', 1) }))
       .where('userId', '=', userId)
       .execute();
   }

@@ -65,7 +65,7 @@ describe('matching', () => {
 });
 
 describe('order', () => {
-  it('puts the newest day first, then the strongest evidence, then the highest tier', async () => {
+  it('puts the newest day first, then what matters most', async () => {
     const { context, reader } = await setUp();
     const { journals } = await context.catalog();
     const [top, modest] = [1, 3].map((tier) => journals.find((j) => j.tier === tier).id);
@@ -80,9 +80,9 @@ describe('order', () => {
     expect(titles(await reader.get('/feed'))).toEqual([
       'top trial',
       'modest trial',
-      'unclassified',
       'case',
       'editorial',
+      'unclassified',
       'old guideline',
     ]);
   });
@@ -198,13 +198,13 @@ it('says when the feed was updated, and when the last run was partial, failed or
   const { context, reader } = await setUp();
   const status = async () => (await reader.get('/feed')).body.status;
   expect(await status()).toMatchObject({ state: 'awaitingFirstRun', lastUpdatedAt: null });
-  await addRun(context);
+  await addRun(context, { id: 'run-1' });
   expect(await status()).toMatchObject({ state: 'current', lastUpdatedAt: NIGHT(10) });
   context.setNow(NIGHT(11));
-  await addRun(context, { sourcesDown: 1 });
+  await addRun(context, { id: 'run-2', sourcesDown: 1 });
   expect((await status()).state).toBe('partial');
   context.setNow(NIGHT(13));
   expect((await status()).state).toBe('overdue');
-  await addRun(context, { state: 'failed', sourcesDown: 2 });
+  await addRun(context, { id: 'run-3', state: 'failed', sourcesDown: 2 });
   expect(await status()).toMatchObject({ state: 'failed', lastUpdatedAt: NIGHT(11) });
 });

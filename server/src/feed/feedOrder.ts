@@ -1,55 +1,52 @@
-import type { Catalog } from '../../../src/types/api/catalog';
-import { optionTree } from '../../../src/utils/matching/optionTree';
-import { listingsOfDay, type Listing, type View } from '../articles/matchIndex/listing';
-import type { MatchIndex } from '../articles/matchIndex/matchIndex';
-import type { Version } from '../articles/matchIndex/version';
+import { listingsOfDay, type Listing, type View } from '../articles/matchIndex/view';
+import { Refusal } from '../runtime/refusal';
+import { importanceOf } from './importance';
 
-/** A place in the feed: later days come first, and within a day lower ranks. */
-export interface Place {
+/** A place in the feed. Later days come first, then what matters more, then later ids. */
+interface Place {
   day: number;
-  rank: number;
+  importance: number;
+  articleId: number;
 }
 
-const ARTICLE_IDS = 2 ** 31;
-const TIERS = 4;
+export type PlacedListing = Listing & Place;
 
-type Ranker = (index: MatchIndex, version: Version) => number;
-
-function createRanker(catalog: Catalog): Ranker {
-  const designs: (string | undefined)[] = optionTree(catalog, 'design').roots.map(({ id }) => id);
-  // An article without a design is most often original research, which outranks a case report.
-  designs.splice(designs.indexOf('case-report'), 0, undefined);
-  const strengths = new Map(designs.map((id, place) => [id, place]));
-  const tiers = new Map<string | undefined, number>(catalog.journals.map((j) => [j.id, j.tier]));
-  return ({ groups }, { position, articleId }) => {
-    const strength = strengths.get(groups.design.idsAt(position).at(-1)) ?? designs.length;
-    const tier = tiers.get(groups.journal.idsAt(position)[0]) ?? TIERS - 1;
-    return (strength * TIERS + tier + 1) * ARTICLE_IDS - articleId;
-  };
+/** Where a page ended, and the point in history that all pages of that walk show. */
+interface Cursor extends Place {
+  asOf: number;
 }
 
-const rankers = new WeakMap<Catalog, Ranker>();
+const inOrder = (a: Place, b: Place): number =>
+  b.day - a.day || b.importance - a.importance || b.articleId - a.articleId;
 
-/** Up to `count` articles after a place: newest day first, then by evidence, then by tier. */
+export function writeCursor({ day, importance, articleId }: Place, asOf: number): string {
+  return [asOf, day, importance, articleId].join('_');
+}
+
+export function readCursor(text: string): Cursor {
+  const parts = /^(\d{1,10})_(-?\d{1,7})_(-?\d{1,5}(?:\.\d)?)_(\d{1,10})$/.exec(text);
+  if (!parts) throw new Refusal('invalid', 'cursor: is not the nextCursor of an earlier page');
+  const [asOf, day, importance, articleId] = parts.slice(1).map(Number);
+  return { asOf: asOf!, day: day!, importance: importance!, articleId: articleId! };
+}
+
+/** Up to `count` articles that come after a place, of no day before `firstDay`. */
 export function listFeed(
   view: View,
-  after: Place | undefined,
   count: number,
-  keep: (listing: Listing) => boolean = () => true,
-): (Listing & Place)[] {
-  const { index } = view;
-  const ranker = rankers.get(index.catalog) ?? createRanker(index.catalog);
-  rankers.set(index.catalog, ranker);
-  const page: (Listing & Place)[] = [];
-  for (const day of index.days) {
-    if (page.length >= count) break;
+  { after, firstDay = -Infinity }: { after?: Place; firstDay?: number } = {},
+): PlacedListing[] {
+  const page: PlacedListing[] = [];
+  for (const day of view.index.days) {
+    if (page.length >= count || day < firstDay) break;
     if (after && day > after.day) continue;
-    const lowestRank = day === after?.day ? after.rank : 0;
     const listings = listingsOfDay(view, day)
-      .filter(keep)
-      .map(({ current, arrival }) => ({ current, arrival, day, rank: ranker(index, current) }))
-      .filter(({ rank }) => rank > lowestRank)
-      .sort((a, b) => a.rank - b.rank);
+      .map(({ current, arrival }) => {
+        const importance = importanceOf(view.index, current);
+        return { current, arrival, day, importance, articleId: current.articleId };
+      })
+      .filter((place) => !after || inOrder(after, place) < 0)
+      .sort(inOrder);
     page.push(...listings.slice(0, count - page.length));
   }
   return page;

@@ -1,42 +1,45 @@
-import { getCounts, getFeed, putVisit } from '../../../src/types/api/feed';
-import { checkedSelection } from '../articles/checkedSelection';
-import { loadCards } from '../articles/loadArticles';
-import type { OpenIndex } from '../articles/matchIndex/openIndex';
+import {
+  getCounts,
+  getFeed,
+  queryCounts,
+  queryFeed,
+  type FeedCounts,
+} from '../../../src/types/api/feed';
+import type { RouteInput } from '../../../src/types/api/route';
+import { toFilter, toSelection } from '../../../src/utils/matching/selection';
+import type { OpenMatcher } from '../articles/matchIndex/openIndex';
 import type { Context } from '../db/context';
-import type { Api } from '../http/api';
-import { countOptions } from './countOptions';
-import { listFeed } from './feedOrder';
-import { loadFeedPage } from './loadFeedPage';
+import type { Api, Reader } from '../http/api';
+import { checkedFilter, loadPreferences } from '../preferences/preferenceStore';
+import { countFeed } from './countFeed';
+import { interestIn, loadFeedPage } from './loadFeedPage';
 
-const LATEST_TITLES = 3;
+export function addFeedRoutes(api: Api, context: Context, openMatcher: OpenMatcher): void {
+  async function count(
+    reader: Reader,
+    request: RouteInput<typeof queryCounts>['body'],
+  ): Promise<FeedCounts> {
+    const matcher = await openMatcher();
+    const filter = request.filter
+      ? checkedFilter(request.filter, matcher.catalog)
+      : await loadPreferences(context.store.db, reader.id);
+    return countFeed(context, matcher, reader, filter, interestIn(filter, request.interestId));
+  }
 
-export function addFeedRoutes(api: Api, context: Context, openIndex: OpenIndex): void {
-  api.on(getFeed, async ({ query, caller }) =>
-    loadFeedPage(context, await openIndex(), caller, query),
+  api.on(getFeed, async ({ query, caller }) => {
+    const namesGroup = Object.keys(query).some((name) => name.endsWith('Ids'));
+    const filter = namesGroup ? toFilter(toSelection(query)) : undefined;
+    return loadFeedPage(context, await openMatcher(), caller, { ...query, filter });
+  });
+
+  api.on(queryFeed, async ({ body, caller }) =>
+    loadFeedPage(context, await openMatcher(), caller, body),
   );
 
-  api.on(getCounts, async ({ query, caller: { joinedAtSeq } }) => {
-    const index = await openIndex();
-    const groups = index.selectGroups(checkedSelection(query, index.catalog));
-    const counts = countOptions(index, groups, context.clock());
-    const view = { index, matching: index.intersect(groups), asOf: index.lastSeq, joinedAtSeq };
-    const ids = listFeed(view, undefined, LATEST_TITLES).map(({ current }) => current.articleId);
-    const cards = await loadCards(context, ids, 'en');
-    return { ...counts, latest: cards.map(({ id, title }) => ({ id, title })) };
-  });
+  api.on(
+    getCounts,
+    ({ query, caller }) => count(caller, { filter: toFilter(toSelection(query)) }) as never,
+  );
 
-  api.on(putVisit, async ({ body, caller }) => {
-    const seenSeq = Math.min(body.asOf, (await openIndex()).lastSeq);
-    if (seenSeq > caller.seenSeq) {
-      await context.store.write((tx) =>
-        tx
-          .updateTable('users')
-          .set({ seenSeq })
-          .where('id', '=', caller.id)
-          .where('seenSeq', '<', seenSeq)
-          .execute(),
-      );
-    }
-    return { ok: true };
-  });
+  api.on(queryCounts, ({ body, caller }) => count(caller, body));
 }

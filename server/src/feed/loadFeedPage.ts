@@ -1,69 +1,143 @@
-import type { FeedPage, getFeed } from '../../../src/types/api/feed';
+import type { Language } from '../../../src/types/api/common';
+import type { FeedItem, FeedPage, queryFeed } from '../../../src/types/api/feed';
 import type { RouteInput } from '../../../src/types/api/route';
-import { SELECTION_FIELDS } from '../../../src/utils/matching/selection';
-import { checkedSelection } from '../articles/checkedSelection';
+import type { FeedFilter, Interest } from '../../../src/types/api/selection';
+import { interestsOf, termsOf } from '../../../src/utils/matching/selection';
 import { loadCards } from '../articles/loadArticles';
-import { countNew, isNew } from '../articles/matchIndex/listing';
-import type { MatchIndex } from '../articles/matchIndex/matchIndex';
+import { countBits, hasBit, subtract, type Bits } from '../articles/matchIndex/bits';
+import type { FilterSets, Matcher } from '../articles/matchIndex/matcher';
+import { countListedSince, countNew, isNew, openView } from '../articles/matchIndex/view';
 import type { Context } from '../db/context';
 import type { Reader } from '../http/api';
-import { loadPreferences } from '../preferences/preferenceStore';
-import { readCursor, writeCursor } from './cursor';
-import { listFeed } from './feedOrder';
+import { checkedFilter, loadPreferences } from '../preferences/preferenceStore';
+import { Refusal } from '../runtime/refusal';
+import { DAY_MS } from '../runtime/time';
+import { bestWidening } from './countFeed';
+import { listFeed, readCursor, writeCursor, type PlacedListing } from './feedOrder';
 import { feedStatus } from './feedStatus';
-import { loadReadState } from './readState';
-import { emptiedBy } from './widening';
+import { isLeading } from './importance';
+import { loadRead, unreadView, type ArticleSet } from './readState';
 
+type FeedReader = Pick<Reader, 'id' | 'joinedAtSeq' | 'seenSeq'>;
+type PageRequest = Partial<RouteInput<typeof queryFeed>['body']> & { limit: number };
+
+/** One reader's feed under one filter, ready to be listed. */
+export interface OpenFeed {
+  filter: FeedFilter;
+  sets: FilterSets;
+  terms: Map<string, Bits>;
+  read: ArticleSet;
+  since: number;
+  lang: Language;
+  preferenceVersion: number;
+}
+
+export function interestIn(filter: FeedFilter, id: string | undefined): Interest {
+  const interest = interestsOf(filter).find((other) => id === undefined || other.id === id);
+  if (!interest) throw new Refusal('unknownIds', `There is no interest with the id "${id}"`, [id!]);
+  return interest;
+}
+
+export async function openFeed(
+  { store }: Context,
+  matcher: Matcher,
+  reader: FeedReader,
+  request: Pick<PageRequest, 'filter' | 'interestId' | 'since' | 'lang'>,
+): Promise<OpenFeed> {
+  const [preferences, read] = await Promise.all([
+    loadPreferences(store.db, reader.id),
+    loadRead(store, matcher.index, reader.id),
+  ]);
+  const whole = request.filter ? checkedFilter(request.filter, matcher.catalog) : preferences;
+  const interests = request.interestId ? [interestIn(whole, request.interestId)] : whole.interests;
+  const filter = { interests, muted: whole.muted };
+  const sets = await matcher.match(filter, reader.id);
+  const terms = new Map<string, Bits>();
+  for (const term of termsOf(filter)) terms.set(term, await matcher.term(term, reader.id));
+  const { since = reader.seenSeq, lang = preferences.locale } = request;
+  return { filter, sets, terms, read, since, lang, preferenceVersion: preferences.version };
+}
+
+/** The keys of the sets that hold a position. */
+export function holdersOf(sets: Map<string, Bits>, position: number): string[] {
+  const keys: string[] = [];
+  sets.forEach((bits, key) => hasBit(bits, position) && keys.push(key));
+  return keys;
+}
+
+export async function loadItems(
+  context: Context,
+  { sets, terms, read, since, lang }: OpenFeed,
+  listings: PlacedListing[],
+): Promise<FeedItem[]> {
+  const cards = await loadCards(
+    context,
+    listings.map(({ articleId }) => articleId),
+    lang,
+  );
+  return listings.map(({ current, arrival, importance }, place) => ({
+    ...cards[place]!,
+    listedAt: new Date(arrival.at).toISOString(),
+    newlyMatched: arrival !== current.first && isNew(arrival, since),
+    isNew: isNew(arrival, since),
+    read: hasBit(read, current.first.position),
+    interestIds: holdersOf(sets.interests, current.position),
+    matchedTerms: holdersOf(terms, current.position),
+    importance,
+    leading: isLeading(cards[place]!.designId, importance),
+  }));
+}
+
+/** For a feed of one interest in which nothing matches: the group that keeps most articles out. */
+async function emptiedBy(
+  matcher: Matcher,
+  readerId: string,
+  { filter, sets }: OpenFeed,
+): Promise<FeedPage['emptiedBy']> {
+  const [interest, ...others] = interestsOf(filter);
+  if (others.length > 0) return null;
+  const groups = await matcher.groups(interest, readerId);
+  return bestWidening(subtract(matcher.index.liveAt(matcher.asOf), sets.muted), groups);
+}
+
+/** Reading a page records no visit. */
 export async function loadFeedPage(
   context: Context,
-  index: MatchIndex,
-  reader: Reader,
-  query: RouteInput<typeof getFeed>['query'],
+  matcher: Matcher,
+  reader: FeedReader,
+  request: PageRequest,
 ): Promise<FeedPage> {
-  const { db } = context.store;
-  const cursor = query.cursor ? readCursor(query.cursor) : undefined;
-  const [preferences, status, wasRead] = await Promise.all([
-    loadPreferences(db, reader.id),
+  const { limit, unreadOnly, mutedOnly } = request;
+  const after = request.cursor ? readCursor(request.cursor) : undefined;
+  const [feed, status] = await Promise.all([
+    openFeed(context, matcher, reader, request),
     feedStatus(context),
-    query.unreadOnly ? loadReadState(db, index, reader.id) : undefined,
   ]);
-
-  // No await from here to the page's end: the index may grow in between.
-  const selected = Object.values(SELECTION_FIELDS).some((field) => query[field]);
-  const selection = selected ? checkedSelection(query, index.catalog) : preferences.interests[0]!;
-  const groups = index.selectGroups(selection);
-  const asOf = Math.min(cursor?.asOf ?? Infinity, index.lastSeq);
-  const since = query.since ?? reader.seenSeq;
-  const view = { index, matching: index.intersect(groups), asOf, joinedAtSeq: reader.joinedAtSeq };
-  const found = listFeed(view, cursor, query.limit + 1, (listing) => !wasRead?.(listing));
-  const listings = found.slice(0, query.limit);
-  const page = {
-    nextCursor: found.length > query.limit ? writeCursor({ ...listings.at(-1)!, asOf }) : null,
+  const { sets, since, preferenceVersion } = feed;
+  const asOf = Math.min(after?.asOf ?? Infinity, matcher.asOf);
+  const hidden = openView(matcher.index, sets.hidden, asOf, reader.joinedAtSeq);
+  const view = mutedOnly
+    ? hidden
+    : openView(matcher.index, sets.matching, asOf, reader.joinedAtSeq);
+  const unread = unreadView(view, feed.read);
+  const found = listFeed(unreadOnly ? unread : view, limit + 1, { after });
+  const listings = found.slice(0, limit);
+  const now = context.clock().getTime();
+  const isEmpty = found.length === 0 && !mutedOnly && countBits(view.shown) === 0;
+  return {
+    items: await loadItems(context, feed, listings),
+    nextCursor: found.length > limit ? writeCursor(listings.at(-1)!, asOf) : null,
     asOf,
     since,
     newCount: countNew(view, since),
-    unread: { total: 0, new: 0, today: 0 },
-    muted: { total: 0, week: 0 },
-    preferenceVersion: preferences.version,
+    unread: {
+      total: countBits(unread.shown),
+      new: countNew(unread, since),
+      today: countListedSince(unread, now - DAY_MS),
+    },
+    muted: { total: countBits(hidden.shown), week: countListedSince(hidden, now - 7 * DAY_MS) },
+    preferenceVersion,
     status,
-    emptiedBy: found.length === 0 && !cursor ? emptiedBy(index, groups) : null,
+    emptiedBy: isEmpty && !after ? await emptiedBy(matcher, reader.id, feed) : null,
   };
-
-  const ids = listings.map(({ current }) => current.articleId);
-  const [cards, isRead] = await Promise.all([
-    loadCards(context, ids, query.lang ?? preferences.locale),
-    wasRead ?? loadReadState(db, index, reader.id, listings),
-  ]);
-  const items = listings.map((listing, place) => ({
-    ...cards[place]!,
-    listedAt: new Date(listing.arrival.at).toISOString(),
-    newlyMatched: listing.arrival !== listing.current.first,
-    isNew: isNew(listing.arrival, since),
-    read: isRead(listing),
-    interestIds: [],
-    matchedTerms: [],
-    importance: -listing.rank,
-    leading: false,
-  }));
-  return { items, ...page };
 }

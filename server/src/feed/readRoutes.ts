@@ -1,73 +1,82 @@
+import { putVisit, queryStates } from '../../../src/types/api/feed';
 import { deleteSweep, putReads, putSweep } from '../../../src/types/api/reads';
-import { selectionKey } from '../../../src/utils/matching/selection';
-import type { OpenIndex } from '../articles/matchIndex/openIndex';
+import { toFilter, toSelection } from '../../../src/utils/matching/selection';
+import { hasBit } from '../articles/matchIndex/bits';
+import type { OpenMatcher } from '../articles/matchIndex/openIndex';
+import { openView } from '../articles/matchIndex/view';
 import { resolveArticleIds } from '../articles/resolveArticleIds';
+import { inChunks } from '../db/bulk';
 import type { Context } from '../db/context';
-import type { Db } from '../db/store';
-import { fromJson, toJson } from '../db/tables/columns';
+import { historyId } from '../db/history';
 import type { Api } from '../http/api';
+import { checkedFilter } from '../preferences/preferenceStore';
+import { Refusal } from '../runtime/refusal';
+import { addSweep, loadRead, markRead, markUnread, removeSweep } from './readState';
 
-const MOST_SWEEPS = 200;
 const OK = { ok: true };
 
-/** A sweep covers the earlier ones of its selection. The one before it stays, for an undo. */
-async function dropCoveredSweeps(tx: Db, userId: string): Promise<void> {
-  const sweeps = await tx
-    .selectFrom('readSweeps')
-    .select(['id', 'selection'])
-    .where('userId', '=', userId)
-    .orderBy('asOf', 'desc')
-    .orderBy('createdAt', 'desc')
-    .execute();
-  const seen = new Map<string, number>();
-  const covered = sweeps.filter(({ selection }, place) => {
-    const key = selectionKey(fromJson(selection));
-    const later = seen.get(key) ?? 0;
-    seen.set(key, later + 1);
-    return later >= 2 || place >= MOST_SWEEPS;
-  });
-  for (const { id } of covered) await dropSweep(tx, userId, id);
-}
+export function addReadRoutes(api: Api, { store, clock }: Context, openMatcher: OpenMatcher): void {
+  /** A device can still hold marks from before a restore, which now stand for other articles. */
+  const isForeign = async (mark: { historyId?: string }): Promise<boolean> =>
+    mark.historyId !== undefined && mark.historyId !== (await historyId(store.db));
 
-async function dropSweep(tx: Db, userId: string, id: string): Promise<void> {
-  await tx.deleteFrom('readSweeps').where('userId', '=', userId).where('id', '=', id).execute();
-}
-
-export function addReadRoutes(api: Api, { store, clock }: Context, openIndex: OpenIndex): void {
-  api.on(putReads, async ({ body, caller }) => {
-    const ids = new Set((await resolveArticleIds(store.db, body.articleIds)).values());
-    if (ids.size === 0) return OK;
+  api.on(putVisit, async ({ body, caller }) => {
+    const seenSeq = Math.min(body.asOf, (await openMatcher()).asOf);
+    if (seenSeq <= caller.seenSeq || (await isForeign(body))) return OK;
     await store.write((tx) =>
       tx
-        .insertInto('reads')
-        .values([...ids].map((articleId) => ({ userId: caller.id, articleId })))
-        .onConflict((conflict) => conflict.doNothing())
+        .updateTable('users')
+        .set({ seenSeq })
+        .where('id', '=', caller.id)
+        .where('seenSeq', '<', seenSeq)
         .execute(),
     );
     return OK;
   });
 
+  api.on(putReads, async ({ body, caller }) => {
+    const ids = [...new Set((await resolveArticleIds(store.db, body.articleIds)).values())];
+    if (ids.length === 0) return OK;
+    const { index } = await openMatcher();
+    await store.write((tx) =>
+      body.read
+        ? markRead(tx, index, caller.id, ids, clock().toISOString())
+        : markUnread(tx, index, caller.id, ids),
+    );
+    return OK;
+  });
+
   api.on(putSweep, async ({ params, body, caller }) => {
-    const sweep = {
-      userId: caller.id,
-      id: params.id,
-      selection: toJson(body.selection ?? body.filter!.interests[0]!),
-      asOf: Math.min(body.asOf, (await openIndex()).lastSeq),
-      createdAt: clock().toISOString(),
-    };
-    await store.write(async (tx) => {
-      await tx
-        .insertInto('readSweeps')
-        .values(sweep)
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-      await dropCoveredSweeps(tx, caller.id);
-    });
+    const sent = body.filter ?? (body.selection && toFilter(toSelection(body.selection)));
+    if (!sent) throw new Refusal('invalid', 'body: needs a filter or a selection');
+    if (await isForeign(body)) return OK;
+    const matcher = await openMatcher();
+    const { matching } = await matcher.match(checkedFilter(sent, matcher.catalog), caller.id);
+    const view = openView(matcher.index, matching, Math.min(body.asOf, matcher.asOf), 0);
+    await store.write((tx) => addSweep(tx, view, caller.id, params.id));
     return OK;
   });
 
   api.on(deleteSweep, async ({ params, caller }) => {
-    await store.write((tx) => dropSweep(tx, caller.id, params.id));
+    await store.write((tx) => removeSweep(tx, caller.id, params.id));
     return OK;
+  });
+
+  api.on(queryStates, async ({ body, caller }) => {
+    const { index } = await openMatcher();
+    const listed = [...new Set(body.articleIds.map(Number))].filter((id) => {
+      const version = index.latestOf(id);
+      return version && hasBit(index.live, version.position);
+    });
+    const read = await loadRead(store, index, caller.id);
+    const rows = await inChunks(listed, (ids) =>
+      store.db.selectFrom('articles').select(['id', 'revision']).where('id', 'in', ids).execute(),
+    );
+    const items = rows.map(({ id, revision }) => ({
+      id: String(id),
+      revision,
+      read: hasBit(read, index.latestOf(id)!.first.position),
+    }));
+    return { items };
   });
 }

@@ -1,50 +1,54 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { sql } from 'kysely';
+// A run only announces how far history has come. Each reader's count is worked out when their
+// device asks, under the choices that they have by then.
 import type { Context } from '../db/context';
+import { readMeta, writeMeta } from '../db/meta';
 import type { Db } from '../db/store';
-import type { NotificationRow } from '../db/tables/notifications';
 import { addDays, isoDay } from '../runtime/time';
-import { countForReaders, type ReaderCount } from './countForReaders';
-import { removeSilentDevices } from './devices';
 
-type Occasion = Omit<NotificationRow, keyof ReaderCount>;
+const ANNOUNCEMENT = 'announcement';
+const SILENT_DAYS = 60;
 
-/** The store itself refuses a second message of one day or one run, whichever server tries. */
-async function queue(tx: Db, counts: ReaderCount[], occasion: Occasion): Promise<void> {
-  const { day, runId, upToSeq, expiresAt } = occasion;
-  const values = sql.join(counts.map(({ userId, count }) => sql`(${userId}, ${sql.lit(count)})`));
-  // The join drops a reader who deleted their account since they were counted.
-  await sql`
-    with counts (id, count) as (values ${values})
-    insert into notifications ("userId", count, day, "runId", "upToSeq", "expiresAt")
-    select id, count, ${day}, ${runId}, ${sql.lit(upToSeq)}, ${expiresAt}
-    from counts join users using (id) where true
-    on conflict ("userId") do update set
-      count = excluded.count, day = excluded.day, "runId" = excluded."runId",
-      "upToSeq" = excluded."upToSeq", "expiresAt" = excluded."expiresAt"
-    where notifications.day < excluded.day and notifications."runId" <> excluded."runId"
-  `.execute(tx);
+export interface Announcement {
+  /** The UTC day. A device takes one message for each. Days are only compared for being equal. */
+  day: string;
+  expiresAt: string;
+  /** It covers the day before too, for a reader who was not told then, or too early. */
+  fromSeq: number;
+  /** Where this day's own articles begin. */
+  dayFromSeq: number;
+  upToSeq: number;
 }
 
-/** Queues the day's message for each reader to whom the run brought something. Safe to repeat. */
-export async function notifyReaders(context: Context, runId: string): Promise<void> {
-  const { store, clock } = context;
+export async function loadAnnouncement(db: Db): Promise<Announcement> {
+  const stored = await readMeta(db, ANNOUNCEMENT);
+  const none = { day: '', expiresAt: '', fromSeq: 0, dayFromSeq: 0, upToSeq: 0 };
+  return stored ? (JSON.parse(stored) as Announcement) : none;
+}
+
+/** Opens the day's message, or adds to it what came since. Safe to repeat. */
+export async function notifyReaders({ store, clock }: Context, _runId?: string): Promise<void> {
   const now = clock();
-  await store.write((tx) => removeSilentDevices(tx, now));
+  await store.write(async (tx) => {
+    // Nobody tells the server of an uninstall, so long silence stands for one.
+    const lastHeard = addDays(now, -SILENT_DAYS).toISOString();
+    await tx.deleteFrom('devices').where('updatedAt', '<', lastHeard).execute();
 
-  const last = await store.db
-    .selectFrom('articleVersions')
-    .select(({ fn }) => fn.max('seq').as('seq'))
-    .where('runId', '=', runId)
-    .where('quiet', '=', 0)
-    .executeTakeFirst();
-  if (!last?.seq) return;
-
-  const expiresAt = addDays(now, 1).toISOString();
-  const occasion = { day: isoDay(now), runId, upToSeq: last.seq, expiresAt };
-  for await (const page of countForReaders(context, runId)) {
-    const counts = page.filter(({ count }) => count > 0);
-    if (counts.length > 0) await store.write((tx) => queue(tx, counts, occasion));
-    await letOthersRun();
-  }
+    const last = await loadAnnouncement(tx);
+    const { upToSeq } = await tx
+      .selectFrom('articleVersions')
+      .select(({ fn }) => fn.max<number | null>('seq').as('upToSeq'))
+      .where('seq', '>', last.upToSeq)
+      .where('quiet', '=', 0)
+      .executeTakeFirstOrThrow();
+    if (!upToSeq) return;
+    const day = isoDay(now);
+    const starts = day === last.day ? last : { fromSeq: last.dayFromSeq, dayFromSeq: last.upToSeq };
+    const next: Announcement = {
+      ...starts,
+      day,
+      expiresAt: addDays(now, 1).toISOString(),
+      upToSeq,
+    };
+    await writeMeta(tx, ANNOUNCEMENT, JSON.stringify(next));
+  });
 }

@@ -1,42 +1,123 @@
+import type { Language } from '../../../src/types/api/common';
 import type { PushMessage } from '../../../src/types/api/devices';
+import type { FeedFilter } from '../../../src/types/api/selection';
+import { openTermFinder } from '../articles/matchIndex/findTerms';
+import { Matcher } from '../articles/matchIndex/matcher';
+import { MatchIndex } from '../articles/matchIndex/matchIndex';
+import { countNew, openView } from '../articles/matchIndex/view';
 import type { Context } from '../db/context';
+import { lastSeq } from '../db/lastSeq';
+import { readMeta } from '../db/meta';
+import { fromJson } from '../db/tables/columns';
 import type { Reader } from '../http/api';
 import { Refusal } from '../runtime/refusal';
-import { isoDay } from '../runtime/time';
-import { messageText } from './messageText';
+import { addDays, isoDay } from '../runtime/time';
+import { loadAnnouncement, type Announcement } from './notifyReaders';
 
-/** Hands a device the message that waits for it, once. */
-export async function takeMessage(
-  { store, clock }: Context,
-  { sessionId, seenSeq }: Reader,
-): Promise<PushMessage | null> {
-  const now = clock();
-  const row = await store.db
-    .selectFrom('devices')
-    .innerJoin('preferences', 'preferences.userId', 'devices.userId')
-    .leftJoin('notifications', 'notifications.userId', 'devices.userId')
-    .select(['devices.updatedAt', 'collectedDay', 'locale', 'notifyEnabled'])
-    .select(['day', 'count', 'upToSeq', 'expiresAt'])
-    .where('sessionId', '=', sessionId)
-    .executeTakeFirst();
-  if (!row) throw new Refusal('notFound', 'This session has no registered device');
+const WORDS: Record<Language, { one: string; other: string }> = {
+  en: { one: 'new article matches your filters', other: 'new articles match your filters' },
+  nl: { one: 'nieuw artikel past bij uw filters', other: 'nieuwe artikelen passen bij uw filters' },
+  es: {
+    one: 'artículo nuevo coincide con sus filtros',
+    other: 'artículos nuevos coinciden con sus filtros',
+  },
+};
 
-  const { collectedDay, day, count, upToSeq, expiresAt } = row;
-  const waiting = day !== null && day > collectedDay;
-  // Phones ask many times a day, and mostly there is nothing to write.
-  if (!waiting && row.updatedAt >= isoDay(now)) return null;
+export function messageText(count: number, language: Language): string {
+  return `${count.toLocaleString(language)} ${WORDS[language][count === 1 ? 'one' : 'other']}`;
+}
 
-  const { numUpdatedRows } = await store.write((tx) =>
-    tx
-      .updateTable('devices')
-      .set({ updatedAt: now.toISOString(), collectedDay: waiting ? day : collectedDay })
-      .where('sessionId', '=', sessionId)
-      .where('collectedDay', '=', collectedDay)
-      .executeTakeFirstOrThrow(),
-  );
-  if (!waiting || numUpdatedRows === 0n) return null;
-  const wanted = row.notifyEnabled === 1 && seenSeq < upToSeq! && expiresAt! > now.toISOString();
-  return wanted
-    ? { text: messageText(count!, row.locale), count: count!, expiresAt: expiresAt! }
-    : null;
+/** Indexes only the articles that were announced, with their texts, so a reader costs microseconds. */
+export async function matchAnnounced(
+  { store: { db }, catalog }: Context,
+  { fromSeq }: Pick<Announcement, 'fromSeq'>,
+): Promise<Matcher> {
+  const announced = db
+    .selectFrom('articleVersions')
+    .select('articleId')
+    .where('seq', '>', fromSeq)
+    .where('quiet', '=', 0);
+  const rows = await db
+    .selectFrom('articleVersions')
+    .selectAll()
+    .where('articleId', 'in', announced)
+    .orderBy('seq')
+    .execute();
+  const index = new MatchIndex(await catalog());
+  for (const row of rows) index.append(row);
+  return new Matcher(index, openTermFinder(db, index));
+}
+
+/** How many articles a reader's feed shows as new since a point in history. */
+export async function countNewFor(
+  matcher: Matcher,
+  reader: Pick<Reader, 'id' | 'joinedAtSeq'>,
+  filter: FeedFilter,
+  since: number,
+): Promise<number> {
+  const { matching } = await matcher.match(filter, reader.id);
+  return countNew(openView(matcher.index, matching, matcher.asOf, reader.joinedAtSeq), since);
+}
+
+/** Gives the call that hands a device the day's message, once. */
+export function openMessages(context: Context): (reader: Reader) => Promise<PushMessage | null> {
+  const { store, clock } = context;
+  let last: { state: unknown[]; matcher: Promise<Matcher> } | undefined;
+
+  async function matcherFor(announcement: Announcement): Promise<Matcher> {
+    const state = [announcement.fromSeq, await lastSeq(store.db), await context.catalog()];
+    if (!last?.state.every((part, place) => part === state[place])) {
+      last = { state, matcher: matchAnnounced(context, announcement) };
+      last.matcher.catch(() => (last = undefined));
+    }
+    return last.matcher;
+  }
+
+  return async (reader) => {
+    const now = clock();
+    const device = await store.db
+      .selectFrom('devices')
+      .innerJoin('preferences', 'preferences.userId', 'devices.userId')
+      .select(['devices.updatedAt', 'collectedDay', 'toldSeq'])
+      .select(['feedFilter', 'locale', 'notifyEnabled'])
+      .where('sessionId', '=', reader.sessionId)
+      .executeTakeFirst();
+    if (!device) throw new Refusal('notFound', 'This session has no registered device');
+
+    const announcement = await loadAnnouncement(store.db);
+    const { day, fromSeq, upToSeq } = announcement;
+    // After a restore, the first run adds again what the lost history may have announced.
+    const restoredSeq = Number((await readMeta(store.db, 'announceAfterSeq')) ?? 0);
+    const since = Math.max(fromSeq, device.toldSeq, reader.seenSeq, restoredSeq);
+    const waiting =
+      device.notifyEnabled === 1 &&
+      device.collectedDay !== day &&
+      since < upToSeq &&
+      announcement.expiresAt > now.toISOString();
+    const matcher = waiting && (await matcherFor(announcement));
+    const count = matcher
+      ? await countNewFor(matcher, reader, fromJson(device.feedFilter), since)
+      : 0;
+    // Phones ask many times a day, and mostly there is nothing to write.
+    if (count === 0 && device.updatedAt.startsWith(isoDay(now))) return null;
+
+    const told = matcher && count > 0 && { collectedDay: day, toldSeq: matcher.asOf };
+    const taken = await store.write(async (tx) => {
+      const { numUpdatedRows } = await tx
+        .updateTable('devices')
+        .set({ updatedAt: now.toISOString(), ...told })
+        .where('sessionId', '=', reader.sessionId)
+        .where('collectedDay', '=', device.collectedDay)
+        .executeTakeFirstOrThrow();
+      if (!told || numUpdatedRows === 0n) return false;
+      await tx
+        .insertInto('lastMessages')
+        .values({ userId: reader.id, day })
+        .onConflict((conflict) => conflict.column('userId').doUpdateSet({ day }))
+        .execute();
+      return true;
+    });
+    const [expiresAt] = [announcement.expiresAt, addDays(now, 1).toISOString()].sort();
+    return taken ? { text: messageText(count, device.locale), count, expiresAt: expiresAt! } : null;
+  };
 }

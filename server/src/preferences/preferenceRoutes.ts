@@ -15,6 +15,7 @@ import { findEditProblem } from '../../../src/utils/matching/findProblem';
 import { mergeEdits } from '../../../src/utils/matching/mergeEdits';
 import { tickedGroups, withIds } from '../../../src/utils/matching/selection';
 import type { Context } from '../db/context';
+import { lastSeq } from '../db/lastSeq';
 import type { Db } from '../db/store';
 import type { Api, Reader } from '../http/api';
 import { serverTime } from '../runtime/time';
@@ -87,6 +88,11 @@ async function saveEdits(
   const updatedAt = new Date(Math.min(last, now.getTime())).toISOString();
   const saved = { ...stored, ...choices, updatedAt, version: stored.version + 1 };
   await storePreferences(tx, saved, times);
+  if (saved.notifyEnabled && !stored.notifyEnabled) {
+    // Switching on is no wish to be told of what came before.
+    const toldSeq = await lastSeq(tx);
+    await tx.updateTable('devices').set({ toldSeq }).where('userId', '=', caller.id).execute();
+  }
   return { preferences: toPreferenceSet(saved), outcomes };
 }
 

@@ -30,7 +30,7 @@ export const feedItemSchema = articleCardSchema.extend({
 export type FeedItem = z.infer<typeof feedItemSchema>;
 
 /** The narrowed group whose widening to "all" adds most articles, and how many. */
-const wideningSchema = z.object({ group: groupKindSchema, gain: z.int() });
+const wideningSchema = z.object({ group: z.string(), gain: z.int() });
 export type Widening = z.infer<typeof wideningSchema>;
 
 const feedStatusSchema = z.object({
@@ -60,6 +60,9 @@ const feedPageSchema = z.object({
   emptiedBy: wideningSchema.nullable(),
 });
 export type FeedPage = z.infer<typeof feedPageSchema>;
+
+/** For a POST that only reads, and so takes nothing from the allowance for writes. */
+const AS_A_READ = { perMinute: 6000 };
 
 const limitSchema = z.int().min(1).max(100);
 
@@ -92,6 +95,7 @@ export const queryFeed = {
   method: 'POST',
   path: '/feed/query',
   access: 'reader',
+  limits: AS_A_READ,
   summary: 'The feed under a filter of any length; without one, the saved preferences apply',
   body: z.object({
     ...pageOptions,
@@ -110,6 +114,7 @@ export const queryStates = {
   method: 'POST',
   path: '/feed/states',
   access: 'reader',
+  limits: AS_A_READ,
   summary: 'Revision and read state of articles; one that no feed lists any more is left out',
   body: z.object({ articleIds: z.array(idSchema).max(MOST_STATES_PER_CALL) }),
   response: z.object({
@@ -174,6 +179,7 @@ export const queryCounts = {
   method: 'POST',
   path: '/feed/counts',
   access: 'reader',
+  limits: AS_A_READ,
   summary:
     'The counts for a filter, or else the saved one, with `interestId` or the first in focus',
   body: z.object({ filter: feedFilterSchema.optional(), interestId: idSchema.optional() }),

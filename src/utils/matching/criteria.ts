@@ -7,10 +7,9 @@ import { mapGroups, SELECTION_FIELDS } from './selection';
 export type Accepted = ReadonlySet<string> | null;
 export type Criteria = Record<GroupKind, Accepted>;
 
-function coversAll(ticked: OptionNode[], nodes: OptionNode[]): boolean {
+function coversAll(ticked: ReadonlySet<OptionNode>, nodes: OptionNode[]): boolean {
   return nodes.every(
-    (node) =>
-      ticked.includes(node) || (node.children.length > 0 && coversAll(ticked, node.children)),
+    (node) => ticked.has(node) || (node.children.length > 0 && coversAll(ticked, node.children)),
   );
 }
 
@@ -22,22 +21,27 @@ function coversAll(ticked: OptionNode[], nodes: OptionNode[]): boolean {
 export function narrowingNodes(
   ticked: string[],
   catalog: Catalog,
-  kind: GroupId,
+  group: GroupId,
 ): OptionNode[] | null {
   if (ticked.length === 0) return null;
-  const { roots, byId } = optionTree(catalog, kind);
+  const { roots, byId } = optionTree(catalog, group);
   const nodes = ticked.map((id) => byId.get(id)).filter((node) => node !== undefined);
-  return coversAll(nodes, roots) ? null : nodes;
+  return roots.length > 0 && coversAll(new Set(nodes), roots) ? null : nodes;
 }
 
-/** A ticked parent accepts all that lies beneath it today. */
-export function acceptedIds(ticked: string[], catalog: Catalog, kind: GroupId): Accepted {
-  const withDescendants = (node: OptionNode): string[] => [
-    node.id,
-    ...node.children.flatMap(withDescendants),
-  ];
-  const nodes = narrowingNodes(ticked, catalog, kind);
-  return nodes && new Set(nodes.flatMap(withDescendants));
+const withDescendants = (node: OptionNode): string[] => [
+  node.id,
+  ...node.children.flatMap(withDescendants),
+];
+
+/** These options and all that lies beneath them today. */
+export function idsUnder(ids: string[], catalog: Catalog, group: GroupId): ReadonlySet<string> {
+  const { byId } = optionTree(catalog, group);
+  return new Set(ids.flatMap((id) => byId.get(id) ?? []).flatMap(withDescendants));
+}
+
+export function acceptedIds(ticked: string[], catalog: Catalog, group: GroupId): Accepted {
+  return narrowingNodes(ticked, catalog, group) && idsUnder(ticked, catalog, group);
 }
 
 export function toCriteria(selection: Selection, catalog: Catalog): Criteria {

@@ -1,7 +1,6 @@
 import type { Catalog } from '../../types/api/catalog';
 import type { FeedFilter, GroupId, Interest, Mutes } from '../../types/api/selection';
-import { acceptedIds } from './criteria';
-import { optionTree, type OptionNode } from './optionTree';
+import { acceptedIds, idsUnder } from './criteria';
 import { interestsOf, TERM_GROUP, tickedGroups } from './selection';
 import { tagsInGroup, type Tags } from './tags';
 
@@ -34,15 +33,6 @@ export function listMutes(muted: Mutes): Mute[] {
   );
 }
 
-/** Whether an article has an option, or one beneath it. */
-function hasOption(article: Tags, { group, value }: Mute, catalog: Catalog): boolean {
-  const { byId } = optionTree(catalog, group);
-  const wanted = byId.get(value);
-  const isUnder = (node?: OptionNode | null): boolean =>
-    !!node && (node === wanted || isUnder(node.parent));
-  return tagsInGroup(article, group).some((id) => isUnder(byId.get(id)));
-}
-
 /**
  * The matching rule. Within an interest, groups are ANDed and the values of one group are ORed. The
  * feed is the union of the interests. A mute hides what positively has it, and wins over them all.
@@ -51,7 +41,10 @@ export function createRule(
   filter: FeedFilter,
   catalog: Catalog,
 ): (article: Tags, hasTerm: HasTerm) => Verdict {
-  const mutes = listMutes(filter.muted);
+  const mutes = listMutes(filter.muted).map((mute) => ({
+    mute,
+    hides: idsUnder([mute.value], catalog, mute.group),
+  }));
   const narrowings = interestsOf(filter).map((interest) => ({
     interest,
     groups: tickedGroups(interest).flatMap(([group, ticked]) => {
@@ -71,9 +64,13 @@ export function createRule(
       if (interest.terms.length > 0 && terms.length === 0) excludedBy.push(TERM_GROUP);
       return { interest, excludedBy, terms };
     });
-    const mutedBy = mutes.filter((mute) =>
-      mute.group === TERM_GROUP ? hasTerm(mute.value) : hasOption(article, mute, catalog),
-    );
+    const mutedBy = mutes
+      .filter(({ mute: { group, value }, hides }) =>
+        group === TERM_GROUP
+          ? hasTerm(value)
+          : tagsInGroup(article, group).some((id) => hides.has(id)),
+      )
+      .map(({ mute }) => mute);
     const wanted = interests.some(({ excludedBy }) => excludedBy.length === 0);
     return { matches: wanted && mutedBy.length === 0, interests, mutedBy };
   };

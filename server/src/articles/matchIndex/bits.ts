@@ -24,9 +24,24 @@ export function clearBit(bits: Bits, position: number): void {
   bits[position >>> 5]! &= ~(1 << position);
 }
 
-export function addAll(target: Bits, other: Bits): void {
+function addAll(target: Bits, other: Bits): void {
   const words = Math.min(target.length, other.length);
   for (let word = 0; word < words; word += 1) target[word]! |= other[word]!;
+}
+
+/** The positions below `size` that are in any set. */
+export function unite(sets: Bits[], size: number): Bits {
+  const result = emptyBits(size);
+  for (const other of sets) addAll(result, other);
+  return result;
+}
+
+/** The positions of `bits` that `other` lacks. */
+export function subtract(bits: Bits, other: Bits): Bits {
+  const result = bits.slice();
+  const words = Math.min(result.length, other.length);
+  for (let word = 0; word < words; word += 1) result[word]! &= ~other[word]!;
+  return result;
 }
 
 /** The positions below `size` that are in every set; null stands for a set of everything. */

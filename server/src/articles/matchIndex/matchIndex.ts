@@ -1,13 +1,11 @@
 import type { Catalog } from '../../../../src/types/api/catalog';
-import { GROUP_KINDS, type GroupKind, type Selection } from '../../../../src/types/api/selection';
-import { mapGroups, SELECTION_FIELDS } from '../../../../src/utils/matching/selection';
+import type { GroupId, Selection } from '../../../../src/types/api/selection';
+import { groupsOf, tickedGroups } from '../../../../src/utils/matching/selection';
 import type { ArticleVersionRow } from '../../db/tables/articles';
 import { DAY_MS } from '../../runtime/time';
-import { clearBit, emptyBits, intersect, withBit, type Bits } from './bits';
+import { clearBit, emptyBits, hasBit, intersect, withBit, type Bits } from './bits';
 import { GroupIndex } from './groupIndex';
-import { Version } from './version';
-
-export type GroupBits = Record<GroupKind, Bits | null>;
+import { Version, type RankFacts } from './version';
 
 export function dayOf(time: number): number {
   return Math.floor(time / DAY_MS);
@@ -19,18 +17,25 @@ export function dayOf(time: number): number {
  */
 export class MatchIndex {
   readonly versions: Version[] = [];
-  readonly groups: Record<GroupKind, GroupIndex>;
-  /** The present version of each article that is no duplicate. */
+  /** By position: where the article's first version is, which stands for the article itself. */
+  readonly firstPositions: number[] = [];
+  readonly groups: Map<GroupId, GroupIndex>;
+  /** The versions that a feed may show: not those of a duplicate, or of what proved no article. */
+  listed: Bits = emptyBits(0);
+  /** Those of `listed` that are in force. */
   live: Bits = emptyBits(0);
   /** For each day, the versions that a feed may file under it, as pairs of start and end. */
   readonly rangesByDay = new Map<number, number[]>();
+  /** By the id of each article that took in duplicates: its own id and theirs. */
+  readonly duplicates = new Map<number, number[]>();
+  /** The articles whose abstract came after their title, in the order in which it did. */
+  readonly lateAbstracts: number[] = [];
   private sortedDays: number[] = [];
-  /** By article id. */
-  private readonly latest: (Version | undefined)[] = [];
-  private readonly duplicates = new Map<number, number[]>();
+  private readonly latest = new Map<number, Version>();
+  private readonly sharedFacts = new Map<string, RankFacts>();
 
   constructor(public catalog: Catalog) {
-    this.groups = mapGroups((kind) => new GroupIndex(kind, catalog));
+    this.groups = new Map(groupsOf(catalog).map((id) => [id, new GroupIndex(id, catalog)]));
   }
 
   get lastSeq(): number {
@@ -47,55 +52,95 @@ export class MatchIndex {
 
   /** Rows must come in the order of their `seq`. */
   append(row: ArticleVersionRow): void {
-    const { seq, articleId, mergedInto } = row;
+    const { articleId, mergedInto } = row;
     const position = this.versions.length;
-    const previous = this.latest[articleId];
+    const previous = this.latest.get(articleId);
     // Neighbours nearly always have the same run, and then share one copy of its id.
     const lastRunId = this.versions.at(-1)?.runId;
     const runId = row.runId === lastRunId ? lastRunId : row.runId;
-    const [at, quiet, merged] = [Date.parse(row.at), row.quiet === 1, mergedInto !== null];
-    const version = new Version(position, seq, articleId, at, runId, quiet, merged, previous);
+    const version = new Version(position, runId, this.factsOf(row), row, previous);
     this.versions.push(version);
-    this.latest[articleId] = version;
-    for (const kind of GROUP_KINDS) this.groups[kind].append(row);
+    this.firstPositions.push(version.first.position);
+    this.latest.set(articleId, version);
+    for (const group of this.groups.values()) group.append(row);
 
-    this.live = withBit(this.live, position);
-    if (previous) clearBit(this.live, previous.position);
+    if (previous && hasBit(this.live, previous.position)) clearBit(this.live, previous.position);
+    if (previous && version.hasAbstract && !previous.hasAbstract)
+      this.lateAbstracts.push(articleId);
     if (mergedInto !== null) {
-      clearBit(this.live, position);
       this.duplicates.set(mergedInto, [...this.idsOf(mergedInto), ...this.idsOf(articleId)]);
+    } else if (row.listed === 1) {
+      this.listed = withBit(this.listed, position);
+      this.live = withBit(this.live, position);
     }
-    this.file(position, dayOf(version.first.at));
-    this.file(position, dayOf(at));
+    for (let past: Version | null = version.first; past; past = past.next) {
+      if (past === version.first || !past.quiet) this.file(position, dayOf(past.at));
+    }
   }
 
   useCatalog(catalog: Catalog): void {
     if (catalog === this.catalog) return;
     this.catalog = catalog;
-    for (const kind of GROUP_KINDS) this.groups[kind].useCatalog(catalog);
+    for (const group of this.groups.values()) group.useCatalog(catalog);
   }
 
-  selectGroups(selection: Selection): GroupBits {
-    return mapGroups((kind) => this.groups[kind].select(selection[SELECTION_FIELDS[kind]]));
-  }
-
-  /** The versions, past and present, that every group accepts. */
-  intersect(groups: GroupBits): Bits {
-    return intersect(Object.values(groups), this.versions.length);
+  /** For each group that a selection narrows: the versions, past and present, that it accepts. */
+  selectGroups(selection: Selection): Map<GroupId, Bits> {
+    const narrowed = new Map<GroupId, Bits>();
+    for (const [group, ticked] of tickedGroups(selection)) {
+      const index = this.groups.get(group);
+      const accepted = index ? index.select(ticked) : emptyBits(0);
+      if (accepted) narrowed.set(group, accepted);
+    }
+    return narrowed;
   }
 
   select(selection: Selection): Bits {
-    return this.intersect(this.selectGroups(selection));
+    return intersect([...this.selectGroups(selection).values()], this.versions.length);
+  }
+
+  /** The position of the first version that came after `seq`. */
+  positionAfter(seq: number): number {
+    let [low, high] = [0, this.versions.length];
+    while (low < high) {
+      const middle = (low + high) >>> 1;
+      if (this.versions[middle]!.seq > seq) high = middle;
+      else low = middle + 1;
+    }
+    return low;
+  }
+
+  /** The listed versions that were in force at `seq`. */
+  liveAt(seq: number): Bits {
+    const end = this.positionAfter(seq);
+    let live = intersect([this.live], end);
+    for (let position = end; position < this.versions.length; position += 1) {
+      const { first } = this.versions[position]!;
+      const then = first.seq <= seq && first.asOf(seq).position;
+      if (then !== false && hasBit(this.listed, then)) live = withBit(live, then);
+    }
+    return live;
   }
 
   /** Undefined for an article that the index has not read yet. */
   latestOf(articleId: number): Version | undefined {
-    return this.latest[articleId];
+    return this.latest.get(articleId);
   }
 
   /** An article's own id and those of the duplicates that were merged into it. */
   idsOf(articleId: number): number[] {
     return this.duplicates.get(articleId) ?? [articleId];
+  }
+
+  private factsOf({ participants, pilot, centrality, retracted }: RankFacts): RankFacts {
+    const rounded = Math.round(centrality * 20) / 20;
+    const key = `${participants} ${pilot} ${rounded} ${retracted}`;
+    let facts = this.sharedFacts.get(key);
+    if (!facts) {
+      facts = { participants, pilot, centrality: rounded, retracted };
+      this.sharedFacts.set(key, facts);
+    }
+    return facts;
   }
 
   private file(position: number, day: number): void {

@@ -1,20 +1,32 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { groupsOf } from '../../../../src/utils/matching/selection';
 import type { Context } from '../../db/context';
+import { readMeta } from '../../db/meta';
+import { lastStamp } from '../../textIndex/indexPending';
+import type { TextIndex } from '../../textIndex/textIndex';
+import { openTermFinder } from './findTerms';
+import { Matcher } from './matcher';
 import { MatchIndex } from './matchIndex';
 
 const ROWS_PER_QUERY = 1000;
 
 /** Gives the index with everything that any process had committed when it was called. */
 export type OpenIndex = () => Promise<MatchIndex>;
+export type OpenMatcher = () => Promise<Matcher>;
 
 export function openIndex({ store, catalog }: Context): OpenIndex {
   let index: MatchIndex | undefined;
+  let builtUnder: string | undefined;
   let running: Promise<unknown> = Promise.resolve();
   let waiting: Promise<MatchIndex> | undefined;
 
   async function catchUp(): Promise<MatchIndex> {
     waiting = undefined;
-    index ??= new MatchIndex(await catalog());
+    // Repairing times that a wrong clock wrote is the one change to rows that were already read.
+    const [clockRepairs, known] = [await readMeta(store.db, 'clockRepairs'), await catalog()];
+    const conditions = `${clockRepairs} ${groupsOf(known).join()}`;
+    if (!index || conditions !== builtUnder) index = new MatchIndex(known);
+    builtUnder = conditions;
     for (;;) {
       const rows = await store.db
         .selectFrom('articleVersions')
@@ -24,7 +36,7 @@ export function openIndex({ store, catalog }: Context): OpenIndex {
         .limit(ROWS_PER_QUERY)
         .execute();
       // Read after the rows, so that it knows every option that they name.
-      index.useCatalog(await catalog());
+      index.useCatalog(rows.length > 0 ? await catalog() : known);
       for (const row of rows) index.append(row);
       if (rows.length < ROWS_PER_QUERY) return index;
       await letOthersRun();
@@ -36,5 +48,25 @@ export function openIndex({ store, catalog }: Context): OpenIndex {
     waiting ??= running.then(catchUp, catchUp);
     running = waiting;
     return waiting;
+  };
+}
+
+/** Gives the same matcher, with all that it has worked out, for as long as nothing changes. */
+export function openMatcher(
+  { store }: Context,
+  open: OpenIndex,
+  textIndex: TextIndex,
+): OpenMatcher {
+  let last: { matcher: Matcher; stamp: number } | undefined;
+  return async () => {
+    const stamp = await lastStamp(store.db);
+    const index = await open();
+    const { asOf, catalog } = last?.matcher ?? {};
+    const same =
+      last?.matcher.index === index && asOf === index.lastSeq && catalog === index.catalog;
+    if (!same || last?.stamp !== stamp) {
+      last = { matcher: new Matcher(index, openTermFinder(store.db, index, textIndex)), stamp };
+    }
+    return last.matcher;
   };
 }

@@ -1,19 +1,30 @@
-/** An article with the tags that it had from one point in history until its `next` version. */
+import type { ArticleVersionRow, RankColumns } from '../../db/tables/articles';
+
+export type RankFacts = Omit<RankColumns, 'listed'>;
+
+/** An article as it was from one point in history until its `next` version. */
 export class Version {
   readonly first: Version;
   next: Version | null = null;
+  readonly seq: number;
+  readonly articleId: number;
+  readonly at: number;
+  readonly quiet: boolean;
+  readonly hasAbstract: boolean;
 
   constructor(
     /** Its place in the index's sets. */
     readonly position: number,
-    readonly seq: number,
-    readonly articleId: number,
-    readonly at: number,
     readonly runId: string | null,
-    readonly quiet: boolean,
-    readonly merged: boolean,
+    readonly facts: RankFacts,
+    row: ArticleVersionRow,
     previous: Version | undefined,
   ) {
+    this.seq = row.seq;
+    this.articleId = row.articleId;
+    this.at = Date.parse(row.at);
+    this.quiet = row.quiet === 1;
+    this.hasAbstract = row.hasAbstract === 1;
     this.first = previous?.first ?? this;
     if (previous) previous.next = this;
   }

@@ -1,0 +1,90 @@
+// Where followed and muted terms occur, as sets of the match index.
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { createMatcher, toLine, type SearchText } from '../../../../src/utils/text/matchQuery';
+import { parseTerm } from '../../../../src/utils/text/parseQuery';
+import type { Query } from '../../../../src/utils/text/query';
+import { chunksOf } from '../../db/bulk';
+import type { Db } from '../../db/store';
+import { loadSearchTexts } from '../../textIndex/indexPending';
+import type { TextIndex } from '../../textIndex/textIndex';
+import { emptyBits, withBit, type Bits } from './bits';
+import type { MatchIndex } from './matchIndex';
+import type { Version } from './version';
+
+export type FindTerm = (term: string) => Promise<Bits>;
+
+const TEXTS_PER_TURN = 50;
+const MOST_UNINDEXED = 1000;
+// An older one is filed under its first day again, far down a feed where it makes no difference.
+const MOST_LATE_ABSTRACTS = 300;
+
+interface HeldTexts {
+  ids: Set<number>;
+  find(query: Query): number[];
+}
+
+async function holdTexts(
+  db: Db,
+  ids: number[],
+  part: (text: SearchText) => SearchText = (text) => text,
+): Promise<HeldTexts> {
+  const finders: HeldTexts['find'][] = [];
+  for (const chunk of chunksOf(ids, TEXTS_PER_TURN)) {
+    const texts = await loadSearchTexts(db, chunk);
+    const [held, match] = [[...texts.keys()], createMatcher([...texts.values()].map(part))];
+    finders.push((query) => match(query).map((place) => held[place]!));
+    await letOthersRun();
+  }
+  return { ids: new Set(ids), find: (query) => finders.flatMap((find) => find(query)) };
+}
+
+/** A run stores articles minutes before it indexes their text, and a feed shows them meanwhile. */
+async function unindexedIds(db: Db): Promise<number[]> {
+  const rows = await db
+    .selectFrom('articles')
+    .select('id')
+    // A literal, as SQLite uses a partial index only when it can see the value.
+    .where(sql<boolean>`"searchIndexed" = 0`)
+    .orderBy('id', 'desc')
+    .limit(MOST_UNINDEXED)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+/**
+ * Finds terms by the text index, or without one by reading every article of a small `index`. An
+ * abstract that came later counts from its own version on, which makes the article a late match.
+ */
+export function openTermFinder(db: Db, index: MatchIndex, textIndex?: TextIndex): FindTerm {
+  const hold = async (): Promise<[HeldTexts, HeldTexts]> => {
+    const ids = textIndex ? await unindexedIds(db) : index.versions.map((v) => v.articleId);
+    const late = index.lateAbstracts.slice(-MOST_LATE_ABSTRACTS);
+    return [
+      await holdTexts(db, [...new Set(ids)]),
+      await holdTexts(db, late, (text) => ({ ...text, abstract: toLine([]) })),
+    ];
+  };
+  let held: ReturnType<typeof hold> | undefined;
+
+  return async (term) => {
+    let bits = emptyBits(index.versions.length);
+    const parsed = parseTerm(term);
+    if ('problem' in parsed) return bits;
+    held ??= hold().catch((error: unknown) => {
+      held = undefined;
+      throw error;
+    });
+    const [whole, beforeAbstract] = await held;
+    const hadIt = new Set(beforeAbstract.find(parsed.query));
+    const add = (id: number): void => {
+      const needsAbstract = beforeAbstract.ids.has(id) && !hadIt.has(id);
+      for (let at: Version | null | undefined = index.latestOf(id)?.first; at; at = at.next) {
+        if (at.hasAbstract || !needsAbstract) bits = withBit(bits, at.position);
+      }
+    };
+    for (const id of (await textIndex?.findTerm(term)) ?? []) if (!whole.ids.has(id)) add(id);
+    whole.find(parsed.query).forEach(add);
+    return bits;
+  };
+}
