@@ -41,7 +41,7 @@ describe('applySeed', () => {
     const labels = { nl: 'Kinderen', en: 'Children', es: 'Niños' };
     await reseed(context, ({ groups, vocabulary }) => {
       groups.push({ id: 'age', labels });
-      vocabulary.push({ groupId: 'age', id: 'children', labels });
+      vocabulary.push(...['children', 'adults'].map((id) => ({ groupId: 'age', id, labels })));
     });
     const [children] = await addArticles(context, [{ moreTags: { age: ['children'] } }, {}]);
     const reader = await (await testServer({}, context)).signUp();
