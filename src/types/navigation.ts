@@ -14,7 +14,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Article: { id: string };
   Picks: undefined;
-  Preferences: undefined;
+  Preferences: { view?: 'hidden' } | undefined;
   Journals: undefined;
   Password: undefined;
   About: undefined;

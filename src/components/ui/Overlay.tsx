@@ -40,6 +40,10 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   return <StackContext value={[stack, setStack]}>{children}</StackContext>;
 }
 
+export function useOverlayOpen(): boolean {
+  return !!useContext(StackContext)?.[0].size;
+}
+
 function Layer({ onClose, style, children, covered }: Props & { covered: boolean }): ReactElement {
   const styles = useStyles();
   const layer = useRef<View>(null);

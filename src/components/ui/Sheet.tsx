@@ -3,11 +3,12 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../hooks/makeStyles';
 import { useStrings } from '../../hooks/useStrings';
-import { COLUMN, GUTTER, RADIUS } from '../../utils/theme/metrics';
+import { COLUMN, GUTTER, RADIUS, TARGET } from '../../utils/theme/metrics';
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { ToastList } from './ToastProvider';
 
 interface Props {
   /** Or mount it to open it. */
@@ -51,6 +52,8 @@ export function Sheet(props: Props): ReactElement | null {
         )}
         {!!footer && <Footer>{footer}</Footer>}
       </View>
+      {/* Over the title, clear of the sheet's own buttons. */}
+      <ToastList style={{ top: insets.top + 12, right: TARGET + 12 }} />
     </Overlay>
   );
 }

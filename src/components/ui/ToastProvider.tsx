@@ -8,12 +8,13 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '../../hooks/makeStyles';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStrings } from '../../hooks/useStrings';
 import { RADIUS, TARGET } from '../../utils/theme/metrics';
 import type { Action } from './Button';
+import { useOverlayOpen } from './Overlay';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -112,13 +113,11 @@ function ToastRow({ toast }: { toast: Shown }): ReactElement {
   );
 }
 
-/** Each screen has one, so that the toasts sit above that screen's footer or the tab bar. */
-export function ToastOutlet(): ReactElement | null {
+export function ToastList({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
   const styles = useStyles();
   const toasts = useContext(Toasts);
-  if (!useIsFocused()) return null;
   return (
-    <View aria-live="polite" style={styles.outlet}>
+    <View aria-live="polite" style={[styles.list, style]}>
       {toasts.slice(-MOST_ON_SCREEN).map((toast) => (
         <ToastRow key={toast.message} toast={toast} />
       ))}
@@ -126,16 +125,16 @@ export function ToastOutlet(): ReactElement | null {
   );
 }
 
+/** Each screen has one, above its footer or the tab bar. An open sheet draws the toasts itself. */
+export function ToastOutlet(): ReactElement | null {
+  const [styles, focused, covered] = [useStyles(), useIsFocused(), useOverlayOpen()];
+  return focused && !covered ? <ToastList style={styles.atFoot} /> : null;
+}
+
 const useStyles = makeStyles((colors) => ({
+  list: { position: 'absolute', left: 12, right: 12, gap: 4 },
   // A new toast goes on top, so that an Undo stays where the finger is heading.
-  outlet: {
-    position: 'absolute',
-    left: 12,
-    right: 12,
-    bottom: 12,
-    flexDirection: 'column-reverse',
-    gap: 4,
-  },
+  atFoot: { bottom: 12, flexDirection: 'column-reverse' },
   toast: {
     flexDirection: 'row',
     flexWrap: 'wrap',

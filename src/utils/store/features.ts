@@ -1,11 +1,11 @@
 import { articlesFeature } from './articles/feature';
-import { catalogFeature } from './catalog/feature';
+import { catalogFeature } from './catalog/catalogSlice';
 import { connectionFeature } from './connection/connectionSlice';
 import { feedFeature } from './feed/feature';
 import { libraryFeature } from './library/librarySlice';
 import { notificationsFeature } from './notifications/notificationsSlice';
 import { onboardingFeature } from './onboarding/onboardingSlice';
-import { preferencesFeature } from './preferences/feature';
+import { preferencesFeature } from './preferences/syncPreferences';
 import { readsFeature } from './reads/feature';
 import { savedFeature } from './saved/feature';
 import { searchFeature } from './search/feature';

@@ -1,14 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../../hooks/makeStyles';
-import { useCatalog } from '../../../hooks/useCatalog';
-import { useCounts } from '../../../hooks/useCounts';
+import { useFilterSummary } from '../../../hooks/useInterests';
 import { useNotifications } from '../../../hooks/useNotifications';
-import { useSelectionSummary } from '../../../hooks/useSelectionSummary';
 import { useStrings } from '../../../hooks/useStrings';
-import type { Selection } from '../../../types/api/selection';
+import type { FeedFilter } from '../../../types/api/selection';
 import { RADIUS } from '../../../utils/theme/metrics';
-import { EffectLine } from '../../filters/EffectLine';
+import { FeedRate } from '../../filters/ChooserFooter';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -16,18 +14,16 @@ import { useToast } from '../../ui/ToastProvider';
 import { StepScreen } from './StepScreen';
 
 interface Props {
-  selection: Selection;
+  filter: FeedFilter;
   onBack: () => void;
   onFinish: (notifyEnabled: boolean) => void;
 }
 
-export function NotificationsStep({ selection, onBack, onFinish }: Props): ReactElement {
+export function NotificationsStep({ filter, onBack, onFinish }: Props): ReactElement {
   const styles = useStyles();
   const t = useStrings('onboarding');
   const toast = useToast();
-  const catalog = useCatalog();
-  const counts = useCounts(selection);
-  const summary = useSelectionSummary(selection);
+  const summary = useFilterSummary(filter);
   const { permission, requestPermission, openSystemSettings } = useNotifications();
   const [asking, setAsking] = useState(false);
 
@@ -77,7 +73,7 @@ export function NotificationsStep({ selection, onBack, onFinish }: Props): React
           {t('yourFeed')}
         </Text>
         <Text color="accent">{summary}</Text>
-        {catalog && <EffectLine catalog={catalog} {...counts} />}
+        <FeedRate filter={filter} />
       </View>
     </StepScreen>
   );

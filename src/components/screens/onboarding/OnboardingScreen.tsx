@@ -6,9 +6,9 @@ import { LanguageStep } from './LanguageStep';
 import { NotificationsStep } from './NotificationsStep';
 
 export function OnboardingScreen(): ReactElement {
-  const { step, selection, draft, finish } = useOnboarding();
+  const { step, filter, draft, finish } = useOnboarding();
   const back = (): void => draft({ step: step === 'notifications' ? 'choices' : 'language' });
-  useHardwareBack(step === 'language' ? undefined : back);
+  useHardwareBack(step === 'notifications' ? back : undefined);
 
   switch (step) {
     case 'language':
@@ -21,13 +21,13 @@ export function OnboardingScreen(): ReactElement {
     case 'choices':
       return (
         <ChoicesStep
-          selection={selection}
-          onChange={(next) => draft({ selection: next })}
+          filter={filter}
+          onChange={(next) => draft({ filter: next })}
           onBack={back}
           onContinue={() => draft({ step: 'notifications' })}
         />
       );
     case 'notifications':
-      return <NotificationsStep selection={selection} onBack={back} onFinish={finish} />;
+      return <NotificationsStep filter={filter} onBack={back} onFinish={finish} />;
   }
 }

@@ -9,16 +9,16 @@ import {
 } from '../../../utils/store/onboarding/onboardingSlice';
 import { Screen } from '../../ui/Screen';
 
-interface Props extends Omit<ComponentProps<typeof Screen>, 'title' | 'actions'> {
+interface Props extends Omit<ComponentProps<typeof Screen>, 'actions'> {
   step: OnboardingStep;
 }
 
 /** A screen with its step's title, and three marks that show how far the reader is. */
-export function StepScreen({ step, ...screen }: Props): ReactElement {
+export function StepScreen({ step, title: given, ...screen }: Props): ReactElement {
   const styles = useStyles();
   const t = useStrings('onboarding');
   const position = ONBOARDING_STEPS.indexOf(step);
-  const title = t(`titles.${step}`);
+  const title = given ?? t(`titles.${step}`);
   const progress = t('step', { step: position + 1, steps: ONBOARDING_STEPS.length });
   useAnnouncement(`${title}, ${progress}`);
   return (

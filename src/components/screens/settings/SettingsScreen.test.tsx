@@ -3,7 +3,7 @@ import { renderScreen } from '../../../../test/renderApp';
 import { settle } from '../../../../test/testStore';
 import { deleteAccount } from '../../../types/api/accounts';
 import { registerDevice } from '../../../types/api/devices';
-import { putPreferences } from '../../../types/api/preferences';
+import { postEdits } from '../../../types/api/preferences';
 import { AboutScreen } from './AboutScreen';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -28,7 +28,7 @@ it('follows a new language at once, also offline', async () => {
 it('asks permission when notifications are switched on, and registers the device', async () => {
   const { server, device } = await open();
   await press('switch', /Notifications/);
-  expect(server.calls(putPreferences)[0].body.notifyEnabled).toBe(true);
+  expect(server.calls(postEdits)[0].body.edits[0].edit.notifyEnabled).toBe(true);
   expect(server.calls(registerDevice)[0].body.token).toBe('test-device');
   expect(device.push.collecting).toBe(true);
 });

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../../hooks/useAccount';
+import { useFilterSummary, useSavedFilter } from '../../../hooks/useInterests';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { usePreferences } from '../../../hooks/usePreferences';
-import { useSelectionSummary } from '../../../hooks/useSelectionSummary';
 import { useStrings } from '../../../hooks/useStrings';
 import { LANGUAGE_OPTIONS } from '../../../utils/i18n/languageNames';
 import { PreferenceNotice } from '../../filters/PreferenceNotice';
@@ -38,7 +38,7 @@ export function SettingsScreen(): ReactElement {
   const [t, common] = [useStrings('settings'), useStrings('common')];
   const navigation = useNavigation();
   const { owner } = useAccount();
-  const summary = useSelectionSummary(usePreferences().selection);
+  const summary = useFilterSummary(useSavedFilter());
   return (
     <Screen title={common('tabs.Settings')} header={<PreferenceNotice />} scroll>
       <Section title={t('reading')}>

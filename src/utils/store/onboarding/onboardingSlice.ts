@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { PersistedState } from 'redux-persist';
 import type { Language } from '../../../types/api/common';
-import type { Selection } from '../../../types/api/selection';
-import { toSelection } from '../../matching/selection';
+import type { FeedFilter, Selection } from '../../../types/api/selection';
+import { toFilter } from '../../matching/selection';
 import type { Feature } from '../feature';
 import { savePreferences } from '../preferences/syncPreferences';
 import type { AppThunk } from '../rootState';
@@ -15,7 +16,7 @@ export interface OnboardingState {
   step: OnboardingStep;
   /** Null until the reader picks one; the device's language stands in. */
   locale: Language | null;
-  selection: Selection;
+  filter: FeedFilter;
 }
 
 declare module '../rootState' {
@@ -27,7 +28,7 @@ declare module '../rootState' {
 const initialState: OnboardingState = {
   step: 'language',
   locale: null,
-  selection: toSelection({}),
+  filter: toFilter(),
 };
 
 const onboardingSlice = createSlice({
@@ -49,11 +50,16 @@ export const finishOnboarding =
     // The reader finished on another device while the system's question was open here.
     if (state.session.onboarded) return;
     const locale = selectLanguage(state);
-    dispatch(savePreferences({ ...state.onboarding.selection, locale, notifyEnabled }));
+    dispatch(savePreferences({ ...state.onboarding.filter, locale, notifyEnabled }));
     dispatch(onboardingFinished());
   };
 
+function fromOneSelection(stored: PersistedState): PersistedState {
+  const { selection, ...rest } = stored as PersistedState & { selection: Selection };
+  return { ...rest, filter: toFilter(selection) } as PersistedState;
+}
+
 export const onboardingFeature: Feature<OnboardingState> = {
   reducer: onboardingSlice.reducer,
-  persist: { version: 1 },
+  persist: { version: 2, migrations: { 2: fromOneSelection } },
 };

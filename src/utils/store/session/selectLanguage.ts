@@ -1,5 +1,5 @@
 import type { Language } from '../../../types/api/common';
-import { selectChosenLanguage } from '../preferences/selectChosenLanguage';
+import { selectChosenLanguage } from '../preferences/preferencesSlice';
 import type { RootState } from '../rootState';
 import { selectReader } from './sessionSlice';
 

@@ -3,7 +3,8 @@ import { SERVER } from '../../../../test/fakeDevice';
 import { failure, READER, settle, signedInStore, testStore } from '../../../../test/testStore';
 import { signIn, signOut } from '../../../types/api/accounts';
 import { getHealth } from '../../../types/api/health';
-import { getPreferences, putPreferences } from '../../../types/api/preferences';
+import { getPreferences, postEdits } from '../../../types/api/preferences';
+import { toFilter } from '../../matching/selection';
 import { savePreferences } from '../preferences/syncPreferences';
 import { leave } from './endSession';
 import { authenticate } from './startSession';
@@ -24,8 +25,8 @@ async function signInAs(app, user, server = SERVER) {
 /** A reader whose session turned out to be over when they saved a choice; the app then restarts. */
 async function expiredWithChange() {
   const app = await signedInStore();
-  app.server.on(putPreferences, () => failure('unauthorized', { code: 'unauthorized' }));
-  app.store.dispatch(savePreferences({ topicIds: ['epilepsy'] }));
+  app.server.on(postEdits, () => failure('unauthorized', { code: 'unauthorized' }));
+  app.store.dispatch(savePreferences(toFilter({ topicIds: ['epilepsy'] })));
   await settle();
   expect(status(app)).toBe('expired');
   return testStore({ storage: app.device.storage });
@@ -34,9 +35,11 @@ async function expiredWithChange() {
 describe('an expired session', () => {
   it('sends its pending changes when the same reader returns', async () => {
     const app = await expiredWithChange();
-    expect([status(app), app.server.calls(putPreferences)]).toEqual(['expired', []]);
+    expect([status(app), app.server.calls(postEdits)]).toEqual(['expired', []]);
     await signInAs(app, READER);
-    expect(app.server.calls(putPreferences)[0].body.topicIds).toEqual(['epilepsy']);
+    expect(app.server.calls(postEdits)[0].body.edits[0].edit.interest.topicIds).toEqual([
+      'epilepsy',
+    ]);
   });
 
   it.each([
@@ -45,7 +48,7 @@ describe('an expired session', () => {
   ])('gives %s none of them', async (_, user, server) => {
     const app = await expiredWithChange();
     await signInAs(app, user, server);
-    expect(app.server.calls(putPreferences)).toEqual([]);
+    expect(app.server.calls(postEdits)).toEqual([]);
     expect(stored(app)).not.toContain('epilepsy');
     const withToken = app.server.log.filter(({ options }) => options.token);
     expect(new Set(withToken.map(({ options }) => `${options.server} ${options.token}`))).toEqual(
@@ -64,16 +67,16 @@ describe('an expired session', () => {
 describe('signing out', () => {
   it('tries to send pending changes, and counts those that did not arrive', async () => {
     const { store, server, services } = await signedInStore();
-    store.dispatch(savePreferences({ topicIds: ['epilepsy'] }));
+    store.dispatch(savePreferences(toFilter({ topicIds: ['epilepsy'] })));
     await settle();
     expect(await services.sendUnsynced()).toBe(1);
-    expect(server.calls(putPreferences)).toHaveLength(2);
+    expect(server.calls(postEdits)).toHaveLength(2);
   });
 
   it('tells the server, and leaves nothing on the device without waiting for it', async () => {
     const app = await signedInStore();
     app.server.on(signOut, () => new Promise(() => {}));
-    app.store.dispatch(savePreferences({ topicIds: ['epilepsy'] }));
+    app.store.dispatch(savePreferences(toFilter({ topicIds: ['epilepsy'] })));
     app.device.push.collecting = true;
     app.device.push.shown.push({ text: 'Waiting until the morning' });
     await app.store.dispatch(leave());

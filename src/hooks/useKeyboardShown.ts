@@ -1,1 +1,0 @@
-export { useKeyboardShown } from './useDevice';
