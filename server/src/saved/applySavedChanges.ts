@@ -1,12 +1,15 @@
 import type { RouteInput } from '../../../src/types/api/route';
-import { MOST_SAVED_ARTICLES, type putSaved } from '../../../src/types/api/saved';
+import { MOST_SAVED_ARTICLES, type putSaved, type SavedChange } from '../../../src/types/api/saved';
 import { resolveArticleIds } from '../articles/resolveArticleIds';
 import type { Db } from '../db/store';
 import { toFlag } from '../db/tables/columns';
 import type { SavedArticleRow } from '../db/tables/saved';
 import type { Reader } from '../http/api';
-import { serverTime } from '../runtime/time';
+import { HOUR_MS, serverTime } from '../runtime/time';
 import { listSaved } from './listSaved';
+
+/** Removals are kept so that an older save cannot undo them, but only this many of the latest. */
+const MOST_REMOVALS = 2000;
 
 /**
  * A corrected time includes its request's delay, which can reverse two quick actions of one device
@@ -49,18 +52,53 @@ async function storeRow(tx: Db, row: SavedArticleRow): Promise<void> {
     .execute();
 }
 
-/** Applies the changes in order, and gives the ids of the saves that found the list full. */
+async function forgetOldRemovals(tx: Db, userId: string): Promise<void> {
+  const latest = tx
+    .selectFrom('savedArticles')
+    .select('articleId')
+    .where('userId', '=', userId)
+    .where('saved', '=', 0)
+    .orderBy('changedAt', 'desc')
+    .limit(MOST_REMOVALS);
+  await tx
+    .deleteFrom('savedArticles')
+    .where('userId', '=', userId)
+    .where('saved', '=', 0)
+    .where('articleId', 'not in', latest)
+    .execute();
+}
+
+/** The article that each change means: by its id, or else by its PMID or DOI. */
+async function resolveChanges(tx: Db, changes: SavedChange[]): Promise<Map<string, number>> {
+  const resolved = await resolveArticleIds(
+    tx,
+    changes.map(({ articleId }) => articleId),
+  );
+  for (const { articleId, pmid, doi } of changes) {
+    const value = pmid ?? doi;
+    if (resolved.has(articleId) || !value) continue;
+    const row = await tx
+      .selectFrom('articles')
+      .select(['id', 'mergedInto'])
+      .where(pmid ? 'pmid' : 'doi', '=', value)
+      .executeTakeFirst();
+    if (row) resolved.set(articleId, row.mergedInto ?? row.id);
+  }
+  return resolved;
+}
+
+/** Applies the changes in order, and tells which saves found the list full or no article. */
 export async function applySavedChanges(
   tx: Db,
   { id: userId, sessionId }: Reader,
   { changes, sentAt }: RouteInput<typeof putSaved>['body'],
   now: Date,
-): Promise<string[]> {
-  const resolved = await resolveArticleIds(
-    tx,
-    changes.map(({ articleId }) => articleId),
+): Promise<{ refusedIds: string[]; unknownIds: string[] }> {
+  const resolved = await resolveChanges(tx, changes);
+  const unknownIds = changes.flatMap(({ articleId, saved }) =>
+    saved && !resolved.has(articleId) ? articleId : [],
   );
-  if (resolved.size === 0) return [];
+  if (resolved.size === 0) return { refusedIds: [], unknownIds };
   const rowsOf = await loadRows(tx, userId, [...resolved.values()]);
   const listed = new Set((await listSaved(tx, userId)).map(({ articleId }) => Number(articleId)));
   const refusedIds: string[] = [];
@@ -77,6 +115,9 @@ export async function applySavedChanges(
     };
     const held = rowsOf.get(articleId);
     const rows = held?.map((row) => {
+      // A time that lies far ahead was stored while the server's clock was wrong.
+      if (Date.parse(row.changedAt) > now.getTime() + HOUR_MS)
+        return { ...action, articleId: row.articleId };
       if (!supersedes(action, row)) return row;
       const latest = changedAt > row.changedAt ? changedAt : row.changedAt;
       return { ...action, articleId: row.articleId, changedAt: latest };
@@ -91,5 +132,6 @@ export async function applySavedChanges(
     for (const row of rows) if (!held?.includes(row)) await storeRow(tx, row);
     rowsOf.set(articleId, rows);
   }
-  return refusedIds;
+  if (changes.some(({ saved }) => !saved)) await forgetOldRemovals(tx, userId);
+  return { refusedIds, unknownIds };
 }

@@ -96,10 +96,14 @@ test('a save follows a duplicate to its survivor, and one removal ends it', asyn
   expect(await listed()).toEqual([]);
 });
 
-test('ignores unknown articles, so that they cannot block a device’s queue', async () => {
+test('names unknown articles, and does not let them block a device’s queue', async () => {
   const { phone, act } = await twoDevices();
   for (const id of ['99', 'abc', '1e9']) {
-    expect(await act(phone, id, true, 1)).toEqual({ items: [], refusedIds: [] });
+    expect(await act(phone, id, true, 1)).toMatchObject({
+      items: [],
+      refusedIds: [],
+      unknownIds: [id],
+    });
   }
 });
 
@@ -115,4 +119,30 @@ test('refuses saves beyond the limit by name, and takes them once there is room'
   await act(phone, '1', false, 1);
   const { items, refusedIds } = await act(phone, ids.at(-1), true, 2);
   expect([items.length, refusedIds]).toEqual([MOST_SAVED_ARTICLES, []]);
+});
+
+test('a save under an id that the store never had finds its article by PMID, or is named', async () => {
+  const { phone, act, listed } = await twoDevices();
+  expect((await act(phone, '70', true, 1, { pmid: '90000002' })).unknownIds).toEqual([]);
+  expect((await act(phone, '71', true, 2, { pmid: '1' })).unknownIds).toEqual(['71']);
+  expect(await listed()).toEqual(['2']);
+});
+
+test('a save dated by a server clock that ran ahead can still be removed', async () => {
+  const { phone, tablet, act, listed } = await twoDevices();
+  await act(phone, '1', true, 1, { arrives: 30 * 86_400 });
+  await act(tablet, '1', false, 10);
+  expect(await listed()).toEqual([]);
+});
+
+test('keeps only the latest removals', async () => {
+  const { context, ids, phone } = await twoDevices(2200);
+  for (let at = 0; at < ids.length; at += MOST_SAVED_CHANGES_PER_CALL) {
+    const batch = ids.slice(at, at + MOST_SAVED_CHANGES_PER_CALL);
+    const changes = batch.map((articleId) => ({ articleId, saved: false, at: second(0) }));
+    expect((await phone.put('/saved', { changes })).status).toBe(200);
+  }
+  expect(await context.store.db.selectFrom('savedArticles').selectAll().execute()).toHaveLength(
+    2000,
+  );
 });

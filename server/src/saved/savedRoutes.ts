@@ -1,15 +1,23 @@
-import { getSaved, putSaved } from '../../../src/types/api/saved';
+import { getSaved, putSaved, type SavedList } from '../../../src/types/api/saved';
 import type { Context } from '../db/context';
+import { historyId } from '../db/history';
 import type { Api } from '../http/api';
+import { takeTurn } from '../http/callerLimits';
 import { applySavedChanges } from './applySavedChanges';
 import { listSaved } from './listSaved';
 
 export function addSavedRoutes(api: Api, { store, clock }: Context): void {
-  api.on(getSaved, async ({ caller }) => ({ items: await listSaved(store.db, caller.id) }));
+  const listOf = async (userId: string): Promise<SavedList> => ({
+    items: await listSaved(store.db, userId),
+    historyId: await historyId(store.db),
+  });
 
-  api.on(putSaved, async ({ caller, body }) => {
-    const now = clock();
-    const refusedIds = await store.write((tx) => applySavedChanges(tx, caller, body, now));
-    return { items: await listSaved(store.db, caller.id), refusedIds };
+  api.on(getSaved, ({ caller }) => listOf(caller.id));
+
+  api.on(putSaved, async ({ caller, body, request }) => {
+    const arrived = clock();
+    const outcome = await store.write((tx) => applySavedChanges(tx, caller, body, arrived));
+    await takeTurn(request);
+    return { ...(await listOf(caller.id)), ...outcome };
   });
 }

@@ -9,6 +9,13 @@ export const MOST_SAVED_CHANGES_PER_CALL = 200;
 const savedItemSchema = z.object({ articleId: idSchema, savedAt: momentSchema, revision: z.int() });
 export type SavedItem = z.infer<typeof savedItemSchema>;
 
+// One that cannot be right is passed over, since it must not hold up the save.
+const identifierSchema = z
+  .string()
+  .regex(/^[^\0]{1,300}$/)
+  .nullish()
+  .catch(null);
+
 const savedChangeSchema = z.object({
   articleId: idSchema,
   saved: z.boolean(),
@@ -16,10 +23,18 @@ const savedChangeSchema = z.object({
   at: momentSchema,
   /** Undoing a removal gives the `savedAt` that the article had, so that it keeps its place. */
   savedAt: momentSchema.optional(),
+  /** By these the server finds an article whose id it lost in a restore. */
+  pmid: identifierSchema,
+  doi: identifierSchema,
 });
 export type SavedChange = z.infer<typeof savedChangeSchema>;
 
-const savedListSchema = z.object({ items: z.array(savedItemSchema) });
+const savedListSchema = z.object({
+  items: z.array(savedItemSchema),
+  /** Another value than before means a restore, so the list may lack saves that were made since. */
+  historyId: z.string().optional(),
+});
+export type SavedList = z.infer<typeof savedListSchema>;
 
 export const getSaved = {
   method: 'GET',
@@ -39,7 +54,9 @@ export const putSaved = {
     sentAt: sentAtSchema,
   }),
   response: savedListSchema.extend({
-    /** Saves that did not fit in a full list. Changes to unknown articles are ignored. */
+    /** Saves that did not fit in a full list. */
     refusedIds: z.array(idSchema),
+    /** Saves of articles that the server does not have. */
+    unknownIds: z.array(idSchema).optional(),
   }),
 } as const satisfies Route;

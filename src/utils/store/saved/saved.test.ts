@@ -67,6 +67,26 @@ test('a save that the server has no room for stays on the device', async () => {
   expect([app.listed(), app.server.calls(putSaved).length]).toEqual([['1 pendingAdd'], 1]);
 });
 
+test('a restored server gets the saves that it lost, and the device keeps those it cannot take', async () => {
+  const app = await launch({});
+  const item = (articleId) => ({ articleId, savedAt: '2026-01-01T00:00:00.000Z', revision: 1 });
+  app.server.on(getSaved, () => ({ items: ['1', '2', '3'].map(item), historyId: 'first' }));
+  await app.dispatch(loadSaved());
+
+  app.server.on(getSaved, () => ({ items: [item('1')], historyId: 'restored' }));
+  const reply = { items: ['1', '2'].map(item), refusedIds: [], historyId: 'restored' };
+  app.server.on(putSaved, () => ({ ...reply, unknownIds: ['3'] }));
+  await app.dispatch(loadSaved());
+  expect(app.listed()).toEqual(['1 synced', '2 synced', '3 deviceOnly']);
+  expect(app.server.calls(putSaved)).toMatchObject([
+    { body: { changes: [{ articleId: '2' }, { articleId: '3', pmid: testCard('3').pmid }] } },
+  ]);
+
+  app.server.on(putSaved, () => ({ ...reply, items: ['1', '2', '900'].map(item) }));
+  await app.dispatch(loadSaved());
+  expect(app.listed()).toEqual(['1 synced', '2 synced', '900 synced']);
+});
+
 test('hundreds of saved articles are whole offline, and are fetched only once', async () => {
   const savedIds = Array.from({ length: 600 }, (_, i) => String(i + 1));
   const online = await (await launch({ savedIds })).restart({ savedIds });

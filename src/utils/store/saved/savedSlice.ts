@@ -1,12 +1,19 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { SavedChange, SavedItem } from '../../../types/api/saved';
-import { reconcile, type SavedEntries, type SavedEntry } from '../../articles/savedEntries';
+import {
+  isPending,
+  reconcile,
+  type SavedEntries,
+  type SavedEntry,
+  type SavedReply,
+} from '../../articles/savedEntries';
 import type { RootState } from '../rootState';
 
 export interface SavedState {
   entries: SavedEntries;
   /** The server's list has reached this device at least once. */
   known: boolean;
+  /** Of the store that gave that list. */
+  historyId?: string;
 }
 
 declare module '../rootState' {
@@ -24,8 +31,10 @@ export const savedSlice = createSlice({
     savedChanged(state, { payload }: PayloadAction<SavedEntry>) {
       state.entries[payload.articleId] = payload;
     },
-    savedSynced(state, { payload }: PayloadAction<{ taken: SavedChange[]; items: SavedItem[] }>) {
-      state.entries = reconcile(state.entries, payload.taken, payload.items);
+    savedSynced(state, { payload }: PayloadAction<SavedReply & { historyId?: string }>) {
+      const restored = state.historyId !== undefined && state.historyId !== payload.historyId;
+      state.entries = reconcile(state.entries, payload, restored);
+      state.historyId = payload.historyId;
       state.known = true;
     },
   },
@@ -35,5 +44,5 @@ export const { savedChanged, savedSynced } = savedSlice.actions;
 
 export const countUnsentSaves = createSelector(
   (state: RootState) => state.saved.entries,
-  (entries) => Object.values(entries).filter(({ syncState }) => syncState !== 'synced').length,
+  (entries) => Object.values(entries).filter(isPending).length,
 );

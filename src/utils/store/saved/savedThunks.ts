@@ -1,29 +1,49 @@
-import { getSaved, MOST_SAVED_ARTICLES, putSaved } from '../../../types/api/saved';
+import {
+  getSaved,
+  MOST_SAVED_ARTICLES,
+  putSaved,
+  type SavedChange,
+} from '../../../types/api/saved';
 import { libraryIn } from '../../articles/articleLibrary';
 import { isWhole, type KnownArticle } from '../../articles/knownArticle';
 import { pendingEntry, savedList, unsentChanges } from '../../articles/savedEntries';
 import { articlesHeld } from '../articles/articlesSlice';
 import { readLibrary, stockLibrary } from '../articles/libraryThunks';
+import type { Feature } from '../feature';
 import { inTurns } from '../inTurns';
 import type { AppThunk } from '../rootState';
-import { savedChanged, savedSynced } from './savedSlice';
+import {
+  countUnsentSaves,
+  savedChanged,
+  savedSlice,
+  savedSynced,
+  type SavedState,
+} from './savedSlice';
 
 /** Sends what is pending and takes the server's list. Turns keep its replies in order. */
 export const syncSaved = inTurns(async (dispatch, getState, { call, now }) => {
   const before = getState().saved.entries;
-  let changes = unsentChanges(getState().saved.entries);
-  if (changes.length === 0) {
+  const sent = new Set<SavedChange>();
+  const unsent = (): SavedChange[] => unsentChanges(getState().saved.entries, sent);
+  if (unsent().length === 0) {
     const result = await call(getSaved, {});
     if (!result.ok) return;
-    dispatch(savedSynced({ taken: [], items: result.data.items }));
+    dispatch(savedSynced({ ...result.data, taken: [] }));
   }
-  while (changes.length > 0) {
+  for (let batch = unsent(); batch.length > 0; batch = unsent()) {
+    const held = (): Record<string, KnownArticle | undefined> => getState().articles.byId;
+    await dispatch(
+      readLibrary(batch.map(({ articleId }) => articleId).filter((id) => !held()[id])),
+    );
+    const changes = batch.map((change) => {
+      const { pmid, doi } = held()[change.articleId] ?? {};
+      return { ...change, ...(pmid ? { pmid } : { doi }) };
+    });
     const result = await call(putSaved, { body: { changes, sentAt: now().toISOString() } });
     if (!result.ok) return;
-    const { items, refusedIds } = result.data;
-    const taken = changes.filter(({ articleId }) => !refusedIds.includes(articleId));
-    dispatch(savedSynced({ taken, items }));
-    changes = refusedIds.length > 0 ? [] : unsentChanges(getState().saved.entries);
+    for (const change of batch) sent.add(change);
+    const taken = batch.filter(({ articleId }) => !result.data.refusedIds.includes(articleId));
+    dispatch(savedSynced({ ...result.data, taken }));
   }
   // What another device saved may be in the library already, as part of the cached feed.
   const changed = savedList(getState().saved.entries).filter(
@@ -32,6 +52,13 @@ export const syncSaved = inTurns(async (dispatch, getState, { call, now }) => {
   await dispatch(readLibrary(changed.map(({ articleId }) => articleId)));
   void dispatch(stockLibrary());
 });
+
+export const savedFeature: Feature<SavedState> = {
+  reducer: savedSlice.reducer,
+  persist: { version: 1 },
+  sync: syncSaved,
+  unsynced: countUnsentSaves,
+};
 
 const readSavedFromDevice = (): AppThunk<Promise<void>> => (dispatch, getState) => {
   const { saved, articles } = getState();
