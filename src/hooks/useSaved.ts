@@ -2,7 +2,6 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { KnownArticle } from '../utils/articles/knownArticle';
 import { savedList } from '../utils/articles/savedEntries';
 import { loadSaved } from '../utils/store/saved/savedThunks';
-import { countUnsentSaves } from '../utils/store/saved/savedSlice';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 
 interface Saved {
@@ -12,7 +11,6 @@ interface Saved {
   state: 'loading' | 'ready' | 'unknown';
   /** Saved, but neither on the device nor to be had from the server just now. */
   missing: number;
-  unsent: number;
   reload: () => Promise<void>;
 }
 
@@ -40,7 +38,6 @@ export function useSaved(visible: boolean): Saved {
     articles,
     state: articles.length > 0 || nothingSaved ? 'ready' : failed ? 'unknown' : 'loading',
     missing: failed ? list.length - articles.length : 0,
-    unsent: useAppSelector(countUnsentSaves),
     reload,
   };
 }

@@ -6,12 +6,12 @@ import type { Query } from '../../../src/utils/text/query';
 import { loadCards } from '../articles/loadArticles';
 import { cacheCatalog } from '../catalog/cacheCatalog';
 import type { Context } from '../db/context';
-import { openStore } from '../db/openStore';
+import { connectStore } from '../db/openStore';
 import { fromJson } from '../db/tables/columns';
 import type { Config } from '../runtime/config';
 import { findHits, type Hits, type HitsTask } from './findHits';
 
-const store = await openStore(workerData as Config);
+const store = await connectStore(workerData as Config);
 const context = { store, catalog: cacheCatalog(store) } as Context;
 
 export const find = (task: HitsTask): Promise<Hits> => findHits(store, task);

@@ -28,7 +28,7 @@ async function setUp(articles) {
     context.store.write((tx) =>
       tx.updateTable('articles').set(columns).where('id', '=', +ids[place]).execute(),
     );
-  return { context, ids, ask, search, find, expectFound, update };
+  return { context, reader, ids, ask, search, find, expectFound, update };
 }
 
 const marked = (text, hits) => hits.map(({ start, end }) => text.slice(start, end));
@@ -125,6 +125,57 @@ describe('searching', () => {
     expect((await search('reperfusie', { lang: 'en' })).filedUnder).toEqual(['Reperfusion']);
     await retagArticles(context, [{ id: ids[2], topicIds: ['epilepsy'] }]);
     await expectFound({ beroerte: [0], epilepsia: [1, 2] });
+  });
+
+  it('finds a drug by itself, and offers the topic that lists it', async () => {
+    const { search, find } = await setUp([
+      { topicIds: ['acute-reperfusion'], title: 'Alteplase' },
+      { topicIds: ['acute-reperfusion'], title: 'Tenecteplase' },
+      { topicIds: ['acute-reperfusion'] },
+    ]);
+    expect(await find('tenecteplase')).toEqual([1]);
+    expect(await find('tenecteplase OR alteplase')).toEqual([1, 0]);
+    expect(await find('reperfusion NOT alteplase')).toEqual([2, 1]);
+    expect((await search('tenecteplase', { lang: 'en' })).related).toEqual([
+      { group: 'topic', id: 'acute-reperfusion', label: 'Reperfusion' },
+    ]);
+  });
+
+  it('lists the articles of filters alone, and asks for one or the other', async () => {
+    const { reader, ask, find } = await setUp([{ designId: 'rct' }, {}, { designId: 'rct' }]);
+    expect(await find('', { designIds: 'rct' })).toEqual([2, 0]);
+    const selection = { topicIds: [], designIds: ['rct'], phaseIds: [], journalIds: [] };
+    expect((await reader.post('/search', { selection })).body.total).toBe(2);
+    expect((await ask('')).status).toBe(400);
+  });
+
+  it('finds the article of a pasted title or citation, also when it was cut', async () => {
+    const title =
+      'To treat OR NOT to treat (again): "zebra" stripes and their long-term consequences for cognition, gait and sleep in a multicentre, double-blind, placebo-controlled trial among older adults living at high altitude';
+    const team = [...'ABCDEFGHIJKLMNOP'].map(
+      (letter) => `Voorbeeld${letter.toLowerCase()} ${letter}`,
+    );
+    const { expectFound, search } = await setUp([
+      { title, authors: ['Müller AB', 'Example C'] },
+      { title: 'Okapi.', authors: ['Example C'] },
+      { title: 'Okapi and zebra stripes at night.', authors: team },
+      { title: 'Okapi.', authors: ['Müller AB'] },
+    ]);
+    const cut = (text) => text.slice(0, 200);
+    await expectFound({
+      [cut(title)]: [0],
+      [title.slice(0, 51)]: [0],
+      [cut(`Müller AB, Example C. ${title}`)]: [0],
+      [cut(`Müller, A. B., & Example, C. (2026). ${title}`)]: [0],
+      'Example C. Okapi. BMC Neurol. 2026 Jan 5;26(1):12-9.': [1],
+      'Voorbeelda, A et al. “Okapi and zebra stripes at night.” BMC neurology vol. 26': [2],
+      [cut(`${team.join(', ')}. Okapi and zebra stripes at night.`)]: [2],
+      'Nobody X. Okapi at dawn. BMC Neurol. 2026;26(1):12-9.': [],
+      'okapi stripes gait altitude': [],
+    });
+    expect(await search('Example C. Okapi. BMC Neurol. 2020;1:2.')).toMatchObject({
+      foundBy: 'reference',
+    });
   });
 
   it('ranks title, text, then tag, and the newest first within each', async () => {

@@ -10,7 +10,7 @@ import {
   type SearchPage,
 } from '../../../src/types/api/search';
 import type { Selection } from '../../../src/types/api/selection';
-import { toSelection } from '../../../src/utils/matching/selection';
+import { tickedGroups, toSelection, withIds } from '../../../src/utils/matching/selection';
 import { leavesOf, queryKey, type Filed } from '../../../src/utils/text/query';
 import { readSearch } from '../../../src/utils/text/readSearch';
 import { checkedSelection } from '../articles/checkedSelection';
@@ -49,15 +49,14 @@ export function addSearchRoutes(
     const index = await openIndex();
     const { catalog } = index;
     const filters = checkedSelection(sent, catalog);
-    if (!request.q && Object.values(filters).flat().length === 0)
-      throw new Refusal('invalid', LENGTH_RULE);
+    if (!request.q && tickedGroups(filters).length === 0) throw new Refusal('invalid', LENGTH_RULE);
     const lang = request.lang ?? (await loadPreferences(store.db, reader.id)).locale;
 
     const search = readSearch(request.q, request.scope, catalog);
     const filed = new Map<string, Int32Array>();
     for (const leaf of leavesOf(search.whole)) {
       if (leaf.kind !== 'filed' || filed.has(queryKey(leaf))) continue;
-      filed.set(queryKey(leaf), idsWithin(index, toSelection({ [`${leaf.group}Ids`]: [leaf.id] })));
+      filed.set(queryKey(leaf), idsWithin(index, withIds(toSelection({}), leaf.group, [leaf.id])));
     }
     const { foundBy, tiers } = request.q
       ? await threads.run('find', { search, filed })

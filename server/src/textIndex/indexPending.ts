@@ -18,15 +18,15 @@ export async function loadSearchTexts(db: Db, ids: number[]): Promise<Map<number
     db
       .selectFrom('articles')
       .leftJoin('articleTexts', 'articleId', 'id')
-      .select(['id', 'title', 'authors', 'pubDate', 'abstract'])
+      .select(['id', 'title', 'authors', 'pubDate', 'issueYear', 'abstract'])
       .where('id', 'in', chunk)
       .orderBy('id')
       .execute(),
   );
   return new Map(
-    rows.map(({ id, title, authors, pubDate, abstract }) => {
+    rows.map(({ id, authors, abstract, ...rest }) => {
       const abstractSections = abstract ? fromJson(abstract) : [];
-      return [id, toSearchText({ title, authors: fromJson(authors), pubDate, abstractSections })];
+      return [id, toSearchText({ ...rest, authors: fromJson(authors), abstractSections })];
     }),
   );
 }

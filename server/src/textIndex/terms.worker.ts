@@ -1,10 +1,10 @@
 import { workerData } from 'piscina';
 import { parseTerm } from '../../../src/utils/text/parseQuery';
-import { openStore } from '../db/openStore';
+import { connectStore } from '../db/openStore';
 import type { Config } from '../runtime/config';
 import { findIds } from './engines';
 
-const store = await openStore(workerData as Config);
+const store = await connectStore(workerData as Config);
 
 export async function changedSince(stamp: number): Promise<number[]> {
   const rows = await store.db

@@ -86,6 +86,7 @@ export const postSearch = {
   path: '/search',
   access: 'reader',
   summary: 'The same as GET, for filters that are too long for an address',
+  readOnly: true,
   body: z.object({ ...searchFields, selection: selectionSchema }),
   response: searchPageSchema,
   limits: { atOnce: 1 },

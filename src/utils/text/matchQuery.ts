@@ -8,6 +8,7 @@ export interface ArticleText {
   abstract?: string;
   abstractSections?: { text: string }[];
   pubDate?: string;
+  issueYear?: number | null;
 }
 
 /** An article's words by field, each between spaces. The engines index these very lines. */
@@ -28,8 +29,9 @@ function fieldLine(field: Field, words: string[]): string {
 
 export function toSearchText(article: ArticleText): SearchText {
   const abstract = article.abstractSections?.map(({ text }) => text).join('\n') ?? article.abstract;
-  const year = article.pubDate ? [yearWord(article.pubDate.slice(0, 4))] : [];
-  const authors = [...year, ...article.authors.flatMap(authorWords)];
+  const years = new Set([article.pubDate?.slice(0, 4), article.issueYear?.toString()]);
+  const yearWords = [...years].flatMap((year) => (year ? yearWord(year) : []));
+  const authors = [...yearWords, ...article.authors.flatMap(authorWords)];
   return {
     title: fieldLine('title', proseWords(article.title)),
     abstract: fieldLine('abstract', proseWords(abstract ?? '')),

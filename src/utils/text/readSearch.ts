@@ -34,8 +34,8 @@ const filedIn = (query: Query): Filed[] => [
   ...new Set(wantedLeaves(query).filter((leaf) => leaf.kind === 'filed')),
 ];
 
-export function readSearch(text: string, scope: SearchScope, catalog: Catalog): Search {
-  const { byName, bySynonym } = catalogNames(catalog);
+export function readSearch(text: string, scope: SearchScope, catalog: Catalog | null): Search {
+  const { byName, bySynonym } = catalog ? catalogNames(catalog) : {};
   const { query, problem } = parseSearch(text, { scope, findFiled: byName });
   const words = toWords(text);
   const inTitles = scope === 'all' || scope === 'title';

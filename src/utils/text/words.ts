@@ -142,11 +142,17 @@ export const yearWord = (year: string): string => `_${year}`;
 
 export const NAME_SUFFIX = /^(?:jr|sr|2nd|3rd|\dth|ii|iii|iv)$/;
 const PRINTED_NAME =
-  /^(.+?),? ((?:\p{Lu}\p{M}*[.-]{0,2}){1,6})(?:,? (?:Jr|Sr|2nd|3rd|\dth|II|III|IV)\.?)?$/u;
+  /^(.+?),? ((?:\p{Lu}\p{M}*[.-]{0,2}){1,6})(?:,? (Jr|Sr|2nd|3rd|\dth|II|III|IV)\.?)?$/u;
 
-/** "van der Berg JH Jr" gives its surname's words and "jh". A group has no initials. */
+/** The parts of "van der Berg JH Jr". A group's name is all surname. */
+export function splitName(author: string): { surname: string; initials: string; suffix: string } {
+  const [, surname = author, initials = '', suffix = ''] = PRINTED_NAME.exec(author) ?? [];
+  return { surname, initials, suffix };
+}
+
+/** The same, folded, with the initials as one word. */
 export function readName(author: string): { surname: string[]; initials: string } {
-  const [, surname = author, initials = ''] = PRINTED_NAME.exec(author) ?? [];
+  const { surname, initials } = splitName(author);
   return { surname: toWords(surname), initials: toWords(initials).join('') };
 }
 

@@ -1,17 +1,20 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { useArticleLinks } from '../../../hooks/useArticleLinks';
+import { useSharing } from '../../../hooks/useLibrary';
 import { useStrings } from '../../../hooks/useStrings';
-import { articleLinks } from '../../../utils/articles/articleLinks';
+import { articleLinks } from '../../../utils/text/articleLinks';
 import type { KnownArticle } from '../../../utils/articles/knownArticle';
 import { StarButton } from '../../article/StarButton';
 import { useStar } from '../../article/useStar';
+import { ExportSheet } from '../../library/ExportSheet';
 import { IconButton } from '../../ui/IconButton';
 import { useToast } from '../../ui/ToastProvider';
 
 export function ArticleActions({ article }: { article: KnownArticle }): ReactElement {
   const [t, toast, star] = [useStrings('article'), useToast(), useStar(article)];
-  const { shareLink } = useArticleLinks();
+  const { shareLink } = useSharing();
+  const cite = useStrings('library')('cite');
+  const [citing, setCiting] = useState(false);
   const [original] = articleLinks(article);
 
   async function share(url: string): Promise<void> {
@@ -23,6 +26,8 @@ export function ArticleActions({ article }: { article: KnownArticle }): ReactEle
 
   return (
     <>
+      <IconButton icon="document-text-outline" label={cite} onPress={() => setCiting(true)} />
+      {citing && <ExportSheet title={cite} articles={[article]} onClose={() => setCiting(false)} />}
       {original && (
         <IconButton
           icon={Platform.OS === 'android' ? 'share-social-outline' : 'share-outline'}

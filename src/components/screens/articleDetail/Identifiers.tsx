@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { makeStyles } from '../../../hooks/makeStyles';
 import { useStrings } from '../../../hooks/useStrings';
 import type { Article } from '../../../types/api/articles';
-import { articleLinks } from '../../../utils/articles/articleLinks';
+import { articleLinks } from '../../../utils/text/articleLinks';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { useOpenLink } from './useOpenLink';
 
-/** Each can be selected, and opened: the free copy of an article is often the one in PMC. */
+/** Each can be selected, and opened. */
 export function Identifiers({ article }: { article: Article }): ReactElement {
   const styles = useStyles();
   const t = useStrings('article');
@@ -28,7 +28,7 @@ export function Identifiers({ article }: { article: Article }): ReactElement {
               icon="open-outline"
               color="outline"
               label={t('openLink', { kind: link.kind })}
-              onPress={() => open(link)}
+              onPress={() => open(link.url)}
             />
           </View>
         </View>

@@ -1,10 +1,9 @@
-import { useArticleLinks } from '../../../hooks/useArticleLinks';
+import { useSharing } from '../../../hooks/useLibrary';
 import { useStrings } from '../../../hooks/useStrings';
-import type { ArticleLink } from '../../../utils/articles/articleLinks';
 import { useToast } from '../../ui/ToastProvider';
 
-export function useOpenLink(): (link: ArticleLink) => void {
+export function useOpenLink(): (url: string) => void {
   const [t, toast] = [useStrings('article'), useToast()];
-  const { openInBrowser } = useArticleLinks();
-  return ({ url }) => void openInBrowser(url).catch(() => toast.show({ message: t('openFailed') }));
+  const { openInBrowser } = useSharing();
+  return (url) => void openInBrowser(url).catch(() => toast.show({ message: t('openFailed') }));
 }

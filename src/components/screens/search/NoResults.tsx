@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useOffline } from '../../../hooks/useOffline';
+import { useOffline } from '../../../hooks/useConnection';
 import type { Search } from '../../../hooks/useSearch';
 import { useStrings } from '../../../hooks/useStrings';
 import { SkeletonRows } from '../../article/SkeletonRows';
@@ -12,14 +12,14 @@ import { SearchFailure } from './SearchFailure';
 export function NoResults({ search }: { search: Search }): ReactElement {
   const t = useStrings('search');
   const offline = useOffline();
-  const { results, recent, scope } = search;
+  const { results, recent, scope, hasFilters } = search;
 
   if (!results) {
     return (
       <>
         {offline && <Banner icon="cloud-offline-outline" message={t('offline')} />}
-        {recent.list.length > 0 ? (
-          <RecentList recent={recent} onPick={search.submit} />
+        {recent.length > 0 ? (
+          <RecentList search={search} />
         ) : (
           <EmptyState icon="search" title={t('start')} message={t('startHint')} />
         )}
@@ -30,6 +30,11 @@ export function NoResults({ search }: { search: Search }): ReactElement {
   if (results.loading) return <SkeletonRows />;
   const widen = { label: t('searchAll'), onPress: () => search.setScope('all') };
   return (
-    <EmptyState icon="search" title={t('none')} action={scope === 'all' ? undefined : widen} />
+    <EmptyState
+      icon="search"
+      title={t(hasFilters ? 'noneWithFilters' : 'none')}
+      message={hasFilters ? undefined : t('noneHint')}
+      action={scope === 'all' ? undefined : widen}
+    />
   );
 }

@@ -1,20 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { RecentSearches } from '../../../hooks/useRecentSearches';
+import type { Search } from '../../../hooks/useSearch';
 import { useStrings } from '../../../hooks/useStrings';
-import type { SearchScope } from '../../../types/api/search';
 import { GUTTER } from '../../../utils/theme/metrics';
 import { Button } from '../../ui/Button';
 import { Divider } from '../../ui/Divider';
 import { LinkRow } from '../../ui/LinkRow';
 import { Text } from '../../ui/Text';
 
-interface Props {
-  recent: RecentSearches;
-  onPick: (query: string, scope: SearchScope) => void;
-}
-
-export function RecentList({ recent, onPick }: Props): ReactElement {
+export function RecentList({ search }: { search: Search }): ReactElement {
   const [t, common] = [useStrings('search'), useStrings('common')];
   return (
     <View style={styles.list}>
@@ -26,16 +20,16 @@ export function RecentList({ recent, onPick }: Props): ReactElement {
           variant="text"
           label={common('clear')}
           aria-label={t('clearRecent')}
-          onPress={recent.clear}
+          onPress={search.clearRecent}
         />
       </View>
-      {recent.list.map(({ query, scope }) => (
+      {search.recent.map(({ query, scope }) => (
         <View key={query}>
           <LinkRow
             label={query}
             value={scope === 'all' ? undefined : t(`scopes.${scope}`)}
             icon="time-outline"
-            onPress={() => onPick(query, scope)}
+            onPress={() => search.submit(query, scope)}
           />
           <Divider />
         </View>

@@ -1,14 +1,24 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import type { Found, SearchResults } from '../../../hooks/useSearchResults';
+import type { Found, SearchResults } from '../../../hooks/useSearch';
 import { useStrings } from '../../../hooks/useStrings';
+import type { SearchItem } from '../../../types/api/search';
 import { GUTTER } from '../../../utils/theme/metrics';
+import { FoundRow } from '../../library/FoundRow';
 import { Spinner } from '../../ui/Spinner';
 import { Text } from '../../ui/Text';
-import { ResultRow } from './ResultRow';
 import { SearchFailure } from './SearchFailure';
+
+function ResultRow({ item, onOpen }: { item: SearchItem; onOpen: () => void }): ReactElement {
+  // The card apart from its marks, since the device keeps what is opened or starred.
+  const found = useMemo(() => {
+    const { titleHits, authorHits, snippet, ...article } = item;
+    return { titleHits, authorHits, snippet, article };
+  }, [item]);
+  return <FoundRow {...found} onOpen={onOpen} />;
+}
 
 interface Props extends SearchResults {
   found: Found;

@@ -4,27 +4,29 @@ import { testCard } from '../../../../test/testArticles';
 import { testCatalog } from '../../../../test/testCatalog';
 import { failure, settle } from '../../../../test/testStore';
 import { getFilters } from '../../../types/api/catalog';
-import { getSearch } from '../../../types/api/search';
+import { postSearch } from '../../../types/api/search';
 import { SearchScreen } from './SearchScreen';
 
 const item = (id, title, more = {}) => ({
   ...testCard(id, { title }),
   ...{ titleHits: [], authorHits: [], snippet: null, ...more },
 });
-const page = (items, total = items.length) => ({ items, total, filedUnder: [] });
-const echo = ({ query }) => page([item('1', `About ${query.q}`)]);
+const page = (items, total = items.length, more = {}) => ({
+  ...{ items, total, foundBy: 'words', problem: null, filedUnder: [], related: [], ...more },
+});
+const echo = ({ body }) => page([item('1', `About ${body.q}`)]);
 
 const open = (reply, options = {}) =>
   renderScreen(<SearchScreen />, {
     ...options,
     replies(server) {
       server.on(getFilters, testCatalog);
-      server.on(getSearch, reply);
+      server.on(postSearch, reply);
     },
   });
 const wait = (ms = 0) => act(async () => (jest.advanceTimersByTime(ms), settle()));
 const field = () => screen.getByRole('searchbox');
-const asked = (server) => server.calls(getSearch).map(({ query }) => query);
+const asked = (server) => server.calls(postSearch).map(({ body }) => body);
 
 async function type(text, pause = 300) {
   fireEvent.changeText(field(), text);
@@ -44,7 +46,7 @@ it('searches once typing pauses, from two characters on, and marks the hits', as
   await type('s');
   await type('str', 100);
   await type('stroke ');
-  expect(asked(server)).toMatchObject([{ q: 'stroke', scope: 'all', page: 1, topicIds: '' }]);
+  expect(asked(server)).toMatchObject([{ q: 'stroke', scope: 'all', page: 1 }]);
   expect(screen.getByText('1 article')).toBeOnTheScreen();
   const marked = screen.getAllByTestId('hit').map((hit) => hit.props.children);
   expect(marked).toEqual(['stroke', 'Müller A', 'Strokes']);
@@ -53,7 +55,7 @@ it('searches once typing pauses, from two characters on, and marks the hits', as
 it('never lets an older reply replace a newer one', async () => {
   let answerFirst;
   await open((request) =>
-    request.query.q === 'slow'
+    request.body.q === 'slow'
       ? new Promise((resolve) => (answerFirst = () => resolve(echo(request))))
       : echo(request),
   );
@@ -86,9 +88,29 @@ it('says when nothing is found, and offers the other fields', async () => {
   const { server } = await open(() => page([]));
   await press('Author', 'radio');
   await type('nobody');
-  expect(screen.getByText('No articles found; try fewer filters.')).toBeOnTheScreen();
+  expect(screen.getByText('No articles found')).toBeOnTheScreen();
   await press('Search all fields');
   expect(asked(server).map(({ scope }) => scope)).toEqual(['author', 'all']);
+});
+
+it('offers a related topic, lists it without text, and only then blames the filters', async () => {
+  const related = [{ group: 'topic', id: 'stroke', label: 'Stroke' }];
+  const { server } = await open(({ body }) => page([], 0, body.q ? { related } : {}));
+  await type('tenecteplase');
+  await press('See all articles under Stroke');
+  await wait();
+  expect(asked(server).at(-1)).toMatchObject({ q: '', selection: { topicIds: ['stroke'] } });
+  expect(screen.getByText('No articles found; try fewer filters.')).toBeOnTheScreen();
+});
+
+it('remembers each search that was looked at, also one that grew, shrank or found nothing', async () => {
+  const { store } = await open((call) => (call.body.q === 'nothing' ? page([]) : echo(call)));
+  const queries = ['stroke', 'stroke mimic rate', 'stroke mimic', 'nothing'];
+  for (const query of queries) {
+    await type(query);
+    await wait(2000);
+  }
+  expect(store.getState().search.recent.map(({ query }) => query)).toEqual(queries.reverse());
 });
 
 it('says that it needs a connection, and searches when there is one again', async () => {

@@ -12,30 +12,32 @@ import { Banner } from '../../ui/Banner';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { Segmented } from '../../ui/Segmented';
+import { AboutSearch } from './AboutSearch';
 import { NoResults } from './NoResults';
 import { ResultList } from './ResultList';
 
 export function SearchScreen(): ReactElement {
   const t = useStrings('search');
   const search = useSearch();
-  const { text, scope, facets, results } = search;
+  const { text, scope, filters, results } = search;
   const [choosing, setChoosing] = useState(false);
-  const narrowed = Object.values(facets).some((ids) => ids.length > 0);
-  const summary = useSelectionSummary(facets);
+  const summary = useSelectionSummary(filters);
   const choose = (): void => {
     Keyboard.dismiss();
     setChoosing(true);
   };
   // It scrolls with the results, for which large text would otherwise leave no room.
-  const facetBar = narrowed && (
-    <Banner
-      tone="info"
-      message={summary}
-      action={{
-        label: t('clearFilters'),
-        onPress: () => search.setFacets(toSelection({})),
-      }}
-    />
+  const header = (
+    <>
+      {search.hasFilters && (
+        <Banner
+          tone="info"
+          message={summary}
+          action={{ label: t('clearFilters'), onPress: () => search.setFilters(toSelection({})) }}
+        />
+      )}
+      {results?.found && <AboutSearch search={search} found={results.found} />}
+    </>
   );
 
   return (
@@ -65,19 +67,19 @@ export function SearchScreen(): ReactElement {
       }
     >
       {results?.found?.total ? (
-        <ResultList {...results} found={results.found} header={facetBar} onOpen={search.keep} />
+        <ResultList {...results} found={results.found} header={header} onOpen={search.keep} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-          {facetBar}
+          {header}
           <NoResults search={search} />
         </ScrollView>
       )}
       {choosing && (
         <ChooserSheet
           title={t('filters')}
-          value={facets}
+          value={filters}
           showCounts={false}
-          onApply={search.setFacets}
+          onApply={search.setFilters}
           onClose={() => setChoosing(false)}
         />
       )}

@@ -1,7 +1,1 @@
-import type { Feature } from '../feature';
-import { searchSlice, type SearchState } from './searchSlice';
-
-export const searchFeature: Feature<SearchState> = {
-  reducer: searchSlice.reducer,
-  persist: { version: 1 },
-};
+export { searchFeature } from './searchSlice';

@@ -1,7 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { SearchScope } from '../../../types/api/search';
+import type { Language } from '../../../types/api/common';
+import {
+  postSearch,
+  RESULTS_PER_PAGE,
+  type SearchPage,
+  type SearchScope,
+} from '../../../types/api/search';
+import type { Selection } from '../../../types/api/selection';
 import { fold } from '../../text/fold';
-import type { RootState } from '../rootState';
+import { api, request } from '../api';
+import type { Feature } from '../feature';
 
 export interface RecentSearch {
   query: string;
@@ -9,7 +17,7 @@ export interface RecentSearch {
   at: string;
 }
 
-export interface SearchState {
+interface SearchState {
   /** Newest first. */
   recent: RecentSearch[];
 }
@@ -23,7 +31,7 @@ declare module '../rootState' {
 const MOST_RECENT = 10;
 const initialState: SearchState = { recent: [] };
 
-export const searchSlice = createSlice({
+const searchSlice = createSlice({
   name: 'search',
   initialState,
   reducers: {
@@ -42,4 +50,32 @@ export const searchSlice = createSlice({
 
 export const { searchMade, recentSearchesCleared } = searchSlice.actions;
 
-export const selectRecentSearches = (state: RootState): RecentSearch[] => state.search.recent;
+export const searchFeature: Feature<SearchState> = {
+  reducer: searchSlice.reducer,
+  persist: { version: 1 },
+};
+
+export interface SearchRequest {
+  q: string;
+  scope: SearchScope;
+  selection: Selection;
+  lang: Language;
+}
+
+export const { useSearchInfiniteQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    search: build.infiniteQuery<SearchPage & { request: SearchRequest }, SearchRequest, number>({
+      query: ({ queryArg, pageParam }) =>
+        request(postSearch, { body: { ...queryArg, page: pageParam } }),
+      transformResponse: (page: SearchPage, _meta, { queryArg }) => ({
+        ...page,
+        request: queryArg,
+      }),
+      infiniteQueryOptions: {
+        initialPageParam: 1,
+        getNextPageParam: ({ total }, _pages, page) =>
+          page * RESULTS_PER_PAGE < total ? page + 1 : undefined,
+      },
+    }),
+  }),
+});

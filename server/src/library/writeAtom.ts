@@ -1,0 +1,87 @@
+import { escapeUTF8 } from 'entities';
+import type { ArticleCard } from '../../../src/types/api/articles';
+import type { Catalog } from '../../../src/types/api/catalog';
+import type { Language } from '../../../src/types/api/common';
+import { articleLinks } from '../../../src/utils/text/articleLinks';
+import { toVancouver } from '../../../src/utils/text/references';
+
+const WORDS: Record<Language, Record<'disclaimer' | 'retracted' | 'concern', string>> = {
+  en: {
+    disclaimer: 'Summary of the article only – read the original; not clinical guidance.',
+    retracted: 'Retracted',
+    concern: 'Expression of concern',
+  },
+  nl: {
+    disclaimer: 'Alleen een samenvatting – lees het origineel; geen klinisch advies.',
+    retracted: 'Ingetrokken',
+    concern: 'Redactionele waarschuwing',
+  },
+  es: {
+    disclaimer: 'Solo un resumen del artículo – lea el original; no es orientación clínica.',
+    retracted: 'Retractado',
+    concern: 'Expresión de preocupación',
+  },
+};
+
+const TITLE = 'Neurology Literature Digest';
+const MOST_AUTHORS = 3;
+
+// XML has no way at all to write these.
+const NOT_XML = /[\p{Cc}\p{Cs}\ufffe\uffff]/gu;
+
+const escaped = (text: string): string => escapeUTF8(text.replace(NOT_XML, ' '));
+const element = (name: string, text: string): string => `<${name}>${escaped(text)}</${name}>`;
+
+interface AtomFeed {
+  id: string;
+  lang: Language;
+  /** For a feed that has no articles. */
+  createdAt: string;
+  /** Newest first. */
+  items: (ArticleCard & { listedAt: string })[];
+}
+
+function toEntry(item: AtomFeed['items'][number], lang: Language, catalog: Catalog): string {
+  const words = WORDS[lang];
+  const warning = item.retracted ? words.retracted : item.expressionOfConcern && words.concern;
+  const [link] = articleLinks(item);
+  const summary = item.retracted ? [] : [item.teaser?.objective, item.teaser?.conclusion];
+  const paragraphs = [
+    ...summary,
+    toVancouver(item, catalog),
+    summary.some(Boolean) ? words.disclaimer : '',
+  ];
+  return [
+    '<entry>',
+    element('id', `urn:neurodigest:article:${item.id}`),
+    element('title', warning ? `[${warning}] ${item.title}` : item.title),
+    element('updated', item.listedAt),
+    link ? `<link href="${escaped(link.url)}"/>` : '',
+    ...item.authors
+      .slice(0, MOST_AUTHORS)
+      .map((name) => `<author>${element('name', name)}</author>`),
+    '<content type="xhtml"><div xmlns="http://www.w3.org/1999/xhtml">',
+    ...paragraphs.map((text) => (text ? element('p', text) : '')),
+    '</div></content></entry>',
+  ].join('');
+}
+
+/** RFC 4287. It has no link to itself, so that a saved or forwarded copy gives no secret away. */
+export function writeAtom({ id, lang, createdAt, items }: AtomFeed, catalog: Catalog): string {
+  return [
+    '<?xml version="1.0" encoding="utf-8"?>',
+    `<feed xmlns="http://www.w3.org/2005/Atom" xml:lang="${lang}">`,
+    element('id', `urn:neurodigest:feed:${id}`),
+    element('title', TITLE),
+    element(
+      'updated',
+      items
+        .map((item) => item.listedAt)
+        .sort()
+        .at(-1) ?? createdAt,
+    ),
+    `<author>${element('name', TITLE)}</author>`,
+    ...items.map((item) => toEntry(item, lang, catalog)),
+    '</feed>\n',
+  ].join('\n');
+}
