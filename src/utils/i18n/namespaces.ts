@@ -14,6 +14,7 @@ import { preferencesStrings } from './strings/preferences';
 import { savedStrings } from './strings/saved';
 import { searchStrings } from './strings/search';
 import { settingsStrings } from './strings/settings';
+import { summaryStrings } from './strings/summary';
 import { welcomeStrings } from './strings/welcome';
 
 export const namespaces = {
@@ -33,5 +34,6 @@ export const namespaces = {
   saved: savedStrings,
   search: searchStrings,
   settings: settingsStrings,
+  summary: summaryStrings,
   welcome: welcomeStrings,
 };
