@@ -94,7 +94,7 @@ describeWithShared('doctor, against the replay', () => {
     const { issnPrint, issnOnline } = replay.released.toSorted((a, b) => count(b) - count(a))[0]
       .journal;
     const edit = (value) =>
-      value.replace(/\d{4}-\d{3}[\dX]/g, (issn) =>
+      value.replace(/(?<=SSN:")[^"]+/g, (issn) =>
         [issnPrint, issnOnline].includes(issn) ? '0000-0000' : issn,
       );
     expect(await failures({ edit })).toEqual({

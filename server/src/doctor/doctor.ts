@@ -6,11 +6,11 @@ import { seedCatalog } from '../catalog/seedCatalog';
 import type { Context } from '../db/context';
 import { probeReading, probeWriting } from '../db/probe';
 import { feedStatus } from '../feed/feedStatus';
-import { translationModels } from '../health/translationModels';
 import { isClockBehind } from '../pipeline/runs/repairClock';
 import type { Controls } from '../pipeline/runs/withLock';
 import { describeLocation, type Config } from '../runtime/config';
 import { describeError } from '../runtime/describeError';
+import { checkModels } from '../summarize/translate/openModels';
 import { failed, ok, warning, type Check } from './check';
 import { checkSources } from './checkSources';
 
@@ -70,12 +70,16 @@ async function checkNights(context: Context): Promise<Check> {
   return warning('Nights', `the feed's status is "${state}"; ${detail}`, remedy);
 }
 
-async function checkTranslation(context: Context): Promise<Check[]> {
-  return (await translationModels(context)).map(({ lang, name, state, reason }) => {
+async function checkTranslation(context: Context, signal?: AbortSignal): Promise<Check[]> {
+  return (await checkModels(context, signal)).map(({ lang, name, state, reason }) => {
     const title = `Translation to ${lang}`;
     if (state === 'ready') return ok(title, `${name} passes its known sentences`);
     if (state === 'off') return ok(title, 'off, so summaries are in English only');
-    return failed(title, `${name} is ${state}`, reason ?? 'Set DIGEST_TRANSLATE=off to do without');
+    return failed(
+      title,
+      `${name ?? 'its model'} is ${state}`,
+      reason ?? 'Set DIGEST_TRANSLATE=off to do without',
+    );
   });
 }
 
@@ -105,13 +109,14 @@ export async function doctor(
     const active = journals.filter((journal) => journal.active);
     const sources = await checkSources(config, active, clock(), { signal, onDate });
     signal?.throwIfAborted();
+    onProgress?.('Trying the translation models');
     return [
       await checkClock(clock(), offsets, sound),
       checkDisk(config),
       store,
       ...(sound ? [await checkNights(sound)] : []),
       ...sources,
-      ...(sound ? await checkTranslation(sound) : []),
+      ...(sound ? await checkTranslation(sound, signal) : []),
     ];
   } finally {
     await context?.store.close();

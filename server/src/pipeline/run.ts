@@ -14,19 +14,21 @@ import { FIRST_FILL_DAYS } from './fetch/planWindows';
 import { readSources } from './fetch/readSources';
 import { readFiles } from './importing/readFiles';
 import { repairClock } from './runs/repairClock';
-import { addDetails, failRun, listRuns, openRun, saveRun } from './runs/runHistory';
+import { addDetails, failRun, openRun, saveRun } from './runs/runHistory';
 import { withLock, type Controls } from './runs/withLock';
 import { quietOccasion } from './store/planWrites';
 import { admitHeldBack } from './store/reviewStored';
-import { summarizePending } from '../summarize/summarizePending';
+import { remakeSummaries, summarizePending } from '../summarize/summarizePending';
 import type { Summarizer } from '../summarize/summarizer';
-import { translateBacklog } from '../summarize/translateBacklog';
-import { beginUpgrade } from './upgrade';
+import { translateBacklog, translateFindings } from '../summarize/translateBacklog';
+import { upgradeTags } from './upgrade';
 
 export interface RunOptions extends Controls {
   summarizer?: Summarizer;
 }
 
+/** How long the notification waits for the cards to be in their reader's language. */
+const FINDINGS_WITHIN_MS = 600_000;
 const IN_TURN = { name: 'run', waitingText: 'Waiting for the run in progress to end' };
 
 type Reports = Partial<Pick<PipelineRun['details'], 'sources' | 'files'>>;
@@ -41,6 +43,17 @@ function withReports(run: PipelineRun, { sources = [], files = [] }: Reports): P
 function endState({ details: { sources, files } }: PipelineRun): 'done' | 'failed' {
   const allSourcesDown = sources.length > 0 && sources.every((source) => source.failure);
   return allSourcesDown || files.some((file) => file.failure) ? 'failed' : 'done';
+}
+
+async function newsOf({ store }: Context, runId: string): Promise<number[]> {
+  const news = await store.db
+    .selectFrom('articleVersions')
+    .select('articleId')
+    .distinct()
+    .where('runId', '=', runId)
+    .where('quiet', '=', 0)
+    .execute();
+  return news.map(({ articleId }) => articleId);
 }
 
 /** The stages in order. Each is safe to repeat, and takes up whatever an earlier run left. */
@@ -58,7 +71,7 @@ async function runStages(
   };
   try {
     const rules = () => currentRules(context);
-    await beginUpgrade(context, { signal, onProgress });
+    await upgradeTags(context, { signal, onProgress });
     const quiet = quietOccasion(run.id, run.startedAt);
     const news = { ...quiet, isBackIssue: () => false, quietRetags: false };
     await retryUnclassified(context, kind === 'fetch' ? news : quiet);
@@ -71,8 +84,12 @@ async function runStages(
     await indexPending(context, signal);
     // A failed run is tried again, and the day's one message is kept for that.
     if (kind === 'fetch' && endState(run) === 'done') {
+      const articleIds = await newsOf(context, run.id);
+      const withinMs = FINDINGS_WITHIN_MS;
+      if (articleIds.length > 0)
+        await translateFindings(context, { articleIds, withinMs, signal, summarizer });
       await enter('notifying', 'Notifying');
-      await notifyReaders(context, run.id);
+      await notifyReaders(context);
     }
     if (kind === 'fetch') {
       run.details.flags = await journalFlags(context, await unrecognisedJournals(context));
@@ -85,30 +102,6 @@ async function runStages(
     await saveRun(context, failRun(run, describeError(error)), 'failed').catch(() => undefined);
     throw error;
   }
-}
-
-/** Some readers have been told of this run, so no more articles may be added under its id. */
-async function finishAnnouncement(context: Context): Promise<void> {
-  const [last] = await listRuns(context, 1, 'fetch');
-  if (last?.state !== 'notifying') return;
-  await notifyReaders(context, last.id);
-  await saveRun(context, last, endState(last));
-}
-
-async function translateNews(context: Context, runId: string, options: RunOptions): Promise<void> {
-  const news = await context.store.db
-    .selectFrom('articleVersions')
-    .select('articleId')
-    .distinct()
-    .where('runId', '=', runId)
-    .where('quiet', '=', 0)
-    .execute();
-  if (news.length === 0) return;
-  await translateBacklog(context, {
-    ...options,
-    articleIds: news.map((row) => row.articleId),
-    onProgress: (done, total) => options.onProgress?.(`Translating: ${done} of ${total}`),
-  });
 }
 
 /** One night's work, now. `days` widens the window. Refused while another run is in progress. */
@@ -125,11 +118,15 @@ export async function runPipeline(
   };
   const run = await withLock(context.store, { ...options, name: 'run' }, async (signal) => {
     await repairClock(context);
-    await finishAnnouncement(context);
     return runStages(context, 'fetch', { ...options, signal }, fetchNight);
   });
-  // Translation takes minutes, so it comes when the feed is up to date and the lock is free.
-  await translateNews(context, run.id, options);
+  // These take minutes, so they come when the feed is up to date and the lock is free.
+  await remakeSummaries(context, { signal: options.signal });
+  const articleIds = await newsOf(context, run.id);
+  const onProgress = (done: number, total: number) =>
+    options.onProgress?.(`Translating: ${done} of ${total}`);
+  if (articleIds.length > 0)
+    await translateBacklog(context, { ...options, articleIds, onProgress });
   return addDetails(context, run, { translationModels: await translationModels(context) });
 }
 

@@ -1,8 +1,10 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { pipelineRig } from '../../test/support/pipelineRig';
+import { pipelineRig, RCT } from '../../test/support/pipelineRig';
+import { deleteMeta } from '../db/meta';
 import { listRuns } from './runs/runHistory';
 import { runPipeline } from './run';
 import { isRunDue, spawnCommand, startSchedule } from './schedule';
+import { needsUpgrade } from './upgrade';
 
 const at = (moment) => `2026-03-${moment}:00.000Z`;
 const soon = (check) => vi.waitFor(check, { timeout: 120_000 });
@@ -51,6 +53,25 @@ describe('the schedule', () => {
     await soon(() => expect(commands).toEqual(['run', 'translate']));
     started(context, runCommand);
     await soon(() => expect(commands).toEqual(['run', 'translate', 'translate']));
+  });
+
+  it("brings an earlier release's store up to date once, also with the schedule off", async () => {
+    const rig = await pipelineRig();
+    const { context } = rig;
+    expect(await needsUpgrade(context)).toBe(false);
+    await rig.import([{ types: RCT }]);
+    expect(await needsUpgrade(context)).toBe(false);
+    await context.store.write(async (tx) => {
+      await tx.updateTable('articles').set({ designId: 'editorial', searchIndexed: 0 }).execute();
+      await deleteMeta(tx, 'taggedBy');
+    });
+    const schedule = startSchedule(context, (command, signal) =>
+      spawnCommand(command, signal, context.settings),
+    );
+    onTestFinished(() => schedule.stop());
+    await soon(async () => expect(await needsUpgrade(context)).toBe(false));
+    expect(await rig.articles()).toMatchObject([{ designId: 'rct', searchIndexed: 1 }]);
+    expect(rig.sources.requests).toEqual([]);
   });
 
   it('starts the next night at 02:00 UTC', async () => {

@@ -1,6 +1,10 @@
 import type { Context } from '../db/context';
 import { indexPending } from '../textIndex/indexPending';
-import { summarizePending } from '../summarize/summarizePending';
+import {
+  hasOutdatedSummaries,
+  remakeSummaries,
+  summarizePending,
+} from '../summarize/summarizePending';
 import { retagAfterUpgrade, tagsAreOutdated } from './catchUpTags';
 import { withLock, type Controls } from './runs/withLock';
 
@@ -8,15 +12,15 @@ import { withLock, type Controls } from './runs/withLock';
 export async function needsUpgrade(context: Context): Promise<boolean> {
   const any = context.store.db.selectFrom('articles').select('id').limit(1);
   if (!(await any.executeTakeFirst())) return false;
-  return Boolean(
+  const unfinished =
     (await any.where('summaryStatus', '=', 'pending').executeTakeFirst()) ??
-    (await any.where('searchIndexed', '=', 0).executeTakeFirst()) ??
-    (await tagsAreOutdated(context)),
-  );
+    (await any.where('searchIndexed', '=', 0).executeTakeFirst());
+  if (unfinished) return true;
+  return (await tagsAreOutdated(context)) || hasOutdatedSummaries(context.store.db);
 }
 
-/** Marks what this release does differently, and retags it. Waits for a process that is at it. */
-export function beginUpgrade(context: Context, controls: Controls): Promise<void> {
+/** Gives the stored articles this release's tags. Waits for a process that is at it. */
+export function upgradeTags(context: Context, controls: Controls): Promise<void> {
   const options = { ...controls, name: 'upgrade', waitingText: 'Waiting for the upgrade to end' };
   return withLock(context.store, options, (signal) => retagAfterUpgrade(context, signal));
 }
@@ -32,6 +36,7 @@ export async function upgradeStore(context: Context, controls: Controls = {}): P
   controls.onProgress?.('Bringing the stored articles up to date');
   // Search finds nothing in articles that are not indexed, while old tags and summaries still serve.
   await indexPending(context, controls.signal);
-  await beginUpgrade(context, controls);
+  await upgradeTags(context, controls);
   await completeArticles(context, controls.signal);
+  await remakeSummaries(context, { signal: controls.signal });
 }

@@ -1,3 +1,4 @@
+import { loadAnnouncement } from '../../src/notifications/notifyReaders';
 import { rowsOf } from '../support/pipelineRig';
 
 const ORDERS = {
@@ -19,10 +20,7 @@ export async function storeContents(context) {
       await rowsOf(context, table, ...order),
     ]),
   );
-  const notifications = (await rowsOf(context, 'notifications')).map(({ runId, count }) => ({
-    runId,
-    count,
-  }));
-  const text = JSON.stringify({ ...Object.fromEntries(tables), notifications });
+  const { fromSeq, upToSeq } = await loadAnnouncement(context.store.db);
+  const text = JSON.stringify({ ...Object.fromEntries(tables), announced: [fromSeq, upToSeq] });
   return JSON.parse(text.replace(/[\d-]{10}T(?!00:00:00\.000)[\d:.]{12}Z/g, 'the run'));
 }

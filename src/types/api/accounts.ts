@@ -21,7 +21,7 @@ const userSchema = z.object({
   id: idSchema,
   email: z.string(),
   createdAt: momentSchema,
-  locale: languageSchema,
+  locale: languageSchema.catch('en'),
 });
 export type User = z.infer<typeof userSchema>;
 

@@ -7,5 +7,9 @@ export const getHealth = {
   path: '/health',
   access: 'public',
   summary: '200 when ready, 503 while sign-ins or feeds fail; `sample` marks invented articles',
-  response: z.object({ ok: z.boolean(), sample: z.boolean(), signUp: signUpModeSchema.optional() }),
+  response: z.object({
+    ok: z.boolean(),
+    sample: z.boolean(),
+    signUp: signUpModeSchema.optional().catch(undefined),
+  }),
 } as const satisfies Route;
