@@ -1,26 +1,12 @@
 import { it } from 'vitest';
 import { runPipeline } from '../server/src/pipeline/run';
-import { addArticles, addRun, retagArticles } from '../server/test/support/addArticles';
+import { addArticles, retagArticles } from '../server/test/support/addArticles';
 import { inventedRecord } from '../server/test/support/inventedRecords';
 import { startSourceStandIn } from '../server/test/support/sourceStandIn';
 import { expect, expectAccessible, newPhone, startServer } from './support/browser';
-import { card, openArticle, shownTitles, star } from './support/feed';
+import { card, listOption, openArticle, shownTitles, star } from './support/feed';
+import { press, readerOf, titled } from './support/feedReader';
 import { arriveSignedIn } from './support/signIn';
-
-const titled = (count, lead, fields = {}) =>
-  Array.from({ length: count }, (_, i) => ({ title: `${lead} ${i + 1}`, ...fields }));
-
-async function readerOf(articles, preferences?, options?) {
-  const server = await startServer();
-  const ids = await addArticles(server.context, articles);
-  await addRun(server.context);
-  const page = await newPhone(server, options);
-  const { token } = await arriveSignedIn(page, server.url, { preferences });
-  await expect(page.getByText(/^Updated/)).toBeVisible();
-  return { server, page, ids, api: server.as(token) };
-}
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 it('of 17 that arrive, the 7 that match are new, above the divider', async () => {
   const earlier = { topicIds: ['stroke'], indexedAt: new Date(Date.now() - 2e8).toISOString() };
@@ -38,7 +24,7 @@ it('of 17 that arrive, the 7 that match are new, above the divider', async () =>
 
   await expect(page.getByText('7 new since your last visit')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Stroke \d, New,/ })).toHaveCount(7);
-  const divider = await page.getByText("You're all caught up").boundingBox();
+  const divider = await page.getByText('End of what is new').boundingBox();
   expect(divider.y).toBeGreaterThan((await card(page, 'Stroke 1').boundingBox()).y);
   expect(divider.y).toBeLessThan((await card(page, 'Old 1').boundingBox()).y);
   await expectAccessible(page);
@@ -46,7 +32,7 @@ it('of 17 that arrive, the 7 that match are new, above the divider', async () =>
 
 it('paging through 120 unread, reading on the way while a run adds more, skips and repeats none', async () => {
   const { server, page } = await readerOf(titled(120, 'Study'));
-  await page.getByRole('checkbox', { name: 'Unread only' }).click();
+  await listOption(page, 'Unread only');
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await addArticles(server.context, titled(30, 'Later'));
 
@@ -70,17 +56,19 @@ it('paging through 120 unread, reading on the way while a run adds more, skips a
 });
 
 it('the feed keeps its place, and does not page on, while an article covers it', async () => {
-  const { page } = await readerOf(titled(200, 'Study'));
+  const { page } = await readerOf(titled(400, 'Study'));
+  await expect(card(page, 'Study 400')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await card(page, 'Study 394').evaluate((each) => each.scrollIntoView());
   const pages = [];
-  page.on('request', (request) => request.url().includes('cursor=') && pages.push(request));
-  await card(page, 'Study 192').evaluate((each) => each.scrollIntoView());
-  const before = await card(page, 'Study 188').boundingBox();
-  await openArticle(page, 'Study 188');
+  page.on('request', (request) => request.postData()?.includes('cursor') && pages.push(request));
+  const before = await card(page, 'Study 390').boundingBox();
+  await openArticle(page, 'Study 390');
   await expect(page.getByText('This article has no abstract.')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Back');
-  await expect(card(page, 'Study 188')).toContainText('Read');
-  expect(await card(page, 'Study 188').boundingBox()).toEqual(before);
+  await expect(card(page, 'Study 390')).toContainText('Read');
+  expect(await card(page, 'Study 390').boundingBox()).toEqual(before);
   expect(pages.length).toBeLessThanOrEqual(1);
 });
 

@@ -19,7 +19,7 @@ const article = (id: string) => ({
   ...{ pubDate: '2026-03-01', pubDatePrecision: 'day' as const, indexedAt: LAST_NIGHT },
   ...{ topicIds: ['stroke', 'stroke-general'], designId: 'rct', phaseId: null },
   ...{ sourceIds: ['pubmed' as const], summaryStatus: 'ready' as const },
-  ...{ volume: null, issue: null, pages: null, participants: null, moreTags: {} },
+  ...{ volume: null, issue: null, pages: null, participants: null, moreTags: {}, issueYear: null },
   ...{ retracted: false, expressionOfConcern: false, hasErratum: false, freeFullText: false },
 });
 
@@ -47,14 +47,29 @@ export function testDetail(id: string, fields: Partial<ArticleDetail> = {}): Art
 
 export function testFeedItem(id: string, fields: Partial<FeedItem> = {}): FeedItem {
   const marks = { listedAt: LAST_NIGHT, newlyMatched: false, isNew: false, read: false };
-  return { ...testCard(id), ...marks, ...fields };
+  const ranking = { interestIds: [], matchedTerms: [], importance: 0, leading: false };
+  return { ...testCard(id), ...marks, ...ranking, ...fields };
 }
 
+export const TEST_STATUS = {
+  state: 'current',
+  historyId: 'first',
+  lastUpdatedAt: LAST_NIGHT,
+} as const;
+
+/** Its counts are of `items`, unless `fields` says that there are more. */
 export function testFeedPage(items: FeedItem[], fields: Partial<FeedPage> = {}): FeedPage {
+  const unread = items.filter(({ read }) => !read);
   return {
     ...{ items, nextCursor: null, asOf: 10, since: 5, preferenceVersion: 1, emptiedBy: null },
     newCount: items.filter(({ isNew }) => isNew).length,
-    status: { state: 'current', lastUpdatedAt: LAST_NIGHT },
+    unread: {
+      total: unread.length,
+      new: unread.filter(({ isNew }) => isNew).length,
+      today: unread.filter(({ listedAt }) => listedAt >= LAST_NIGHT).length,
+    },
+    muted: { total: 0, week: 0 },
+    status: TEST_STATUS,
     ...fields,
   };
 }

@@ -22,7 +22,7 @@ it('Acceptance check 8: Filter change during load', async () => {
   await addRun(server.context);
   const page = await newPhone(server);
   const [held, cancelled] = [[], []];
-  await page.route('**/api/feed?*', (route) => void held.push(route));
+  await page.route('**/api/feed/query', (route) => void held.push(route), { times: 3 });
   page.on('requestfailed', (request) => cancelled.push(request));
   await arriveSignedIn(page, server.url);
   await expect.poll(() => held.length).toBe(1);

@@ -10,6 +10,11 @@ export const openArticle = (page: Page, title: string) =>
 export const star = (page: Page, title: string) =>
   card(page, title).getByRole('button', { name: 'Save', exact: true }).click();
 
+export async function listOption(page: Page, name: string) {
+  await page.getByRole('button', { name: 'List options' }).click();
+  await page.getByRole('dialog').getByText(name, { exact: true }).click();
+}
+
 /** The titles of the mounted cards from top to bottom, which recycling keeps out of the DOM. */
 export function shownTitles(page: Page) {
   return page

@@ -1,35 +1,35 @@
-import { useEffect, useState } from 'react';
-import type { CallResult, FailureKind } from '../types/client';
-import { fresher, type KnownArticle } from '../utils/articles/knownArticle';
-import { articlesHeld } from '../utils/store/articles/articlesSlice';
-import { loadArticle } from '../utils/store/articles/loadArticle';
-import { markRead } from '../utils/store/reads/readsThunks';
+import { useEffect } from 'react';
+import type { FailureKind } from '../types/client';
+import { fresher, isWhole, type KnownArticle } from '../utils/articles/knownArticle';
+import { failureOf } from '../utils/store/api';
+import { articlesHeld, useArticleQuery } from '../utils/store/articles/articlesSlice';
+import { readLibrary } from '../utils/store/articles/libraryThunks';
+import { markRead } from '../utils/store/reads/readsSlice';
 import { useAppDispatch, useAppSelector } from './useAppStore';
-import { useOffline } from './useConnection';
 
 interface OpenArticle {
   /** Only its card while the rest loads. */
   article: KnownArticle | undefined;
   failure: FailureKind | null;
   retry: () => void;
+  markUnread: () => void;
 }
 
-/** An article that the reader has opened, which marks it as read. */
+/**
+ * An article that the reader has opened, which marks it as read. The device's copy shows at once,
+ * and the server is asked all the same, since the article may have been retracted or translated.
+ */
 export function useArticle(id: string): OpenArticle {
   const dispatch = useAppDispatch();
-  const [result, setResult] = useState<CallResult<string> | null>(null);
-  const offline = useOffline();
-  const [wasOffline, setWasOffline] = useState(offline);
-  if (offline !== wasOffline) {
-    setWasOffline(offline);
-    if (!offline && result?.ok === false) setResult(null);
-  }
+  const { currentData, error, isFetching, refetch } = useArticleQuery(id, { refetchOnFocus: true });
+  const standingId = currentData?.id ?? id;
+  const article = useAppSelector((state) => state.articles.byId[standingId]) ?? currentData;
 
+  const whole = isWhole(article);
   useEffect(() => {
-    if (result === null) void dispatch(loadArticle(id)).then(setResult);
-  }, [dispatch, id, result]);
+    if (!whole) void dispatch(readLibrary([id]));
+  }, [dispatch, id, whole]);
 
-  const article = useAppSelector((state) => state.articles.byId[result?.ok ? result.data : id]);
   const exists = article !== undefined;
   useEffect(() => {
     if (exists) dispatch(markRead(id));
@@ -37,8 +37,9 @@ export function useArticle(id: string): OpenArticle {
 
   return {
     article,
-    failure: result?.ok === false ? result.kind : null,
-    retry: () => setResult(null),
+    failure: isFetching ? null : (failureOf(error)?.kind ?? null),
+    retry: () => void refetch(),
+    markUnread: () => dispatch(markRead(id, false)),
   };
 }
 

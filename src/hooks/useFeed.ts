@@ -1,76 +1,110 @@
 import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
-import type { FeedQuery } from '../utils/articles/feedList';
-import { feedNews } from '../utils/articles/feedNews';
-import { stockLibrary } from '../utils/store/articles/libraryThunks';
-import type { FeedState } from '../utils/store/feed/feedSlice';
-import { showQuery } from '../utils/store/feed/loadFeed';
+import type { Selection } from '../types/api/selection';
+import { feedQueryKey, type FeedQuery } from '../utils/articles/feedList';
+import { feedNews, type FeedNews } from '../utils/articles/feedReads';
 import {
-  beginVisit,
-  comeIntoView,
-  leaveApp,
-  recordVisit,
-  refreshIfStale,
-} from '../utils/store/feed/visits';
-import { selectSelection } from '../utils/store/preferences/preferencesSlice';
-import { selectReadHere } from '../utils/store/reads/readsSlice';
+  feedActions,
+  selectFeedQuery,
+  selectScope,
+  type FeedState,
+} from '../utils/store/feed/feedSlice';
+import {
+  filterForNow,
+  loadMore,
+  markAllRead,
+  refreshFeed,
+  selectCanMarkAll,
+  showFeed,
+} from '../utils/store/feed/loadFeed';
+import { beginVisit, recordVisit, refreshIfDue } from '../utils/store/feed/visits';
 import { useAppDispatch, useAppSelector } from './useAppStore';
-import { useLanguage } from './useLanguage';
 import { useServices } from './useServices';
 
-const STALE_CHECK_MS = 60_000;
+const DUE_CHECK_MS = 60_000;
 
-export interface Feed extends Omit<FeedState, 'cached' | 'scrolled' | 'place' | 'unnoticedUntil'> {
-  /** Lately opened on this device, of which the list's own flags may not know yet. */
-  readHere: ReadonlySet<string>;
-  news: ReturnType<typeof feedNews>;
+export interface Feed extends Omit<FeedState, 'cached' | 'attention'> {
+  query: FeedQuery | null;
+  news: FeedNews | null;
+  canMarkAll: boolean;
 }
 
 /** Keeps the feed in step with the reader's choices. Only one screen may use it. */
 export function useFeed(onScreen: boolean): Feed {
   const dispatch = useAppDispatch();
-  const { platform } = useServices();
-  const language = useLanguage();
-  const feed = useAppSelector(
-    ({ feed: { cached, scrolled, place, unnoticedUntil, ...rest } }) => rest,
-    shallowEqual,
-  );
-  const { temporary, unreadOnly, shown, since, leftAt } = feed;
-  const selection = useAppSelector((state) => temporary ?? selectSelection(state));
-  const query = useMemo<FeedQuery | null>(
-    () => selection && { selection, language, unreadOnly },
-    [selection, language, unreadOnly],
-  );
+  const { platform, now } = useServices();
+  const feed = useAppSelector((state) => {
+    const { cached: _cached, attention: _attention, ...rest } = state.feed;
+    const [scope, query] = [selectScope(state), selectFeedQuery(state)];
+    return { ...rest, scope, query, canMarkAll: selectCanMarkAll(state) };
+  }, shallowEqual);
+  const { query, shown, heldBack, request, visit } = feed;
+  const queryKey = query && feedQueryKey(query);
 
   useEffect(() => {
     dispatch(beginVisit());
-    return platform.onBackground(() => dispatch(leaveApp()));
-  }, [dispatch, platform]);
+    return platform.onBackground(() => dispatch(feedActions.appLeft(now().getTime())));
+  }, [dispatch, platform, now]);
 
-  useEffect(() => {
-    if (query) void dispatch(showQuery(query));
-  }, [dispatch, query]);
+  useEffect(() => void dispatch(showFeed()), [dispatch, queryKey]);
 
   useEffect(() => {
     if (onScreen) dispatch(recordVisit());
-  }, [dispatch, onScreen, shown, since, leftAt]);
+  }, [dispatch, onScreen, shown, visit]);
 
   useEffect(() => {
     if (!onScreen) return;
-    dispatch(comeIntoView());
-    dispatch(refreshIfStale());
-    const timer = setInterval(() => dispatch(refreshIfStale()), STALE_CHECK_MS);
+    dispatch(feedActions.cameIntoView(now().getTime()));
+    dispatch(refreshIfDue());
+    const timer = setInterval(() => dispatch(refreshIfDue()), DUE_CHECK_MS);
     return () => clearInterval(timer);
-  }, [dispatch, onScreen]);
+  }, [dispatch, onScreen, now]);
 
-  // An effect, so that the cards are on screen before their articles are fetched.
-  const cached = useAppSelector((state) => state.feed.cached);
-  const reachedServer = since !== null;
-  useEffect(() => {
-    if (reachedServer) void dispatch(stockLibrary());
-  }, [dispatch, cached, reachedServer]);
+  const topFailed = request.state === 'failed' && request.reason !== 'more';
+  const upToDate = visit.answer !== null && !heldBack && !topFailed;
+  const news = useMemo(
+    () => shown && feedNews(shown, visit.checkedAt, upToDate),
+    [shown, visit.checkedAt, upToDate],
+  );
+  return { ...feed, news };
+}
 
-  const readHere = useAppSelector(selectReadHere);
-  const visit = { returning: feed.returning, upToDate: reachedServer && !feed.waiting };
-  return { ...feed, readHere, news: shown && feedNews(shown, readHere, visit) };
+interface FeedActions {
+  refresh: () => void;
+  loadMore: () => void;
+  showHeldBack: () => void;
+  /** Null returns to all of the reader's own interests. */
+  narrowTo: (interestId: string | null) => void;
+  filterForNow: (selection: Selection) => void;
+  setUnreadOnly: (unreadOnly: boolean) => void;
+  setCompact: (compact: boolean) => void;
+  /** Gives the undo. */
+  markAllRead: () => (() => void) | null;
+  noteTouch: () => void;
+  /** For every scroll event. Only a change is dispatched. */
+  noteScroll: (awayFromTop: boolean) => void;
+}
+
+export function useFeedActions(): FeedActions {
+  const dispatch = useAppDispatch();
+  return useMemo(
+    () => ({
+      refresh: () => void dispatch(refreshFeed()),
+      loadMore: () => void dispatch(loadMore()),
+      showHeldBack: () => dispatch(feedActions.heldBackShown()),
+      narrowTo: (id) =>
+        dispatch(feedActions.scopeChosen(id === null ? { kind: 'own' } : { kind: 'interest', id })),
+      filterForNow: (selection) => dispatch(filterForNow(selection)),
+      setUnreadOnly: (unreadOnly) => dispatch(feedActions.unreadOnlySwitched(unreadOnly)),
+      setCompact: (compact) => dispatch(feedActions.compactSwitched(compact)),
+      markAllRead: () => dispatch(markAllRead()),
+      noteTouch: () => dispatch(feedActions.listTouched()),
+      noteScroll: (away) =>
+        dispatch((_, getState) => {
+          const wasAway = getState().feed.attention.state === 'scrolled';
+          if (away !== wasAway) dispatch(feedActions.listScrolled(away));
+        }),
+    }),
+    [dispatch],
+  );
 }

@@ -3,5 +3,7 @@ import { useAppSelector } from './useAppStore';
 
 /** The filter that stands in for the reader's own choices just now, if there is one. */
 export function useTemporaryFilter(): Selection | null {
-  return useAppSelector((state) => state.feed.temporary);
+  return useAppSelector(({ feed: { scope } }) =>
+    scope.kind === 'temporary' ? scope.selection : null,
+  );
 }

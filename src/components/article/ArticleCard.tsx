@@ -64,10 +64,11 @@ export function ArticleCard({ data, mark, leading, compact, ...parts }: Props): 
             </Text>
           )}
           {facts.map((fact) => (fact ? DOT + unbroken(fact) : '')).join('')}
+          {!!markLabel && !compact && DOT}
           {/* The dot in the margin says "new" where a line has no room for the word. */}
           {!!markLabel && !compact && (
             <Text strong={!read} color={read ? 'muted' : 'ink'}>
-              {DOT + markLabel}
+              {markLabel}
             </Text>
           )}
         </Text>

@@ -11,15 +11,12 @@ import { useStar } from './useStar';
 interface Props extends CardOptions {
   article: KnownArticle;
   onOpen?: () => void;
-  /** With a mouse, the end of a swipe is also a click on the card. */
-  swiping?: boolean;
 }
 
 /** A card in any list, wired to the star and to the article's screen. */
 export const ArticleRow = memo(function ArticleRow({
   article: listed,
   onOpen,
-  swiping,
   ...options
 }: Props): ReactElement {
   const navigation = useNavigation();
@@ -28,7 +25,6 @@ export const ArticleRow = memo(function ArticleRow({
   const star = useStar(article);
 
   function open(): void {
-    if (swiping) return;
     hold();
     onOpen?.();
     navigation.navigate('Article', { id: article.id });

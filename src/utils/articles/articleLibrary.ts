@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { articleCardSchema, articleDetailSchema } from '../../types/api/articles';
 import type { ArticleStorage } from '../../types/articleStorage';
@@ -35,11 +36,11 @@ function parse(text: string | null | undefined): KnownArticle | undefined {
 }
 
 function createLibrary(storage: ArticleStorage): ArticleLibrary {
-  let queue: Promise<unknown> = Promise.resolve();
+  const oneAtATime = pLimit(1);
 
   /** The keys are read afresh each time, since a browser's other tabs share the storage. */
   function inTurn<T>(work: (held: Map<string, number>, keys: string[]) => Promise<T>): Promise<T> {
-    const result = queue.then(async () => {
+    return oneAtATime(async () => {
       const keys = await storage.keys();
       const held = new Map<string, number>();
       for (const key of keys) {
@@ -48,8 +49,6 @@ function createLibrary(storage: ArticleStorage): ArticleLibrary {
       }
       return work(held, keys);
     });
-    queue = result.catch(() => undefined);
-    return result;
   }
 
   const keysOf = (ids: Iterable<string>, held: Map<string, number>): string[] =>

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { testFeedItem, testFeedPage } from '../../../test/testArticles';
-import { toSelection } from '../matching/selection';
+import { toFilter } from '../matching/selection';
 import { buildFeedRows } from './buildFeedRows';
 import { toFeedList } from './feedList';
 
@@ -12,7 +12,7 @@ function rowsOf(items, page = {}, unreadOnly = false) {
   const cards = items.map(([hours, isNew = false], place) =>
     testFeedItem(String(place + 1), { listedAt: hoursAgo(hours), isNew }),
   );
-  const query = { selection: toSelection({}), language: 'en', unreadOnly };
+  const query = { filter: toFilter(), language: 'en', unreadOnly };
   return buildFeedRows(toFeedList(query, testFeedPage(cards, page)), NOW);
 }
 const outline = (...given) =>

@@ -1,6 +1,6 @@
-import type { FeedEntry, FeedList } from './feedList';
-
-const DAY_MS = 86_400_000;
+import type { FeedItem } from '../../types/api/feed';
+import { DAY_MS, type FeedList } from './feedList';
+import { visibleItems } from './feedReads';
 
 const SECTIONS = [
   { id: 'today', within: DAY_MS },
@@ -12,16 +12,16 @@ export type FeedSection = (typeof SECTIONS)[number]['id'];
 
 export type FeedRow =
   | { type: 'section'; key: string; section: FeedSection }
-  | { type: 'article'; key: string; item: FeedEntry }
+  | { type: 'article'; key: string; item: FeedItem }
   | { type: 'endOfNew'; key: string };
 
-const utcDay = (item: FeedEntry | undefined): string | undefined => item?.listedAt.slice(0, 10);
+const utcDay = (item: FeedItem | undefined): string | undefined => item?.listedAt.slice(0, 10);
 
 /** The index of the last new article, or -1 while a later page may hold another. */
-function lastNewIndex({ items, newCount, nextCursor, query, sifted }: FeedList): number {
+function lastNewIndex({ items, newCount, nextCursor, query, incomplete }: FeedList): number {
   const fresh = items.filter((item) => item.isNew);
   const last = fresh.at(-1);
-  if (!last || sifted) return -1;
+  if (!last || incomplete) return -1;
   // `newCount` includes read articles, so without them only reaching an older day tells.
   const pastItsDay = query.unreadOnly && utcDay(items.at(-1)) !== utcDay(last);
   const complete = fresh.length >= newCount || nextCursor === null || pastItsDay;
@@ -29,10 +29,11 @@ function lastNewIndex({ items, newCount, nextCursor, query, sifted }: FeedList):
 }
 
 /**
- * Keeps the server's order, in which the articles of one day go by evidence and not by time. So a
+ * Keeps the server's order, in which the articles of one day go by importance and not by time. So a
  * section, once left, never returns: nothing old stands under Today, and no heading repeats.
  */
-export function buildFeedRows(list: FeedList, now: number): FeedRow[] {
+export function buildFeedRows(whole: FeedList, now: number): FeedRow[] {
+  const list = { ...whole, items: visibleItems(whole) };
   const rows: FeedRow[] = [];
   const lastNew = lastNewIndex(list);
   let reached = -1;
@@ -45,7 +46,8 @@ export function buildFeedRows(list: FeedList, now: number): FeedRow[] {
       rows.push({ type: 'section', key: section.id, section: section.id });
     }
     rows.push({ type: 'article', key: item.id, item });
-    if (index === lastNew) rows.push({ type: 'endOfNew', key: 'endOfNew' });
+    if (index === lastNew && (list.nextCursor || index < list.items.length - 1))
+      rows.push({ type: 'endOfNew', key: 'endOfNew' });
   });
   return rows;
 }

@@ -1,88 +1,104 @@
+import type { ArticleCard } from '../../types/api/articles';
 import type { Language } from '../../types/api/common';
 import type { FeedItem, FeedPage } from '../../types/api/feed';
-import type { Selection } from '../../types/api/selection';
-import { selectionKey } from '../matching/selection';
+import type { FeedFilter } from '../../types/api/selection';
+import { filterKey } from '../matching/selection';
+
+export const DAY_MS = 86_400_000;
 
 export interface FeedQuery {
-  selection: Selection;
+  filter: FeedFilter;
   language: Language;
   unreadOnly: boolean;
 }
 
-/** An article's place in the feed. Far from the reader it is without its card. */
-export type FeedEntry =
-  FeedItem | Pick<FeedItem, 'id' | 'listedAt' | 'newlyMatched' | 'isNew' | 'read'>;
-
-export function hasCard(entry: FeedEntry): entry is FeedItem {
-  return 'title' in entry;
-}
-
-/** The pages loaded so far of one query at one point in history. */
-export interface FeedList extends Omit<FeedPage, 'items' | 'preferenceVersion'> {
-  items: FeedEntry[];
+/** The pages loaded so far of one query at one point in history. Its counts cover all pages. */
+export interface FeedList extends Omit<FeedPage, 'preferenceVersion'> {
   query: FeedQuery;
-  /** Sifted from the cache of another query, so it may lack articles. */
-  sifted: boolean;
+  /** Put together on the device, so it may lack articles and its counts are not to be trusted. */
+  incomplete: boolean;
+  /** What the latest "mark all as read" changed in it, for the undo. */
+  swept?: { id: string; articleIds: string[]; unread: FeedPage['unread'] };
 }
 
-function queryKey({ selection, language, unreadOnly }: FeedQuery): string {
-  return `${selectionKey(selection)}|${language}|${unreadOnly}`;
+export function feedQueryKey({ filter, language, unreadOnly }: FeedQuery): string {
+  return `${filterKey(filter)}|${language}|${unreadOnly}`;
 }
 
 export function sameQuery(a: FeedQuery | null | undefined, b: FeedQuery | null): boolean {
-  return Boolean(a && b && queryKey(a) === queryKey(b));
+  return Boolean(a && b && feedQueryKey(a) === feedQueryKey(b));
+}
+
+/** Whether two lists are parts of the same whole, so that either can continue the other. */
+export function sameSnapshot(a: FeedList | null, b: FeedList): boolean {
+  if (!a || a.incomplete || b.incomplete) return false;
+  return a.asOf === b.asOf && a.since === b.since && sameQuery(a.query, b.query);
+}
+
+/** Today is the last 24 hours, since a night's run falls on the evening before in the Americas. */
+export function isToday({ listedAt }: FeedItem, now: number): boolean {
+  return now - Date.parse(listedAt) < DAY_MS;
 }
 
 export function toFeedList(query: FeedQuery, page: FeedPage): FeedList {
   const { preferenceVersion: _version, ...rest } = page;
-  return { ...rest, query, sifted: false };
+  return { ...rest, query, incomplete: false };
 }
 
-export function appendPage(list: FeedList, { items, nextCursor }: FeedPage): FeedList {
+/** Those of `items` that the list lacks. */
+export function lackedBy(list: FeedList, items: FeedItem[]): FeedItem[] {
   const held = new Set(list.items.map(({ id }) => id));
-  return {
-    ...list,
-    nextCursor,
-    items: [...list.items, ...items.filter(({ id }) => !held.has(id))],
-  };
+  return items.filter(({ id }) => !held.has(id));
+}
+
+export function appendPage(list: FeedList, page: Pick<FeedPage, 'items' | 'nextCursor'>): FeedList {
+  const items = [...list.items, ...lackedBy(list, page.items)];
+  return { ...list, items, nextCursor: page.nextCursor };
 }
 
 /** Whether showing `fresh` would bring articles that `list` does not lead to. */
 export function bringsArticles(list: FeedList, fresh: FeedList): boolean {
-  if (fresh.asOf === list.asOf && !list.sifted) return false;
-  const held = new Set(list.items.map(({ id }) => id));
-  const leadsOn = list.sifted && fresh.nextCursor !== null;
-  return leadsOn || fresh.newCount > list.newCount || fresh.items.some(({ id }) => !held.has(id));
+  if (sameSnapshot(fresh, list) && list.nextCursor) return false;
+  const leadsOn = list.incomplete && fresh.nextCursor !== null;
+  return leadsOn || fresh.newCount > list.newCount || lackedBy(list, fresh.items).length > 0;
 }
 
-/** What `fresh` says of the articles on show, each of which keeps its place. */
-export function updateInPlace(list: FeedList, fresh: FeedList): FeedList {
-  const updates = new Map(fresh.items.filter(hasCard).map((item) => [item.id, item]));
-  const update = (item: FeedEntry): FeedEntry => {
+/** What is now known of some articles. One that is `gone` was merged or withdrawn from the feed. */
+export interface CardUpdates {
+  cards: (ArticleCard & { leading?: boolean })[];
+  read: Record<string, boolean>;
+  gone: string[];
+}
+
+/** Each article keeps its place, and an unchanged card its identity, so that it is not drawn again. */
+export function withUpdates(list: FeedList, { cards, read, gone }: CardUpdates): FeedList {
+  const byId = new Map(cards.map((card) => [card.id, card]));
+  const items = list.items.flatMap((item) => {
+    if (gone.includes(item.id)) return [];
+    const [card, isRead] = [byId.get(item.id), read[item.id] ?? item.read];
+    const revised = card && card.revision > item.revision;
+    if (!revised && isRead === item.read) return item;
     const { listedAt, isNew, newlyMatched } = item;
-    const updated = updates.get(item.id);
-    if (!updated || !hasCard(item)) return item;
-    if (updated.revision === item.revision && updated.read === item.read) return item;
-    return { ...updated, listedAt, isNew, newlyMatched };
-  };
-  const sifted = list.sifted && bringsArticles(list, fresh);
-  return { ...list, sifted, status: fresh.status, items: list.items.map(update) };
+    return { ...item, ...(revised && card), listedAt, isNew, newlyMatched, read: isRead };
+  });
+  return { ...list, items };
+}
+
+/** A list that stays as it is on screen, with what a fresh first page says of it. */
+export function updateInPlace(list: FeedList, fresh: FeedList): FeedList {
+  const read = Object.fromEntries(fresh.items.map((item) => [item.id, item.read]));
+  const updated = withUpdates(list, { cards: fresh.items, read, gone: [] });
+  const { status, unread, muted } = fresh;
+  if (bringsArticles(list, fresh)) return { ...updated, status };
+  const seenElsewhere = list.newCount > 0 && fresh.newCount === 0;
+  const current = seenElsewhere ? withNothingNew(updated) : updated;
+  return { ...current, status, unread, muted, incomplete: false };
 }
 
 /** The list at the next visit, to a reader who has seen it. */
 export function withNothingNew(list: FeedList): FeedList {
-  const items = list.items.map((item) => (item.isNew ? { ...item, isNew: false } : item));
-  return { ...list, items, since: list.asOf, newCount: 0 };
-}
-
-/** The list once all of `swept` is read. Of another list only the articles they share are known. */
-export function withRead(list: FeedList, swept: FeedList): FeedList {
-  const ids = new Set(swept.items.map(({ id }) => id));
-  const whole = list.asOf <= swept.asOf && sameQuery(list.query, swept.query);
   const items = list.items.map((item) =>
-    whole || ids.has(item.id) ? { ...item, read: true } : item,
+    item.isNew ? { ...item, isNew: false, newlyMatched: false } : item,
   );
-  if (!list.query.unreadOnly) return { ...list, items };
-  const nextCursor = whole ? null : list.nextCursor;
-  return { ...list, nextCursor, items: items.filter(({ read }) => !read) };
+  return { ...list, items, since: list.asOf, newCount: 0, unread: { ...list.unread, new: 0 } };
 }

@@ -76,4 +76,3 @@ export function toCardData(
     finding: teaser?.finding ?? null,
   };
 }
-export type Reading = CardContext;

@@ -16,12 +16,19 @@ const press = (name) => act(async () => fireEvent.press(screen.getByRole('button
 
 test('opening marks it as read, and the original and the shared link are the DOI page', async () => {
   const { server, device } = await open({ copyright: '© The invented authors' });
-  expect(server.calls(putReads)).toEqual([{ body: { articleIds: ['1'] } }]);
+  expect(server.calls(putReads)).toEqual([{ body: { articleIds: ['1'], read: true } }]);
   expect(screen.getByText('© The invented authors')).toBeOnTheScreen();
   await press('Open original');
   await press('Share link');
   const url = 'https://doi.org/10.5555/test.1';
   expect([device.opened, device.shared]).toEqual([[url], [{ title: 'Invented study 1', url }]]);
+});
+
+test('it can be marked as unread again', async () => {
+  const { server } = await open();
+  await press('Mark as unread');
+  await act(settle);
+  expect(server.calls(putReads).at(-1).body).toEqual({ articleIds: ['1'], read: false });
 });
 
 test('an article without identifiers or an abstract offers no link, and says what it lacks', async () => {
@@ -70,6 +77,7 @@ test('offline with only its card it shows that much, and the rest on reconnectin
     server.setReachable(false);
   });
   act(() => void store.dispatch(articlesHeld([testCard('1')])));
+  expect(screen.getByText('Offline – showing last update.')).toBeOnTheScreen();
   expect(screen.getByText(/not on this device/)).toBeOnTheScreen();
   expect(screen.getByText(/but not deaths/)).toBeOnTheScreen();
   act(() => device.setConnected(true));

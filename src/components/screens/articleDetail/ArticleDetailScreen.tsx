@@ -4,25 +4,35 @@ import { useArticle } from '../../../hooks/useArticle';
 import { useStrings } from '../../../hooks/useStrings';
 import type { StackProps } from '../../../types/navigation';
 import { isWhole } from '../../../utils/articles/knownArticle';
+import { OfflineBanner } from '../../article/OfflineBanner';
 import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { Spinner } from '../../ui/Spinner';
+import { useToast } from '../../ui/ToastProvider';
 import { ArticleActions } from './ArticleActions';
 import { ArticleFooter } from './ArticleFooter';
 import { ArticleHead } from './ArticleHead';
 import { ArticleText } from './ArticleText';
 import { CardOnly } from './CardOnly';
+import { FollowSection } from './FollowFromArticle';
 import { Identifiers } from './Identifiers';
 import { WhyThisArticle } from './WhyThisArticle';
 
 export function ArticleDetailScreen(): ReactElement {
   const [t, common] = [useStrings('article'), useStrings('common')];
   const failures = useStrings('failures');
-  const navigation = useNavigation();
+  const [navigation, toast] = [useNavigation(), useToast()];
   const { params } = useRoute<StackProps<'Article'>['route']>();
-  const { article, failure, retry } = useArticle(params.id);
+  const { article, failure, retry, markUnread } = useArticle(params.id);
   const back = (): void =>
     navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs');
+
+  function keepUnread(): void {
+    markUnread();
+    toast.show({ message: t('markedUnread') });
+    back();
+  }
 
   if (!article) {
     const action = failure === 'notFound' ? undefined : { label: common('retry'), onPress: retry };
@@ -40,13 +50,20 @@ export function ArticleDetailScreen(): ReactElement {
     <Screen
       scroll
       onBack={back}
-      actions={<ArticleActions article={article} />}
+      actions={
+        <>
+          <IconButton icon="mail-unread-outline" label={t('markUnread')} onPress={keepUnread} />
+          <ArticleActions article={article} />
+        </>
+      }
+      header={<OfflineBanner />}
       footer={<ArticleFooter article={article} />}
     >
       <ArticleHead article={article} />
       {isWhole(article) ? (
         <>
           <ArticleText article={article} />
+          <FollowSection article={article} />
           <WhyThisArticle article={article} />
         </>
       ) : (

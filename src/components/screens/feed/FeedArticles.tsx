@@ -1,60 +1,78 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, type ReactElement } from 'react';
-import { Platform, RefreshControl } from 'react-native';
-import type { Feed } from '../../../hooks/useFeed';
-import { useFeedActions } from '../../../hooks/useFeedActions';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Platform, RefreshControl, View } from 'react-native';
+import { makeStyles } from '../../../hooks/makeStyles';
+import { useFeedActions, type Feed } from '../../../hooks/useFeed';
+import { useStrings } from '../../../hooks/useStrings';
 import { useTheme } from '../../../hooks/useTheme';
-import type { FeedItem } from '../../../types/api/feed';
 import { buildFeedRows, type FeedRow } from '../../../utils/articles/buildFeedRows';
-import { hasCard } from '../../../utils/articles/feedList';
-import type { CardOptions } from '../../article/ArticleCard';
+import { markOf } from '../../../utils/articles/feedReads';
+import { GUTTER } from '../../../utils/theme/metrics';
 import { ArticleRow } from '../../article/ArticleRow';
-import { SkeletonRows } from '../../article/SkeletonRows';
-import { EndOfNew } from './EndOfNew';
-import { FeedEnd } from './FeedEnd';
-import { SectionHeading } from './SectionHeading';
-
-interface Props {
-  feed: Feed;
-  heading: ReactElement;
-  empty: ReactElement;
-}
+import { Text } from '../../ui/Text';
+import { FeedEnd, FeedTop, useUpdatedText } from './FeedNotices';
 
 // The list would otherwise follow its old first card, and hide the new ones above it.
 const KEEP_OFFSET = { disabled: true };
 const SCREENS_AHEAD = 4;
+const HEADING_HEIGHT = 31;
 
 const keyOf = (row: FeedRow): string => row.key;
 const typeOf = (row: FeedRow): string => row.type;
 
-function markOf(item: FeedItem, readHere: ReadonlySet<string>): CardOptions['mark'] {
-  if (item.read || readHere.has(item.id)) return 'read';
-  return item.newlyMatched ? 'newlyMatched' : item.isNew ? 'new' : undefined;
-}
-
-export function FeedArticles({ feed, heading, empty }: Props): ReactElement {
-  const { shown, checkedAt, request, readHere, news } = feed;
+export function FeedArticles({ feed, empty }: { feed: Feed; empty: ReactElement }): ReactElement {
+  const { shown, visit, request, news, compact } = feed;
   const { refresh, loadMore, noteTouch, noteScroll } = useFeedActions();
-  const { colors } = useTheme();
+  const [{ colors }, t, updated] = [useTheme(), useStrings('feed'), useUpdatedText(feed)];
   const list = useRef<FlashListRef<FeedRow>>(null);
   useScrollToTop(list);
 
+  const { checkedAt, answer } = visit;
   const rows = useMemo(() => (shown ? buildFeedRows(shown, checkedAt) : []), [shown, checkedAt]);
   const headings = useMemo(
     () => rows.flatMap((row, index) => (row.type === 'section' ? index : [])),
     [rows],
   );
+
+  // The end may be reached during a refresh or without a network, so each answer asks again.
+  const [endReachedAt, setEndReachedAt] = useState<number | null>(null);
+  const cursor = rows.length > 0 && endReachedAt === rows.length ? shown?.nextCursor : null;
+  useEffect(() => {
+    if (cursor) loadMore();
+  }, [cursor, answer, loadMore]);
+
+  // The reader's card stays in view when the cards change size, and when an undo brings them back.
+  const firstVisible = useRef(0);
+  const hasRows = rows.length > 0;
+  useEffect(() => {
+    const index = firstVisible.current;
+    if (!hasRows || index <= 1) return;
+    void list.current?.scrollToIndex({ index, animated: false, viewOffset: -HEADING_HEIGHT });
+  }, [hasRows, compact]);
+
+  // The notice that says why is at the top.
+  const refreshFailed = request.state === 'failed' && request.reason === 'refresh';
+  useEffect(() => {
+    if (refreshFailed) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [refreshFailed]);
+
+  const status = news ? t(`news.${news.kind}`, { count: news.count }) : updated;
+  const isNews = news?.kind === 'new';
   const renderRow = useCallback<ListRenderItem<FeedRow>>(
-    ({ item: row, target }) => {
-      if (row.type === 'endOfNew') return <EndOfNew caughtUpAbove={news === 'caughtUp'} />;
+    ({ item: row, index, target }) => {
+      if (row.type === 'endOfNew') return <EndOfNew />;
       if (row.type === 'section') {
-        return <SectionHeading section={row.section} copy={target === 'StickyHeader'} />;
+        const copy = target === 'StickyHeader';
+        const title = t(`sections.${row.section}`);
+        return <SectionHeading {...{ title, copy, isNews }} status={index === 0 ? status : null} />;
       }
-      if (!hasCard(row.item)) return <SkeletonRows count={1} />;
-      return <ArticleRow article={row.item} mark={markOf(row.item, readHere)} />;
+      const { item } = row;
+      return (
+        <ArticleRow article={item} mark={markOf(item)} leading={item.leading} compact={compact} />
+      );
     },
-    [readHere, news],
+    [t, status, isNews, compact],
   );
 
   return (
@@ -67,15 +85,16 @@ export function FeedArticles({ feed, heading, empty }: Props): ReactElement {
       renderItem={renderRow}
       stickyHeaderIndices={headings}
       maintainVisibleContentPosition={KEEP_OFFSET}
-      ListHeaderComponent={heading}
+      ListHeaderComponent={<FeedTop feed={feed} />}
       ListEmptyComponent={empty}
-      ListFooterComponent={shown?.items.length ? <FeedEnd list={shown} request={request} /> : null}
-      onEndReached={loadMore}
+      ListFooterComponent={hasRows ? <FeedEnd feed={feed} /> : null}
+      onEndReached={() => setEndReachedAt(rows.length)}
       onEndReachedThreshold={SCREENS_AHEAD}
       onTouchStart={noteTouch}
-      onScroll={({ nativeEvent }) =>
-        noteScroll(nativeEvent.contentOffset.y > 0, list.current?.getFirstVisibleIndex() ?? 0)
-      }
+      onScroll={({ nativeEvent }) => {
+        if (hasRows) firstVisible.current = list.current?.getFirstVisibleIndex() ?? 0;
+        noteScroll(nativeEvent.contentOffset.y > 0);
+      }}
       refreshControl={
         Platform.OS === 'web' ? undefined : (
           <RefreshControl
@@ -90,3 +109,61 @@ export function FeedArticles({ feed, heading, empty }: Props): ReactElement {
     />
   );
 }
+
+interface HeadingProps {
+  title: string;
+  /** The first heading also says what awaits the reader, which so costs no line of its own. */
+  status: string | null;
+  isNews: boolean;
+  /** The list draws a heading a second time to make it stick. */
+  copy: boolean;
+}
+
+function SectionHeading({ title, status, isNews, copy }: HeadingProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden={copy} style={styles.ground}>
+      <View style={styles.ruled}>
+        <Text variant="overline" heading={2}>
+          {title}
+        </Text>
+        {!!status && (
+          <Text variant="meta" strong={isNews} color={isNews ? 'accent' : 'muted'}>
+            {status}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Marks a place in the list, and says nothing of what has been read. */
+function EndOfNew(): ReactElement {
+  const [styles, t] = [useStyles(), useStrings('feed')];
+  return (
+    <Text variant="meta" strong color="accent" style={styles.band}>
+      {t('endOfNew')}
+    </Text>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  ground: { paddingHorizontal: GUTTER, backgroundColor: colors.page },
+  ruled: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    paddingTop: 8,
+    paddingBottom: 4,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.ink,
+  },
+  band: {
+    marginTop: -1,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    textAlign: 'center',
+    backgroundColor: colors.tint,
+  },
+}));

@@ -2,9 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { readerReplies } from '../../../../test/readerReplies';
 import { renderScreen } from '../../../../test/renderApp';
-import { LAST_NIGHT, testFeedItem, testFeedPage } from '../../../../test/testArticles';
+import { TEST_STATUS, testFeedItem, testFeedPage } from '../../../../test/testArticles';
 import { failure, settle } from '../../../../test/testStore';
-import { getFeed } from '../../../types/api/feed';
+import { queryFeed } from '../../../types/api/feed';
+import { toInterest } from '../../../utils/matching/selection';
 import { FeedScreen } from './FeedScreen';
 
 const show = (page, rest = {}) =>
@@ -18,13 +19,20 @@ async function press(name, role = 'button') {
 
 test('a card names its journal, date, badges and topics, and opens the article', async () => {
   const tags = { phaseId: 'phase-3', topicIds: ['stroke', 'tia', 'epilepsy', 'sudep'] };
-  const page = oneCard({ ...tags, journalId: 'brain', retracted: true, freeFullText: true });
+  const page = oneCard({
+    ...tags,
+    journalId: 'brain',
+    participants: 1382,
+    retracted: true,
+    freeFullText: true,
+  });
   const { navigation } = await show(page, { selection: { topicIds: ['epilepsy'] } });
   for (const text of [
     'Brain',
     /1\sMar\s2026/,
     'RCT',
     'Phase III',
+    'n = 1,382',
     'SUDEP',
     '+2',
     /Free\sfull\stext/,
@@ -44,7 +52,7 @@ test('a card shows its whole finding, labelled when a machine translated it', as
 
 test('pulling down refreshes', async () => {
   const { server } = await show(oneCard());
-  server.on(getFeed, () => testFeedPage([testFeedItem('2', { isNew: true })], { asOf: 11 }));
+  server.on(queryFeed, () => testFeedPage([testFeedItem('2', { isNew: true })], { asOf: 11 }));
   fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
   await act(settle);
   expect(screen.getByText('1 new since your last visit')).toBeOnTheScreen();
@@ -60,19 +68,57 @@ test('left open for two days and resumed offline, nothing old stands under Today
     device.foreground();
     await settle();
   });
-  expect(screen.queryByText(/Today|caught up/)).toBeNull();
+  expect(screen.queryByText(/today|caught up/i)).toBeNull();
   expect(screen.getByRole('heading', { name: 'This week' })).toBeOnTheScreen();
   expect(screen.getByText('Offline – showing last update.')).toBeOnTheScreen();
 });
 
 test('marking all as read empties an unread list, until it is undone', async () => {
   const { server } = await show(oneCard());
-  await press('Unread only', 'checkbox');
-  expect(server.calls(getFeed).at(-1).query.unreadOnly).toBe('true');
-  await press('Mark all as read');
+  await press('List options');
+  await press('Unread only', 'switch');
+  expect(server.calls(queryFeed).at(-1).body.unreadOnly).toBe(true);
+  await press('List options');
+  await press(/Mark all as read/);
   expect(screen.getByText("You're all caught up")).toBeOnTheScreen();
   await press('Undo');
   expect(screen.getByText('Invented study 1')).toBeOnTheScreen();
+});
+
+test('while another list loads, "Mark all as read" is off', async () => {
+  const { server } = await show(oneCard());
+  server.on(queryFeed, () => new Promise(() => undefined));
+  await press('List options');
+  await press('Unread only', 'switch');
+  await press('List options');
+  expect(screen.getByRole('button', { name: /Mark all as read/ })).toBeDisabled();
+});
+
+test('the compact list leaves out the finding, and keeps the design and the size', async () => {
+  await show(oneCard({ participants: 400 }));
+  await press('List options');
+  await press('Compact list', 'switch');
+  expect(screen.queryByText(/but not deaths/)).toBeNull();
+  expect(screen.getByText(/RCT.*n\s=\s400/)).toBeOnTheScreen();
+});
+
+test('with several interests the feed narrows to one, under the same mutes', async () => {
+  const interests = [toInterest({ id: 'drug', terms: ['tolebrutinib'] })];
+  const muted = { topicIds: [], designIds: ['cohort'], journalIds: [], terms: [] };
+  const page = oneCard({}, { muted: { total: 30, week: 9 } });
+  const { server } = await show(page, { preferences: { interests, muted } });
+  await press(/All 2 interests.*9 muted/);
+  await press(/tolebrutinib/, 'radio');
+  expect(server.calls(queryFeed).at(-1).body.filter).toEqual({ interests, muted });
+});
+
+test('a server’s fault is not "offline", and the cached list says why it stops', async () => {
+  const { server, device } = await show(oneCard({}, { nextCursor: 'c' }));
+  server.on(queryFeed, () => failure('server'));
+  await act(async () => (device.foreground(), settle()));
+  expect(screen.queryByText(/Offline/)).toBeNull();
+  expect(screen.getByText('The server has a problem. Please try again.')).toBeOnTheScreen();
+  expect(screen.getByText(/^Earlier articles could not be loaded\. The server/)).toBeOnTheScreen();
 });
 
 test('an empty feed names the group that emptied it, and leads to the preferences', async () => {
@@ -88,7 +134,7 @@ test.each([
   ['overdue', /overdue/],
   ['partial', /One source/],
 ])('says so when the last run is %s', async (state, words) => {
-  await show(oneCard({ read: true }, { status: { state, lastUpdatedAt: LAST_NIGHT } }));
+  await show(oneCard({ read: true }, { status: { ...TEST_STATUS, state } }));
   expect(screen.queryByText(/caught up/) !== null).toBe(state === 'partial');
   expect(screen.getByText(words)).toBeOnTheScreen();
 });
@@ -96,7 +142,7 @@ test.each([
 test('a failed first load does not claim that nothing matches, and can be retried', async () => {
   const { server } = await show(failure('server'));
   expect(screen.getByText('The feed could not be loaded')).toBeOnTheScreen();
-  server.on(getFeed, () => oneCard());
+  server.on(queryFeed, () => oneCard());
   await press('Try again');
   expect(screen.getByText('Invented study 1')).toBeOnTheScreen();
 });

@@ -1,86 +1,82 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
-import { useFeed } from '../../../hooks/useFeed';
-import { useFeedActions } from '../../../hooks/useFeedActions';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useFeed, useFeedActions } from '../../../hooks/useFeed';
 import { useStrings } from '../../../hooks/useStrings';
-import { useTheme } from '../../../hooks/useTheme';
+import { toSelection } from '../../../utils/matching/selection';
+import { GUTTER } from '../../../utils/theme/metrics';
 import { ChooserSheet } from '../../filters/ChooserSheet';
-import { PreferenceNotice } from '../../filters/PreferenceNotice';
-import { IconButton } from '../../ui/IconButton';
+import { OfflineBanner } from '../../article/OfflineBanner';
+import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
-import { ConnectionNotice } from './ConnectionNotice';
-import { EmptyFeed } from './EmptyFeed';
 import { FeedArticles } from './FeedArticles';
-import { FeedHeading } from './FeedHeading';
-import { TemporaryBar } from './TemporaryBar';
-import { WaitingPill } from './WaitingPill';
+import { FeedHeader, type FeedSheet } from './FeedHeader';
+import { EmptyFeed } from './FeedNotices';
+import { InterestSheet, ListSheet } from './FeedSheets';
 
 export function FeedScreen(): ReactElement {
-  const [t, common] = [useStrings('feed'), useStrings('common')];
-  const { colors } = useTheme();
+  const t = useStrings('feed');
   const navigation = useNavigation();
   const feed = useFeed(useIsFocused());
-  const { refresh, filterForNow } = useFeedActions();
-  const [choosing, setChoosing] = useState(false);
-  const { request, query, temporary, shown, waiting } = feed;
-  const choose = (): void => setChoosing(true);
-  const editFilters = temporary ? choose : () => navigation.navigate('Preferences');
-
-  // The web has no pull to refresh, whose spinner would show the wait.
-  const onWeb = Platform.OS === 'web';
-  const reason = request.state === 'loading' && shown ? request.reason : null;
-  const busy = reason === 'query' || (reason === 'refresh' && onWeb);
+  const { filterForNow } = useFeedActions();
+  const [sheet, setSheet] = useState<FeedSheet | null>(null);
+  const { query, scope, shown, heldBack } = feed;
+  const close = (): void => setSheet(null);
+  const editFilters = (): void =>
+    scope.kind === 'temporary' ? setSheet('filter') : navigation.navigate('Preferences');
+  // No one selection says what several interests do, so their filter starts from nothing.
+  const [first, second] = query?.filter.interests ?? [];
 
   return (
     <Screen
-      title={common('tabs.Feed')}
-      actions={
-        <>
-          {busy && (
-            <ActivityIndicator
-              accessible
-              role="progressbar"
-              aria-label={common('loading')}
-              color={colors.accent}
-              style={styles.spinner}
-            />
-          )}
-          {onWeb && <IconButton icon="refresh" label={t('refresh')} onPress={refresh} />}
-          <IconButton
-            icon={temporary ? 'options' : 'options-outline'}
-            color={temporary ? 'accent' : 'ink'}
-            label={t('filter')}
-            disabled={!query}
-            onPress={choose}
-          />
-        </>
-      }
       header={
         <>
-          <PreferenceNotice />
-          {temporary && <TemporaryBar selection={temporary} onEdit={choose} />}
-          {!!shown?.items.length && <ConnectionNotice request={request} />}
+          <FeedHeader feed={feed} onOpen={setSheet} />
+          {shown && <OfflineBanner />}
         </>
       }
     >
       <FeedArticles
-        key={feed.edition}
+        key={feed.listKey}
         feed={feed}
-        heading={<FeedHeading feed={feed} onChoose={choose} />}
         empty={<EmptyFeed feed={feed} onEditFilters={editFilters} />}
       />
-      {shown && waiting && <WaitingPill count={waiting.newCount - shown.newCount} />}
-      {choosing && query && (
+      {shown && heldBack && <HeldBackButton count={heldBack.newCount - shown.newCount} />}
+      {sheet === 'list' && <ListSheet feed={feed} onClose={close} />}
+      {sheet === 'interests' && <InterestSheet scope={scope} onClose={close} />}
+      {sheet === 'filter' && first && (
         <ChooserSheet
           title={t('filterTitle')}
-          value={query.selection}
+          value={toSelection(second ? {} : first)}
           onApply={filterForNow}
-          onClose={() => setChoosing(false)}
+          onClose={close}
         />
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ spinner: { marginHorizontal: 8 } });
+/** Offers a refresh that came while the reader was reading. At the foot, where a thumb is. */
+function HeldBackButton({ count }: { count: number }): ReactElement {
+  const t = useStrings('feed');
+  const { showHeldBack } = useFeedActions();
+  const label = count > 0 ? t('waiting', { count }) : t('waitingUpdate');
+  useAnnouncement(label);
+  return (
+    <View aria-live="polite" style={styles.foot}>
+      <Button icon="arrow-up" label={label} onPress={showHeldBack} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: {
+    position: 'absolute',
+    bottom: 16,
+    left: GUTTER,
+    right: GUTTER,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+});

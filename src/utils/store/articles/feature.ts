@@ -1,4 +1,1 @@
-import type { Feature } from '../feature';
-import { articlesSlice, type ArticlesState } from './articlesSlice';
-
-export const articlesFeature: Feature<ArticlesState> = { reducer: articlesSlice.reducer };
+export { articlesFeature } from './articlesSlice';

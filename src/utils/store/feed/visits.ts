@@ -1,76 +1,45 @@
-import { sameQuery, withNothingNew, type FeedList } from '../../articles/feedList';
-import { feedVisited } from '../reads/readsSlice';
-import { sendReads } from '../reads/readsThunks';
+import { sameQuery } from '../../articles/feedList';
+import { feedVisited, sendReads } from '../reads/readsSlice';
 import type { AppThunk } from '../rootState';
-import { feedChanged } from './feedSlice';
+import { feedActions, selectFeedQuery, selectScope } from './feedSlice';
 import { loadTop } from './loadFeed';
-import { cancelRequest } from './requestPage';
 
 /** A shorter absence, such as reading an original in the browser, is part of the same visit. */
 const VISIT_GAP_MS = 30 * 60_000;
 
-// After this long the reader has begun to read, even without touching the list.
-const UNNOTICED_MS = 2000;
-
-export const comeIntoView =
-  (): AppThunk =>
-  (dispatch, _getState, { now }) => {
-    dispatch(feedChanged({ unnoticedUntil: now().getTime() + UNNOTICED_MS }));
-  };
-
-/** What the reader was shown in earlier visits is no longer new. */
 export const beginVisit = (): AppThunk => (dispatch, getState) => {
-  const { feed, reads } = getState();
-  const aged = (list: FeedList | null): FeedList | null =>
-    list && reads.visit && list.asOf <= reads.visit.asOf ? withNothingNew(list) : list;
-  dispatch(cancelRequest());
-  dispatch(
-    feedChanged({
-      since: null,
-      returning: reads.visit !== null,
-      waiting: null,
-      shown: aged(feed.shown),
-      cached: aged(feed.cached),
-    }),
-  );
+  dispatch(feedActions.visitBegan(getState().reads.visit?.asOf ?? null));
 };
-
-export const leaveApp =
-  (): AppThunk =>
-  (dispatch, getState, { now }) => {
-    dispatch(feedChanged({ leftAt: getState().feed.leftAt ?? now().getTime() }));
-  };
 
 export const resumeApp =
   (): AppThunk<Promise<void>> =>
   (dispatch, getState, { now }) => {
-    const { leftAt } = getState().feed;
-    if (leftAt !== null && Math.abs(now().getTime() - leftAt) >= VISIT_GAP_MS)
-      dispatch(beginVisit());
-    dispatch(feedChanged({ leftAt: null }));
-    dispatch(comeIntoView());
+    const [{ leftAt }, at] = [getState().feed.visit, now().getTime()];
+    if (leftAt !== null && Math.abs(at - leftAt) >= VISIT_GAP_MS) dispatch(beginVisit());
+    dispatch(feedActions.appResumed());
+    dispatch(feedActions.cameIntoView(at));
     return dispatch(loadTop('background'));
   };
 
-/** For an app that stays open for hours, as on a desk. */
-export const refreshIfStale =
+/** For counts that are out of date, and for an app that stays open for hours, as on a desk. */
+export const refreshIfDue =
   (): AppThunk =>
   (dispatch, getState, { now }) => {
-    const { checkedAt, leftAt } = getState().feed;
-    if (leftAt === null && now().getTime() - checkedAt >= VISIT_GAP_MS) {
-      void dispatch(loadTop('background'));
-    }
+    const { request, visit } = getState().feed;
+    const due = request.state === 'due' || now().getTime() - visit.checkedAt >= VISIT_GAP_MS;
+    if (due && visit.leftAt === null) void dispatch(loadTop('background'));
   };
 
 /**
- * To be called while the feed is on screen. Only the whole list under the saved selection counts,
- * and only after this visit's first reply, whose `since` an earlier record would have raised.
+ * To be called while the feed is on screen. Only the server's list of the reader's own feed counts,
+ * and only after this visit's first answer, whose `since` an earlier record would have raised.
  */
 export const recordVisit = (): AppThunk => (dispatch, getState) => {
-  const { feed, reads } = getState();
-  const { shown, query, temporary, since, leftAt } = feed;
-  if (!shown || shown.sifted || !sameQuery(shown.query, query)) return;
-  if (temporary || since === null || leftAt !== null || shown.asOf === reads.visit?.asOf) return;
-  dispatch(feedVisited(shown.asOf));
+  const state = getState();
+  const { shown, visit } = state.feed;
+  if (!shown || shown.incomplete || !sameQuery(shown.query, selectFeedQuery(state))) return;
+  if (selectScope(state).kind !== 'own' || !visit.answer || visit.leftAt !== null) return;
+  if (shown.asOf === state.reads.visit?.asOf) return;
+  dispatch(feedVisited({ asOf: shown.asOf, historyId: shown.status.historyId }));
   void dispatch(sendReads());
 };

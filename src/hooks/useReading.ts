@@ -1,1 +1,0 @@
-export { useCardContext as useReading } from './useCardContext';
