@@ -1,12 +1,15 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { SERVER } from '../../../../test/fakeDevice';
+import { preferenceServer } from '../../../../test/preferenceServer';
 import { failure, READER, settle, signedInStore, testStore } from '../../../../test/testStore';
 import { signIn, signOut } from '../../../types/api/accounts';
 import { getHealth } from '../../../types/api/health';
 import { getPreferences, postEdits } from '../../../types/api/preferences';
 import { toFilter } from '../../matching/selection';
+import { api, request } from '../api';
 import { savePreferences } from '../preferences/syncPreferences';
 import { leave } from './endSession';
+import { selectLanguage } from './selectLanguage';
 import { authenticate } from './startSession';
 
 beforeEach(() => void vi.useFakeTimers());
@@ -139,4 +142,52 @@ it('says so while the device cannot store a change', async () => {
   expect(await change('nl')).toBe(true);
   full.mockRestore();
   expect(await change('es')).toBe(false);
+});
+
+describe('a failing server', () => {
+  const connection = ({ store }) => store.getState().connection;
+
+  it('holds a change up until it arrives, also when other calls succeed meanwhile', async () => {
+    const app = await signedInStore();
+    app.store.dispatch(savePreferences({ locale: 'nl' }));
+    await settle();
+    expect(connection(app)).toMatchObject({ problem: 'server', heldUpBy: 'server' });
+    await app.services.call(getHealth, {});
+    expect(connection(app)).toMatchObject({ problem: null, heldUpBy: 'server' });
+    preferenceServer().replies(app.server);
+    await vi.advanceTimersByTimeAsync(5_000);
+    expect(connection(app).heldUpBy).toBeNull();
+  });
+
+  it('is asked ever less often while it is healthy by its own account', async () => {
+    const app = await signedInStore();
+    app.store.dispatch(savePreferences({ locale: 'nl' }));
+    await vi.advanceTimersByTimeAsync(600_000);
+    expect(app.server.calls(postEdits).length).toBeLessThan(12);
+  });
+
+  it('keeps a reader who signs out waiting for two seconds at most, and the next not at all', async () => {
+    const app = await signedInStore();
+    app.server.on(postEdits, () => new Promise(() => {}));
+    app.store.dispatch(savePreferences({ locale: 'nl' }));
+    const answer = vi.fn();
+    void app.services.sendUnsynced().then(answer);
+    await vi.advanceTimersByTimeAsync(2_000);
+    expect(answer).toHaveBeenCalledWith(1);
+
+    await app.store.dispatch(leave());
+    preferenceServer({ locale: 'es' }).replies(app.server);
+    await signInAs(app, COLLEAGUE);
+    expect(selectLanguage(app.store.getState())).toBe('es');
+  });
+});
+
+it('keeps no query of one reader for the next', async () => {
+  const app = await signedInStore({ replies: preferenceServer().replies });
+  const { endpoints } = api.injectEndpoints({
+    endpoints: (build) => ({ mine: build.query({ query: () => request(getPreferences, {}) }) }),
+  });
+  expect((await app.store.dispatch(endpoints.mine.initiate())).data.userId).toBe('reader-1');
+  await app.store.dispatch(leave());
+  expect(app.store.getState().api.queries).toEqual({});
 });
