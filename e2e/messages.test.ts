@@ -1,6 +1,7 @@
 import { it } from 'vitest';
 import { addArticles, addRun } from '../server/test/support/addArticles';
 import { expect, expectAccessible, newPhone, startServer } from './support/browser';
+import { choice } from './support/chooser';
 import { deviceRows } from './support/deviceRows';
 import { star } from './support/feed';
 import { arriveSignedIn, PASSWORD, signInByForm } from './support/signIn';
@@ -32,10 +33,8 @@ it('shows preferences as waiting while the server answers 503, and then sends th
   await tab(page, 'Settings').click();
   await page.getByRole('button', { name: /^Edit preferences/ }).click();
   await page.getByRole('searchbox').fill('epilepsy');
-  await page
-    .getByRole('checkbox', { name: /^Epilepsy/ })
-    .first()
-    .click();
+  await choice(page, 'Epilepsy surgery and neurostimulation').click({ trial: true });
+  await choice(page, 'Epilepsy').first().click();
   await page.route('**/api/**', (route) => route.fulfill({ status: 503 }));
   await button(page, 'Save').click();
   const waiting = page.getByText('1 change is waiting to be sent: the server has a problem.');

@@ -8,6 +8,7 @@ import type { StackParams } from '../../types/navigation';
 import { ArticleDetailScreen } from '../screens/articleDetail/ArticleDetailScreen';
 import { JournalsScreen } from '../screens/journals/JournalsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PicksScreen } from '../screens/picks/PicksScreen';
 import { PreferencesScreen } from '../screens/preferences/PreferencesScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { PasswordScreen } from '../screens/settings/PasswordScreen';
@@ -27,6 +28,7 @@ export const linking: LinkingOptions<StackParams> = {
       Onboarding: 'onboarding',
       Tabs: { screens: { Feed: 'feed', Search: 'search', Saved: 'saved', Settings: 'settings' } },
       Article: 'article/:id',
+      Picks: 'picks',
       Preferences: 'settings/preferences',
       Journals: 'settings/journals',
       Password: 'settings/password',
@@ -75,6 +77,7 @@ export function RootStack(): ReactElement {
             component={ArticleDetailScreen}
             getId={({ params }) => params.id}
           />
+          <Stack.Screen name="Picks" component={PicksScreen} />
           <Stack.Screen name="Preferences" component={PreferencesScreen} />
           <Stack.Screen name="Journals" component={JournalsScreen} />
           <Stack.Screen name="Password" component={PasswordScreen} />

@@ -9,8 +9,6 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface Props {
-  /** Or mount it to open it. */
-  visible?: boolean;
   title: string;
   message?: string;
   confirmLabel: string;
@@ -24,21 +22,14 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Asks before something that is hard to undo. React Native's Alert does nothing on the web. */
-export function Dialog({
-  visible = true,
-  title,
-  message,
-  busy,
-  ...props
-}: Props): ReactElement | null {
+/** Asks before what is hard to undo; mount it to open it. Alert does nothing on the web. */
+export function Dialog({ title, message, busy, ...props }: Props): ReactElement {
   const styles = useStyles();
   const t = useStrings('common');
   const insets = useSafeAreaInsets();
   const cancel = (): void => {
     if (!busy) props.onCancel();
   };
-  if (!visible) return null;
   return (
     <Overlay label={title} onClose={cancel} style={styles.layer}>
       <View

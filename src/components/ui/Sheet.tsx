@@ -11,8 +11,6 @@ import { Text } from './Text';
 import { ToastList } from './ToastProvider';
 
 interface Props {
-  /** Or mount it to open it. */
-  visible?: boolean;
   title: string;
   onClose: () => void;
   /** As tall as its content, which is padded and scrolls; otherwise nearly the whole screen. */
@@ -21,12 +19,11 @@ interface Props {
   children: ReactNode;
 }
 
-export function Sheet(props: Props): ReactElement | null {
-  const { visible = true, title, onClose, fit, footer, children } = props;
+/** Mount it to open it. */
+export function Sheet({ title, onClose, fit, footer, children }: Props): ReactElement {
   const styles = useStyles();
   const t = useStrings('common');
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
   return (
     <Overlay
       label={title}

@@ -1,4 +1,4 @@
-import { articlesFeature } from './articles/feature';
+import { articlesFeature } from './articles/articlesSlice';
 import { catalogFeature } from './catalog/catalogSlice';
 import { connectionFeature } from './connection/connectionSlice';
 import { feedFeature } from './feed/feature';
@@ -6,9 +6,9 @@ import { libraryFeature } from './library/librarySlice';
 import { notificationsFeature } from './notifications/notificationsSlice';
 import { onboardingFeature } from './onboarding/onboardingSlice';
 import { preferencesFeature } from './preferences/syncPreferences';
-import { readsFeature } from './reads/feature';
-import { savedFeature } from './saved/feature';
-import { searchFeature } from './search/feature';
+import { readsFeature } from './reads/readsSlice';
+import { savedFeature } from './saved/savedThunks';
+import { searchFeature } from './search/searchSlice';
 import { sessionFeature } from './session/sessionSlice';
 
 /** These outlast a sign-out. */

@@ -44,7 +44,10 @@ describe('a device left by release 1.0', () => {
     expect(sent(postEdits).edits).toMatchObject([{ edit: { notifyEnabled: true } }]);
     expect(sent(putSaved).changes).toMatchObject([{ articleId: '2', saved: true }]);
     expect(sent(putReads)).toMatchObject({ articleIds: ['3'] });
-    expect(sent(putSweep)).toMatchObject({ selection: { topicIds: ['stroke'] }, asOf: 3 });
+    expect(sent(putSweep)).toMatchObject({
+      filter: { interests: [{ topicIds: ['stroke'] }] },
+      asOf: 3,
+    });
   });
 
   it('resumes onboarding at its step, in its language', async () => {

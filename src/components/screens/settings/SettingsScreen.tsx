@@ -8,6 +8,8 @@ import { usePreferences } from '../../../hooks/usePreferences';
 import { useStrings } from '../../../hooks/useStrings';
 import { LANGUAGE_OPTIONS } from '../../../utils/i18n/languageNames';
 import { PreferenceNotice } from '../../filters/PreferenceNotice';
+import { AtomRow } from '../../library/AtomRow';
+import { LibraryRow } from '../../library/LibraryRow';
 import { LinkRow } from '../../ui/LinkRow';
 import { RowLabel, rowStyles } from '../../ui/RowLabel';
 import { Screen } from '../../ui/Screen';
@@ -49,6 +51,10 @@ export function SettingsScreen(): ReactElement {
         />
         <LanguageRow />
         <NotificationsRow />
+      </Section>
+      <Section title={useStrings('library')('section')}>
+        <LibraryRow />
+        <AtomRow />
       </Section>
       <Section title={t('service')}>
         <LinkRow

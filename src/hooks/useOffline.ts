@@ -1,1 +1,0 @@
-export { useOffline } from './useConnection';
