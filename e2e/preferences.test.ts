@@ -1,7 +1,7 @@
 import { describe, it } from 'vitest';
 import { addArticles, addRun } from '../server/test/support/addArticles';
 import { expect, goOffline, newPhone, startServer } from './support/browser';
-import { choice, press, unfold } from './support/chooser';
+import { choice, openPreferences, press, unfold } from './support/chooser';
 import { shownTitles } from './support/feed';
 import { arriveSignedIn } from './support/signIn';
 
@@ -27,8 +27,7 @@ async function phone(server, { clockAhead = 0, ...arrival } = {}) {
 }
 
 async function editDesigns(page, ...labels) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: /^Edit preferences/ }).click();
+  await openPreferences(page);
   await unfold(page, 'Study designs');
   for (const label of labels) await choice(page, label).click();
 }

@@ -55,7 +55,7 @@ it('Acceptance check 1: Onboarding saves preferences', async () => {
   await choice(page, 'Ictus y [^,]*').click();
   await page.getByRole('searchbox').fill('RCT');
   await choice(page, 'Ensayo [a-zí ]*aleatorizado').first().click();
-  await expect(page.getByText('2 en las últimas 4 semanas')).toBeVisible();
+  await expect(page.getByText('2 en el último día')).toBeVisible();
   await press(page, 'Continuar');
 
   await expect(page.getByRole('heading', { name: 'Notificaciones' })).toBeVisible();

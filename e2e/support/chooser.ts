@@ -11,3 +11,8 @@ export const unfold = (page: Page, label: string) =>
 
 export const press = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true }).click();
+
+export async function openPreferences(page: Page) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /^Edit preferences/ }).click();
+}
