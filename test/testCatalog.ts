@@ -18,7 +18,7 @@ const section = (id, parentId, label) => ({ id, parentId, labels: inAll(label), 
 const journal = (id, title, sectionId, rest = {}) => ({
   ...{ id, title, abbreviation: title, shortNames: [], nlmId: id, formerNlmIds: [], sectionId },
   ...{ issn: '0000-0000', issns: [], category: sectionId.split(':')[1], field: 'field', tier: 2 },
-  ...{ scope: 'all', reason: '', active: true, articlesPerWeek: 4, ...rest },
+  ...{ top: false, scope: 'all', reason: '', active: true, articlesPerWeek: 4, ...rest },
 });
 
 /** A small catalog. `changes` alters entries by id: `{ tia: { active: false } }`. */

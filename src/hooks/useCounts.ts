@@ -41,8 +41,7 @@ export interface CountsState {
 }
 
 /** What a filter brings, with one of its interests in focus. Nothing is asked for null. */
-export function useCounts(of: FeedFilter | { topicIds: string[] } | null, interestId?: string): CountsState {
-  const filter = of && 'interests' in of ? of : null;
+export function useCounts(filter: FeedFilter | null, interestId?: string): CountsState {
   const offline = useOffline();
   const interests = filter?.interests.map((interest) => ({ ...interest, name: null }));
   const wanted = JSON.stringify(filter && { filter: { ...filter, interests }, interestId });

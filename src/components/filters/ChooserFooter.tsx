@@ -9,7 +9,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useStrings } from '../../hooks/useStrings';
 import type { FeedFilter } from '../../types/api/selection';
 import { describeEffect, type EffectOf } from '../../utils/filters/describeEffect';
-import { hasOthers, type Draft } from '../../utils/filters/editDraft';
+import { hasOthers, interestInFocus, type Draft } from '../../utils/filters/editDraft';
 import { GUTTER, TARGET } from '../../utils/theme/metrics';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
@@ -88,6 +88,7 @@ export function FeedRate({ filter }: { filter: FeedFilter }): ReactElement {
 
 function effectOf(draft: Draft): EffectOf {
   if (draft.focus.view !== 'interest') return draft.focus.view === 'mutes' ? 'mutes' : 'feed';
+  if (!draft.filter.interests.includes(interestInFocus(draft)!)) return 'newInterest';
   return hasOthers(draft) ? 'oneOfSeveral' : 'onlyInterest';
 }
 

@@ -13,7 +13,7 @@ import { GUTTER } from '../../utils/theme/metrics';
 import { Divider } from '../ui/Divider';
 import { ChoiceChip, ExplainedChip, SectionRow } from './ChoiceRows';
 import { GroupActions, GroupHeading, GroupRow, HiddenNote } from './GroupRows';
-import { AboutMutes, InterestLinks, NameField, StartingPoints } from './InterestRows';
+import { AboutMutes, AddInterest, InterestLinks, NameField, StartingPoints } from './InterestRows';
 import { INDENT, rowLayout, RowList } from './RowList';
 import { SoughtTerm, Terms } from './TermRows';
 
@@ -27,6 +27,8 @@ function drawRow(row: ChooserRow, onFold: (key: string) => void): ReactElement {
       return <AboutMutes />;
     case 'links':
       return <InterestLinks />;
+    case 'addInterest':
+      return <AddInterest />;
     case 'terms':
       return <Terms />;
     case 'soughtTerm':

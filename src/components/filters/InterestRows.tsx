@@ -72,7 +72,11 @@ function Rename({ interest }: { interest: Interest }): ReactElement {
     <View style={styles.name}>
       <TextField
         label={t('name')}
-        placeholder={interestName({ ...interest, name: null }, catalog, language)}
+        placeholder={
+          isBlank(interest)
+            ? t('nameHint')
+            : interestName({ ...interest, name: null }, catalog, language)
+        }
         value={name}
         maxLength={LONGEST_NAME}
         enterKeyHint="done"
@@ -92,6 +96,27 @@ export function NameField(): ReactElement | null {
   return interest && hasOthers(draft) ? <Rename key={interest.id} interest={interest} /> : null;
 }
 
+/** Offered once the open interest holds something. */
+export function AddInterest(): ReactElement | null {
+  const t = useStrings('interests');
+  const { draft, perform } = useChooser('trailing');
+  const open = interestInFocus(draft);
+  if (open && isBlank(open)) return null;
+  return (
+    <>
+      <Divider />
+      <View style={styles.links}>
+        <LinkRow
+          icon="add"
+          label={t('add')}
+          value={t('addHint')}
+          onPress={() => perform({ type: 'addInterest' })}
+        />
+      </View>
+    </>
+  );
+}
+
 /** The ways on from an interest, or from the list of them. */
 export function InterestLinks(): ReactElement {
   const [t, language] = [useStrings('interests'), useLanguage()];
@@ -101,16 +126,9 @@ export function InterestLinks(): ReactElement {
   const several = !!open && hasOthers(draft);
   return (
     <>
+      <AddInterest />
       <Divider />
       <View style={styles.links}>
-        {!(open && isBlank(open)) && (
-          <LinkRow
-            icon="add"
-            label={t('add')}
-            value={t('addHint')}
-            onPress={() => perform({ type: 'addInterest' })}
-          />
-        )}
         {several && (
           <LinkRow
             label={t('showAll')}

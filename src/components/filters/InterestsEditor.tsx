@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useDraftEditor, type DraftEditor } from '../../hooks/useChooser';
 import { useHardwareBack } from '../../hooks/useDevice';
@@ -72,7 +73,8 @@ export function InterestsEditor(props: Props): ReactElement {
   const place = placeOf(draft, t);
   const staysInside = place && !(opensOn && moves === 0);
   const onBack = staysInside ? () => void perform({ type: 'open', focus: place.up }) : onLeave;
-  useHardwareBack(staysInside ? onBack : undefined);
+  // An article can lie on top, and Back is then its own.
+  useHardwareBack(useIsFocused() ? onBack : undefined);
 
   return frame({
     title: place?.title,

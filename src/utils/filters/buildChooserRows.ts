@@ -1,11 +1,14 @@
 import type { GroupId } from '../../types/api/selection';
 import { TERM_GROUP } from '../matching/selection';
 import { isFlat, type Choice, type Offer } from './offerChoices';
-import { rankByHits, type Hits } from './searchChoices';
+import { isOptionName, rankByHits, type Hits } from './searchChoices';
 
 /** Rows know nothing of ticks or counts, so neither can move one. */
 export type ChooserRow = { key: string } & (
-  | { type: 'startingPoints' | 'name' | 'aboutMutes' | 'terms' | 'links' | 'groupEnd' }
+  | {
+      type:
+        'startingPoints' | 'name' | 'aboutMutes' | 'terms' | 'links' | 'addInterest' | 'groupEnd';
+    }
   | { type: 'group'; group: GroupId; open: boolean; first: boolean }
   | { type: 'groupActions'; group: GroupId; explained: boolean }
   | { type: 'hiddenNote' | 'heading'; group: GroupId }
@@ -91,7 +94,7 @@ function groupRows(offer: Offer, layout: Layout, group: GroupId, unfolded: Unfol
 
 const only = (
   shown: boolean,
-  type: 'startingPoints' | 'name' | 'aboutMutes' | 'links',
+  type: 'startingPoints' | 'name' | 'aboutMutes' | 'links' | 'addInterest',
 ): ChooserRow[] => (shown ? [{ type, key: type }] : []);
 
 export function buildBrowseRows(offer: Offer, layout: Layout, unfolded: Unfolded): ChooserRow[] {
@@ -126,9 +129,9 @@ export function buildFoundRows(
       ? [...explainedRows(rankByHits(offer.rootsOf(group), hits)), ...noteRows(layout, group)]
       : nestedRows(offer.rootsOf(group), unfolded, hits)),
   ]);
-  return [
-    ...found,
-    { type: 'soughtTerm', key: 'soughtTerm', term: query.trim(), alone: found.length === 0 },
-    ...only(layout.of === 'interest', 'links'),
-  ];
+  const alone = found.length === 0;
+  if (!isOptionName(query, hits, offer.catalog)) {
+    found.push({ type: 'soughtTerm', key: 'soughtTerm', term: query.trim(), alone });
+  }
+  return [...found, ...only(layout.of === 'interest', 'addInterest')];
 }

@@ -5,7 +5,7 @@ import type { GroupId } from '../../types/api/selection';
 import { formats } from '../i18n/formats';
 import { translator } from '../i18n/translator';
 import { TERM_GROUP, type Lists } from '../matching/selection';
-import { holdsOnly, narrowedGroups } from './editInterests';
+import { narrowedGroups } from './editInterests';
 
 const FEW_PER_WEEK = 2;
 const [WEEK, FOUR_WEEKS] = [7, 28];
@@ -37,7 +37,7 @@ export function briefRate({ total, perWeek }: Rate, days: number, language: Lang
 }
 
 /** Whose rate the footer gives: the open interest's, beside others or not, or the whole feed's. */
-export type EffectOf = 'onlyInterest' | 'oneOfSeveral' | 'feed' | 'mutes';
+export type EffectOf = 'onlyInterest' | 'oneOfSeveral' | 'newInterest' | 'feed' | 'mutes';
 
 /** The footer's two lines, and a brief form for where they do not fit. */
 export function describeEffect(
@@ -50,6 +50,7 @@ export function describeEffect(
   if (awaitsArticles(counts, catalog)) {
     return { headline: t('awaitingArticles'), detail: t('awaitingArticlesHint') };
   }
+  if (of === 'newInterest') return { headline: interests('fresh'), detail: interests('notYet') };
   const { days, feed, muted } = counts;
   const rate = of === 'feed' || of === 'mutes' ? feed : counts;
   const total = describeTotal(rate.total, days, language);
@@ -77,8 +78,10 @@ export function suggestWidening(
   const { widening, total, perWeek } = counts;
   if (perWeek >= FEW_PER_WEEK || awaitsArticles(counts, catalog)) return null;
   const narrowed = narrowedGroups(lists);
-  // A followed term is meant to be rare.
-  if (holdsOnly(lists, TERM_GROUP)) return null;
+  // A term is meant to be rare, and one interest of several may well be small.
+  const oneOfSeveral = Object.keys(counts.interests).length > 1;
+  if (narrowed.includes(TERM_GROUP) || (oneOfSeveral && (total > 0 || narrowed.length < 2)))
+    return null;
   if (widening) return narrowed.includes(widening.group) ? widening : null;
   return total === 0 && narrowed.length > 1 ? 'several' : null;
 }

@@ -69,6 +69,8 @@ describe('searching the shipped catalog', () => {
 
   it('offers what no option is called as a term', () => {
     expect(rowsFor(' orvenamate ')).toMatchObject([{ term: 'orvenamate', alone: true }]);
+    expect(rowsFor('tenecteplase').at(-1)).toMatchObject({ term: 'tenecteplase', alone: false });
+    expect(rowsFor('RCTs').map(({ type }) => type)).not.toContain('soughtTerm');
   });
 
   it('takes spaces for no query, and punctuation for one that finds nothing', () => {

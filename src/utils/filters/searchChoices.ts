@@ -54,7 +54,12 @@ function fit(sought: SoughtWord[], { words, line }: Name): number {
   return starts ? START_OF_NAME : WORDS_OF_NAME;
 }
 
-function namesOf({ group, id }: Choice, catalog: Catalog): string[] {
+const toName = (name: string): Name => ({
+  words: tellingWords(name),
+  line: ` ${spellingsIn(name).join(' ')} `,
+});
+
+function ownNames({ group, id }: Choice, catalog: Catalog): string[] {
   if (group === 'journal') {
     const journal = findJournal(catalog, id);
     if (!journal) return Object.values(findSection(catalog, id)?.labels ?? {});
@@ -64,9 +69,11 @@ function namesOf({ group, id }: Choice, catalog: Catalog): string[] {
   if (!option) return [];
   // Its short label is its topic's, which the topic itself answers to.
   if (option.general) return Object.values(option.labels);
-  return [option.labels, option.shortLabels, option.synonyms].flatMap((names) =>
-    Object.values<string | string[]>(names).flat(),
-  );
+  return [...Object.values(option.labels), ...Object.values(option.shortLabels)];
+}
+
+function synonyms({ group, id, general }: Choice, catalog: Catalog): string[] {
+  return general ? [] : Object.values(findOption(catalog, group, id)?.synonyms ?? {}).flat();
 }
 
 export type ChoiceIndex = { choice: Choice; names: Name[] }[];
@@ -74,12 +81,9 @@ export type ChoiceIndex = { choice: Choice; names: Name[] }[];
 /** Every name of these choices in all three languages, with and without its hyphens. */
 export function indexChoices(roots: Choice[], catalog: Catalog): ChoiceIndex {
   return withDescendants(roots).map((choice) => {
-    const spellings = namesOf(choice, catalog).flatMap((name) => [name, name.replace(/-/g, '')]);
-    const names = [...new Set(spellings)].map((name) => ({
-      words: tellingWords(name),
-      line: ` ${spellingsIn(name).join(' ')} `,
-    }));
-    return { choice, names };
+    const names = [...ownNames(choice, catalog), ...synonyms(choice, catalog)];
+    const spellings = new Set(names.flatMap((name) => [name, name.replace(/-/g, '')]));
+    return { choice, names: [...spellings].map(toName) };
   });
 }
 
@@ -97,6 +101,14 @@ export function searchChoices(index: ChoiceIndex, query: string): Hits | null {
     if (best > 0) hits.set(choice, best);
   }
   return hits;
+}
+
+/** Whether the query is what an option is called. A drug that only leads to a topic is not. */
+export function isOptionName(query: string, hits: Hits, catalog: Catalog): boolean {
+  const sought = tellingWords(query).map(soughtWord);
+  return [...hits]
+    .flatMap(([choice, best]) => (best === WHOLE_NAME ? ownNames(choice, catalog) : []))
+    .some((name) => fit(sought, toName(name)) === WHOLE_NAME);
 }
 
 /** Those of `siblings` that are a hit or hold one, the best first. */

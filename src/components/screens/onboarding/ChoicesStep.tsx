@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import { useCatalog } from '../../../hooks/useCatalog';
+import { useHardwareBack } from '../../../hooks/useDevice';
 import { useStrings } from '../../../hooks/useStrings';
-import type { FeedFilter, Selection } from '../../../types/api/selection';
-import { toFilter, toSelection } from '../../../utils/matching/selection';
+import type { FeedFilter } from '../../../types/api/selection';
 import { InterestsEditor } from '../../filters/InterestsEditor';
 import { AwaitingChoices } from '../../filters/PreferenceNotice';
 import { StepScreen } from './StepScreen';
 
 interface Props {
-  filter?: FeedFilter;
-  selection?: Selection;
-  onChange: (filter: FeedFilter & Selection) => void;
+  filter: FeedFilter;
+  onChange: (filter: FeedFilter) => void;
   onBack: () => void;
   onContinue: () => void;
 }
 
-export function ChoicesStep({ filter, selection, onChange, onBack, onContinue }: Props): ReactElement {
+export function ChoicesStep({ filter, onChange, onBack, onContinue }: Props): ReactElement {
   const t = useStrings('onboarding');
   const catalog = useCatalog();
+  useHardwareBack(catalog ? undefined : onBack);
   if (!catalog) {
     return (
       <StepScreen step="choices" onBack={onBack}>
@@ -28,8 +28,8 @@ export function ChoicesStep({ filter, selection, onChange, onBack, onContinue }:
   return (
     <InterestsEditor
       catalog={catalog}
-      value={filter ?? toFilter(selection)}
-      onChange={(next) => onChange((filter ? next : toSelection(next.interests[0]!)) as FeedFilter & Selection)}
+      value={filter}
+      onChange={onChange}
       label={t('continue')}
       onDone={onContinue}
       onLeave={onBack}

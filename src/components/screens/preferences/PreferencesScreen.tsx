@@ -57,7 +57,7 @@ export function PreferencesScreen(): ReactElement {
       catalog={catalog}
       value={draft}
       onChange={(next) => setEdits(filterEdits(saved, next))}
-      opensOn={(params as { view?: string } | undefined)?.view === 'hidden' ? { view: 'hidden' } : undefined}
+      opensOn={params?.view === 'hidden' ? { view: 'hidden' } : undefined}
       label={common('save')}
       onDone={(filter) => void saveAndLeave(filter)}
       onLeave={leave}

@@ -1,3 +1,0 @@
-export function EffectLine(_props: Record<string, unknown>): null {
-  return null;
-}

@@ -1,1 +1,0 @@
-export { catalogFeature } from './catalogSlice';

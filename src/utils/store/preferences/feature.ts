@@ -1,1 +1,0 @@
-export { preferencesFeature } from './syncPreferences';

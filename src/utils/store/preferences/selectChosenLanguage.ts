@@ -1,1 +1,0 @@
-export { selectChosenLanguage } from './preferencesSlice';
