@@ -9,7 +9,7 @@ const STROKE = { topicIds: ['stroke'] };
 
 async function open(arrival, options = {}) {
   const server = await startServer();
-  const indexedAt = new Date(Date.now() - 13.5 * 86_400_000).toISOString();
+  const indexedAt = new Date(Date.now() - 12 * 86_400_000).toISOString();
   await addArticles(server.context, [
     {
       title: 'A stroke trial',
@@ -67,7 +67,7 @@ describe('following and muting', () => {
     await expectAccessible(page);
     await press(page, 'Hidden articles');
     await expect(page.getByText('Your mutes hid 1 article')).toBeVisible();
-    await expect(page.getByText('Stroke in mice')).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Stroke in mice/ })).toBeVisible();
     await expect(page.getByText('Muted: “mouse”', { exact: true })).toBeVisible();
     await expectAccessible(page);
   });

@@ -1,12 +1,11 @@
 import { useCallback } from 'react';
 import type { Choices } from '../types/api/preferences';
-import type { Selection } from '../types/api/selection';
+
 import type { FailureKind } from '../types/client';
 import { selectCatalogFailure } from '../utils/store/catalog/catalogSlice';
 import {
   noticeDismissed,
   selectPreferenceValues,
-  selectSelection,
   type PreferenceNotice,
 } from '../utils/store/preferences/preferencesSlice';
 import {
@@ -17,16 +16,14 @@ import {
 import { useAppDispatch, useAppSelector } from './useAppStore';
 
 interface Preferences {
-  selection: Selection | null;
   notifyEnabled: boolean;
   /** Takes only what the reader edited, so that it undoes nothing chosen on another device. */
-  save: (changes: Partial<Choices & Selection>) => void;
+  save: (changes: Partial<Choices>) => void;
 }
 
 export function usePreferences(): Preferences {
   const dispatch = useAppDispatch();
   return {
-    selection: useAppSelector(selectSelection),
     notifyEnabled: useAppSelector((state) => selectPreferenceValues(state).notifyEnabled),
     save: useCallback((changes) => dispatch(savePreferences(changes)), [dispatch]),
   };

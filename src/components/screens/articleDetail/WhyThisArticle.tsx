@@ -11,7 +11,6 @@ import { TERM_GROUP, toFilter } from '../../../utils/matching/selection';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Fold } from './Fold';
-import { FollowSection } from './FollowFromArticle';
 
 const LOOKS = {
   matched: { icon: 'checkmark-circle', color: 'accent' },
@@ -65,19 +64,16 @@ export function WhyThisArticle({ article }: { article: ArticleDetail }): ReactEl
   if (!why) return null;
 
   return (
-    <>
-      <FollowSection article={article} />
-      <Fold title={t('why.title')} gist={why.gist}>
-        {!!why.heading && (
-          <Text variant="secondary" strong color="accent">
-            {why.heading}
-          </Text>
-        )}
-        {why.groups.map((group) => (
-          <GroupVerdict key={group.group} group={group} />
-        ))}
-      </Fold>
-    </>
+    <Fold title={t('why.title')} gist={why.gist}>
+      {!!why.heading && (
+        <Text variant="secondary" strong color="accent">
+          {why.heading}
+        </Text>
+      )}
+      {why.groups.map((group) => (
+        <GroupVerdict key={group.group} group={group} />
+      ))}
+    </Fold>
   );
 }
 

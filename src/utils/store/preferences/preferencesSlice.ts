@@ -8,7 +8,7 @@ import type {
   PreferenceSet,
   Problem,
 } from '../../../types/api/preferences';
-import type { FeedFilter, Selection } from '../../../types/api/selection';
+import type { FeedFilter } from '../../../types/api/selection';
 import type { FailureKind } from '../../../types/client';
 import { applyEdit, editKey, toChoices, toPreferenceFields } from '../../matching/choices';
 import { interestsOf, toInterest, toSelection } from '../../matching/selection';
@@ -128,11 +128,6 @@ const isOfInterest = ({ edit }: PendingEdit): boolean => edit.kind === 'interest
 export const selectChoices = createSelector(
   selectChoicesText,
   (text) => JSON.parse(text) as FeedFilter | null,
-);
-
-export const selectSelection = createSelector(
-  selectChoices,
-  (filter): Selection | null => filter && toSelection(filter.interests[0]!),
 );
 
 export function selectChosenLanguage(state: RootState): Language | undefined {

@@ -6,7 +6,7 @@ import {
   type Choices,
   type Edit,
 } from '../../../types/api/preferences';
-import type { Selection } from '../../../types/api/selection';
+
 import type { Failure } from '../../../types/client';
 import { editKey, editsBetween } from '../../matching/choices';
 import { loadCatalog } from '../catalog/catalogSlice';
@@ -96,10 +96,10 @@ export const awaitOutcome =
 
 /** Of interests and mutes only the differences are edits. The other two are edited by being named. */
 export const savePreferences =
-  ({ locale, notifyEnabled, ...filter }: Partial<Choices & Selection>): AppThunk =>
+  ({ locale, notifyEnabled, ...filter }: Partial<Choices>): AppThunk =>
   (dispatch, getState) => {
     const before = selectPreferenceValues(getState());
-    if (filter.topicIds) filter = { interests: [{ ...before.interests[0]!, ...filter }] };
+
     const edits = editsBetween(before, { ...before, ...filter });
     if (locale) edits.push({ kind: 'locale', locale });
     if (notifyEnabled !== undefined) edits.push({ kind: 'notify', notifyEnabled });

@@ -1,1 +1,0 @@
-export { useChoicesLoading } from './usePreferences';
