@@ -9,9 +9,8 @@ numbers:
   tens: twenty thirty forty/fourty fifty sixty seventy eighty ninety
   scales: { hundred: 2, thousand: 3, million: 6, billion: 9, trillion: 12 }
   implying:
-    1: single/once both/twice/double/doubled/pair/couple/dual triple/tripled/thrice
-    10: decade
-    12: dozen
+    1: single/once/first both/twice/double/doubled/pair/couple/dual/second triple/tripled/thrice/third
+    4: fourth fifth sixth seventh eighth ninth tenth/decade eleventh twelfth/dozen
   endings: fold
   percent: per\s?cent
   phase: phases?
@@ -25,7 +24,7 @@ wording:
     - in(?:ab|ac|ad|ap|compl|conc|consis|cor|cur|def|dep|dir|dis|ef|eli|ev|ex|fre|sig|suf|tol|trac|val|vis|vol)\p{L}*
     - (?:lack|fail|absen|negativ|exclu|refus|disagree|prevent|miss)\p{L}*|\p{L}+less(?:ly)?
     - free|nor|not|no|yet|only|until|little|few|poor(?:ly)?|rather|instead|but|despite|remains?
-    - naive|naïve|hardly|rarely|elusive|regardless|pending|zero
+    - naive|naïve|hardly|rarely|elusive|regardless|pending|zero|less|except|otherwise|avoid\p{L}*|contra-?indicat\p{L}*
   up:
     - \b(?:increas|improv|elevat|enhanc|rais|prolong)
     - \b(?:higher|greater|longer|larger|more|better|rose|rise[sn]?|superior)\b

@@ -21,7 +21,8 @@ numbers:
   tens: veinte treinta cuarenta cincuenta sesenta setenta ochenta noventa cien/ciento
   scales: { mil: 3, millón: 6, millones: 6, billón: 12, billones: 12 }
   implying:
-    2: ambos/ambas/doble triple
+    1: primer/primero/primera ambos/ambas/doble/segundo/segunda triple/tercer/tercero/tercera
+    4: cuarto/cuarta quinto/quinta sexto/sexta séptimo/séptima octavo/octava noveno/novena décimo/décima
   percent: por\sciento
   phase: fases?
   either: y|o
@@ -162,6 +163,30 @@ terms:
 
 # What an abbreviation may become. Any other must stay as it is.
 abbreviations:
+  AD: [EA]
+  PD: [EP]
+  MCI: [DCL]
+  TBI: [TCE]
+  ICH: [HIC]
+  SAH: [HSA]
+  PML: [LMP]
+  ADHD: [TDAH]
+  PET: [TEP]
+  NMR: [RMN]
+  NSAID: [AINE]
+  SSRI: [ISRS]
+  MAOI: [IMAO]
+  ACE: [ECA, IECA]
+  COPD: [EPOC]
+  DVT: [TVP]
+  VTE: [TEV]
+  HBV: [VHB]
+  HCV: [VHC]
+  HPV: [VPH]
+  IU: [UI]
+  ULN: [LSN]
+  AUC: [ABC]
+  IQR: [RIC]
   CI: [IC]
   MRI: [RM, IRM, RMN]
   CT: [TC, TAC]
@@ -171,7 +196,7 @@ abbreviations:
   RNA: [ARN]
   mRNA: [ARNm]
   HIV: [VIH]
-  AIDS: [SIDA]
+  AIDS: [SIDA, sida]
   MS: [EM]
   ALS: [ELA]
   TIA: [AIT]

@@ -11,7 +11,9 @@ numbers:
   tens: twintig dertig veertig vijftig zestig zeventig tachtig negentig
   scales: { honderd: 2, duizend: 3, miljoen: 6, miljard: 9, biljoen: 12 }
   implying:
-    2: beide/beiden/dubbel/dubbele
+    1: eerste beide/beiden/dubbel/dubbele/tweede derde vierde vijfde zesde zevende
+    # "Acht" is also a verb.
+    8: achtste/acht negende tiende elfde twaalfde
   endings: maal|tal|voud(?:ige?)?|jarige?|jaars|daagse?|weekse?|(?:weke|maande|jaar)lijkse?|armige?
   percent: procent
   phase: fases?
@@ -142,6 +144,13 @@ terms:
 
 # What an abbreviation may become. Any other must stay as it is.
 abbreviations:
+  AIDS: [aids]
+  HIV: [hiv]
+  IU: [IE]
+  SAH: [SAB]
+  ECG: [ecg]
+  EEG: [eeg]
+  IV: [i.v., intraveneu]
   CI: [BI]
   CSF: [liquor]
   CNS: [CZS]

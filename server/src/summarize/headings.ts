@@ -24,7 +24,7 @@ const ASIDE = words(
   'fund(?!am|us)|financ|sponsor|regist(?:ration|ered)|registry n|identifier|prospero|irrid|clinical ?trials?(?:\\.?gov| n|$)|' +
     'disclos|disclaim|conflicts? of|competing|acknowledg|ethics|dissemination|trial status|full protocol|' +
     'citation$|linked articles?|gov registry|key ?words|abbreviations|supplement|copyright|availability|(?:patient|public) (?:contribution|involvement)|' +
-    '(?:level|classification) of evidence|evidence level|lay (?:summary|abstract)|plain.language|patient summary|' +
+    'level of evidence|evidence level|lay (?:summary|abstract)|plain.language|patient summary|' +
     'video|graphical|tweetable|^translations?$|what is (?:already )?known$|' +
     'objetivo|m[eé]todos?$|resultados|conclusi[oó]nes|conclusión|conclusão|antecedentes|introducci',
 );
@@ -37,7 +37,7 @@ const PHRASES: [RegExp, Part[]][] = [
     ['objective'],
   ],
   [
-    /^(?:summary answer|what is new|lessons?$|meaning$|expert (?:opinion|commentary))/i,
+    /^(?:summary answer|what is new|lessons?$|meaning$|classification of evidence|expert (?:opinion|commentary))/i,
     ['conclusion'],
   ],
   [
@@ -114,7 +114,7 @@ const LABEL_WORD =
   'recommendation|conclusion|interpretation|discussion|summary|significance|statement|relevance|implication|' +
   "limitation|lesson|meaning|expert|opinion|commentary|authors['’]?|reviewer['’]?s['’]?|key|message|point|highlight|" +
   'main|principal|recent|study|review|clinical|trial|systematic|registration|information|number|funding|citation|' +
-  'abbreviation|word|plain|language|level|classification|evidence|ethics|dissemination|what is (?:already )?(?:known|new)';
+  'structure|abbreviation|word|plain|language|level|classification|evidence|ethics|dissemination|what is (?:already )?(?:known|new)';
 const LABEL = String.raw`(?:${LABEL_WORD})(?:s|\(s\))?(?:(?:,? and |,? | ?[&/] ?| of (?:the )?| for )(?:${LABEL_WORD})(?:s|\(s\))?){0,5}`;
 /** Where a sentence may start, and words in capitals, which may follow a lost full stop. */
 const PLACE =
@@ -164,8 +164,9 @@ export function headedTexts(abstract: AbstractSection[]): HeadedText[] {
       const { label, end } = found;
       const heading = readHeading(label);
       // Under "Results", "Patients: 12 of 20" is content, unless it is set as a heading.
-      const isContent = own && heading?.parts[0] === 'methods' && own.parts[0] !== 'objective';
-      if (isContent && label !== label.toUpperCase()) continue;
+      const isUnderResults = texts.at(-1)!.heading?.parts[0] === 'results';
+      const mayBeContent = (heading?.parts[0] ?? 'methods') === 'methods' && /[a-z]/.test(label);
+      if (isUnderResults && mayBeContent) continue;
       texts.at(-1)!.text = text.slice(from, index);
       texts.push({ label, heading, text: text.slice((from = end)) });
     }

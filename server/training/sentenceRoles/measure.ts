@@ -66,7 +66,7 @@ async function measureCorpus(): Promise<void> {
     .flatMap(data.headedExample)
     .flatMap((sentences) =>
       assignParts(sentences.map(({ text }) => ({ text, parts: PARTS }))).map(
-        (part, i) => part === sentences[i]!.parts[0],
+        ({ part }, i) => part === sentences[i]!.parts[0],
       ),
     );
   report('Sentences with the right part, headings hidden', right);

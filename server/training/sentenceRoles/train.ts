@@ -6,12 +6,16 @@ import { ROLE_MODEL_FILE, roleFeatures } from '../../src/summarize/english/roleM
 import * as data from './examples';
 
 /** The few abstracts that were written without headings are most like those the model is used on. */
-const UNHEADED_WEIGHT = 4;
+const UNHEADED_WEIGHT = 6;
 
 function examplesOf(sentences: data.Example, weight: number) {
   return roleFeatures(sentences.map(({ text }) => text)).flatMap((features, i) => {
-    const allowed = sentences[i]!.parts.map((part) => PARTS.indexOf(part));
-    return allowed.length > 0 ? { features, allowed, weight } : [];
+    const { parts } = sentences[i]!;
+    return parts.map((part) => ({
+      features,
+      allowed: [PARTS.indexOf(part)],
+      weight: weight / parts.length,
+    }));
   });
 }
 
@@ -23,7 +27,7 @@ async function trainRoles(folder: string): Promise<void> {
     ...headed.flatMap((sentences) => examplesOf(sentences, 1)),
     ...unheaded.flatMap((item) => examplesOf(data.labelledExample(item), UNHEADED_WEIGHT)),
   ];
-  const settings = { bits: 20, epochs: 8, rate: 0.02, dropout: 0.3, leastExamples: 4 };
+  const settings = { bits: 20, epochs: 14, rate: 0.02, dropout: 0.5, leastExamples: 4 };
   writeModel(ROLE_MODEL_FILE, train(examples, { outputs: PARTS.length, ...settings }));
   console.log(`Trained on ${headed.length} + ${unheaded.length} abstracts: ${ROLE_MODEL_FILE}`);
 }

@@ -11,6 +11,7 @@ describe('splitting sentences', () => {
     ['Risk fell (HR 0. 72; P = .03. Two-sided).', 'Why?', 'Nobody knows.'],
     ['The stay was 4. 8+/-1.4 days, with p = 0. 04 overall.'],
     ['They were assigned to 1.0 or 2. 5 mg/day of the drug.'],
+    ['The Michael J. Fox Foundation paid for Group B.', 'Falls were rare.'],
     ['It was caused by S. aureus in most.'],
   ])('keeps "%s" whole', (...sentences) => {
     expect(splitSentences(sentences.join(' '))).toEqual(sentences);

@@ -2,15 +2,15 @@
 
 /** Some records have lost the space after a full stop: "in mice.MethodsWe". */
 const STOP =
-  /[.?!]["'”’)\]]?\s+|\n\s*|\.(?<=[\w)]{2}\.)(?=[A-Z][a-z]+[ :]|[A-Z][a-z]{4,}[A-Z\d]|[A-Z]{6,}[ :]|©)/g;
+  /[.?!]["'”’)\]]?\s+|\n\s*|\.(?<=[\w)]{2}\.)(?=[A-Z][a-z]+[ :,-]|[A-Z][a-z]{4,}[A-Z\d]|[A-Z]{6,}[ :]|©)/g;
 /** Never ends a sentence. */
 const ABBREVIATION =
   /(?:^|[\s([])(?:[vV]s|v|e\.\s?g|i\.\s?e|eg|ie|cf|viz|ca|approx|incl|resp|Dr|Drs|Prof|St|Mr|Mrs|Ms|Figs?|Refs?|Suppl|Vol|p|c)$/;
 /** Ends one only before a capitalised word. */
 const DOUBTFUL =
   /(?:\b(?:al|etc|[nN]os?|spp?|min|max|Inc|Ltd|Co|Corp|Jan|Feb|Aug|Sept?|Oct|Nov|Dec)|\.\p{L})$/u;
-/** "U.S." is mostly followed by a name, and ends a sentence only before an `OPENER`. */
-const INITIAL = /\.\p{Lu}$/u;
+/** "U.S." and "Michael J." are mostly followed by a name, and end a sentence only before an `OPENER`. */
+const INITIAL = /(?:\.|(?<!\p{L})(?!Group|Arm)\p{Lu}\p{Ll}+ )\p{Lu}$/u;
 const OPENER = /^(?:The|This|These|We|In|A|An|It|Our|However|There|Here|To|Of|For|All|Patients)\b/;
 const CAPITALISED = /^\p{Lu}(?:\p{Ll}|\s)/u;
 /** A capital, a digit, or a name such as "mRS", "p-tau217" and "α-synuclein". */
@@ -28,7 +28,7 @@ function endsSentence(text: string, start: number, at: number, next: number): bo
   const after = text.slice(next, next + 10);
   if (!START.test(after) || isInsideBrackets(text, next)) return false;
   if (text[at] !== '.') return true;
-  const before = text.slice(Math.max(start, at - 8), at);
+  const before = text.slice(Math.max(start, at - 12), at);
   // The number of a list's item, as in "1. Stop the drug."
   if (at - start <= 2 && /^\d+$/.test(before)) return false;
   // Older records break decimals, as in "2. 5 mg", and half a number must never end a summary.

@@ -1,5 +1,3 @@
-import type { Abbreviation } from '../../../../src/types/api/summaries';
-
 const IN_BRACKETS = /(?<=\S )[([]([\p{L}\d][\p{L}\d/+‐-]{1,11})[)\];,]/gu;
 
 /**
@@ -23,20 +21,27 @@ function longForm(short: string, before: string): string | null {
   return text.slice(text.lastIndexOf(' ', at) + 1);
 }
 
-function definitions(text: string): Abbreviation[] {
-  return [...text.matchAll(IN_BRACKETS)].flatMap(({ 1: written, index }) => {
-    const long = /\p{Lu}/u.test(written!) && longForm(written!, text.slice(0, index - 1));
-    return long && long.length > written!.length ? { short: written!, long } : [];
+/** An abbreviation such as DM, for myotonic dystrophy, has no `long` form that can be told. */
+function definitions(text: string): { short: string; long: string | null }[] {
+  return [...text.matchAll(IN_BRACKETS)].flatMap(({ 1: short, index }) => {
+    const long = longForm(short!, text.slice(0, index - 1));
+    if (long && long.length > short!.length && /\p{Lu}/u.test(short!))
+      return { short: short!, long };
+    return /\p{Lu}.*\p{Lu}/u.test(short!) ? { short: short!, long: null } : [];
   });
 }
 
-/** The abbreviations that `kept` uses and that only `leftOut` defines. */
-export function lostAbbreviations(kept: string, leftOut: string[]): Abbreviation[] {
-  const singular = (short: string): string => short.replace(/(?<=\p{Lu})s$/u, '');
+const singular = (short: string): string => short.replace(/(?<=\p{Lu})s$/u, '');
+
+/** Gives for a sentence the abbreviations that it defines, and that `kept` uses without doing so. */
+export function lostAbbreviations(
+  kept: string,
+): (sentence: string) => ReturnType<typeof definitions> {
   const known = new Set(definitions(kept).map(({ short }) => singular(short)));
-  return leftOut.flatMap(definitions).filter(({ short }) => {
-    const stem = singular(short);
-    const use = new RegExp(`(?<![\\p{L}\\d])${stem.replace(/\+/g, '[+]')}s?(?!\\p{Ll})`, 'u');
-    return !known.has(stem) && use.test(kept) && known.add(stem);
-  });
+  return (sentence) =>
+    definitions(sentence).filter(({ short }) => {
+      const stem = singular(short);
+      const use = new RegExp(`(?<![\\p{L}\\d])${stem.replaceAll('+', '[+]')}s?(?!\\p{Ll})`, 'u');
+      return !known.has(stem) && use.test(kept) && known.add(stem);
+    });
 }

@@ -18,6 +18,9 @@ export const OWN_WORK = new RegExp(
     `[Hh]ere(?:in)?,|(?:[Tt]his|[Oo]ur|present|current) (?:[\\w,-]+ ){0,5}${PAPER}\\b|[Tt]he authors)|^To (?!date|our|the|this day)`,
 );
 
+/** The authors speak of what they did before. */
+export const EARLIER_WORK = /\b(?:[Pp]revious|[Pp]rior|[Ee]arlier|In an? (?:\w+ )?(?:study|trial))/;
+
 /** A review's account of what it covers. */
 export const SCOPE = new RegExp(
   // Each form starts at its rarest word and looks back from there, which is several times faster.
@@ -27,7 +30,7 @@ export const SCOPE = new RegExp(
 
 /** "Here we show that": the main finding of a laboratory paper. */
 export const CLAIM =
-  /\b[Ww]e (?:\w+ )?(?:show|showed|demonstrated?|found|find|identif(?:y|ied)|discover(?:ed)?|reveal(?:ed)?|uncover(?:ed)?|observed?|provide evidence|report (?:here )?that)\b/;
+  /\b[Ww]e (?:\w+ )?(?:show|showed|demonstrated?|found|find|identif(?:y|ied)|discover(?:ed)?|reveal(?:ed)?|uncover(?:ed)?|observed?|provide evidence|report (?:here )?that)\b|^(?:Our|The) (?:research|results|data|findings) (?:show|demonstrat|indicat|reveal)/;
 
 export const REMARK =
   /^(?:Strikingly|Interestingly|Surprisingly|Notably|Importantly|Unexpectedly),/;
@@ -38,7 +41,7 @@ export const STUDIED =
 
 /** An aim within the methods: "We conducted a trial to evaluate…". */
 export const PURPOSE =
-  /\b(?:to|[Ww]e|trial|study) (?:\w+ly )?(?:evaluat|assess|determin|investigat|examin|compar|test|explor)(?:e|ed|es|ing)? (?:whether|the (?:\w+ )?(?:effica|effect|safety|association|relation|impact|role|risk))|\b(?:trial|study|analysis|review)\b[^.]{0,60} to (?:evaluate|assess|determine|investigate|examine|compare|test)\b/;
+  /\b(?:to|[Ww]e|trial|study) (?:\w+ly )?(?:evaluat|assess|determin|investigat|examin|compar|test|explor)(?:e|ed|es|ing)? (?:whether|the (?:\w+ )?(?:effica|effect|safety|association|relation|impact|role|risk))|\b(?:trial|study|analysis|review)\b[^.]{0,60} to (?:evaluate|assess|determine|investigate|examine|compare|test)\b|^(?:This|The present|In this) study,? (?:we )?(?:investigat|examin|evaluat|assess|explor|compar)/;
 
 /** The open question that leads up to a study. */
 export const GAP =
@@ -61,7 +64,10 @@ export const POINTING =
 
 /** Takes back part of what came before it. */
 export const QUALIFYING =
-  /^(?:However|But|Yet|Nevertheless|Nonetheless|Conversely|Unfortunately|Despite th|(?:In|By) contrast|On the (?:other hand|contrary))|^[^.]{0,60}, (?:however|though)\b|\b(?:no longer|attenuated after|disappeared after|did not (?:remain|persist|survive)|not (?:retained|sustained|maintained)|with caution|cautiously|low.(?:certainty|quality)|(?:certainty|quality)\b.{0,40} low)/;
+  /^(?:However|But|Yet|Nevertheless|Nonetheless|Conversely|Unfortunately|Despite th|(?:In|By) contrast|On the (?:other hand|contrary))|^[^.]{0,60}, (?:however|though)\b/;
+/** Weakens a conclusion, wherever it stands. */
+export const DOUBT =
+  /\b(?:no longer|attenuated after|disappeared after|did not (?:remain|persist|survive)|not (?:retained|sustained|maintained)|with caution|cautiously|[Cc]aution is|very uncertain|low.(?:certainty|quality)|(?:certainty|quality)\b.{0,40} low)/;
 
 export const HARM =
   /\b(?:[Aa]dverse (?:\w+ )?(?:event|effect|reaction)|[Ss]ide.effect|[Tt]oxicit|[Hh]arms?\b|[Ss]afety (?:concern|signal)|[Ss]ymptomatic intra|(?:increased?|higher|greater|more|excess)\b.{0,40}(?:bleeding|ha?emorrhage|mortality|death))/;

@@ -6,6 +6,7 @@ import { arrangeSentences, type Role } from './arrangeSentences';
 import * as cue from './cues';
 import { findFinding, isWithdrawn } from './finding';
 import { readSentences, type Sentence } from './readSentences';
+import { assignParts, type Guess } from './roleModel';
 
 /** Raise it when the choice of sentences changes, and stored summaries are made again. */
 export const SUMMARY_VERSION = 2;
@@ -15,14 +16,31 @@ const VITAL = [cue.SAMPLE, cue.STOPPED, cue.STATISTIC, cue.ALLOCATION];
 const GUIDANCE =
   /guideline|guidance|consensus|recommendation|statement|practice (?:advisory|parameter)/i;
 
+/** Where no heading says so, a sentence is background only if the model has little doubt of it. */
+const SURELY_BACKGROUND = 0.8;
+
 /** Only background and the routine of the methods are ever left out. */
-function isKept({ text, parts, under }: Sentence, role: Role, title: string): boolean {
+function isKept(
+  { text, parts, under }: Sentence,
+  role: Role,
+  { chances }: Guess,
+  title: string,
+): boolean {
   if (under === 'unknownHeading') return true;
   if (role === 'methods')
     return parts.length > 1 || !cue.ROUTINE.test(text) || cue.ESSENTIAL.test(text);
-  if (role !== 'background') return true;
+  if (role !== 'background' || chances[0]! < SURELY_BACKGROUND) return true;
   if (GUIDANCE.test(title) && (under === 'nothing' || cue.RECOMMENDING.test(text))) return true;
   return parts.length > 1 && VITAL.some((one) => one.test(text));
+}
+
+/** Also keeps what a kept sentence points back to, and a definition that cannot be lifted out. */
+function keepContext(texts: string[], kept: boolean[]): void {
+  const lostIn = lostAbbreviations(texts.filter((_, i) => kept[i]).join(' '));
+  texts.forEach((text, i) => (kept[i] ||= lostIn(text).some(({ long }) => long === null)));
+  for (let i = texts.length - 1; i > 0; i--) {
+    if (kept[i]) kept[i - 1] ||= cue.LEANING.test(texts[i]!) || cue.POINTING.test(texts[i]!);
+  }
 }
 
 /** A heading's text often has no full stop, and would run into the next sentence. */
@@ -39,16 +57,13 @@ export function extractSummary(
 ): Draft | null {
   const sentences = readSentences(abstract);
   if (sentences.length === 0) return null;
-  const roles = arrangeSentences(sentences);
-  const keepsAll = attempt === 2 || roles.every((role) => role === 'background');
-  const kept = sentences.map((sentence, i) => keepsAll || isKept(sentence, roles[i]!, title));
-  // "These factors" needs the sentence that names them, which may lean on another in turn.
-  for (let i = sentences.length - 1; i > 0; i--) {
-    const { text } = sentences[i]!;
-    if (kept[i] && !kept[i - 1]) kept[i - 1] = cue.LEANING.test(text) || cue.POINTING.test(text);
-  }
-
+  const guesses = assignParts(sentences);
+  const roles = arrangeSentences(sentences, guesses);
   const texts = sentences.map(({ text }) => closed(text));
+  const keepsAll = attempt === 2 || roles.every((role) => role === 'background');
+  const kept = sentences.map((one, i) => keepsAll || isKept(one, roles[i]!, guesses[i]!, title));
+  keepContext(texts, kept);
+
   const under = (part: Part): string[] =>
     texts.filter(
       (_, i) => kept[i] && part === (roles[i] === 'background' ? 'objective' : roles[i]),
@@ -66,7 +81,9 @@ export function extractSummary(
     ...text,
     finding: isWithdrawn(title, texts) ? '' : findFinding(results, conclusion),
     abridged: leftOut.length > 0,
-    abbreviations: lostAbbreviations(Object.values(text).join(' '), leftOut),
+    abbreviations: leftOut
+      .flatMap(lostAbbreviations(Object.values(text).join(' ')))
+      .flatMap(({ short, long }) => (long ? { short, long } : [])),
   };
 }
 

@@ -1,4 +1,4 @@
-import { CLAIM, HARM, LEANING, NULL_RESULT, QUALIFYING, SCOPE } from './cues';
+import { CLAIM, DOUBT, HARM, NULL_RESULT, QUALIFYING, SCOPE } from './cues';
 
 const WITHDRAWN_TITLE =
   /^\W*(?:withdrawn|retracted|retraction|removed|temporary removal)\b[^a-z]*(?:$|[:.]|note|notice|article)/i;
@@ -11,17 +11,20 @@ export const isWithdrawn = (title: string, sentences: string[]): boolean =>
 /** Says what a disease is, what the paper is, or that more work is due. */
 const IDLE = new RegExp(
   [
-    String.raw`^(?:(?!that|study|result|finding)[^,.]){3,70} (?:is|are|remains?|represents?) (?:an? |the |one of the )(?:[\w-]+,? ){0,2}(?:rare|uncommon|common|leading|major|complex|chronic|devastating|debilitating|heterogeneous|progressive|neurodegenerative)\b[^.]{0,50}\b(?:disease|disorder|condition|syndrome|cause|problem|entity|tumou?r)`,
+    String.raw`^(?:(?!that|study|result|finding)[^,.]){3,70} (?:is|are|remains?|represents?) (?:an? |the |one of the )(?:[\w-]+,? ){0,2}(?:rare|uncommon|common|leading|major|complex|chronic|devastating|debilitating|heterogeneous|progressive|neurodegenerative)\b[^.]{0,50}\b(?:disease|disorder|condition|syndrome|problem|entity|tumou?r)\b(?<!cause.*)|\bleading cause of|^[^,]{3,60} ha(?:s|ve) (?:long )?been (?:proposed|suggested|used|reported)|\bbeen un(?:clear|known)`,
     String.raw`^(?:To (?:the best of )?our knowledge, )?(?:[Tt]his|[Oo]urs?)(?: \w+)? (?:is|was|represents) (?:one of )?the (?:first|largest) (?!.*\b(?:show|demonstrat|that|find|reveal|identif))`,
     String.raw`^(?:Further|Future|More|Additional|Larger)\b.{0,60}\b(?:needed|required|warranted|necessary|should)`,
-    String.raw`^(?:The )?(?:[Mm]ain |[Ss]tudy )?[Ll]imitations?\b|^(?:Finally|Lastly|We also)\b|\b(?:study|trial|results|findings|review) will\b|\bdiscussed\b`,
+    String.raw`^(?:The )?(?:[Mm]ain |[Ss]tudy )?[Ll]imitations?\b|^(?:Finally|Lastly|Thereafter|We also)\b|\b(?:th[ei]s?|our) (?:review|article) (?:\w+ly )?(?:deliberat|consider|aim)|\b(?:study|trial|results|findings|review) will\b`,
     SCOPE.source,
   ].join('|'),
 );
 
 /** "These findings suggest" can stand alone; "This effect" cannot. */
-const SELF_CONTAINED =
-  /^Th(?:is|ese) (?:[\w-]+ ){0,3}(?:results?|findings?|data|observations|cases?|evidence|research|meta-analysis|series|investigation|experiments|studies|analyses|guidelines?)\b|\balso\b/;
+const DEPENDENT =
+  /^(?:However|But|Yet|Nevertheless|Nonetheless|Conversely|Instead|Similarly|(?:In|By) contrast|They|Their|Its|Such|The (?:latter|former)|It (?!is|was|may be|remains|appears|seems)|Th(?:is|ese) (?:is|was|are|were|may|might|could|can|suggests?|indicates?|supports?|represents?|effects?|associations?|features?|differences?|changes?|benefits?|factors?)\b(?! (?:an?|the first) ))/;
+
+/** Neurology's grade of the evidence only repeats the conclusion. */
+const GRADE = /Class I+V? evidence/;
 
 /**
  * What a card shows: the conclusion's first sentence of substance, with what it refers to and what
@@ -37,14 +40,16 @@ export function findFinding(results: string[], conclusion: string[]): string {
   const chosen = new Set<number>();
   const add = (i: number): void => {
     chosen.add(i);
-    const text = sentences[i]!;
-    if (i > 0 && LEANING.test(text) && !SELF_CONTAINED.test(text)) chosen.add(i - 1);
+    if (i > 0 && DEPENDENT.test(sentences[i]!)) chosen.add(i - 1);
   };
   add(first);
   for (let i = first + 1; i < sentences.length; i++) {
     const text = sentences[i]!;
     const takesBack = QUALIFYING.test(text) && chosen.has(i - 1);
-    const weighs = concluding >= 0 && (HARM.test(text) || NULL_RESULT.test(text));
+    const weighs =
+      concluding >= 0 &&
+      !GRADE.test(text) &&
+      [HARM, NULL_RESULT, DOUBT].some((cue) => cue.test(text));
     if (takesBack || weighs) add(i);
   }
   return sentences.filter((_, i) => chosen.has(i)).join(' ');

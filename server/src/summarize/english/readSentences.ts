@@ -50,14 +50,13 @@ function partsOf(texts: HeadedText[], at: number): readonly Part[] {
     return PARTS.slice(first, Math.max(first, PARTS.indexOf(after[0] ?? 'conclusion')) + 1);
   }
   // Some journals print the results under the heading before or after. A protocol has none.
-  if ([...before, ...heading.parts, ...after].includes('results') || text.includes(' will '))
-    return heading.parts;
-  const [part] = heading.parts;
-  if (part === 'methods' && !after.includes('methods'))
-    return after.length > 0 ? ['methods', 'results'] : ['methods', 'results', 'conclusion'];
-  if (part === 'conclusion' && after.includes('conclusion')) return ['results', 'conclusion'];
-  if (part === 'objective' && !heading.aim && after.length === 0) return [...PARTS];
-  return heading.parts;
+  const hasResults = [...before, ...heading.parts, ...after].includes('results');
+  const unknownFollows = texts[at + 1]?.heading === null;
+  if (hasResults || unknownFollows || text.includes(' will ')) return heading.parts;
+  const part = heading.parts[0]!;
+  if (part === 'conclusion') return after.length > 0 ? ['results', part] : heading.parts;
+  if (after.some((later) => later !== 'conclusion')) return heading.parts;
+  return PARTS.slice(PARTS.indexOf(part), after.length > 0 ? -1 : undefined);
 }
 
 /** The sentences that say something about the study, each with what its heading says of it. */

@@ -1,6 +1,6 @@
 import { PARTS, type Part } from '../../../../src/types/api/summaries';
 import { hashOf, mix, presentFeatures, type Features } from '../../learning/features';
-import { readModel, scores, type LinearModel } from '../../learning/linearModel';
+import { chances, readModel, scores, type LinearModel } from '../../learning/linearModel';
 import { packageFile } from '../../runtime/packageFile';
 
 export const ROLE_MODEL_FILE = packageFile('server/seed/models/sentenceRoles.bin');
@@ -38,13 +38,13 @@ export function roleFeatures(sentences: string[]): Features[] {
 }
 
 /** Viterbi: the best part for each sentence, where parts may be skipped but never go back. */
-function bestPath(sentenceScores: number[][]): Part[] {
+function bestPath(rows: number[][]): Part[] {
   let paths = PARTS.map(() => ({ total: 0, parts: [] as Part[] }));
   const best = (some: typeof paths) => some.reduce((a, b) => (b.total > a.total ? b : a));
-  for (const row of sentenceScores) {
+  for (const row of rows) {
     paths = PARTS.map((part, i) => {
       const { total, parts } = best(paths.slice(0, i + 1));
-      return { total: total + row[i]!, parts: [...parts, part] };
+      return { total: total + Math.log(row[i]!), parts: [...parts, part] };
     });
   }
   return best(paths).parts;
@@ -52,24 +52,29 @@ function bestPath(sentenceScores: number[][]): Part[] {
 
 let model: LinearModel | undefined;
 
+export interface Guess {
+  part: Part;
+  /** Of each of `PARTS`, judged by the sentence alone; 0 for one that its heading rules out. */
+  chances: number[];
+}
+
 /** The part of each sentence: its heading's, or the model's choice among those that it allows. */
-export function assignParts(sentences: { text: string; parts: readonly Part[] }[]): Part[] {
-  const assigned: Part[] = [];
+export function assignParts(sentences: { text: string; parts: readonly Part[] }[]): Guess[] {
+  const guesses: Guess[] = [];
   let features: Features[] | undefined;
-  while (assigned.length < sentences.length) {
-    const { parts } = sentences[assigned.length]!;
-    if (parts.length === 1) {
-      assigned.push(parts[0]!);
-      continue;
-    }
-    model ??= readModel(ROLE_MODEL_FILE);
-    features ??= roleFeatures(sentences.map(({ text }) => text));
+  while (guesses.length < sentences.length) {
+    const { parts } = sentences[guesses.length]!;
     const rows: number[][] = [];
-    for (let i = assigned.length; sentences[i]?.parts === parts; i++) {
-      const row = scores(model, features[i]!);
-      rows.push(PARTS.map((part, at) => (parts.includes(part) ? row[at]! : -Infinity)));
+    for (let i = guesses.length; sentences[i]?.parts === parts; i++) {
+      let row = PARTS.map(() => 1);
+      if (parts.length > 1) {
+        model ??= readModel(ROLE_MODEL_FILE);
+        features ??= roleFeatures(sentences.map(({ text }) => text));
+        row = chances(scores(model, features[i]!));
+      }
+      rows.push(PARTS.map((part, at) => (parts.includes(part) ? row[at]! : 0)));
     }
-    assigned.push(...bestPath(rows));
+    guesses.push(...bestPath(rows).map((part, i) => ({ part, chances: rows[i]! })));
   }
-  return assigned;
+  return guesses;
 }

@@ -8,7 +8,7 @@ const patternsOf = perLanguage((lang: Language) => {
   // Where the units come first, as in Dutch, a number is one word.
   const gap = compound === 'units and tens' ? `(?:${and}|\\s)?` : `(?:[\\s‐-]${and})?[\\s‐-]`;
   const run = `(?<run>(?:${word})(?:${gap}(?:${word})){0,12})(?<ending>${endings})?`;
-  const either = `(?:${run}|(?<implying>${anyOf(implying.keys())}))`;
+  const either = `(?:${run}|${anyOf(implying.keys())})`;
   return {
     word: new RegExp(word, 'giu'),
     phrase: new RegExp(
@@ -56,10 +56,10 @@ function addUp(run: string, lang: Language): Sum[] {
 /** The numbers that are written out in words. */
 function readWordNumbers(text: string, lang: Language): Quantity[] {
   return [...text.matchAll(patternsOf(lang).phrase)].flatMap(({ 0: phrase, index, groups }) => {
-    const { run, ending, implying, percent } = groups!;
+    const { run, ending, percent } = groups!;
     // An abbreviation, such as TEN for toxic epidermal necrolysis.
     if (/^\p{Lu}{2}/u.test(phrase)) return [];
-    const implied = packOf(lang).numbers.implying.get(implying?.toLowerCase() ?? '') ?? NaN;
+    const implied = packOf(lang).numbers.implying.get(phrase.toLowerCase()) ?? NaN;
     const sums = run ? addUp(run, lang) : [{ value: implied, counted: false, start: 0, end: 0 }];
     return sums.map(({ value, counted, start, end }, i) => {
       const isLast = i === sums.length - 1;
@@ -67,7 +67,7 @@ function readWordNumbers(text: string, lang: Language): Quantity[] {
       return {
         key: `${value}${isPercent ? '%' : ''}`,
         kind: isPercent ? 'percent' : 'plain',
-        loose: !isPercent && (!counted || ending !== undefined),
+        loose: !isPercent && (!counted || ending !== undefined || !Number.isNaN(implied)),
         start: index + start,
         end: index + (isLast ? phrase.length : end),
       };

@@ -21,6 +21,13 @@ describe('the guards on a translated sentence', () => {
     ],
     ['es', 'No patient had any fall.', 'No hubo ninguna caída en los pacientes.'],
     ['es', 'This 12-week phase III trial ended.', 'Este ensayo de fase 3 de 12 semanas terminó.'],
+    [
+      'es',
+      'NSAIDs failed on the 10th day of HIV-1.',
+      'Los AINE no sirvieron el décimo día de VIH-1.',
+    ],
+    ['nl', 'Stop if you deem it needed.', 'Stop als u het nodig acht.'],
+    ['nl', 'GAIT IN OLD AGE.', 'HET LOOPPATROON OP HOGE LEEFTIJD.'],
     ['es', 'However, both groups improved.', 'Sin embargo, los dos grupos mejoraron.'],
   ])('pass %s for "%s"', (lang, source, output) => {
     expect(findDamage(source, output, lang)).toEqual([]);
@@ -31,6 +38,7 @@ describe('the guards on a translated sentence', () => {
     ['numbers', 'nl', 'Rates were 12% and 12%.', 'De percentages waren 12%.'],
     ['numbers', 'es', 'Rates were 45% and 30%.', 'Las tasas fueron 30% y 45%.'],
     ['numbers', 'es', 'Forty adults took part.', 'Participaron catorce adultos.'],
+    ['numbers', 'nl', 'Seven adults fell.', 'Acht volwassenen vielen.'],
     ['names', 'es', 'Ocrelizumab was given.', 'Se administró omalizumab.'],
     ['names', 'nl', 'DAWN ended early.', 'Dageraad eindigde vroeg.'],
     ['names', 'nl', 'MS is common.', 'De lidstaten komen vaak voor.'],

@@ -42,7 +42,9 @@ export function lostNames(source: string, output: string, lang: TargetLanguage):
     const singular = name.replace(/(?<=\p{Lu})s$/u, '');
     const others = targetPackOf(lang).abbreviations.get(singular) ?? [];
     return (
-      [name, singular, ...others].some(stands) ||
+      [singular, ...others].some((one) => stands(one) || stands(`${one}s`)) ||
+      // Capitals mean nothing in a sentence that has no other letters.
+      !/\p{Ll}/u.test(source) ||
       (name.length > 4 && written.has(name.toLowerCase()))
     );
   };
