@@ -193,6 +193,9 @@ describe('a device', () => {
     context.setNow('2026-05-01T12:00:00Z');
     await collect(reader);
     context.setNow('2026-05-10T02:10:00Z');
+    await run([STROKE]);
+    expect(await tokens()).toHaveLength(2);
+    context.setNow('2026-05-11T02:10:00Z');
     await run([]);
     expect(await tokens()).toEqual(['phone']);
   });

@@ -26,14 +26,16 @@ export async function loadAnnouncement(db: Db): Promise<Announcement> {
 }
 
 /** Opens the day's message, or adds to it what came since. Safe to repeat. */
-export async function notifyReaders({ store, clock }: Context, _runId?: string): Promise<void> {
+export async function notifyReaders({ store, clock }: Context): Promise<void> {
   const now = clock();
   await store.write(async (tx) => {
-    // Nobody tells the server of an uninstall, so long silence stands for one.
-    const lastHeard = addDays(now, -SILENT_DAYS).toISOString();
+    const last = await loadAnnouncement(tx);
+    // Nobody tells the server of an uninstall, so long silence stands for one. It is measured up to
+    // the last message, so that one night under a wrong clock removes nothing.
+    const until = new Date(Math.min(now.getTime(), Date.parse(last.expiresAt) || 0));
+    const lastHeard = addDays(until, -SILENT_DAYS).toISOString();
     await tx.deleteFrom('devices').where('updatedAt', '<', lastHeard).execute();
 
-    const last = await loadAnnouncement(tx);
     const { upToSeq } = await tx
       .selectFrom('articleVersions')
       .select(({ fn }) => fn.max<number | null>('seq').as('upToSeq'))

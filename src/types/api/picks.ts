@@ -34,9 +34,9 @@ export const getPicks = {
   method: 'GET',
   path: '/feed/picks',
   access: 'reader',
-  summary: "The best of the reader's feed that they have not saved or dismissed, best first",
+  summary: "The best of the reader's feed that they have not dismissed, best first and saves last",
   query: z.object({
-    /** Seven by default, or the time since `since` if that is longer. */
+    /** Seven by default, or the time since `since`, the last visit, if that is longer. */
     days: whole.min(1).max(100_000).optional(),
     since: whole.pipe(markSchema).optional(),
     limit: whole.min(1).max(100).default(10),

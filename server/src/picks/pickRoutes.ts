@@ -1,0 +1,72 @@
+import { getPicks, putDismissed, resetPicks } from '../../../src/types/api/picks';
+import type { OpenMatcher } from '../articles/matchIndex/openIndex';
+import { resolveArticleIds } from '../articles/resolveArticleIds';
+import type { Context } from '../db/context';
+import type { Db } from '../db/store';
+import type { Api } from '../http/api';
+import { openArticleWords } from './articleWords';
+import { choosePicks } from './choosePicks';
+
+/** Older ones have long left the days that picks come from. */
+const MOST_DISMISSED = 1000;
+const OK = { ok: true };
+
+async function dismiss(tx: Db, userId: string, ids: number[], dismissedAt: string): Promise<void> {
+  await tx
+    .insertInto('dismissed')
+    .values(ids.map((articleId) => ({ userId, articleId, dismissedAt })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const kept = tx
+    .selectFrom('dismissed')
+    .select('articleId')
+    .where('userId', '=', userId)
+    .orderBy('dismissedAt', 'desc')
+    .limit(MOST_DISMISSED);
+  await tx
+    .deleteFrom('dismissed')
+    .where('userId', '=', userId)
+    .where('articleId', 'not in', kept)
+    .execute();
+}
+
+export function addPickRoutes(api: Api, context: Context, openMatcher: OpenMatcher): void {
+  const { store, clock } = context;
+  const loadWords = openArticleWords(store.db);
+
+  api.on(getPicks, async ({ query, caller }) =>
+    choosePicks(context, { matcher: await openMatcher(), loadWords }, caller, query),
+  );
+
+  api.on(putDismissed, async ({ body, caller: { id: userId } }) => {
+    const ids = [...new Set((await resolveArticleIds(store.db, body.articleIds)).values())];
+    if (ids.length === 0) return OK;
+    const { index } = await openMatcher();
+    await store.write(async (tx) => {
+      if (body.dismissed) return dismiss(tx, userId, ids, clock().toISOString());
+      await tx
+        .deleteFrom('dismissed')
+        .where('userId', '=', userId)
+        .where(
+          'articleId',
+          'in',
+          ids.flatMap((id) => index.idsOf(id)),
+        )
+        .execute();
+    });
+    return OK;
+  });
+
+  api.on(resetPicks, async ({ caller: { id: userId } }) => {
+    const resetAt = clock().toISOString();
+    await store.write(async (tx) => {
+      await tx.deleteFrom('dismissed').where('userId', '=', userId).execute();
+      await tx
+        .insertInto('pickResets')
+        .values({ userId, resetAt })
+        .onConflict((conflict) => conflict.column('userId').doUpdateSet({ resetAt }))
+        .execute();
+    });
+    return OK;
+  });
+}
