@@ -61,10 +61,10 @@ export function useFeed(onScreen: boolean): Feed {
   }, [dispatch, onScreen, now]);
 
   const topFailed = request.state === 'failed' && request.reason !== 'more';
-  const upToDate = visit.answer !== null && !heldBack && !topFailed;
+  const sure = visit.answer !== null && !heldBack && !topFailed && feed.scope.kind === 'own';
   const news = useMemo(
-    () => shown && feedNews(shown, visit.checkedAt, upToDate),
-    [shown, visit.checkedAt, upToDate],
+    () => shown && feedNews(shown, visit.checkedAt, sure),
+    [shown, visit.checkedAt, sure],
   );
   return { ...feed, news };
 }

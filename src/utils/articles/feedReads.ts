@@ -120,13 +120,13 @@ export interface FeedNews {
 
 /**
  * What the top of the feed says. That nothing awaits the reader is a promise, so it is made only
- * while the list is `upToDate` by the server's word in this visit, and never after a missed night.
+ * when `sure` that this is their whole feed as it stands, and never after a missed night.
  */
-export function feedNews(list: FeedList, now: number, upToDate: boolean): FeedNews | null {
+export function feedNews(list: FeedList, now: number, sure: boolean): FeedNews | null {
   if (list.incomplete) return null;
   const unread = countUnread(list, now);
   if (unread.new > 0) return { kind: 'new', count: unread.new };
   if (unread.today > 0) return { kind: 'unreadToday', count: unread.today };
-  if (!upToDate || list.status.state === 'failed' || list.status.state === 'overdue') return null;
+  if (!sure || list.status.state === 'failed' || list.status.state === 'overdue') return null;
   return { kind: unread.total === 0 || list.newCount > 0 ? 'caughtUp' : 'nothingToday' };
 }

@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFeed, useFeedActions } from '../../../hooks/useFeed';
 import { useStrings } from '../../../hooks/useStrings';
+import type { FeedList } from '../../../utils/articles/feedList';
+import { countUnread } from '../../../utils/articles/feedReads';
 import { toSelection } from '../../../utils/matching/selection';
 import { GUTTER } from '../../../utils/theme/metrics';
-import { ChooserSheet } from '../../filters/ChooserSheet';
 import { OfflineBanner } from '../../article/OfflineBanner';
+import { ChooserSheet } from '../../filters/ChooserSheet';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { FeedArticles } from './FeedArticles';
@@ -25,6 +27,7 @@ export function FeedScreen(): ReactElement {
   const close = (): void => setSheet(null);
   const editFilters = (): void =>
     scope.kind === 'temporary' ? setSheet('filter') : navigation.navigate('Preferences');
+  const newIn = (list: FeedList): number => countUnread(list, feed.visit.checkedAt).new;
   // No one selection says what several interests do, so their filter starts from nothing.
   const [first, second] = query?.filter.interests ?? [];
 
@@ -42,7 +45,7 @@ export function FeedScreen(): ReactElement {
         feed={feed}
         empty={<EmptyFeed feed={feed} onEditFilters={editFilters} />}
       />
-      {shown && heldBack && <HeldBackButton count={heldBack.newCount - shown.newCount} />}
+      {shown && heldBack && <HeldBackButton count={newIn(heldBack) - newIn(shown)} />}
       {sheet === 'list' && <ListSheet feed={feed} onClose={close} />}
       {sheet === 'interests' && <InterestSheet scope={scope} onClose={close} />}
       {sheet === 'filter' && first && (

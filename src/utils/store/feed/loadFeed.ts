@@ -146,7 +146,7 @@ export function selectCanMarkAll(state: RootState): boolean {
 export const markAllRead =
   (): AppThunk<(() => void) | null> =>
   (dispatch, getState, { now }) => {
-    const { shown, cached } = getState().feed;
+    const { shown, cached, heldBack } = getState().feed;
     if (!shown || !selectCanMarkAll(getState())) return null;
     const { query, asOf, status } = shown;
     const alike = cached && cached.asOf <= asOf ? fromCache(getState(), query) : null;
@@ -156,6 +156,7 @@ export const markAllRead =
     dispatch(changeRead({ kind: 'sweep', id, filter: query.filter, asOf, historyId }, covered));
     // Nothing is left to read, so a refresh that is on its way need not wait behind a button.
     dispatch(feedActions.cameIntoView(now().getTime()));
+    if (heldBack) void dispatch(loadTop('background'));
 
     return () => {
       const { shown: current } = getState().feed;
