@@ -56,7 +56,11 @@ it('with all marked as read and Unread on, all of today still opens offline', as
   await page.reload();
   await says(page, 'This device holds no unread articles');
   await press(page, 'Show read articles');
-  await scrollTo(page, 'Study 1');
+  await card(page, 'Study 230').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    expect(await shownTitles(page)).toContain('Study 1');
+  }).toPass();
   await openArticle(page, 'Study 1');
   await says(page, 'This article has no abstract.');
   await expect(page.getByText('Offline – showing last update.').last()).toBeVisible();

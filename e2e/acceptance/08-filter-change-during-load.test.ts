@@ -22,7 +22,9 @@ it('Acceptance check 8: Filter change during load', async () => {
   await addRun(server.context);
   const page = await newPhone(server);
   const [held, cancelled] = [[], []];
-  await page.route('**/api/feed/query', (route) => void held.push(route), { times: 3 });
+  await page.route('**/api/feed/query', (route) =>
+    held.length < 3 ? void held.push(route) : route.continue(),
+  );
   page.on('requestfailed', (request) => cancelled.push(request));
   await arriveSignedIn(page, server.url);
   await expect.poll(() => held.length).toBe(1);

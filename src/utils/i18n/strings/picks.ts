@@ -28,9 +28,9 @@ export const picksStrings = defineStrings({
     notChanged: 'Nothing was changed.',
     notLoaded: 'Top picks could not be loaded',
     empty: 'Nothing to pick from',
-    emptyHint_one: 'Picks come from your feed of the last day, less what you saved or turned down.',
+    emptyHint_one: 'Picks come from your feed of the last day, less what you turned down.',
     emptyHint_other:
-      'Picks come from your feed of the last {{count, number}} days, less what you saved or turned down.',
+      'Picks come from your feed of the last {{count, number}} days, less what you turned down.',
   },
   nl: {
     title: 'Aanraders',
@@ -59,10 +59,9 @@ export const picksStrings = defineStrings({
     notChanged: 'Er is niets gewijzigd.',
     notLoaded: 'De aanraders konden niet worden geladen',
     empty: 'Niets om uit te kiezen',
-    emptyHint_one:
-      'Aanraders komen uit uw overzicht van de afgelopen dag, zonder wat u bewaarde of afwees.',
+    emptyHint_one: 'Aanraders komen uit uw overzicht van de afgelopen dag, zonder wat u afwees.',
     emptyHint_other:
-      'Aanraders komen uit uw overzicht van de afgelopen {{count, number}} dagen, zonder wat u bewaarde of afwees.',
+      'Aanraders komen uit uw overzicht van de afgelopen {{count, number}} dagen, zonder wat u afwees.',
   },
   es: {
     title: 'Lo mejor',
@@ -94,8 +93,8 @@ export const picksStrings = defineStrings({
     notChanged: 'No se ha cambiado nada.',
     notLoaded: 'No se pudieron cargar las recomendaciones',
     empty: 'Nada entre lo que elegir',
-    emptyHint_one: 'Se eligen entre sus novedades del último día, sin lo que guardó o descartó.',
+    emptyHint_one: 'Se eligen entre sus novedades del último día, sin lo que descartó.',
     emptyHint_other:
-      'Se eligen entre sus novedades de los últimos {{count, number}} días, sin lo que guardó o descartó.',
+      'Se eligen entre sus novedades de los últimos {{count, number}} días, sin lo que descartó.',
   },
 });

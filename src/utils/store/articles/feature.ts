@@ -1,1 +1,0 @@
-export { articlesFeature } from './articlesSlice';

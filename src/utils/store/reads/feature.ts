@@ -1,1 +1,0 @@
-export { readsFeature } from './readsSlice';
