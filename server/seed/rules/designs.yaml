@@ -12,6 +12,7 @@ editorial:
     ^ response to ... et al; commentary on
 
 protocol:
+  certain: this is a|the protocol for a Cochrane; protocol for a Cochrane review
   firm: >
     $people will be ... randomized|randomly; primary outcome|endpoint will be;
     ethics and dissemination; will be randomly assigned|allocated; will be randomized to|into|in|#;
@@ -27,7 +28,13 @@ protocol:
     design of a|the ... trial .; protocol for|of ... $study!; study|trial # protocol;
     ^ study? rationale ... design; ^ design and? of the ... study! .; ^ $study ... protocol .;
     protocol for|of ... systematic|scoping review; randomized protocol .;
-    design and baseline characteristics
+    design and baseline characteristics; ^ protocol for|of|to|and; protocol $study|article|paper .;
+    ^ $study|cohort|RCT protocol; RCT protocol
+  hints: >
+    ^ a|an ... protocol for|to|combining|using|developing; ^ protocol in|on;
+    development|proposal|design|optimization|description of|for ... protocol;
+    standardized|standard|optimized|simplified|simple|efficient|robust|detailed|basic|practical|proposed protocol;
+    and protocol for|to; ^ a|an ... protocol .
   abstract: >
     $people will be ... randomized|randomly|recruited|enrolled|allocated|assigned|included|followed;
     we will recruit|enrol|enroll|conduct|randomize|include|search;
@@ -35,6 +42,8 @@ protocol:
     this|the study|trial? protocol describe|outline|present|detail; $report the protocol|rationale;
     this $study|review will
   unless: per protocol
+  unlessTitle: >
+    evaluation|impact|effect|effectiveness|efficacy|outcome|result|comparison|adherence|implementation of|to|with ... protocol
 
 guideline:
   firm: >
@@ -51,7 +60,7 @@ guideline:
     guideline update|summary; ^ guideline for|on|from|of;
     clinical|practice|practical|management|treatment|national|international|revised|updated|based guideline for|on|from|by|of|management;
     clinical|practice|treatment|national|international|based|consensus guideline .;
-    clinical practice update; $society ... guideline|guidance for|on; $society ... guideline .;
+    clinical practice update; clinical guidance .; $society ... guideline|guidance for|on; $society ... guideline .;
     $society ... recommendation for|on; ^ # ... guideline for|on; ^ recommendation from;
     expert|practice|updated|based recommendation; recommendation statement;
     recommendation from|of|by ... $society; appropriate use recommendation|criteria; consensus on;
@@ -63,6 +72,14 @@ guideline:
     writing group|committee; task force; expert|consensus|multidisciplinary panel;
     panel of ... expert; recommendation were developed|formulated|graded|made;
     good practice statement|point
+  unlessTitle: >
+    perspective|commentary|comment|reflection|view|viewpoint|look|focus|thoughts on|at ... $guidelines;
+    lesson|highlight|takeaway|message|insight|change|new|evidence from|of|in ... $guidelines;
+    implication|evolution|survey|critique|appraisal|comparison|overview|synopsis|interpretation|review of ... $guidelines;
+    ^ navigating|interpreting|understanding|translating|comparing|implementing|applying|beyond ... $guidelines;
+    quality of evidence in; state of the art on ... $guidelines; ^ a guide for|to; ^ what ... know|new|changed|mean;
+    ^ key takeaway|change|message; ^ a comparative|critical analysis|review|appraisal; guideline commentary;
+    analysis informing; ^ implication|lesson for|from
   unless: >
     adherence|compliance|concordance|implementation|impact|validation|appraisal|quality|comparison|awareness|application|evaluation|review|performance|analysis|accuracy|effect|use|version|according to|with|of|on ... guideline|recommendation|criteria|definition|statement|consensus;
     applying|implementing|using|following|after|before|no ... guideline|recommendation|criteria|consensus;
@@ -71,6 +88,7 @@ guideline:
 meta-analysis:
   firm: >
     we $did ... meta $analysis; meta $analysis was|were $did; random|fixed effect meta $analysis;
+    using|with a? random|fixed effect model ... pool|pooled; pooled RR|OR|HR|odds|risk|prevalence|estimate;
     we pooled ... study|trial|result|data; RR|MD|SMD ... CI ... study|trial|participant
   types: Meta-Analysis; Network Meta-Analysis
   title: meta $analysis|analytic|regression; metaanalysis; metanalysis; mega analysis of ... trial
@@ -87,16 +105,24 @@ meta-analysis:
     trial! and|with a|an? updated? systematic review and meta analysis
 
 systematic-review:
-  unless: trial! and|with a|an? updated? systematic review
+  journalFields: evidence synthesis
+  certain: >
+    standard Cochrane; procedure expected by the? Cochrane; ^ search methods .;
+    a systematic literature? review was|were $did
+  unless: trial! and|with a|an? updated? systematic review; in|for systematic reviews
   firm: >
     PRISMA; PROSPERO; systematically searched; we $did a systematic|scoping review;
     this systematic|scoping review; selection criteria .;
+    systematic literature? search was|of|in; systematically review|reviewed the|all|published;
+    eligible study were|included; $count study|article|publication|paper were included|eligible|selected;
+    search ... $databases ... $databases ... $databases; searched ... $databases ... $databases ... $databases;
+    study ... met the|our? inclusion|eligibility criteria; integrative literature? review;
     searched the Cochrane ... register; two review author independently;
     $count article|publication|study|trial met|fulfilled the|our? inclusion|eligibility criteria
   types: Systematic Review; Scoping Review; systematic-review
   yieldsTo: protocol; guideline; meta-analysis
   title: >
-    systematic ... review; scoping|umbrella|Cochrane literature? review; systematic overview;
+    systematic ... review; scoping|umbrella|Cochrane|integrative|rapid literature? review; systematic overview;
     systemic review; qualitative evidence synthesis; meta synthesis|ethnography
   abstract: >
     this|we|our ... systematic|scoping literature? review; systematically searched|reviewed;
@@ -229,12 +255,12 @@ narrative-review:
   unless: retrospective ... review; chart|record review; this ... retrospective review; we reviewed
 
 preclinical:
-  firm: $animals were|underwent|received
-  title: $animals; in vitro
+  firm: $animals were|underwent|received; extracted human? teeth|molar|premolar; an in vitro study
+  title: $animals; in vitro; animal model
   abstract: >
     $animals; in vitro|vivo; cell line|culture; cultured; knockout; transgenic; organoid; iPSC;
     Wistar; Sprague; C57BL; primate; cat; wild type; knockdown; western blot; overexpression
-  unless: dog|rat|monkey|animal bite|attack|ownership|owner|assisted; therapy|service|assistance dog
+  unless: chicken pox; dog|rat|monkey|animal bite|attack|ownership|owner|assisted; therapy|service|assistance dog
   headings: >
     Disease Models, Animal; Drug Evaluation, Preclinical; In Vitro Techniques; Cells, Cultured
 
@@ -270,3 +296,50 @@ cross-sectional:
   abstract: cross sectional; online|national|nationwide|based|anonymous survey; survey was
   headings: Cross-Sectional Studies
   unless: cross sectional area|imaging; cross sectional and longitudinal
+
+# The broad designs, for a study that fits none of the above. The one that most sentences suggest is
+# taken, and of equal claims the first.
+qualitative:
+  suggests: >
+    qualitative $study|research|analysis|interview|design|approach|method|data; focus group;
+    semistructured|depth interview; semi structured interview; thematic|content analysis; theme;
+    grounded theory; phenomenological; mixed method; lived experience; thematically
+
+modelling:
+  suggests: >
+    Markov; microsimulation; decision analytic|tree; finite element; computational; in silico;
+    simulation|simulated; mathematical model; cost effectiveness|utility; QALY; bibliometric;
+    deep learning; convolutional; transformer; large language model; algorithm; molecular docking;
+    we propose|introduce a|an ... framework|model|method|network; benchmark; Burden of Disease;
+    network pharmacology; bioinformatic; segmentation; chatbot|ChatGPT
+
+human-experiment:
+  suggests: >
+    healthy young? volunteer; task; experiment #; stimulus|stimuli; sham; session; experimental condition;
+    $people ... received|performed ... stimulation|training|session|infusion|dose;
+    before and after ... stimulation|training|intervention|treatment; intervention;
+    pre and? post; stimulation was applied|delivered; training program|programme
+
+genetic-association:
+  suggests: >
+    genome wide; GWAS; Mendelian randomization; exome; genome|Sanger|read|generation sequencing;
+    polymorphism|SNP; allele; haplotype; locus|loci; linkage; genotyped|genotyping; heritability;
+    pathogenic|rare|novel|missense|novo|biallelic|genetic|coding variant; pedigree; kindred;
+    mutation; repeat expansion|length|size|number; segregated|segregation; proband; polygenic;
+    genetic analysis|screening|testing|study|correlation|association
+
+laboratory:
+  suggests: >
+    postmortem; post mortem; autopsy|autopsied; brain tissue|sample|section|bank|donor;
+    immunohistochemistry|immunohistochemical|immunoreactivity|immunoreactive|immunostaining|immunofluorescence;
+    staining|stained; histological|histochemical|ultrastructural|neuropathological; microscopy;
+    assay; PCR; blot|blotting; proteomic|transcriptomic|transcriptome|proteome; mass spectrometry;
+    RNA seq|sequencing; single cell|nucleus; mRNA; gene|protein expression; cadaveric|cadaver;
+    specimen; fibroblast; flow cytometry; cloning|cloned; cryo; crystal structure; inclusion body;
+    neuron; astrocyte; microglia
+
+observational:
+  suggests: >
+    observational; $count ... $people|case|control|carrier; $people ... were|underwent|completed|had|showed;
+    $people with; were recruited|enrolled|included|assessed|evaluated|examined|compared;
+    correlated with; was|were associated with; regression; questionnaire; cohort; registry; prevalence

@@ -31,7 +31,12 @@ nervousSystem:
     nervous system; spinal cord; cerebrospinal; white|grey|gray matter;
     encephalopathy|leukoencephalopathy|hydrocephalus|craniotomy;
     neuroscience|neuroimage|EMG|neuroinflammation|neuroprotection|neuroprotective|neurotoxicity|neurofilament|neurophysiology|electroencephalography|EEG|transcranial;
-    cranial nerve
+    cranial nerve; CNS; neurocognitive|neuropsychiatric|neuropsychological|neurodevelopmental;
+    synapse|synaptic|presynaptic|postsynaptic|axon|interneuron|neurite|neurogenesis|neurotransmitter;
+    glia|glial|microglial|astrocytic|oligodendrocyte|myelin|myelination|meninges|meningeal;
+    neocortex|neocortical|prefrontal|amygdala|thalamus|striatum|forebrain|midbrain|hypothalamic;
+    neural circuit|activity|stem|progenitor|dynamics|representation|correlate|mechanism|population;
+    visual|motor|auditory|sensory|somatosensory|entorhinal|frontal|temporal|parietal cortex; fMRI
   unless: >
     brain natriuretic|drain;
     intracranial hemorrhage|bleeding
@@ -75,3 +80,15 @@ ownPilot:
   phrases: >
     this ... pilot|feasibility|exploratory ... $study!; this ... proof of concept ... $study!;
     we $did a|an ... pilot|feasibility|exploratory ... $study!
+
+# * In a title, another specialty's disease: nerves in the text then do not make it neurology,
+# unless the title also has one of the words of centralNervousSystem.
+otherSpecialty:
+  phrases: >
+    colorectal|colon|breast|lung|prostate|pancreatic|gastric|ovarian|liver|bladder|cervical|skin|neck cancer|carcinoma|tumour|adenocarcinoma;
+    melanoma; leukemia; hepatocellular; cancer stem|cell|progression|growth|immunotherapy|metastasis;
+    antitumor|antitumour|tumorigenesis; tumour growth|immunity|microenvironment|progression;
+    colitis; psoriasis; asthma; osteoporosis; osteoarthritis; cardiac amyloidosis; heart failure;
+    macular degeneration|edema; diabetic retinopathy; cataract; myopia
+centralNervousSystem:
+  phrases: $brain; nervous system; neurological|neurologic|neurotoxicity|cognitive; leptomeningeal

@@ -7,11 +7,11 @@ movement:
     brain iron accumulation; brain calcification; neuroleptic malignant
   hints: >
     synuclein; dopaminergic; substantia nigra; nigrostriatal; bradykinesia; basal ganglia;
-    extrapyramidal
+    extrapyramidal; polyglutamine; polyQ; CAG repeat; Purkinje; dentatorubral; subthalamic; pallidal
   unless: >
     Wolff Parkinson; ciliary|biliary|scapular dyskinesia; PD 1|L1|L2; PK PD; anti PD;
     eye|limb movement disorder; ataxia telangiectasia mutated; ataxia telangiectasia and Rad3;
-    Huntington Beach; myoclonus epilepsy
+    Huntington Beach; ataxia telangiectasia kinase; myoclonus epilepsy
   subspecialties:
     parkinsons-disease:
       phrases: >
@@ -31,7 +31,7 @@ movement:
         dystonia; dystonic; blepharospasm; spasmodic torticollis|dysphonia; writer cramp; Meige
     huntington-chorea:
       phrases: Huntington; chorea; mHTT; hemichorea; hemiballism|hemiballismus; neuroacanthocytosis
-      hints: polyglutamine; polyQ; HTT; huntingtin; CAG repeat
+      hints: HTT; huntingtin
       abbreviations: HD
     ataxia:
       phrases: >
@@ -39,13 +39,13 @@ movement:
         SCA1|SCA2|SCA3|SCA6|SCA7|SCA8|SCA10|SCA12|SCA17|SCA27B|SCA31|SCA36; omaveloxolone
       hints: >
         ataxic; ataxin; ATXN1|ATXN2|ATXN3|ATXN7; RFC1; cerebellar degeneration|atrophy; frataxin;
-        DRPLA; dentatorubral; dentatorubropallidoluysian; FGF14; Purkinje
+        DRPLA; dentatorubropallidoluysian; FGF14
       abbreviations: CANVAS
     tics:
       phrases: Tourette; tic disorder|severity; motor|vocal|phonic tic
       hints: tic
     deep-brain-stimulation:
-      hints: deep brain stimulation; subthalamic; thalamotomy; pallidotomy; pallidal
+      hints: deep brain stimulation; thalamotomy; pallidotomy; subthalamic|pallidal nucleus? stimulation
       within: DBS; focused ultrasound
 
 dementia:
@@ -83,15 +83,16 @@ dementia:
         frontotemporal dementia|lobar|degeneration; fronto temporal dementia|lobar; FTLD; bvFTD;
         semantic dementia; progressive nonfluent? aphasia; Pick disease;
         progressive apraxia of speech
-      hints: progranulin; C9orf72; MAPT
+      hints: progranulin; GRN|MAPT mutation; C9orf72
       abbreviations: FTD
     lewy-body-dementia:
-      phrases: with Lewy body; Lewy body dementia|disease|disorder; Parkinson disease? dementia
+      phrases: with Lewy body; Lewy body dementia|disease|disorder|variant; Parkinson disease? dementia
       abbreviations: DLB
     vascular-cognitive-impairment:
       phrases: >
         vascular dementia|cognitive; stroke|poststroke dementia|cognitive; multi infarct dementia;
-        VCID
+        VCID; Binswanger
+      abbreviations: VaD; VCI
     dementia-biomarkers:
       phrases: >
         amyloid|tau PET|positron; tau217; ptau217; tau181; ptau181; florbetapir; flortaucipir;
@@ -108,7 +109,8 @@ neuromuscular:
     peripheral nerve disease|disorder|injury; poliomyelitis; botulism; neuromyotonia
   hints: >
     neuromuscular; electromyography; electrodiagnostic; peripheral nerve; muscle biopsy|weakness;
-    neuropathic pain; neuralgia; rhabdomyolysis; Schwann
+    neuropathic pain; neuralgia; rhabdomyolysis; Schwann; motor neuron|neurone; TDP 43;
+    neuromuscular junction
   unless: >
     optic|auditory|autonomic neuropathy;
     neuromuscular block|blockade|blocking|electrical|training|control|fatigue; atrial myopathy;
@@ -121,14 +123,14 @@ neuromuscular:
         amyotrophic|primary lateral sclerosis; motor neuron|neurone disease|disorder;
         motoneuron disease; ALSFRS; tofersen; bulbar muscular atrophy; Kennedy disease;
         progressive muscular atrophy; with ALS; C9ALS; ALS FTD; FTD ALS; Hirayama; spinobulbar
-      hints: motor neuron|neurone; riluzole; C9orf72; TDP 43; SOD1
+      hints: riluzole; C9orf72; SOD1
       abbreviations: ALS; MND; SBMA
     spinal-muscular-atrophy:
       phrases: spinal muscular atrophy; nusinersen; risdiplam; onasemnogene; SMN1; SMN2
       abbreviations: SMA
     myasthenia:
       phrases: myasthenia; myasthenic; Lambert Eaton; neuromuscular junction disorder|disease
-      hints: acetylcholine receptor antibody; MuSK; thymectomy; efgartigimod; neuromuscular junction
+      hints: acetylcholine receptor antibody; MuSK; thymectomy; efgartigimod
       abbreviations: MG; gMG
     immune-neuropathies:
       phrases: >
@@ -190,7 +192,7 @@ neurogenetics:
         Batten; gangliosidosis; Wilson|Fabry|Gaucher|Pompe disease; vanishing white matter;
         GLUT1 deficiency; Aicardi Goutieres; cerebrotendinous; phenylketonuria;
         brain iron accumulation; ALSP; CSF1R related; axonal spheroids and pigmented
-      hints: lysosomal storage; inborn error of metabolism; leukoencephalopathy
+      hints: lysosomal storage; inborn error of metabolism
     spastic-paraplegia:
       phrases: hereditary spastic; spastic paraplegia; SPG4|SPG7|SPG11
     neurocutaneous:

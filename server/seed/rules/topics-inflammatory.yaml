@@ -61,7 +61,7 @@ neuro-infectious:
     meningoencephalitis; tetanus; botulism; rabies
   hints: >
     neurotropic; neuroinvasive; neuroinvasion; Zika; encephalomyelitis; myelitis; leprosy;
-    epidural abscess; neuro COVID; neurocovid; brain|CNS|neurological|encephalopathy ... HIV|AIDS;
+    neuro COVID; neurocovid; brain|CNS|neurological|encephalopathy ... HIV|AIDS;
     HIV|AIDS ... brain|CNS|neurological|neurologic|encephalopathy;
     neurological|neurologic ... virus|infection
   unless: >
@@ -75,13 +75,16 @@ neuro-infectious:
         meningitis; $brain abscess; neuroborreliosis; neurosyphilis; ventriculitis;
         subdural empyema; tuberculoma; neurobrucellosis; neurolisteriosis; CNS|system tuberculosis;
         abscess of|in the $brain; intramedullary|cord abscess; neurotuberculosis
+      hints: epidural abscess; spondylodiscitis; spinal tuberculosis
     viral-encephalitis:
       phrases: >
         viral|virus|herpes|simplex|herpetic|Japanese|borne|equine|zoster|HSV|infectious encephalitis;
         West Nile; poliomyelitis; postpolio|postpoliomyelitis; post polio;
         acute flaccid myelitis|paralysis; panencephalitis;
         tropical spastic; HTLV 1|I associated myelopathy
-      within: virus; viral; herpes
+      within: >
+        herpes; herpesvirus; HSV; zoster; enterovirus; arbovirus; flavivirus; alphavirus; Zika; rabies;
+        measles; dengue; chikungunya; Nipah; cytomegalovirus; viral encephalomyelitis|meningitis
     hiv-opportunistic:
       phrases: >
         progressive multifocal leukoencephalopathy; HIV 1? associated neurocognitive|dementia;
@@ -95,7 +98,7 @@ neuro-infectious:
     prion-disease:
       phrases: >
         prion disease|disorder|infection|strain; Creutzfeldt; sCJD; CJD; Gerstmann Straussler;
-        fatal familial insomnia; spongiform; Creutzfeld Jakob|Jacob; scrapie; kuru
+        fatal familial insomnia; spongiform; Creutzfeld Jakob|Jacob; scrapie; kuru; antiprion
       hints: prion; PRNP; PrP; PrPSc; PrPC; Creutzfeld; RT QuIC
     parasitic-infections:
       phrases: >
@@ -146,7 +149,9 @@ spine:
     spinal cord injury|disease|disorder|tumour|infarction|lesion;
     spine|spinal surgery|fusion|deformity|metastasis|metastases; myelitis; laminectomy;
     laminoplasty; interbody fusion; spina bifida; tethered cord; spinal dural arteriovenous
-  hints: spinal cord; cervical|lumbar|thoracic spine; low back pain; intervertebral; Chiari
+  hints: >
+    spinal cord; cervical|lumbar|thoracic spine; low back pain; intervertebral; Chiari; pedicle screw;
+    scoliosis; kyphosis; spinal|vertebral instrumentation|fracture|canal|fixation
   subspecialties:
     myelopathy:
       phrases: >

@@ -113,6 +113,7 @@ sleep:
       abbreviations: OSA
     insomnia:
       phrases: insomnia; circadian rhythm sleep; delayed sleep; shift work disorder
+      within: sleeplessness; difficulty falling|initiating|maintaining asleep|sleep; sleeping pill
 
 neuro-ophthalmology-otology:
   unless: vestibular schwannoma

@@ -1,10 +1,9 @@
-import type { ClassifierInput, Tag } from './classification';
-import { designFromText } from './designFromText';
-import { designWording, type TextDesign, type WordingKind } from './designWording';
-import { firstIn, namesOf } from './indexingNames';
+import type { Journal } from '../../../src/types/api/catalog';
+import type { ClassifierInput, Badge } from './classification';
+import { designFromText, designWording, type TextDesign, type WordingKind } from './designFromText';
 import type { Models } from './models/seedModels';
-import type { Reading } from './reading';
-import type { Rules } from './rules/compileRules';
+import type { Scan } from './scan';
+import type { ClassifierRules } from './rules/compileRules';
 
 const NOTICES = [
   'Published Erratum',
@@ -36,12 +35,19 @@ const STUDY_OF_PEOPLE = [
   ].map((kind) => `${kind} Studies`),
 ];
 
+/** The names of a record's publication types or MeSH headings. */
+export const namesOf = (items: { name: string }[]): Set<string> =>
+  new Set(items.map(({ name }) => name));
+
+export const firstIn = (names: Set<string>, wanted: string[]): string | undefined =>
+  wanted.find((name) => names.has(name));
+
 type FromText = () => TextDesign | null;
 
-function fromHeadings(mesh: Set<string>, fromText: FromText, rules: Rules): Tag | null {
+function fromHeadings(mesh: Set<string>, fromText: FromText, rules: ClassifierRules): Badge | null {
   if (mesh.has('Animals') && !mesh.has('Humans'))
     return { id: 'preclinical', basis: 'mesh', detail: 'Animals' };
-  let weak: Tag | null = null;
+  let weak: Badge | null = null;
   for (const { id, headings, weakHeadings } of rules.designs) {
     const weakHeading = firstIn(mesh, weakHeadings);
     if (weakHeading) weak ??= { id, basis: 'mesh', detail: weakHeading };
@@ -57,18 +63,18 @@ function fromHeadings(mesh: Set<string>, fromText: FromText, rules: Rules): Tag 
 /** NLM's publication types decide, then its headings, then the text. Nothing fits a notice. */
 export function chooseDesign(
   input: ClassifierInput,
-  reading: Reading,
+  scan: Scan,
   models: Models,
-  rules: Rules,
-): Tag | null {
+  rules: ClassifierRules,
+): Badge | null {
   const types = namesOf(input.publicationTypes);
   if (firstIn(types, NOTICES)) return null;
-  const worded = designWording(reading);
+  const worded = designWording(scan);
   // The models are the dearest step, and an indexed record seldom needs them.
   let text: TextDesign | null | undefined;
   const fromText: FromText = () =>
-    text === undefined ? (text = designFromText(reading, worded, models, rules)) : text;
-  function stated(id: string, ...kinds: WordingKind[]): Tag | undefined {
+    text === undefined ? (text = designFromText(scan, worded, models, rules)) : text;
+  function stated(id: string, ...kinds: WordingKind[]): Badge | undefined {
     const design = worded(id, ...kinds) && fromText();
     return design?.tag.id === id && design.source !== 'model' ? design.tag : undefined;
   }
@@ -89,4 +95,18 @@ export function chooseDesign(
   // A research letter keeps its study's design, but a letter that reads like a review is opinion.
   const letter = (!design || design.id === 'narrative-review') && firstIn(types, LETTERS);
   return letter ? { id: 'editorial', basis: 'publicationType', detail: letter } : design;
+}
+
+const NOT_OVERRULED = ['meta-analysis', 'protocol', 'editorial'];
+
+/** Some journals hold one design: a Cochrane review of a single trial reads like that trial. */
+export function inJournal(
+  design: Badge | null,
+  journal: Journal | undefined,
+  rules: ClassifierRules,
+): Badge | null {
+  const own =
+    journal && rules.designs.find(({ journalFields }) => journalFields.includes(journal.field));
+  if (!own || !design || design.id === own.id || NOT_OVERRULED.includes(design.id)) return design;
+  return { id: own.id, basis: 'journal', detail: journal.title };
 }

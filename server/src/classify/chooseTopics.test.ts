@@ -15,7 +15,7 @@ describe('a title alone', () => {
     ['Laser ablation for drug-resistant focal epilepsies', ['epilepsy-surgery']],
     [
       'Valproate exposure in pregnancy among women with epilepsy',
-      ['antiseizure-medication', 'epilepsy-pregnancy'],
+      ['antiseizure-medication', 'epilepsy-pregnancy', 'pregnancy'],
     ],
     ['Clipping of an aneurysm of the anterior communicating artery', ['subarachnoid-haemorrhage']],
     ['Abscess of the brainstem', ['meningitis']],
@@ -166,8 +166,11 @@ describe('a subject that the title leaves out', () => {
     });
   });
 
-  it('leaves a general article on the nervous system without a topic', () => {
-    expect(classify('Cancer neuroscience')).toMatchObject({ neurological: true, topicIds: [] });
+  it('gives a general article on the nervous system no disease', () => {
+    expect(classify('Cancer neuroscience')).toMatchObject({
+      neurological: true,
+      topicIds: ['neuroscience'],
+    });
   });
 });
 

@@ -1,26 +1,66 @@
+import { chanceOfYes, type LinearModel } from '../learning/linearModel';
 import type { MeshHeading } from '../sources/sourceRecord';
-import type { Tag } from './classification';
-import { chanceOfYes, type LinearModel } from './models/linearModel';
+import type { Badge } from './classification';
 import { topicFeatures } from './models/topicFeatures';
-import { inTitle, ownMentions, phraseTag, prominent, type Hit, type Reading } from './reading';
-import type { Rules } from './rules/compileRules';
-import { subspecialties } from './subspecialties';
+import type { ClassifierRules } from './rules/compileRules';
+import {
+  inTitle,
+  ownMentions,
+  phraseBadge,
+  prominent,
+  sentencesOf,
+  strongestClaim,
+  type Hit,
+  type Scan,
+} from './scan';
+import { addTo } from './text/phraseIndex';
+
+/** Those that the title names, or that fill a good share of what is said about their topic. */
+export function subspecialties(scan: Scan, topic: string): Badge[] {
+  const hits = scan.mentions.get(topic) ?? [];
+  const byId = new Map<string, Hit[]>();
+  for (const hit of hits) if (hit.rule.id !== topic) addTo(byId, hit.rule.id, hit);
+  const most = Math.max(...[...byId.values()].map((own) => sentencesOf(scan, own)));
+  const mentions = ownMentions(hits);
+  const usual = Math.max(SENTENCES.subspecialty, most / 2);
+  const tags: Badge[] = [];
+  for (const [id, own] of byId) {
+    const named = own.find(({ rule }) => rule.kind === 'phrases' || rule.kind === 'abbreviations');
+    // Where little is said of the topic, more than half of it is enough.
+    const least = named ? Math.min(usual, Math.floor(sentencesOf(scan, mentions) / 2) + 1) : usual;
+    const isAllThereIs = named && mentions.every(({ rule }) => rule.id === id);
+    const hit = prominent(scan, own, isAllThereIs ? 1 : Math.max(2, least));
+    if (hit) tags.push(phraseBadge(scan, id, named ?? hit));
+  }
+  return tags;
+}
 
 const LIKELY = 0.39;
 /** Enough for a topic that NLM lists among the minor headings. */
 const PLAUSIBLE = 0.15;
-/** In how many sentences the words of a curator's topic, or words like "children", must come. */
-const SENTENCES = { curatorTopic: 2, qualifier: 4 };
+/** In how many sentences the words must come that no model weighs, unless the title has them. */
+const SENTENCES = { curatorTopic: 2, qualifier: 4, broadTopic: 5, subspecialty: 3 };
+
+const BASIC_SCIENCE = 'neuroscience';
+const BASIC_DESIGNS = [
+  'preclinical',
+  'laboratory',
+  'human-experiment',
+  'modelling',
+  'genetic-association',
+  'narrative-review',
+  'editorial',
+];
 
 interface Indexing {
   /** The topics of the headings that decide. */
-  decided: Map<string, Tag>;
-  subspecialties: Tag[];
+  decided: Map<string, Badge>;
+  subspecialties: Badge[];
   /** The topics of the other headings. */
-  minor: Map<string, Tag>;
+  minor: Map<string, Badge>;
 }
 
-function indexing(mesh: MeshHeading[], hasAbstract: boolean, rules: Rules): Indexing {
+function indexing(mesh: MeshHeading[], hasAbstract: boolean, rules: ClassifierRules): Indexing {
   const found: Indexing = { decided: new Map(), subspecialties: [], minor: new Map() };
   // Without an abstract, nothing could bear a minor heading out.
   const allDecide =
@@ -40,35 +80,34 @@ function indexing(mesh: MeshHeading[], hasAbstract: boolean, rules: Rules): Inde
 
 /** The tag for a topic that the text mentions, if it is a subject of the record. */
 function weighMentions(
-  reading: Reading,
+  scan: Scan,
   id: string,
   { decided, minor }: Indexing,
-  rules: Rules,
+  rules: ClassifierRules,
   model: LinearModel,
-): Tag | undefined {
-  const own = ownMentions(reading.mentions.get(id) as Hit[]);
+): Badge | undefined {
+  const own = ownMentions(scan.mentions.get(id) as Hit[]);
   let best = own[0];
   for (const hit of own) if (best?.rule.kind === 'hints' && hit.rule.kind !== 'hints') best = hit;
   if (!best) return undefined;
   if (!rules.ownerOf.has(id)) {
-    return prominent(reading, own, SENTENCES.curatorTopic) && phraseTag(reading, id, best);
+    return prominent(scan, own, SENTENCES.curatorTopic) && phraseBadge(scan, id, best);
   }
-  if (best.rule.kind !== 'hints' && inTitle(reading, best)) return phraseTag(reading, id, best);
+  if (best.rule.kind !== 'hints' && inTitle(scan, best)) return phraseBadge(scan, id, best);
   const listed = minor.get(id);
   if (!listed && decided.size > 0) return undefined;
-  if (chanceOfYes(model(topicFeatures(reading, id))) < (listed ? PLAUSIBLE : LIKELY))
-    return undefined;
-  return listed ?? phraseTag(reading, id, best);
+  if (chanceOfYes(model, topicFeatures(scan, id)) < (listed ? PLAUSIBLE : LIKELY)) return undefined;
+  return listed ?? phraseBadge(scan, id, best);
 }
 
 /** "Children" or "rehabilitation" makes a topic only in a study of people that has another. */
-function qualifyingTopics(reading: Reading, topics: string[], rules: Rules): Tag[] {
-  const tags: Tag[] = [];
-  for (const [id, hits] of reading.mentions) {
+function qualifyingTopics(scan: Scan, topics: string[], rules: ClassifierRules): Badge[] {
+  const tags: Badge[] = [];
+  for (const [id, hits] of scan.mentions) {
     if (topics.every((topic) => rules.topics[id]?.notWith.includes(topic))) continue;
     const qualifiers = hits.filter(({ rule }) => rule.kind === 'within' && rule.id === id);
-    const hit = prominent(reading, qualifiers, SENTENCES.qualifier);
-    if (hit) tags.push(phraseTag(reading, id, hit));
+    const hit = prominent(scan, qualifiers, SENTENCES.qualifier);
+    if (hit) tags.push(phraseBadge(scan, id, hit));
   }
   return tags;
 }
@@ -79,24 +118,49 @@ function qualifyingTopics(reading: Reading, topics: string[], rules: Rules): Tag
  * the model weighs other mentions.
  */
 export function chooseTopics(
-  reading: Reading,
+  scan: Scan,
   mesh: MeshHeading[],
-  design: Tag | null,
-  rules: Rules,
+  design: Badge | null,
+  rules: ClassifierRules,
   model: LinearModel,
-): Tag[] {
-  const indexed = indexing(mesh, reading.hasAbstract, rules);
+): Badge[] {
+  const indexed = indexing(mesh, scan.hasAbstract, rules);
   const topics = new Map(indexed.decided);
-  for (const id of reading.mentions.keys()) {
-    const tag = topics.get(id) ?? weighMentions(reading, id, indexed, rules, model);
+  for (const id of scan.mentions.keys()) {
+    const tag = topics.get(id) ?? weighMentions(scan, id, indexed, rules, model);
     if (tag) topics.set(id, tag);
   }
   if (topics.size === 0) return [];
   const ofPeople = design?.id !== 'preclinical';
-  for (const tag of ofPeople ? qualifyingTopics(reading, [...topics.keys()], rules) : []) {
+  for (const tag of ofPeople ? qualifyingTopics(scan, [...topics.keys()], rules) : []) {
     if (!topics.has(tag.id)) topics.set(tag.id, tag);
   }
   const tags = [...topics.values(), ...indexed.subspecialties];
-  for (const id of topics.keys()) tags.push(...subspecialties(reading, id));
+  for (const id of topics.keys()) tags.push(...subspecialties(scan, id));
   return tags;
+}
+
+/** The broad topics that the title names, or that the abstract keeps coming back to. */
+export function namedBroadTopics(scan: Scan, rules: ClassifierRules): Badge[] {
+  return Object.keys(rules.broadTopics).flatMap((id) => {
+    const named = scan.broad.get(id)?.filter(({ rule }) => rule.kind === 'phrases');
+    const hit = named && prominent(scan, named, SENTENCES.broadTopic);
+    return hit ? phraseBadge(scan, id, hit) : [];
+  });
+}
+
+/** The broad topic that best fits a record with no other. */
+export function nearestBroadTopic(
+  scan: Scan,
+  design: Badge | null,
+  rules: ClassifierRules,
+): Badge | undefined {
+  const ids = Object.keys(rules.broadTopics).filter((id) => id !== BASIC_SCIENCE);
+  // Every record here speaks of brains or nerves, so those words cannot compete with the others.
+  const canBeBasic = !design || BASIC_DESIGNS.includes(design.id);
+  return (
+    strongestClaim(scan, ids, 3) ??
+    (canBeBasic ? strongestClaim(scan, [BASIC_SCIENCE], 2) : undefined) ??
+    strongestClaim(scan, ids, 2)
+  );
 }

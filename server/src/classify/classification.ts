@@ -27,4 +27,4 @@ export interface Classification {
 export type Classifier = (input: ClassifierInput) => Classification;
 
 /** A tag with what it rests on. */
-export type Tag = Omit<Evidence, 'group'>;
+export type Badge = Omit<Evidence, 'group'>;

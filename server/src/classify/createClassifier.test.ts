@@ -52,10 +52,10 @@ describe("under the curator's catalog", () => {
   });
 
   it('tags an added subspecialty by its label or a synonym', () => {
-    const classify = withTopic('telestroke', 'stroke', 'Telestroke', ['video triage', '(']);
-    expect(classify('A telestroke network for stroke').topicIds).toEqual(['telestroke']);
+    const classify = withTopic('triage', 'stroke', 'Prehospital triage', ['video triage', '(']);
+    expect(classify('Prehospital triage for stroke').topicIds).toEqual(['triage']);
     expect(classify('Paramedics', 'Video triage is new. We tested video triage.').topicIds).toEqual(
-      ['telestroke'],
+      ['triage'],
     );
     expect(classify('Paramedics', 'We tested radios. Video triage came later.').topicIds).toEqual(
       [],
@@ -63,10 +63,10 @@ describe("under the curator's catalog", () => {
   });
 
   it('tags an added topic on a record that NLM has indexed', () => {
-    const classify = withTopic('palliative', null, 'Palliative care');
-    expect(classify('Palliative care at home', '', { mesh: ['Stroke*'] }).topicIds).toEqual([
+    const classify = withTopic('driving', null, 'Driving');
+    expect(classify('Driving at night', '', { mesh: ['Stroke*'] }).topicIds).toEqual([
       'stroke',
-      'palliative',
+      'driving',
     ]);
   });
 });

@@ -1,38 +1,108 @@
 import type { Evidence } from '../../../src/types/api/articles';
-import type { Catalog } from '../../../src/types/api/catalog';
-import { chooseDesign } from './chooseDesign';
+import type { Catalog, Journal } from '../../../src/types/api/catalog';
+import { optionTree, type OptionNode } from '../../../src/utils/matching/optionTree';
+import { chooseDesign, inJournal } from './chooseDesign';
 import { choosePhase, isPilot } from './choosePhase';
-import { chooseTopics } from './chooseTopics';
-import type { Classifier } from './classification';
-import { journalHints } from './journalHints';
+import { chooseTopics, namedBroadTopics, nearestBroadTopic } from './chooseTopics';
+import type { Badge, Classifier, ClassifierInput } from './classification';
 import { centrality, judgeRelevance } from './judgeRelevance';
 import { seedModels, type Models } from './models/seedModels';
-import { readRecord } from './readRecord';
-import { seedRules } from './rules/seedRules';
-import { withCuratorTopics } from './rules/withCuratorTopics';
+import { seedRules, withCuratorTopics } from './rules/compileRules';
 import { sampleSize } from './sampleSize';
-import { mostSpecific, standingTags } from './standingTags';
+import type { Scan } from './scan';
+import { scanRecord } from './scanRecord';
+
+/** Finds a record's journal in the catalog. */
+function journalFinder(catalog: Catalog): (input: ClassifierInput) => Journal | undefined {
+  const byKey = new Map<string | null | undefined, Journal>();
+  for (const journal of catalog.journals) {
+    for (const key of [journal.nlmId, ...journal.formerNlmIds, ...journal.issns])
+      byKey.set(key, journal);
+  }
+  return ({ journal: { nlmId, issns } }) =>
+    byKey.get([nlmId, ...issns].find((key) => byKey.has(key)));
+}
+
+/** Those of the topics in which a journal specialises. */
+function specialties(
+  journal: Journal | undefined,
+  topics: Record<string, { journalFields: string[] }>,
+): Badge[] {
+  if (!journal) return [];
+  return Object.keys(topics)
+    .filter((id) => topics[id]?.journalFields.includes(journal.field))
+    .map((id) => ({ id, basis: 'journal', detail: journal.title }));
+}
+
+type Group = 'topic' | 'design' | 'phase';
+
+function offered(node: OptionNode | undefined): OptionNode | undefined {
+  if (node?.parent && !node.parent.active) return undefined;
+  if (node?.active && !node.general) return node;
+  return node?.parent ?? undefined;
+}
+
+/**
+ * Tags under today's catalog, the first for each id. A merged option counts as its survivor and a
+ * retired subspecialty as its topic; other retired or unknown options are dropped.
+ */
+function inCatalog(catalog: Catalog, group: Group, tags: Badge[]): Evidence[] {
+  const { byId } = optionTree(catalog, group);
+  const evidence = new Map<string, Evidence>();
+  for (const { id, basis, detail } of tags) {
+    const node = offered(byId.get(id));
+    if (node && !evidence.has(node.id))
+      evidence.set(node.id, { group, id: node.id, basis, detail });
+  }
+  return [...evidence.values()];
+}
+
+/** The ids without the topics that one of their subspecialties implies. */
+function mostSpecific(catalog: Catalog, ids: string[]): string[] {
+  const { byId } = optionTree(catalog, 'topic');
+  const implied = new Set(ids.map((id) => byId.get(id)?.parent?.id));
+  return ids.filter((id) => !implied.has(id));
+}
 
 /** Tags records with the options that `catalog` offers. Make a new one when the catalog changes. */
 export function createClassifier(catalog: Catalog, models: Models = seedModels()): Classifier {
   const rules = seedRules();
   const index = withCuratorTopics(rules, catalog);
-  const hintsOf = journalHints(catalog, rules);
-  return (input) => {
-    const journal = hintsOf(input.journal);
-    const reading = readRecord(input, index, journal.neurology);
-    const design = chooseDesign(input, reading, models, rules);
-    const topics = chooseTopics(reading, input.mesh, design, rules, models.topic);
-    const phase = choosePhase(input, reading, design, rules);
-    const relevance = judgeRelevance(reading, topics, design, models.relevance);
+  const journalOf = journalFinder(catalog);
 
-    const topicTags = standingTags(
+  /** The topics of a record that belongs in the feed: its diseases first, and never none needlessly. */
+  function withBroadTopics(
+    scan: Scan,
+    diseases: Badge[],
+    design: Badge | null,
+    journal?: Journal,
+  ): Badge[] {
+    const named = namedBroadTopics(scan, rules);
+    // A specialist journal vouches for its topic, unless the text is about something else instead.
+    const vouched = specialties(journal, rules.topics).filter(
+      ({ id }) => named.length === 0 || scan.mentions.has(id),
+    );
+    const topics = [...(diseases.length > 0 ? diseases : vouched), ...named];
+    if (topics.length > 0) return topics;
+    const nearest = nearestBroadTopic(scan, design, rules);
+    return nearest ? [nearest] : specialties(journal, rules.broadTopics);
+  }
+
+  return (input) => {
+    const journal = journalOf(input);
+    const scan = scanRecord(input, index, journal?.category === 'neurology');
+    const design = inJournal(chooseDesign(input, scan, models, rules), journal, rules);
+    const diseases = chooseTopics(scan, input.mesh, design, rules, models.topic);
+    const phase = choosePhase(input, scan, design, rules);
+    const relevance = judgeRelevance(scan, diseases, design, models.relevance);
+    const inFeed = relevance !== undefined || journal?.scope === 'all';
+    const topicTags = inCatalog(
       catalog,
       'topic',
-      topics.length === 0 && (relevance || !reading.hasAbstract) ? journal.topics : topics,
+      inFeed ? withBroadTopics(scan, diseases, design, journal) : [],
     );
-    const [designTag] = standingTags(catalog, 'design', design ? [design] : []);
-    const [phaseTag] = standingTags(catalog, 'phase', phase ? [phase] : []);
+    const [designTag] = inCatalog(catalog, 'design', design ? [design] : []);
+    const [phaseTag] = inCatalog(catalog, 'phase', phase ? [phase] : []);
     return {
       neurological: relevance !== undefined,
       topicIds: mostSpecific(
@@ -41,9 +111,9 @@ export function createClassifier(catalog: Catalog, models: Models = seedModels()
       ),
       designId: designTag?.id ?? null,
       phaseId: phaseTag?.id ?? null,
-      participants: sampleSize(input, design?.id),
-      pilot: isPilot(reading),
-      centrality: relevance ? centrality(reading) : 0,
+      participants: sampleSize(scan, design?.id),
+      pilot: isPilot(scan),
+      centrality: relevance ? centrality(scan) : 0,
       evidence: [...topicTags, designTag, phaseTag, relevance].filter(
         (item): item is Evidence => item !== undefined,
       ),

@@ -1,9 +1,48 @@
-import { SECONDARY, type TextDesign, type Wording } from './designWording';
-import { chances } from './models/linearModel';
+import { chances, scores } from '../learning/linearModel';
+import type { Badge } from './classification';
 import { MODEL_DESIGNS, OBSERVATIONAL_DESIGNS, OTHER, type Models } from './models/seedModels';
 import { textFeatures } from './models/textFeatures';
-import { isSign, type Reading } from './reading';
-import type { Rules } from './rules/compileRules';
+import type { ClassifierRules } from './rules/compileRules';
+import { isSign, phraseBadge, strongestClaim, wordOf, type Hit, type Scan } from './scan';
+import { addTo } from './text/phraseIndex';
+
+export const SECONDARY = 'trial-secondary-analysis';
+
+export interface TextDesign {
+  tag: Badge;
+  source: 'title' | 'hints' | 'unlessTitle' | 'certain' | 'firm' | 'abstract' | 'model';
+}
+
+export type WordingKind = Exclude<TextDesign['source'], 'model'>;
+
+/** The first wording of a design, trying the kinds in the order given. */
+export type Wording = (id: string, ...kinds: WordingKind[]) => TextDesign | undefined;
+
+function isInPlace(scan: Scan, cue: Hit): boolean {
+  const { zone } = wordOf(scan, cue);
+  if (['title', 'hints', 'unlessTitle'].includes(cue.rule.kind)) return zone === 'title';
+  // Other people's trials fill the background, and a trial's own conclusion may cite a side analysis.
+  if (zone === 'background') return cue.rule.id !== 'rct';
+  if (zone === 'conclusion') return cue.rule.id !== SECONDARY;
+  return zone === 'body' || zone === 'label';
+}
+
+export function designWording(scan: Scan): Wording {
+  const byDesign = new Map<string, Hit[]>();
+  for (const cue of scan.cues) {
+    if (cue.rule.group === 'design' && isInPlace(scan, cue)) addTo(byDesign, cue.rule.id, cue);
+  }
+  return (id, ...kinds) => {
+    const cues = byDesign.get(id);
+    if (!cues) return undefined;
+    for (const source of kinds) {
+      for (const cue of cues) {
+        if (cue.rule.kind === source) return { tag: phraseBadge(scan, id, cue), source };
+      }
+    }
+    return undefined;
+  };
+}
 
 export const TRIALS = ['rct', 'non-randomised-trial', SECONDARY];
 const SYNTHESES = ['meta-analysis', 'systematic-review'];
@@ -15,6 +54,15 @@ const BORNE_OUT_BY: Record<string, string[]> = {
 };
 /** Designs whose title wording others use too, such as "mice" or "post hoc". */
 const LOOSE_TITLES = ['narrative-review', 'preclinical', SECONDARY, ...OBSERVATIONAL_DESIGNS];
+const OBSERVATIONAL = 'observational';
+const BROAD_DESIGNS = [
+  'qualitative',
+  'modelling',
+  'human-experiment',
+  'genetic-association',
+  'laboratory',
+];
+const REPORTS_NO_STUDY = ['protocol', 'guideline', 'narrative-review', ...SYNTHESES];
 const CLASSES = [...MODEL_DESIGNS, OTHER];
 
 /** The least chance at which a design is given. */
@@ -26,10 +74,11 @@ const LEAST = {
   byModel: 0.35,
   byBareTitle: 0.9,
   observationByWording: 0.1,
-  observationByModel: 0.6,
+  observationByModel: 0.9,
 };
 /** What firm wording adds to a design's score: the corpus has too few trials to teach its worth. */
 const FIRM = 2.5;
+const CERTAIN = 8;
 
 type ChanceOf = (id: string) => number;
 
@@ -38,17 +87,20 @@ const guessed = (id: string): TextDesign => ({
   source: 'model',
 });
 
-function weigh(scores: number[], reading: Reading, worded: Wording): ChanceOf {
+function weigh(raw: number[], scan: Scan, worded: Wording): ChanceOf {
   const onlyAnimals =
-    worded('preclinical', 'firm') && !reading.cues.some((cue) => isSign(cue, 'people'));
-  const namesTrial = reading.cues.some((cue) => isSign(cue, 'trial'));
+    worded('preclinical', 'firm') && !scan.cues.some((cue) => isSign(cue, 'people'));
+  // Whether a systematic review pools its studies is left to the model.
+  const isCertain = (id: string) =>
+    worded(id === 'meta-analysis' ? 'systematic-review' : id, 'certain');
+  const namesTrial = scan.cues.some((cue) => isSign(cue, 'trial'));
   const odds = chances(
     MODEL_DESIGNS.map((id, at) => {
-      if (onlyAnimals && TRIALS.includes(id)) return -Infinity;
+      if ((onlyAnimals && TRIALS.includes(id)) || worded(id, 'unlessTitle')) return -Infinity;
       const firm =
         worded(id, 'firm') ??
         (id === 'rct' && namesTrial && worded(SECONDARY, 'title', 'firm', 'abstract'));
-      return (scores[at] as number) + (firm ? FIRM : 0);
+      return (raw[at] as number) + (firm ? FIRM : 0) + (isCertain(id) ? CERTAIN : 0);
     }),
   );
   return (id) => odds[CLASSES.indexOf(id)] ?? 0;
@@ -60,22 +112,22 @@ function familyChance(id: string, chanceOf: ChanceOf): number {
 
 /** The title's wording decides, unless the model all but rules it out. */
 function fromTitle(
-  reading: Reading,
+  scan: Scan,
   worded: Wording,
   chanceOf: ChanceOf,
-  rules: Rules,
+  rules: ClassifierRules,
 ): TextDesign | undefined {
   for (const { id } of rules.designs) {
     // These often bear their trial's title, and say what they are in the abstract.
     const told = id === SECONDARY || id === 'protocol';
     const design =
-      worded(id, 'title') ??
-      (reading.hasAbstract ? worded(id, told ? 'firm' : 'hints') : undefined);
-    if (!design) continue;
+      worded(id, 'title') ?? (scan.hasAbstract ? worded(id, told ? 'firm' : 'hints') : undefined);
+    if (!design || (id === 'guideline' && worded(id, 'unlessTitle'))) continue;
     // To the model, a review's protocol reads like the review.
-    if (id === 'protocol' && design.source === 'title' && worded(id, 'firm')) return design;
+    if (id === 'protocol' && design.source === 'title' && worded(id, 'firm', 'abstract'))
+      return design;
     const least =
-      reading.hasAbstract && LOOSE_TITLES.includes(id) ? LEAST.byLooseTitle : LEAST.byTitle;
+      scan.hasAbstract && LOOSE_TITLES.includes(id) ? LEAST.byLooseTitle : LEAST.byTitle;
     if (id !== 'editorial' && familyChance(id, chanceOf) < least) continue;
     // "A phase 2 trial" leaves open whether it was randomised.
     if (id !== 'non-randomised-trial' || chanceOf('rct') < LEAST.byRandomisation) return design;
@@ -97,8 +149,8 @@ function randomisedTrial(worded: Wording, chanceOf: ChanceOf): TextDesign | unde
   return firm ?? worded(SECONDARY, 'abstract') ?? loose;
 }
 
-function observation(scores: number[], worded: Wording): TextDesign | null {
-  const odds = chances(scores);
+function observation(raw: number[], worded: Wording): TextDesign | null {
+  const odds = chances(raw);
   const ranked = OBSERVATIONAL_DESIGNS.map((id, at) => ({ id, chance: odds[at] as number }));
   for (const { id, chance } of ranked.sort((one, other) => other.chance - one.chance)) {
     const described = chance >= LEAST.observationByWording && worded(id, 'abstract');
@@ -108,27 +160,43 @@ function observation(scores: number[], worded: Wording): TextDesign | null {
   return null;
 }
 
+/** For a study that names no design, the broad one that its words suggest. */
+function broadDesign(scan: Scan, chanceOf: ChanceOf): TextDesign | null {
+  if (REPORTS_NO_STUDY.reduce((sum, id) => sum + chanceOf(id), 0) > 0.5) return null;
+  const tag =
+    strongestClaim(scan, BROAD_DESIGNS, 4) ??
+    strongestClaim(scan, [...BROAD_DESIGNS, OBSERVATIONAL], 2);
+  return tag ? { tag, source: 'model' } : null;
+}
+
 /** The design that title and abstract give: their own wording, weighed by the models. */
 export function designFromText(
-  reading: Reading,
+  scan: Scan,
   worded: Wording,
   models: Models,
-  rules: Rules,
+  rules: ClassifierRules,
 ): TextDesign | null {
-  const features = textFeatures(reading);
-  const chanceOf = weigh(models.design(features), reading, worded);
-  const stated = fromTitle(reading, worded, chanceOf, rules) ?? randomisedTrial(worded, chanceOf);
+  const features = textFeatures(scan);
+  const chanceOf = weigh(scores(models.design, features), scan, worded);
+  const stated = fromTitle(scan, worded, chanceOf, rules) ?? randomisedTrial(worded, chanceOf);
   if (stated) return stated;
+  // A paper that sets out a method or a pathway, unless it goes on to try it in a study.
+  const method =
+    !worded('protocol', 'unlessTitle') &&
+    !scan.cues.some((cue) => isSign(cue, 'people')) &&
+    worded('protocol', 'hints');
+  if (method) return method;
 
   const id = MODEL_DESIGNS.reduce((best, next) => (chanceOf(next) > chanceOf(best) ? next : best));
   const chance = chanceOf(id);
-  if (!reading.hasAbstract)
+  if (!scan.hasAbstract)
     return !TRIALS.includes(id) && chance >= LEAST.byBareTitle ? guessed(id) : null;
   const isOther = chanceOf(OTHER) > chance;
-  const observed = isOther && observation(models.observation(features), worded);
+  const observed = isOther && observation(scores(models.observation, features), worded);
   if (observed) return observed;
   const described = chance >= LEAST.byWording && worded(id, 'firm', 'abstract');
   if (described) return described;
   // Studies about trials read much like the few unrandomised ones that the model has seen.
-  return !isOther && chance >= LEAST.byModel && id !== 'non-randomised-trial' ? guessed(id) : null;
+  if (!isOther && chance >= LEAST.byModel && id !== 'non-randomised-trial') return guessed(id);
+  return broadDesign(scan, chanceOf);
 }

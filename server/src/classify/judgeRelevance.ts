@@ -1,21 +1,57 @@
 import type { Evidence } from '../../../src/types/api/articles';
-import type { Tag } from './classification';
-import { chanceOfYes, type LinearModel } from './models/linearModel';
+import { chanceOfYes, type LinearModel } from '../learning/linearModel';
+import type { Badge } from './classification';
 import { relevanceFeatures } from './models/relevanceFeatures';
-import { inTitle, isSign, ownMentions, quote, wordOf, type Reading } from './reading';
+import { inTitle, isSign, ownMentions, quote, wordOf, type Hit, type Scan } from './scan';
 
-const LIKELY = 0.13;
-/** A missed trial or guideline costs far more than a stray one. */
-const LIKELY_ENOUGH_FOR_EVIDENCE = 0.1;
-/** For a text with next to no word of the rules, where the model has little but the corpus's base rate. */
-const LIKELY_UNAIDED = 0.38;
-const EVIDENCE_DESIGNS = ['guideline', 'rct', 'meta-analysis'];
+/** The least chance at which the model admits a record, by how many sentences have a neurological word. */
+const LIKELY = [0.6, 0.3, 0.13];
+/** These lead a reader's day, so the model's word is not enough: the text must be about neurology. */
+const LEADING_DESIGNS = ['guideline', 'rct', 'trial-secondary-analysis', 'meta-analysis'];
+const LEAST_CENTRALITY_TO_LEAD = 0.45;
 
-/** Why a record counts as neurological, if it does. Any topic is reason enough. */
+/** The places where the text speaks of a neurological disease, or of the nervous system. */
+function neurologicalWords(scan: Scan): Hit[] {
+  const general = scan.cues.filter((cue) => isSign(cue, 'nervousSystem'));
+  return general.concat(...[...scan.mentions.values()].map(ownMentions));
+}
+
+const spread = (scan: Scan, hits: Hit[]): number =>
+  new Set(hits.map((hit) => wordOf(scan, hit).sentence)).size;
+
+/** Subjects that neurology shares with other specialties, which write most about them. */
+const SHARED_SUBJECTS = [
+  'sleep',
+  'sleep-apnoea',
+  'insomnia',
+  'spine',
+  'radiculopathy',
+  'myositis',
+  'delirium',
+  'neurodevelopmental',
+];
+const isShared = ({ rule }: Hit): boolean => SHARED_SUBJECTS.includes(rule.id);
+const namesOtherSpecialty = (scan: Scan): boolean =>
+  scan.cues.some((cue) => isSign(cue, 'otherSpecialty') && inTitle(scan, cue));
+
+/**
+ * From 0 to 1. Half is for a title that names the field, half for the sentences that do. It is
+ * halved for a paper that neurology only shares with another specialty.
+ */
+export function centrality(scan: Scan): number {
+  const hits = neurologicalWords(scan);
+  const titled = hits.filter((hit) => inTitle(scan, hit));
+  const sentences = (scan.words.at(-1)?.sentence ?? 0) + 1;
+  const sum = Math.min(1, titled.length) + Math.min(1, (3 * spread(scan, hits)) / sentences);
+  const shared = titled.length > 0 ? titled.every(isShared) : namesOtherSpecialty(scan);
+  return Math.round((shared ? 25 : 50) * sum) / 100;
+}
+
+/** Why a record counts as neurological, if it does. Any disease topic is reason enough. */
 export function judgeRelevance(
-  reading: Reading,
-  topics: Tag[],
-  design: Tag | null,
+  scan: Scan,
+  [topic]: Badge[],
+  design: Badge | null,
   model: LinearModel,
 ): Evidence | undefined {
   const because = (basis: Evidence['basis'], detail: string): Evidence => ({
@@ -24,30 +60,20 @@ export function judgeRelevance(
     basis,
     detail,
   });
-  const [topic] = topics;
   if (topic) return because(topic.basis, topic.detail);
-  const isEvidence = design !== null && EVIDENCE_DESIGNS.includes(design.id);
-  const general = reading.cues.find((cue) => isSign(cue, 'nervousSystem') && inTitle(reading, cue));
-  const worded = general && because('phrase', quote(reading, general));
-  if (worded && (isEvidence || !reading.hasAbstract)) return worded;
-  let mentions = reading.cues.filter((cue) => isSign(cue, 'nervousSystem')).length;
-  for (const hits of reading.mentions.values()) mentions += ownMentions(hits).length;
-  if (mentions === 0 && reading.falseFriends.size > 0) return undefined;
-  const aided = mentions >= (reading.hasAbstract ? 2 : 1);
-  const least = !aided ? LIKELY_UNAIDED : isEvidence ? LIKELY_ENOUGH_FOR_EVIDENCE : LIKELY;
-  return chanceOfYes(model(relevanceFeatures(reading))) >= least
+  if (
+    namesOtherSpecialty(scan) &&
+    !scan.cues.some((cue) => isSign(cue, 'centralNervousSystem') && inTitle(scan, cue))
+  )
+    return undefined;
+  const leads = design !== null && LEADING_DESIGNS.includes(design.id);
+  const general = scan.cues.find((cue) => isSign(cue, 'nervousSystem') && inTitle(scan, cue));
+  const worded = general && because('phrase', quote(scan, general));
+  if (worded && (leads || !scan.hasAbstract)) return worded;
+  if (leads && centrality(scan) < LEAST_CENTRALITY_TO_LEAD) return undefined;
+  const sentences = spread(scan, neurologicalWords(scan));
+  if (sentences === 0 && scan.falseFriends.size > 0) return undefined;
+  return chanceOfYes(model, relevanceFeatures(scan)) >= LIKELY[Math.min(sentences, 2)]!
     ? (worded ?? because('model', ''))
     : undefined;
-}
-
-/** From 0 to 1. Half is for a title that names the field, half for the sentences that do. */
-export function centrality(reading: Reading): number {
-  const hits = [
-    ...[...reading.mentions.values()].flatMap(ownMentions),
-    ...reading.cues.filter((cue) => isSign(cue, 'nervousSystem')),
-  ];
-  const titled = Number(hits.some((hit) => inTitle(reading, hit)));
-  const sentences = new Set(hits.map((hit) => wordOf(reading, hit).sentence)).size;
-  const share = Math.min(1, (3 * sentences) / ((reading.words.at(-1)?.sentence ?? 0) + 1));
-  return Math.round(50 * (titled + share)) / 100;
 }

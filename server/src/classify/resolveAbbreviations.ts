@@ -1,5 +1,5 @@
-import type { Hit } from './reading';
-import { addTo } from './text/addTo';
+import type { Hit } from './scan';
+import { addTo } from './text/phraseIndex';
 import type { Word } from './text/splitWords';
 
 const initialOf = ({ source, start }: Word): string => source.charAt(start).toUpperCase();

@@ -1,7 +1,7 @@
 import { OTHER } from '../../src/classify/models/seedModels';
 import type { CorpusRecord } from './corpus';
 
-const BY_STUDY_TYPE: [RegExp, string[]][] = [
+const BY_LABEL: [RegExp, string[]][] = [
   [/^Human-RCT-non-intervention/, ['rct', OTHER]],
   [/^Human-RCT/, ['rct']],
   [/^Human-systematic/, ['systematic-review', 'meta-analysis']],
@@ -11,6 +11,12 @@ const BY_STUDY_TYPE: [RegExp, string[]][] = [
   [/^(Animal|In-vitro)/, ['preclinical']],
   [/^Human-non-RCT/, ['non-randomised-trial', OTHER]],
   [/^Remaining/, [OTHER]],
+  [/^randomized_trial$/, ['rct']],
+  [/^meta_analysis$/, ['meta-analysis']],
+  [/^systematic_review$/, ['systematic-review']],
+  [/^human_intervention$/, ['non-randomised-trial', OTHER]],
+  [/^rodent$/, ['preclinical']],
+  [/^misc$/, ['guideline', 'case-report', 'narrative-review', 'preclinical', OTHER]],
 ];
 
 const BY_TYPE: [RegExp, string[]][] = [
@@ -52,8 +58,8 @@ function byHeadings(record: CorpusRecord): string[] {
 
 /** The designs of which a record's is one, by its label or NLM's indexing; empty when unknown. */
 export function designLabels(record: CorpusRecord): string[] {
-  const { studyType, publicationTypes, title } = record;
-  if (studyType) return BY_STUDY_TYPE.find(([label]) => label.test(studyType))?.[1] ?? [];
+  const { label, publicationTypes, title } = record;
+  if (label) return BY_LABEL.find(([pattern]) => pattern.test(label))?.[1] ?? [];
   const typed = BY_TYPE.find(([type]) => publicationTypes.some(({ name }) => type.test(name)))?.[1];
   const [first = OTHER] = typed ?? [];
   // NLM's types are missing from many records whose title leaves no doubt, the older ones above all.
@@ -64,13 +70,14 @@ export function designLabels(record: CorpusRecord): string[] {
     [OTHER, 'narrative-review'].includes(first)
   )
     return [];
-  if (first === 'non-randomised-trial' && record.pubDate < '2010') return [first, 'rct', OTHER];
+  if (first === 'non-randomised-trial' && (record.pubDate ?? '') < '2010')
+    return [first, 'rct', OTHER];
   return typed ?? byHeadings(record);
 }
 
 /** Among records of no other design: by NLM's headings, and none where no people were studied. */
 export function observationLabels(record: CorpusRecord): string[] {
-  if (record.studyType || !designLabels(record).includes(OTHER)) return [];
+  if (record.label || !designLabels(record).includes(OTHER)) return [];
   const designs = observed(record);
   // Case-control and cross-sectional studies are also indexed as prospective or retrospective.
   const stated = has(record, /^(Cohort|Longitudinal|Follow-Up) Studies$/)

@@ -1,22 +1,25 @@
-// npx tsx server/training/classifier/train.ts
-import { writeFileSync } from 'node:fs';
-import { encodeWeights } from '../../src/classify/models/linearModel';
+// npx tsx server/training/classifier/train.ts [--hold-out]
+import { parseArgs } from 'node:util';
 import { MODEL_NAMES, modelFile } from '../../src/classify/models/seedModels';
+import { writeModel } from '../../src/learning/linearModel';
+import { train } from '../../src/learning/train';
 import { describeError } from '../../src/runtime/describeError';
-import { trainingRecords } from './corpus';
-import { trainModel } from './trainModels';
+import { corpusRecords, isHeldOut, labelledRecords } from './corpus';
+import { examplesFor, SETTINGS } from './examples';
 
-async function train(): Promise<void> {
-  const records = await trainingRecords();
+async function trainAll(): Promise<void> {
+  const { values } = parseArgs({ options: { 'hold-out': { type: 'boolean' } } });
+  const records = [...(await corpusRecords()), ...labelledRecords('designs')].filter(
+    ({ pmid }) => !(values['hold-out'] && isHeldOut(pmid)),
+  );
   for (const name of MODEL_NAMES) {
-    const weights = trainModel(name, records);
-    const file = encodeWeights(weights);
-    writeFileSync(modelFile(name), file);
-    console.error(`${name}: ${weights.ids.length} features, ${file.length} bytes`);
+    const examples = examplesFor(name, records);
+    writeModel(modelFile(name), train(examples, SETTINGS[name]), SETTINGS[name].leastWeight);
+    console.error(`${name}: trained on ${examples.length} examples`);
   }
 }
 
-train().catch((error: unknown) => {
+trainAll().catch((error: unknown) => {
   console.error(describeError(error));
   process.exitCode = 1;
 });

@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs';
+import { readModel, type LinearModel } from '../../learning/linearModel';
 import { packageFile } from '../../runtime/packageFile';
-import { decodeWeights, linearModel, type LinearModel } from './linearModel';
 
 export const MODEL_NAMES = ['topic', 'design', 'observation', 'relevance'] as const;
 export type ModelName = (typeof MODEL_NAMES)[number];
@@ -33,12 +32,11 @@ export const OBSERVATIONAL_DESIGNS = [
 export const modelFile = (name: ModelName): string =>
   packageFile(`server/seed/models/classifier-${name}.bin`);
 
-const load = (name: ModelName): LinearModel =>
-  linearModel(decodeWeights(readFileSync(modelFile(name))));
-
 let models: Models | undefined;
 
 /** The trained models in `server/seed/models`, read once per process. */
 export function seedModels(): Models {
-  return (models ??= Object.fromEntries(MODEL_NAMES.map((name) => [name, load(name)])) as Models);
+  return (models ??= Object.fromEntries(
+    MODEL_NAMES.map((name) => [name, readModel(modelFile(name))]),
+  ) as Models);
 }

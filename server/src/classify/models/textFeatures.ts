@@ -1,7 +1,6 @@
-import { wordOf, type Reading } from '../reading';
-import { hashOf, mix } from '../text/hash';
+import { wordOf, type Scan } from '../scan';
+import { hashOf, mix, presentFeatures, type Features } from '../../learning/features';
 import { NUMBER_STEMS, splitWords, type Word } from '../text/splitWords';
-import type { FeatureGroup } from './linearModel';
 
 const TITLE = hashOf('title');
 const BODY = hashOf('body');
@@ -45,22 +44,22 @@ function styleFeatures(words: Word[]): number[] {
 }
 
 /** What the models of design see: words, word pairs and rule hits. No journal or date. */
-export function textFeatures(reading: Reading): FeatureGroup[] {
+export function textFeatures(scan: Scan): Features {
   const title: number[] = [];
   const body: number[] = [];
   let before = OPENING;
-  for (const { stem, zone, opens, plural } of reading.words) {
+  for (const { stem, zone, opens, plural } of scan.words) {
     const word = plural ? stem ^ 1 : stem;
     if (opens) before = OPENING;
     if (zone === 'title') title.push(mix(TITLE, word), mix(before ^ TITLE, word));
     else body.push(word, mix(before, word));
     before = word;
   }
-  const hits = [reading.hasAbstract ? BODY : TITLE];
+  const hits = [scan.hasAbstract ? BODY : TITLE];
   const phrases: number[] = [];
   const counts = new Map<number, number>();
-  for (const cue of reading.cues) {
-    const { zone } = wordOf(reading, cue);
+  for (const cue of scan.cues) {
+    const { zone } = wordOf(scan, cue);
     const place = zone === 'title' ? TITLE : zone === 'keywords' ? KEYWORDS : BODY;
     const kind = mix(place, cue.rule.kindKey);
     const count = (counts.get(kind) ?? 0) + 1;
@@ -68,11 +67,11 @@ export function textFeatures(reading: Reading): FeatureGroup[] {
     if (count <= MOST_REPEATS) hits.push(mix(kind, count));
     phrases.push(mix(place, cue.rule.key));
   }
-  return [
+  return presentFeatures([
     { value: 1, ids: hits },
-    { value: 0.5, ids: reading.hasAbstract ? styleFeatures(reading.words) : [] },
+    { value: 0.5, ids: scan.hasAbstract ? styleFeatures(scan.words) : [] },
     { value: 0.7, ids: phrases },
     { value: 0.4, ids: title },
     { value: 5 / Math.sqrt(body.length + 100), ids: body },
-  ];
+  ]);
 }

@@ -1,6 +1,5 @@
-import { inTitle, ownMentions, wordOf, type Hit, type Reading } from '../reading';
-import { hashOf, mix } from '../text/hash';
-import type { FeatureGroup } from './linearModel';
+import { inTitle, ownMentions, wordOf, type Hit, type Scan } from '../scan';
+import { hashOf, mix, presentFeatures, type Features } from '../../learning/features';
 
 enum Place {
   Title = 1,
@@ -22,11 +21,11 @@ enum Fact {
 const STEPS = [1, 2, 3, 5, 8];
 const CONTEXT_WORDS = 3;
 
-function placeFinder(reading: Reading): (hit: Hit) => Place {
-  const first = reading.words.find(({ zone }) => zone !== 'title' && zone !== 'label')?.sentence;
-  const last = reading.words.findLast(({ zone }) => zone !== 'keywords')?.sentence;
+function placeFinder(scan: Scan): (hit: Hit) => Place {
+  const first = scan.words.find(({ zone }) => zone !== 'title' && zone !== 'label')?.sentence;
+  const last = scan.words.findLast(({ zone }) => zone !== 'keywords')?.sentence;
   return (hit) => {
-    const { zone, sentence } = wordOf(reading, hit);
+    const { zone, sentence } = wordOf(scan, hit);
     if (zone === 'title') return Place.Title;
     if (zone === 'keywords') return Place.Keywords;
     if (sentence === first) return Place.First;
@@ -35,7 +34,7 @@ function placeFinder(reading: Reading): (hit: Hit) => Place {
 }
 
 /** The words around a mention: "such as" or "including" marks one made in passing. */
-function addContext({ words }: Reading, hit: Hit, context: number[]): void {
+function addContext({ words }: Scan, hit: Hit, context: number[]): void {
   for (let step = 1; step <= CONTEXT_WORDS; step += 1) {
     const side = Math.min(step, 2);
     context.push(
@@ -46,10 +45,10 @@ function addContext({ words }: Reading, hit: Hit, context: number[]): void {
 }
 
 function mentionFeatures(
-  reading: Reading,
+  scan: Scan,
   own: Hit[],
 ): Record<'facts' | 'phrases' | 'context', number[]> {
-  const placeOf = placeFinder(reading);
+  const placeOf = placeFinder(scan);
   const features = { facts: [] as number[], phrases: [] as number[], context: [] as number[] };
   const counts = new Map<string, number>();
   for (const hit of own) {
@@ -60,7 +59,7 @@ function mentionFeatures(
     features.facts.push(mix(mix(Fact.Place, place), hashOf(kind)));
     if (STEPS.includes(count)) features.facts.push(mix(mix(Fact.Count, count), hashOf(kind)));
     features.phrases.push(key, mix(key, place === Place.Title ? 1 : count > 2 ? 2 : 3));
-    if (own.length <= 3) addContext(reading, hit, features.context);
+    if (own.length <= 3) addContext(scan, hit, features.context);
   }
   return features;
 }
@@ -69,22 +68,22 @@ function mentionFeatures(
  * Where a topic is mentioned, how often, in which company and against which rivals. The weightiest
  * features are shared by all topics, so those that the corpus is thin in learn from the rest.
  */
-export function topicFeatures(reading: Reading, topic: string): FeatureGroup[] {
-  const own = ownMentions(reading.mentions.get(topic) ?? []);
-  const { facts, phrases, context } = mentionFeatures(reading, own);
+export function topicFeatures(scan: Scan, topic: string): Features {
+  const own = ownMentions(scan.mentions.get(topic) ?? []);
+  const { facts, phrases, context } = mentionFeatures(scan, own);
   const rivals: number[] = [];
   let most = 0;
   let listed = false;
-  for (const [id, hits] of reading.mentions) {
+  for (const [id, hits] of scan.mentions) {
     const theirs = ownMentions(hits);
     most = Math.max(most, theirs.length);
     if (id === topic) continue;
-    if (theirs.some((hit) => hit.rule.kind !== 'hints' && inTitle(reading, hit)))
+    if (theirs.some((hit) => hit.rule.kind !== 'hints' && inTitle(scan, hit)))
       rivals.push(hashOf(id));
     listed ||= theirs.some((hit) => Math.abs(hit.from - (own[0]?.from ?? 0)) < 6);
   }
   facts.push(
-    mix(Fact.Abstract, Number(reading.hasAbstract)),
+    mix(Fact.Abstract, Number(scan.hasAbstract)),
     mix(Fact.Rival, Math.min(rivals.length, 1)),
     mix(Fact.Listed, Number(listed) + 2 * Math.min(own.length, 3)),
     mix(Fact.Share, Math.floor((4 * own.length) / most)),
@@ -92,16 +91,16 @@ export function topicFeatures(reading: Reading, topic: string): FeatureGroup[] {
   const topicKey = hashOf(topic);
   const title: number[] = [];
   const body: number[] = [];
-  for (const { stem, zone } of reading.words) {
+  for (const { stem, zone } of scan.words) {
     if (zone === 'title') title.push(mix(topicKey, stem));
     body.push(mix(topicKey + 1, stem));
   }
-  return [
+  return presentFeatures([
     { value: 1, ids: facts },
     { value: 0.5, ids: facts.concat(rivals).map((id) => mix(topicKey, id)) },
     { value: 0.7, ids: phrases },
     { value: 0.2, ids: context },
     { value: 0.2, ids: title },
     { value: 4 / Math.sqrt(body.length + 50), ids: body },
-  ];
+  ]);
 }

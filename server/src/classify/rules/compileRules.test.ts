@@ -4,9 +4,8 @@ import { describe, expect, it } from 'vitest';
 import { CATALOG } from '../../../test/support/classifying';
 import { temporaryFolder } from '../../../test/support/testContext';
 import { packageFile } from '../../runtime/packageFile';
-import { compileRules } from './compileRules';
+import { compileRules, seedRules } from './compileRules';
 import { readRuleFiles } from './readRuleFiles';
-import { seedRules } from './seedRules';
 
 const idsOf = (group) =>
   CATALOG.options
@@ -18,7 +17,10 @@ describe('the seed', () => {
 
   it('has rules for every option of the vocabulary, under the same parent, and for no other', () => {
     const topics = CATALOG.options.filter(({ id }) => idsOf('topic').includes(id));
-    expect(rules.ownerOf).toEqual(new Map(topics.map(({ id, parentId }) => [id, parentId ?? id])));
+    const broad = Object.keys(rules.broadTopics).map((id) => [id, id]);
+    expect(new Map([...rules.ownerOf, ...broad])).toEqual(
+      new Map(topics.map(({ id, parentId }) => [id, parentId ?? id])),
+    );
     expect(rules.designs.map(({ id }) => id).toSorted()).toEqual(idsOf('design').toSorted());
     expect(['preclinical', ...rules.phases.map(({ id }) => id).toReversed()]).toEqual(
       idsOf('phase'),

@@ -28,6 +28,9 @@ const topics = byId(
     subspecialties: byId(subspecialty).default({}),
   }),
 );
+const broadTopics = byId(
+  z.strictObject({ phrases: list, hints: list, unless: list, journalFields: list }),
+);
 const designs = byId(
   z.strictObject({
     types: list,
@@ -38,6 +41,10 @@ const designs = byId(
     abstract: list,
     firm: list,
     hints: list,
+    certain: list,
+    suggests: list,
+    unlessTitle: list,
+    journalFields: list,
     unless: list,
   }),
 );
@@ -48,6 +55,7 @@ const headings = z.array(z.strictObject({ heading: z.string().min(1), topics: li
 export interface RuleFiles {
   words: Record<string, string>;
   topics: z.infer<typeof topics>;
+  broadTopics: z.infer<typeof broadTopics>;
   designs: z.infer<typeof designs>;
   phases: z.infer<typeof phases>;
   signs: z.infer<typeof signs>;
@@ -83,6 +91,7 @@ export function readRuleFiles(folder: string): RuleFiles {
   return {
     words: read('words.yaml', byId(z.string())),
     topics: topicRules,
+    broadTopics: read('broad-topics.yaml', broadTopics),
     designs: read('designs.yaml', designs),
     phases: read('phases.yaml', phases),
     signs: read('signs.yaml', signs),

@@ -1,6 +1,12 @@
-import { addTo } from './addTo';
 import type { Phrase, Step } from './parsePhrase';
 import type { Word } from './splitWords';
+
+/** Appends to the list that a map holds under a key. */
+export function addTo<K, V>(lists: Map<K, V[]>, key: K, value: V): void {
+  const list = lists.get(key);
+  if (list) list.push(value);
+  else lists.set(key, [value]);
+}
 
 interface Entry<T> extends Phrase {
   rule: T;

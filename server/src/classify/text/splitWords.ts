@@ -1,5 +1,5 @@
 import { fold } from '../../../../src/utils/text/fold';
-import { mix } from './hash';
+import { mix } from '../../learning/features';
 
 /** Where in a record a word stands. An abstract without section labels is all `body`. */
 export type Zone = 'title' | 'keywords' | 'label' | 'background' | 'body' | 'conclusion';
@@ -80,7 +80,7 @@ function extend(hash: number, letter: number): number {
 let buffer = Buffer.alloc(0);
 let units = new Uint16Array(0);
 
-/** The text's code units and two spaces. Reading an array is several times faster than a string. */
+/** The text's code units and two spaces. Scan an array is several times faster than a string. */
 function unitsOf(text: string): Uint16Array {
   if (units.length < text.length + 2) {
     units = new Uint16Array(2 * text.length + 2);

@@ -1,4 +1,3 @@
-import type { Weights } from '../../src/classify/models/linearModel';
 import {
   MODEL_DESIGNS,
   OBSERVATIONAL_DESIGNS,
@@ -8,54 +7,36 @@ import {
 import { relevanceFeatures } from '../../src/classify/models/relevanceFeatures';
 import { textFeatures } from '../../src/classify/models/textFeatures';
 import { topicFeatures } from '../../src/classify/models/topicFeatures';
-import { ownMentions, type Reading } from '../../src/classify/reading';
-import { readRecord } from '../../src/classify/readRecord';
-import { seedRules } from '../../src/classify/rules/seedRules';
+import { ownMentions, type Scan } from '../../src/classify/scan';
+import { scanRecord } from '../../src/classify/scanRecord';
+import { seedRules } from '../../src/classify/rules/compileRules';
+import { hashOf } from '../../src/learning/features';
+import { NO, YES, type Example, type Training } from '../../src/learning/train';
 import type { MeshHeading } from '../../src/sources/sourceRecord';
 import { readTable, type CorpusRecord } from './corpus';
 import { designLabels, observationLabels } from './designLabels';
-import { fitSoftmax, type Example, type Settings } from './fitSoftmax';
 
-const SETTINGS: Record<ModelName, Settings> = {
-  topic: {
-    outputs: 1,
-    epochs: 12,
-    rate: 0.08,
-    dropout: 0.1,
-    leastExamples: 2,
-    leastWeight: 0.04,
-  },
+const SHARED = { outputs: 1, bits: 20, runs: 4, dropout: 0.3, leastExamples: 4, leastWeight: 0.06 };
+
+/** How each model is trained, and the least weight that its file keeps. */
+export const SETTINGS: Record<ModelName, Training & { leastWeight: number }> = {
+  topic: { ...SHARED, epochs: 12, rate: 0.08, dropout: 0.1, leastExamples: 2, leastWeight: 0.04 },
   design: {
+    ...SHARED,
     outputs: MODEL_DESIGNS.length,
+    bits: 21,
     epochs: 16,
     rate: 0.1,
-    dropout: 0.3,
-    leastExamples: 4,
     leastWeight: 0.11,
   },
-  observation: {
-    outputs: OBSERVATIONAL_DESIGNS.length,
-    epochs: 10,
-    rate: 0.05,
-    dropout: 0.3,
-    leastExamples: 4,
-    leastWeight: 0.06,
-  },
-  relevance: {
-    outputs: 1,
-    epochs: 10,
-    rate: 0.1,
-    dropout: 0.3,
-    leastExamples: 4,
-    leastWeight: 0.06,
-  },
+  observation: { ...SHARED, outputs: OBSERVATIONAL_DESIGNS.length, epochs: 10, rate: 0.05 },
+  relevance: { ...SHARED, epochs: 10, rate: 0.1 },
 };
-const [YES, NO] = [[0], [1]];
 
 /** Trials are scarce in the corpus and common in a night's harvest. */
 const WEIGHTS: Record<string, number> = { [OTHER]: 0.6, rct: 1.5, 'non-randomised-trial': 2 };
 
-type Examples = (record: CorpusRecord, reading: Reading) => Example[];
+type Examples = (record: CorpusRecord, scan: Scan) => Example[];
 
 function topicsOf(mesh: MeshHeading[]): Set<string | undefined> {
   const { headings, ownerOf } = seedRules();
@@ -63,24 +44,24 @@ function topicsOf(mesh: MeshHeading[]): Set<string | undefined> {
 }
 
 /** A major heading makes a topic right and no heading wrong; a minor one is half of each. */
-const topicExamples: Examples = ({ mesh }, reading) => {
+const topicExamples: Examples = ({ mesh }, scan) => {
   if (mesh.length === 0) return [];
   const [major, any] = [topicsOf(mesh.filter((heading) => heading.major)), topicsOf(mesh)];
-  const mentioned = [...reading.mentions].filter(([, hits]) => ownMentions(hits).length > 0);
+  const mentioned = [...scan.mentions].filter(([, hits]) => ownMentions(hits).length > 0);
   return mentioned.map(([id]) => ({
-    features: topicFeatures(reading, id),
+    features: topicFeatures(scan, id),
     allowed: any.has(id) ? YES : NO,
     weight: any.has(id) && !major.has(id) ? 0.2 : 1,
   }));
 };
 
 function labelled(outputs: string[], labelsOf: (record: CorpusRecord) => string[]): Examples {
-  return (record, reading) => {
+  return (record, scan) => {
     const labels = labelsOf(record);
     const allowed = labels.map((id) => [...outputs, OTHER].indexOf(id));
-    // StudyTypeTeller's labels have fewer gaps than NLM's, where a missing type proves little.
-    const weight = record.studyType ? 2 : (WEIGHTS[labels.at(-1) ?? ''] ?? 1);
-    return allowed.length > 0 ? [{ features: textFeatures(reading), allowed, weight }] : [];
+    // People's labels have fewer gaps than NLM's, where a missing type proves little.
+    const weight = record.label ? 2 : (WEIGHTS[labels.at(-1) ?? ''] ?? 1);
+    return allowed.length > 0 ? [{ features: textFeatures(scan), allowed, weight }] : [];
   };
 }
 
@@ -94,18 +75,18 @@ function relevanceExamples(): Examples {
     new Set(tree.filter(({ treeNumber = '' }) => branch.test(treeNumber)).map(({ name }) => name));
   const nervous = under(/^(C10|A08|G11\.561|E01\.370\.376|E04\.525|H02\.403\.600)/);
   const mental = under(/^F02\.463/);
-  return ({ mesh }, reading) => {
+  return ({ mesh }, scan) => {
     const found = mesh.filter(({ name }) => nervous.has(name) || seedRules().headings.has(name));
     const major = found.filter((heading) => heading.major);
     const unsure = found.length > 0 || mesh.some(({ name }) => mental.has(name));
     if (mesh.length === 0 || (major.length === 0 && unsure)) return [];
     const weight = major.length > 0 && topicsOf(major).size === 0 ? 0.3 : 1;
-    return [{ features: relevanceFeatures(reading), allowed: major.length > 0 ? YES : NO, weight }];
+    return [{ features: relevanceFeatures(scan), allowed: major.length > 0 ? YES : NO, weight }];
   };
 }
 
-/** Trains on the text alone. Every fourth record also counts as a bare title, as letters arrive. */
-export function trainModel(name: ModelName, records: CorpusRecord[]): Weights {
+/** Models learn from the text alone. Every fourth record also counts as a bare title, as letters arrive. */
+export function examplesFor(name: ModelName, records: CorpusRecord[]): Example[] {
   const examplesOf = {
     topic: topicExamples,
     design: labelled(MODEL_DESIGNS, designLabels),
@@ -113,9 +94,11 @@ export function trainModel(name: ModelName, records: CorpusRecord[]): Weights {
     relevance: relevanceExamples(),
   }[name];
   const { index } = seedRules();
-  const examples = records.flatMap((record, at) => {
-    const views = at % 4 === 0 ? [record, { ...record, abstract: [], keywords: [] }] : [record];
-    return views.flatMap((view) => examplesOf(record, readRecord(view, index)));
+  return records.flatMap((record) => {
+    const views =
+      hashOf(record.title) % 4 === 0
+        ? [record, { ...record, abstract: [], keywords: [] }]
+        : [record];
+    return views.flatMap((view) => examplesOf(record, scanRecord(view, index)));
   });
-  return fitSoftmax(examples, SETTINGS[name]);
 }

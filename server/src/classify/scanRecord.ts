@@ -1,16 +1,40 @@
+import { headedTexts, type HeadedText } from '../summarize/headings';
 import type { ClassifierInput } from './classification';
-import { inTitle, isSign, type Hit, type Reading } from './reading';
 import { resolveAbbreviations } from './resolveAbbreviations';
 import type { Rule } from './rules/compileRules';
-import { addTo } from './text/addTo';
-import { findPhrases, type PhraseIndex } from './text/phraseIndex';
-import { recordWords } from './text/recordWords';
-import type { Word } from './text/splitWords';
+import { inTitle, isSign, type Hit, type Scan } from './scan';
+import { addTo, findPhrases, type PhraseIndex } from './text/phraseIndex';
+import { splitWords, type Word, type Zone } from './text/splitWords';
+
+function zoneOf({ heading }: HeadedText): Zone {
+  const part = heading?.parts.length === 1 && heading.parts[0];
+  if (part === 'objective' && !heading?.aim) return 'background';
+  return part === 'conclusion' ? 'conclusion' : 'body';
+}
+
+/** The words of the title, the abstract and the authors' keywords, in that order. */
+function recordWords({ title, abstract, keywords }: ClassifierInput): Word[] {
+  const words = splitWords(title, 'title');
+  for (const section of headedTexts(abstract)) {
+    if (section.label) splitWords(section.label, 'label', words);
+    splitWords(section.text, zoneOf(section), words);
+  }
+  for (const keyword of keywords) splitWords(keyword, 'keywords', words);
+  return words;
+}
 
 /** How many words after "without" or "no history of" are taken as absent. */
 const REACH_OF_ABSENCE = 3;
 
 const NAMING: Rule['kind'][] = ['phrases', 'hints', 'abbreviations'];
+
+/** Whether a plain word of the rules is here an acronym, as in "plaque-induced gene (PIG)" or "TAU". */
+function isAcronym(words: Word[], { rule, from, to }: Hit): boolean {
+  const { capitals, zone, start, end } = words[from] as Word;
+  if (!capitals || !rule.small || from !== to || end - start > 5 || zone === 'label') return false;
+  // Some titles are in capitals throughout.
+  return !words[from - 1]?.capitals && !words[from + 1]?.capitals;
+}
 
 /** Drops each hit that begins or ends inside one of its owner's `unless` phrases. */
 function withoutExceptions(hits: Hit[]): Hit[] {
@@ -67,15 +91,21 @@ function exclusionTest(words: Word[], cues: Hit[]): (mention: Hit) => boolean {
   return (mention) => places.has(mention.from) && !inTitle({ words }, mention);
 }
 
-export function readRecord(
+export function scanRecord(
   input: ClassifierInput,
   index: PhraseIndex<Rule>,
   inNeurologyJournal = false,
-): Reading {
+): Scan {
   const words = recordWords(input);
   const found = findPhrases(index, words);
-  const hits = withoutExceptions(found);
-  const cues = hits.filter(({ rule }) => rule.group !== 'topic');
+  const hits = withoutExceptions(found).filter((hit) => !isAcronym(words, hit));
+  const cues: Hit[] = [];
+  const broad = new Map<string, Hit[]>();
+  for (const hit of hits) {
+    const { group, kind, id } = hit.rule;
+    if (group === 'broadTopic' || kind === 'suggests') addTo(broad, id, hit);
+    else if (group !== 'topic') cues.push(hit);
+  }
   const topicHits = withoutBystanders(words, hits);
   const hasAbstract = input.abstract.some(({ text }) => text !== '');
   const vouched =
@@ -93,5 +123,5 @@ export function readRecord(
     addTo(mentions, hit.rule.owner, hit);
     if (hit.rule.kind !== 'within') falseFriends.delete(hit.from);
   }
-  return { words, hasAbstract, mentions, cues, falseFriends };
+  return { words, hasAbstract, mentions, cues, broad, falseFriends };
 }
