@@ -4,6 +4,7 @@ import { cited, identified, type Citation, type Identifier } from '../../../src/
 import {
   allOf,
   anyOf,
+  isNothing,
   leavesOf,
   mapWanted,
   NOTHING,
@@ -28,15 +29,18 @@ export interface Hits {
   tiers: Int32Array[];
 }
 
+/** Above every article's. */
+const NO_ID = 1_000_000_000;
+
 function merge(kind: 'all' | 'any' | 'without', first: Int32Array, second: Int32Array): Int32Array {
   const merged = new Int32Array(first.length + (kind === 'any' ? second.length : 0));
   let length = 0;
-  for (let i = 0, j = 0; i < first.length || j < second.length;) {
-    const id = Math.min(first[i] ?? Infinity, second[j] ?? Infinity);
-    const [inFirst, inSecond] = [first[i] === id, second[j] === id];
-    if (inFirst) i += 1;
-    if (inSecond) j += 1;
-    if (kind === 'any' || (inFirst && inSecond === (kind === 'all'))) merged[length++] = id;
+  for (let i = 0, j = 0; i < first.length || (kind === 'any' && j < second.length);) {
+    const a = i < first.length ? first[i]! : NO_ID;
+    const b = j < second.length ? second[j]! : NO_ID;
+    if (a <= b) i += 1;
+    if (b <= a) j += 1;
+    if (kind === 'any' || (kind === 'all' ? a === b : a < b)) merged[length++] = Math.min(a, b);
   }
   return merged.slice(0, length);
 }
@@ -75,7 +79,7 @@ async function toTiers(
   const tiers = [];
   let rest = ids;
   for (const better of isText(query) ? [title, inTitle] : [title, inTitle, inText]) {
-    if (rest.length === 0) break;
+    if (rest.length === 0 || isNothing(better)) continue;
     const found = await findIds(store, better);
     tiers.push(merge('all', rest, found));
     rest = merge('without', rest, found);
@@ -124,7 +128,6 @@ async function findCited(store: Store, citation: Citation): Promise<Int32Array> 
 }
 
 export async function findHits(store: Store, { search, filed }: HitsTask): Promise<Hits> {
-  for (const ids of filed.values()) ids.sort();
   const named = await findIdentified(store, search.identifiers);
   const whole = merge('without', await evaluate(store, search.whole, filed), named);
   if (named.length + whole.length > 0) {

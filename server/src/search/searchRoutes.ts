@@ -14,13 +14,14 @@ import { tickedGroups, toSelection, withIds } from '../../../src/utils/matching/
 import { leavesOf, queryKey, type Filed } from '../../../src/utils/text/query';
 import { readSearch } from '../../../src/utils/text/readSearch';
 import { checkedSelection } from '../articles/checkedSelection';
+import type { MatchIndex } from '../articles/matchIndex/matchIndex';
 import type { OpenIndex } from '../articles/matchIndex/openIndex';
 import type { Context } from '../db/context';
 import type { Api, Reader } from '../http/api';
 import { loadPreferences } from '../preferences/preferenceStore';
 import { Refusal } from '../runtime/refusal';
 import { openThreads } from '../textIndex/threads';
-import { idsWithin, rankHits } from './rankHits';
+import { Ranking } from './ranking';
 import type * as SearchWorker from './search.worker';
 
 type Request = Omit<RouteInput<typeof postSearch>['body'], 'selection'>;
@@ -40,6 +41,7 @@ export function addSearchRoutes(
   openIndex: OpenIndex,
 ): () => Promise<void> {
   const threads = openThreads<typeof SearchWorker>('search', config, THREADS);
+  const rankings = new WeakMap<MatchIndex, Ranking>();
 
   async function answer(
     request: Request,
@@ -48,6 +50,8 @@ export function addSearchRoutes(
   ): Promise<SearchPage> {
     const index = await openIndex();
     const { catalog } = index;
+    const ranking = rankings.get(index) ?? new Ranking(index);
+    rankings.set(index, ranking);
     const filters = checkedSelection(sent, catalog);
     if (!request.q && tickedGroups(filters).length === 0) throw new Refusal('invalid', LENGTH_RULE);
     const lang = request.lang ?? (await loadPreferences(store.db, reader.id)).locale;
@@ -56,14 +60,14 @@ export function addSearchRoutes(
     const filed = new Map<string, Int32Array>();
     for (const leaf of leavesOf(search.whole)) {
       if (leaf.kind !== 'filed' || filed.has(queryKey(leaf))) continue;
-      filed.set(queryKey(leaf), idsWithin(index, withIds(toSelection({}), leaf.group, [leaf.id])));
+      filed.set(queryKey(leaf), ranking.idsWithin(withIds(toSelection({}), leaf.group, [leaf.id])));
     }
     const { foundBy, tiers } = request.q
       ? await threads.run('find', { search, filed })
-      : { foundBy: 'words' as const, tiers: null };
+      : { foundBy: 'words' as const, tiers: [ranking.idsWithin(filters)] };
 
     const end = request.page * RESULTS_PER_PAGE;
-    const { ids, total } = rankHits(index, tiers, filters, end - RESULTS_PER_PAGE, end);
+    const { ids, total } = ranking.page(tiers, filters, end - RESULTS_PER_PAGE, end);
     const query = foundBy === 'words' ? search.whole : search.loose;
     const label = (one: Filed): string => labelOf(one, catalog, lang);
     return {

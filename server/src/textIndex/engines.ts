@@ -6,8 +6,17 @@ import type { Db, Store } from '../db/store';
 
 interface TextEngine {
   put(tx: Db, texts: [id: number, text: SearchText][]): Promise<void>;
-  /** As one JSON array, since a row for each hit would cost more than finding it. */
+  /** As one JSON array, since a row for each hit would cost more than finding it. FTS5's is in order. */
   find(db: Db, query: Query, lowestId: number): Promise<string | null>;
+}
+
+// A title's words are stored once more with a mark. Asking for a common word in the title alone,
+// as every search does to rank its hits, would otherwise read all the abstracts that hold it.
+const inTitle = (word: string): string => `_t${word}`;
+
+function withMarkedTitle(text: SearchText): SearchText {
+  const marked = text.title.split(' ').filter(Boolean).map(inTitle);
+  return { ...text, title: text.title + marked.join(' ') };
 }
 
 function toExpression(
@@ -16,7 +25,12 @@ function toExpression(
   toPhrase: (phrase: Phrase) => string,
 ): string {
   if (query.kind === 'filed') throw new Error('The text index holds no tags');
-  if (query.kind === 'phrase') return toPhrase(query);
+  if (query.kind === 'phrase') {
+    const titleOnly = query.fields.join() === 'title';
+    return toPhrase(
+      titleOnly ? { ...query, fields: FIELDS, words: query.words.map(inTitle) } : query,
+    );
+  }
   const parts = query.parts.map((part) => toExpression(part, operators, toPhrase));
   return `(${parts.join(operators[query.kind])})`;
 }
@@ -91,10 +105,22 @@ const postgres: TextEngine = {
   },
 };
 
-export const ENGINES: Record<Store['engine'], TextEngine> = { sqlite, postgres };
+const ENGINES: Record<Store['engine'], TextEngine> = { sqlite, postgres };
+
+export function putTexts(
+  tx: Db,
+  engine: Store['engine'],
+  texts: Map<number, SearchText>,
+): Promise<void> {
+  return ENGINES[engine].put(
+    tx,
+    [...texts].map(([id, text]) => [id, withMarkedTitle(text)]),
+  );
+}
 
 /** The articles whose text fits, lowest id first. With SQLite this blocks, so call it in a thread. */
 export async function findIds(store: Store, query: Query, lowestId = 0): Promise<Int32Array> {
   const ids = isNothing(query) ? null : await ENGINES[store.engine].find(store.db, query, lowestId);
-  return new Int32Array(JSON.parse(ids ?? '[]') as number[]).sort();
+  const found = new Int32Array(JSON.parse(ids ?? '[]') as number[]);
+  return store.engine === 'sqlite' ? found : found.sort();
 }

@@ -5,7 +5,7 @@ import { inChunks, insertRows } from '../db/bulk';
 import type { Context } from '../db/context';
 import type { Db, Store } from '../db/store';
 import { fromJson } from '../db/tables/columns';
-import { ENGINES } from './engines';
+import { putTexts } from './engines';
 
 const BATCH_SIZE = 500;
 
@@ -53,7 +53,7 @@ async function indexBatch(tx: Db, engine: Store['engine']): Promise<number> {
     ids.map((articleId) => ({ articleId, stamp })),
   );
   await tx.updateTable('articles').set({ searchIndexed: 1 }).where('id', 'in', ids).execute();
-  await ENGINES[engine].put(tx, [...(await loadSearchTexts(tx, ids))]);
+  await putTexts(tx, engine, await loadSearchTexts(tx, ids));
   return ids.length;
 }
 

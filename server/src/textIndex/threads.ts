@@ -27,7 +27,9 @@ export function openThreads<Module extends Jobs>(
     idleTimeout: Infinity,
     // A thread that sleeps between tasks could not look after its PostgreSQL connection.
     atomics: 'disabled',
-    resourceLimits: { maxYoungGenerationSizeMb: 6 },
+    recordTiming: false,
+    // By default each thread would gather 48 MB of garbage between collections.
+    resourceLimits: { maxYoungGenerationSizeMb: 12 },
   });
   return {
     run: (name, task) => pool.run(task, { name }) as ReturnType<Module[typeof name]>,

@@ -7,10 +7,13 @@ import { authorWords, searchableWords, type Word } from './words';
 
 const MOST_AUTHORS = 5;
 
+const phrasesByQuery = new WeakMap<Query, Phrase[]>();
+
 function phrasesIn(query: Query, field: Field): Phrase[] {
-  return wantedLeaves(query).filter(
-    (leaf): leaf is Phrase => leaf.kind === 'phrase' && leaf.fields.includes(field),
-  );
+  const phrases =
+    phrasesByQuery.get(query) ?? wantedLeaves(query).filter((leaf) => leaf.kind === 'phrase');
+  phrasesByQuery.set(query, phrases);
+  return phrases.filter(({ fields }) => fields.includes(field));
 }
 
 function startsAt(words: Word[], start: number, phrase: Phrase): boolean {
@@ -25,9 +28,9 @@ export function hitsIn(text: string, query: Query, field: 'title' | 'abstract'):
   const words = searchableWords(text);
   const found: TextRange[] = [];
   for (const phrase of phrasesIn(query, field)) {
-    const first = phrase.words[0]!;
+    const first = phrase.words[0]!.charCodeAt(0);
     for (let at = 0; at < words.length; at += 1) {
-      if (words[at]!.text.startsWith(first) && startsAt(words, at, phrase))
+      if (words[at]!.text.charCodeAt(0) === first && startsAt(words, at, phrase))
         found.push({ start: words[at]!.start, end: words[at + phrase.words.length - 1]!.end });
     }
   }
@@ -40,12 +43,18 @@ export function hitsIn(text: string, query: Query, field: 'title' | 'abstract'):
   return hits;
 }
 
+const squeezed = (name: string): string => name.toLowerCase().replaceAll(' ', '');
+
 /** The first few authors that the query names. Müller B is no hit of "Muller A". */
-export function authorsHit(authors: string[], query: Query): string[] {
-  const lines = authors.map((author) => toLine(authorWords(author)));
-  const found = phrasesIn(query, 'authors').filter((phrase) =>
-    lines.some((line) => lineHolds(line, phrase)),
+export function authorsHit(all: string[], query: Query): string[] {
+  const phrases = phrasesIn(query, 'authors');
+  const starts = phrases.map(({ words }) => words[0]!.slice(0, 4));
+  // A plain name has no other spelling, so one that lacks these letters need not be read.
+  const authors = all.filter(
+    (name) => /[^a-zA-Z ]/.test(name) || starts.some((start) => squeezed(name).includes(start)),
   );
+  const lines = authors.map((author) => toLine(authorWords(author)));
+  const found = phrases.filter((phrase) => lines.some((line) => lineHolds(line, phrase)));
   const withInitials = found.filter((phrase) => phrase.words.at(-1)!.includes('_'));
   const wanted = found.filter(
     (phrase) =>
@@ -57,24 +66,28 @@ export function authorsHit(authors: string[], query: Query): string[] {
     .slice(0, MOST_AUTHORS);
 }
 
-/** The sentence whose different hits are longest together. */
-function bestSentence(sections: { text: string }[], query: Query): Highlighted | null {
-  let best: Highlighted | null = null;
-  let bestScore = 0;
-  for (const text of sections.flatMap((section) => splitSentences(section.text))) {
+/** A sentence with hits: the one that shows most of the query's words, so that few need reading. */
+function snippetOf(sections: { text: string }[], query: Query): Highlighted | null {
+  const words = phrasesIn(query, 'abstract').flatMap(({ words: own, prefix }) =>
+    own.map((word) => word + (prefix ? '' : '\\b')),
+  );
+  if (words.length === 0) return null;
+  const anyWord = new RegExp(`\\b(?:${[...new Set(words)].join('|')})`, 'g');
+  const sentences = sections
+    .flatMap((section) => splitSentences(section.text))
+    .map((text) => ({ text, shown: [...new Set(text.toLowerCase().match(anyWord))].join('') }))
+    .sort((a, b) => b.shown.length - a.shown.length);
+  for (const { text } of sentences) {
     const hits = hitsIn(text, query, 'abstract');
-    const distinct = new Set(hits.map(({ start, end }) => text.slice(start, end).toLowerCase()));
-    const score = [...distinct].join('').length;
-    if (score > bestScore) [best, bestScore] = [{ text, hits }, score];
+    if (hits.length > 0) return { text, hits };
   }
-  return best;
+  return null;
 }
 
 export function markHits(article: ArticleText, query: Query): HitMarks {
-  const inAbstract = phrasesIn(query, 'abstract').length > 0;
   return {
     titleHits: hitsIn(article.title, query, 'title'),
     authorHits: authorsHit(article.authors, query),
-    snippet: inAbstract ? bestSentence(article.abstractSections ?? [], query) : null,
+    snippet: snippetOf(article.abstractSections ?? [], query),
   };
 }

@@ -16,7 +16,7 @@ export type SearchText = Record<Field, string>;
 
 // Far beyond any real article, and within PostgreSQL's 16,383 positions and one megabyte.
 const LONGEST_LINE = 100_000;
-const MOST_WORDS: Record<Field, number> = { title: 500, abstract: 5500, authors: 10_000 };
+const MOST_WORDS: Record<Field, number> = { title: 500, abstract: 5500, authors: 9000 };
 
 export const toLine = (words: string[]): string => ` ${words.join(' ')} `;
 

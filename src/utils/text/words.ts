@@ -13,7 +13,7 @@ export const BREAK = '_';
 
 // A figure is one word, be it 0.72, 0·72 or 0,72; a power is not part of it. The possessive goes.
 const WORD =
-  /((?:[a-zA-Z]+|\d+(?:[.,·]\d+)*(?![\d⁰¹²³⁴-⁹])|(?![\dʼ])[\p{L}\p{M}\p{N}])+|\d+)(?:['’ʼ′´`][sS](?![\p{L}\p{N}]))?/gu;
+  /((?:[a-zA-Z]+|\d+(?:[.,·]\d+)*(?![\d⁰¹²³⁴-⁹])|(?![\dʼ])[\p{L}\p{M}\p{N}])+|\d+)(?:['’ʼ′´`][sS](?![\p{L}\p{N}]))?/uy;
 const PLAIN = /^[a-zA-Z\d]+$/;
 const LONGEST_WORD = 100;
 
@@ -43,12 +43,29 @@ function foldWord(shown: string): string {
   return [...folded].slice(0, LONGEST_WORD).join('');
 }
 
+const isAsciiLetter = (code: number): boolean => (code | 32) >= 97 && (code | 32) <= 122;
+
+/** Any ASCII sign but the apostrophes. */
+const onlyParts = (code: number): boolean =>
+  code < 128 && code !== 39 && code !== 96 && !(code >= 48 && code <= 57);
+
+// Nine words in ten are plain letters, and reading those without WORD halves a search's time.
 export function splitWords(text: string): Word[] {
   const words: Word[] = [];
-  WORD.lastIndex = 0;
-  for (let found = WORD.exec(text); found; found = WORD.exec(text)) {
-    const folded = foldWord(found[1]!);
-    if (folded) words.push({ text: folded, start: found.index, end: WORD.lastIndex });
+  for (let start = 0; start < text.length;) {
+    let end = start;
+    while (end < text.length && isAsciiLetter(text.charCodeAt(end))) end += 1;
+    if (end - start <= LONGEST_WORD && (end === text.length || onlyParts(text.charCodeAt(end)))) {
+      if (end > start) words.push({ text: text.slice(start, end).toLowerCase(), start, end });
+      start = end + 1;
+      continue;
+    }
+    WORD.lastIndex = start;
+    const found = WORD.exec(text);
+    end = found ? WORD.lastIndex : start + (text.codePointAt(start)! > 0xffff ? 2 : 1);
+    const folded = found && foldWord(found[1]!);
+    if (folded) words.push({ text: folded, start, end });
+    start = end;
   }
   return words;
 }
@@ -75,6 +92,7 @@ export function closeUp(parts: string[]): string | null {
 }
 
 const UMLAUTS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
+const MAY_HAVE_UMLAUT = /[äöüøå\u0308\u030a]/i;
 const UMLAUT = /[äöüøå]/gi;
 
 /** Müller as Mueller. The same text where it has no such letter. */
@@ -84,12 +102,12 @@ export function spellOutUmlauts(text: string): string {
 
 const JOINERS = "-‐‑‒–−'’ʼ*";
 const MOST_PARTS = 3;
-const HAS_OTHER_SPELLING = /\d|alpha|beta|gamma|delta|epsilon|kappa/;
+const HAS_OTHER_SPELLING = /[a-z]\d|alpha|beta|gamma|delta|epsilon|kappa/;
 
 /** By a hyphen or the like, or by the space in APOE ε4, NF-kappa B and p-tau 217. */
 function isJoined(text: string, before: Word, word: Word): boolean {
   if (word.start !== before.end + 1) return false;
-  if (JOINERS.includes(text[before.end]!)) return true;
+  if (text[before.end] !== ' ') return JOINERS.includes(text[before.end]!);
   if (before.text === 'kappa') return word.text === 'b';
   if (before.text === 'apo' || before.text === 'apoe') return /^(?:e|epsilon)\d?$/.test(word.text);
   return (before.text === 'epsilon' || before.text === 'tau') && /^\d+$/.test(word.text);
@@ -101,22 +119,24 @@ function isJoined(text: string, before: Word, word: Word): boolean {
  */
 export function otherSpellings(text: string, words: Word[]): Word[] {
   const spellings: Word[] = [];
-  const hasUmlauts = /[äöüøå\u0308\u030a]/i.test(text);
-  let compoundStart = 0;
-  words.forEach((word, at) => {
-    const add = (spelling: string | null | undefined, { start }: Word): void => {
-      if (spelling && spelling !== word.text)
-        spellings.push({ text: spelling, start, end: word.end });
-    };
+  const hasUmlauts = MAY_HAVE_UMLAUT.test(text);
+  const add = (spelling: string | null | undefined, first: Word, last: Word): void => {
+    if (spelling && spelling !== last.text)
+      spellings.push({ text: spelling, start: first.start, end: last.end });
+  };
+  for (let at = 0, compoundStart = 0; at < words.length; at += 1) {
+    const word = words[at]!;
     if (at === 0 || !isJoined(text, words[at - 1]!, word)) compoundStart = at;
     for (let from = Math.max(compoundStart, at - MOST_PARTS + 1); from <= at; from += 1) {
-      if (from === at && !HAS_OTHER_SPELLING.test(word.text)) break;
+      if (from === at && (word.text.length < 4 || !HAS_OTHER_SPELLING.test(word.text))) break;
       const parts = words.slice(from, at + 1).map((part) => part.text);
-      add(closeUp(parts), words[from]!);
-      if (/\D\d/.test(word.text)) add(/^[a-z]{4,}(?=\d)/.exec(parts.join(''))?.[0], words[from]!);
+      const name = /[a-z]\d/.test(word.text) ? /^[a-z]{4,}(?=\d)/.exec(parts.join('')) : null;
+      add(closeUp(parts), words[from]!, word);
+      add(name?.[0], words[from]!, word);
     }
-    if (hasUmlauts) add(toWords(spellOutUmlauts(text.slice(word.start, word.end)))[0], word);
-  });
+    const shown = hasUmlauts ? text.slice(word.start, word.end) : '';
+    if (MAY_HAVE_UMLAUT.test(shown)) add(toWords(spellOutUmlauts(shown))[0], word, word);
+  }
   return spellings;
 }
 
@@ -160,8 +180,8 @@ export function readName(author: string): { surname: string[]; initials: string 
 export function authorWords(author: string): string[] {
   const { surname, initials } = readName(author);
   const spellings = [surname];
-  const spelledOut = toWords(spellOutUmlauts(author)).slice(0, surname.length);
-  if (spelledOut.join() !== surname.join()) spellings.push(spelledOut);
+  if (MAY_HAVE_UMLAUT.test(author))
+    spellings.push(toWords(spellOutUmlauts(author)).slice(0, surname.length));
   if (initials && surname.length > 1) spellings.push([surname.join('').slice(0, LONGEST_WORD)]);
   const words = spellings.flatMap((spelling) => [
     ...spelling,

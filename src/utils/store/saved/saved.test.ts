@@ -5,11 +5,9 @@ import { settle, signedInStore } from '../../../../test/testStore';
 import { getArticles } from '../../../types/api/articles';
 import { getSaved, putSaved } from '../../../types/api/saved';
 import { savedList } from '../../articles/savedEntries';
-import { toSelection } from '../../matching/selection';
 import { articlesHeld } from '../articles/articlesSlice';
 import { stockLibrary } from '../articles/libraryThunks';
-import { loadArticle } from '../articles/loadArticle';
-import { showQuery } from '../feed/loadFeed';
+import { showFeed } from '../feed/loadFeed';
 import { forgetReader } from '../session/endSession';
 import { loadSaved, saveArticle, syncSaved, unsaveArticle } from './savedThunks';
 
@@ -104,15 +102,12 @@ test('a later retraction reaches the saved copy', async () => {
 test('a newer card flags the saved copy without taking its text away', async () => {
   const app = await (await launch({ savedIds: ['1'] })).restart();
   app.dispatch(articlesHeld([testCard('1', { revision: 2, retracted: true })]));
-  await app.dispatch(loadArticle('1'));
   expect(app.held('1')).toMatchObject(testDetail('1', { retracted: true }));
 });
 
 test('the library lets go of old feed articles, never of saved ones, and is emptied at sign-out', async () => {
   const showing = async (app) => {
-    await app.dispatch(
-      showQuery({ selection: toSelection({}), language: 'en', unreadOnly: false }),
-    );
+    await app.dispatch(showFeed());
     await app.dispatch(stockLibrary());
     return app;
   };

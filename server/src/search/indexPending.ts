@@ -1,1 +1,0 @@
-export { indexPending } from '../textIndex/indexPending';

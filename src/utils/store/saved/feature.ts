@@ -1,1 +1,0 @@
-export { savedFeature } from './savedThunks';
