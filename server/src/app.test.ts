@@ -80,8 +80,10 @@ describe('limits', () => {
     expect(await codeOf(JSON.stringify({ articleIds: Array(501).fill('1') }))).toBe('invalid');
     expect(await codeOf('{"articleIds": [')).toBe('invalid');
     expect(await codeOf(`{"articleIds": ${'['.repeat(400_000)}${']'.repeat(400_000)}}`)).toBe(
-      'invalid',
+      'tooLarge',
     );
+    expect(await codeOf(JSON.stringify({ articleIds: Array(25_002).fill(0) }))).toBe('tooLarge');
+    expect(await codeOf(JSON.stringify({ articleIds: ['",{'.repeat(60_000)] }))).toBe('invalid');
   });
 
   it('refuses the 601st sign-in of a minute from one address, while readers there read on', async () => {

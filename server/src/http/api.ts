@@ -3,7 +3,10 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } fro
 import { errorSchema } from '../../../src/types/api/common';
 import type { Route, RouteInput, RouteResponse } from '../../../src/types/api/route';
 import { Refusal } from '../runtime/refusal';
-import { createCallerLimits } from './callerLimits';
+import { createCallerLimits, takeTurn } from './callerLimits';
+
+/** A longer one takes time to validate, and waits for its caller's turn. */
+const SHORT_ADDRESS = 2000;
 
 export interface Reader {
   id: string;
@@ -106,6 +109,9 @@ export function createApi(server: FastifyInstance, guards: Guards): Api {
         schema: schemaOf(route),
         config: { linkable: access === 'public' && produces !== undefined },
         onRequest: access === 'public' ? admit : [guard(access), admit],
+        preValidation: async (request) => {
+          if (request.url.length > SHORT_ADDRESS) await takeTurn(request);
+        },
         handler: async (request, reply) => {
           const { params, query, body } = request;
           const call = { params, query, body, caller: callers.get(request), request, reply };

@@ -1,8 +1,8 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { Route } from '../../../src/types/api/route';
 import { Refusal } from '../runtime/refusal';
+import { createThreadShare } from './threadShare';
 
 // Generous, since a whole hospital may share one address.
 const PUBLIC_WRITES_A_MINUTE = 600;
@@ -34,6 +34,7 @@ const turnTakers = new WeakMap<FastifyRequest, () => Promise<void>>();
 /**
  * Waits until others have had the thread. Each round of the event loop starts one piece of work for
  * each caller, so a hundred calls of one reader delay another's no more than a single one does.
+ * A handler calls it before costly work that follows a pause, so that this is counted too.
  */
 export async function takeTurn(request: FastifyRequest): Promise<void> {
   await turnTakers.get(request)?.();
@@ -51,7 +52,7 @@ export function createCallerLimits(
   server: FastifyInstance,
   keyOf: (request: FastifyRequest) => string,
 ): (route: Route) => RouteLimits {
-  const [turns, calls] = [createQueues(), createQueues()];
+  const [turns, calls, awaitShare] = [createQueues(), createQueues(), createThreadShare()];
   const rate = (max: number) => server.rateLimit({ max, timeWindow: 60_000, keyGenerator: keyOf });
   const [publicWrites, writes] = [rate(PUBLIC_WRITES_A_MINUTE), rate(WRITES_A_MINUTE)];
 
@@ -62,7 +63,7 @@ export function createCallerLimits(
       async admit(request, reply) {
         await count?.call(server, request, reply);
         const key = keyOf(request);
-        turnTakers.set(request, () => turns(key, 1, () => letOthersRun()));
+        turnTakers.set(request, () => turns(key, 1, () => awaitShare(key)));
       },
       inTurn: (request, work) =>
         calls(`${method} ${path} ${keyOf(request)}`, limits.atOnce ?? AT_ONCE, async () => {

@@ -1,3 +1,4 @@
+import { parse as parseQuery } from 'node:querystring';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
@@ -10,6 +11,7 @@ import Fastify, {
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Context } from '../db/context';
+import { refuseExcessJson } from '../runtime/jsonLimits';
 import { Refusal } from '../runtime/refusal';
 import { takeTurn } from './callerLimits';
 import { REQUEST_LIMITS, sendClientError, sendError } from './errors';
@@ -52,7 +54,8 @@ export async function createServer({ config, log }: Context): Promise<FastifyIns
       connectionsCheckingInterval: 1000,
     },
     clientErrorHandler: sendClientError,
-    routerOptions: { maxParamLength: 400 },
+    // Node's own parser reads no more than 1,000 parameters.
+    routerOptions: { maxParamLength: 400, querystringParser: (text) => parseQuery(text) },
     frameworkErrors: sendError,
   });
   server.setValidatorCompiler(validatorCompiler);
@@ -67,7 +70,9 @@ export async function createServer({ config, log }: Context): Promise<FastifyIns
     (request, body, done) => {
       // Clients often declare JSON on a call that has no body, such as signing out.
       if (!body) return done(null);
-      void takeTurn(request).then(() => parseJson(request, body, done), done);
+      void takeTurn(request)
+        .then(() => refuseExcessJson(body, "The request's body", REQUEST_LIMITS.json))
+        .then(() => parseJson(request, body, done), done);
     },
   );
 

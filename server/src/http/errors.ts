@@ -21,7 +21,12 @@ const STATUS: Record<ErrorCode, number> = {
 };
 
 /** The address and headers have room for a selection of 1,000 ids in each group. */
-export const REQUEST_LIMITS = { bodyMegabytes: 1, headKilobytes: 256, seconds: 30 };
+export const REQUEST_LIMITS = {
+  bodyMegabytes: 1,
+  headKilobytes: 256,
+  seconds: 30,
+  json: { values: 25_000, containers: 2500, levels: Infinity },
+};
 
 const MOST_FAULTS_NAMED = 5;
 

@@ -9,6 +9,7 @@ import { testContext, testSettings } from '../../test/support/testContext';
 import { PASSWORD, testServer } from '../../test/support/testServer';
 import { createApi } from './api';
 import { createServer } from './createServer';
+import { restUntil } from './threadShare';
 
 /** A server with just these routes. Any token is the reader of that name. */
 async function serverWith(routes, changes = {}) {
@@ -48,6 +49,19 @@ describe("one caller's share", () => {
     const replies = await Promise.all([...flood, call('other', '/a')]);
     expect(served.indexOf('other')).toBeLessThan(3);
     expect(replies.every(({ statusCode }) => statusCode === 200)).toBe(true);
+  });
+
+  it('lets one rest after costly calls, the longer the costlier, but not after a single one', () => {
+    const busyShare = (ms) => {
+      let [now, until] = [0, -Infinity];
+      for (let call = 0; call < 1000; call += 1) {
+        now = Math.max(now, until) + ms;
+        until = restUntil(until, now, ms);
+      }
+      return Math.round((100 * 1000 * ms) / now);
+    };
+    expect([5, 30, 100, 250].map(busyShare)).toEqual([100, 34, 10, 4]);
+    expect(restUntil(-Infinity, 0, 120)).toBeLessThan(0);
   });
 
   it('is as many calls at once, and in a minute, as the route says', async () => {

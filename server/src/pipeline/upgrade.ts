@@ -10,13 +10,14 @@ import { withLock, type Controls } from './runs/withLock';
 
 /** Whether stored articles have the tags, summaries or search index of another release. */
 export async function needsUpgrade(context: Context): Promise<boolean> {
-  const any = context.store.db.selectFrom('articles').select('id').limit(1);
-  if (!(await any.executeTakeFirst())) return false;
+  const { db } = context.store;
+  const any = db.selectFrom('articles').select('id').limit(1);
   const unfinished =
     (await any.where('summaryStatus', '=', 'pending').executeTakeFirst()) ??
     (await any.where('searchIndexed', '=', 0).executeTakeFirst());
-  if (unfinished) return true;
-  return (await tagsAreOutdated(context)) || hasOutdatedSummaries(context.store.db);
+  if (unfinished || (await hasOutdatedSummaries(db))) return true;
+  const record = await db.selectFrom('sourceRecords').select('key').limit(1).executeTakeFirst();
+  return record !== undefined && tagsAreOutdated(context);
 }
 
 /** Gives the stored articles this release's tags. Waits for a process that is at it. */

@@ -1,24 +1,9 @@
 import { isUtf8 } from 'node:buffer';
+import { refuseExcessJson } from '../runtime/jsonLimits';
 import { Refusal } from '../runtime/refusal';
 import { limitBytes, MOST_JSON_BYTES, MOST_JSON_VALUES, MOST_NESTING } from './limits';
 
-/** `JSON.parse` has no limits of its own, and needs tens of bytes for each `[` or `,`. */
-function refuseExcess(json: string): void {
-  let depth = 0;
-  let values = 0;
-  let quoted = false;
-  for (let index = 0; index < json.length; index++) {
-    const character = json[index];
-    if (character === '\\') index++;
-    else if (character === '"') quoted = !quoted;
-    else if (quoted) continue;
-    else if (character === ']' || character === '}') depth--;
-    else if ((character === '[' || character === '{') && ++depth > MOST_NESTING)
-      throw new Refusal('tooLarge', `it is nested deeper than ${MOST_NESTING} levels`);
-    else if (character === ',' && ++values > MOST_JSON_VALUES)
-      throw new Refusal('tooLarge', `it holds more than ${MOST_JSON_VALUES} values`);
-  }
-}
+const LIMITS = { values: MOST_JSON_VALUES, containers: MOST_JSON_VALUES, levels: MOST_NESTING };
 
 export async function readJson(chunks: AsyncIterable<Uint8Array>): Promise<unknown> {
   const parts = [];
@@ -26,7 +11,7 @@ export async function readJson(chunks: AsyncIterable<Uint8Array>): Promise<unkno
   const bytes = Buffer.concat(parts);
   if (!isUtf8(bytes)) throw new Refusal('invalid', 'it is not UTF-8 text, or is cut off');
   const json = bytes.toString().trim();
-  refuseExcess(json);
+  refuseExcessJson(json, 'it', LIMITS);
   try {
     return JSON.parse(json);
   } catch {

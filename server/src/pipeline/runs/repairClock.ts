@@ -40,6 +40,7 @@ export async function repairClock({ store, clock, log }: Context): Promise<void>
     .executeTakeFirst();
   await store.write(async (tx) => {
     await forgetFutureWindows(tx, now, future);
+    await tx.updateTable('pickResets').set({ resetAt: at }).where('resetAt', '>', future).execute();
     if (!misdated) return;
     log.warn('Articles were stored under a clock that ran ahead, and are dated anew');
     await tx
@@ -48,6 +49,16 @@ export async function repairClock({ store, clock, log }: Context): Promise<void>
       .where('indexedAt', '>', future)
       .execute();
     await tx.updateTable('articleVersions').set({ at }).where('at', '>', future).execute();
-    await writeMeta(tx, 'clockRepairs', String(Number((await readMeta(tx, 'clockRepairs')) ?? 0) + 1));
+    await tx.updateTable('reads').set({ openedAt: at }).where('openedAt', '>', future).execute();
+    await tx
+      .updateTable('dismissed')
+      .set({ dismissedAt: at })
+      .where('dismissedAt', '>', future)
+      .execute();
+    await writeMeta(
+      tx,
+      'clockRepairs',
+      String(Number((await readMeta(tx, 'clockRepairs')) ?? 0) + 1),
+    );
   });
 }
