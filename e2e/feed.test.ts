@@ -22,7 +22,7 @@ it('of 17 that arrive, the 7 that match are new, above the divider', async () =>
   ]);
   await press(page, 'Refresh');
 
-  await expect(page.getByText('7 new since your last visit').first()).toBeVisible();
+  await expect(page.getByText('7 new since your last visit')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Stroke \d, New,/ })).toHaveCount(7);
   const divider = await page.getByText('End of what is new').boundingBox();
   expect(divider.y).toBeGreaterThan((await card(page, 'Stroke 1').boundingBox()).y);

@@ -69,6 +69,10 @@ export function useFeed(onScreen: boolean): Feed {
   return { ...feed, news };
 }
 
+export function useFeedScrolled(): boolean {
+  return useAppSelector(({ feed }) => feed.attention.state === 'scrolled');
+}
+
 interface FeedActions {
   refresh: () => void;
   loadMore: () => void;

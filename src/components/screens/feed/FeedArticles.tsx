@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flas
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Platform, RefreshControl, View } from 'react-native';
 import { makeStyles } from '../../../hooks/makeStyles';
-import { useFeedActions, type Feed } from '../../../hooks/useFeed';
+import { useFeedActions, useFeedScrolled, type Feed } from '../../../hooks/useFeed';
 import { useStrings } from '../../../hooks/useStrings';
 import { useTheme } from '../../../hooks/useTheme';
 import { buildFeedRows, type FeedRow } from '../../../utils/articles/buildFeedRows';
@@ -119,8 +119,10 @@ interface HeadingProps {
   copy: boolean;
 }
 
-function SectionHeading({ title, status, isNews, copy }: HeadingProps): ReactElement {
-  const styles = useStyles();
+function SectionHeading({ title, status, isNews, copy }: HeadingProps): ReactElement | null {
+  const [styles, scrolled] = [useStyles(), useFeedScrolled()];
+  // The list places its copy only on a scroll, so it would cover a notice that has just appeared.
+  if (copy && !scrolled) return null;
   return (
     <View aria-hidden={copy} style={styles.ground}>
       <View style={styles.ruled}>

@@ -30,17 +30,25 @@ const WIDTH_FOR_WORDS = ON_WEB ? 384 : 336;
 export function FeedHeader({ feed, onOpen }: Props): ReactElement {
   const [styles, t, common] = [useStyles(), useStrings('feed'), useStrings('common')];
   const { refresh } = useFeedActions();
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width / fontScale < WIDTH_FOR_WORDS;
   const { scope, query } = feed;
   const temporary = scope.kind === 'temporary' ? scope.selection : null;
   return (
     <View>
       <View style={styles.bar}>
         <View style={styles.title}>
-          <Text variant="screenTitle" heading={1} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <Text
+            variant="screenTitle"
+            heading={1}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={narrow && ON_WEB && styles.smallTitle}
+          >
             {common('tabs.Feed')}
           </Text>
         </View>
-        <PicksButton />
+        <PicksButton narrow={narrow} />
         {ON_WEB && <IconButton icon="refresh" label={t('refresh')} onPress={refresh} />}
         <IconButton
           icon={temporary ? 'options' : 'options-outline'}
@@ -60,11 +68,10 @@ export function FeedHeader({ feed, onOpen }: Props): ReactElement {
   );
 }
 
-function PicksButton(): ReactElement {
+function PicksButton({ narrow }: { narrow: boolean }): ReactElement {
   const [styles, t, navigation] = [useStyles(), useStrings('picks'), useNavigation()];
-  const { width, fontScale } = useWindowDimensions();
   const open = (): void => navigation.navigate('Picks');
-  if (width / fontScale < WIDTH_FOR_WORDS) {
+  if (narrow) {
     return <IconButton icon="ribbon-outline" color="accent" label={t('title')} onPress={open} />;
   }
   return (
@@ -109,26 +116,14 @@ function OwnLine({ feed, onOpen }: Props): ReactElement {
       onPress={() => onOpen(several ? 'interests' : 'filter')}
       style={styles.line}
     >
-      {unread && (
-        <Text variant="secondary" strong color="accent">
-          {`${unread} ·`}
+      <Text variant="secondary" color="muted" numberOfLines={1} style={styles.shrinks}>
+        {unread && <Text strong color="accent">{`${unread} · `}</Text>}
+        <Text strong={!!narrowed} color={narrowed ? 'accent' : 'muted'}>
+          {choices}
         </Text>
-      )}
-      <Text
-        variant="secondary"
-        strong={!!narrowed}
-        color={narrowed ? 'accent' : 'muted'}
-        numberOfLines={1}
-        style={styles.shrinks}
-      >
-        {choices}
+        {muted && ` · ${muted}`}
       </Text>
-      {several && <Icon name="chevron-down" size={14} color={narrowed ? 'accent' : 'muted'} />}
-      {muted && (
-        <Text variant="secondary" color="muted" numberOfLines={1}>
-          {`· ${muted}`}
-        </Text>
-      )}
+      {several && <Icon name="chevron-down" size={14} color="muted" />}
       <Busy feed={feed} />
     </Touchable>
   );
@@ -151,10 +146,10 @@ function TemporaryLine({
     <View style={styles.temporary}>
       <Touchable onPress={() => onOpen('filter')} style={styles.temporaryWords}>
         <Text variant="meta" strong color="accent">
-          {feed.unreadOnly ? `${t('temporary')} · ${t('unread')}` : t('temporary')}
+          {t('temporary')}
         </Text>
         <Text variant="meta" numberOfLines={1}>
-          {summary}
+          {feed.unreadOnly ? `${t('unread')} · ${summary}` : summary}
         </Text>
       </Touchable>
       <Busy feed={feed} />
@@ -182,6 +177,7 @@ const useStyles = makeStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   title: { flex: 1, pointerEvents: 'none' },
+  smallTitle: { fontSize: 21 },
   picksTarget: { minHeight: TARGET, justifyContent: 'center', paddingHorizontal: 2 },
   picks: {
     paddingHorizontal: 10,

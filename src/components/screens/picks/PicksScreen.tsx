@@ -17,7 +17,6 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { EmptyState } from '../../ui/EmptyState';
-import { Icon } from '../../ui/Icon';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useToast } from '../../ui/ToastProvider';
@@ -137,12 +136,9 @@ function PickFooter({ pick, onDismiss }: { pick: TopPick; onDismiss: () => void 
   const [styles, t, reason] = [useStyles(), useStrings('picks'), useReason(pick)];
   return (
     <View style={styles.footer}>
-      <View style={styles.reason}>
-        <Icon name="ribbon-outline" size={16} color="accent" />
-        <Text variant="meta" strong color="accent" testID="reason" style={styles.shrinks}>
-          {reason}
-        </Text>
-      </View>
+      <Text variant="meta" strong color="accent" testID="reason" style={styles.reason}>
+        {reason}
+      </Text>
       <Touchable accessibilityHint={pick.title} onPress={onDismiss} style={styles.less}>
         <Text variant="meta" color="muted" style={styles.underlined}>
           {t('less')}
@@ -160,15 +156,7 @@ const useStyles = makeStyles((colors) => ({
     borderBottomColor: colors.ink,
   },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: GUTTER },
-  reason: {
-    flexGrow: 1,
-    flexBasis: 150,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingVertical: 8,
-  },
-  shrinks: { flexShrink: 1 },
+  reason: { flexGrow: 1, flexBasis: 150, paddingVertical: 8 },
   less: {
     minHeight: TARGET,
     justifyContent: 'center',
