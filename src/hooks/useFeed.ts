@@ -69,6 +69,13 @@ export function useFeed(onScreen: boolean): Feed {
   return { ...feed, news };
 }
 
+/** The filter that stands in for the reader's own choices just now, if there is one. */
+export function useTemporaryFilter(): Selection | null {
+  return useAppSelector(({ feed: { scope } }) =>
+    scope.kind === 'temporary' ? scope.selection : null,
+  );
+}
+
 export function useFeedScrolled(): boolean {
   return useAppSelector(({ feed }) => feed.attention.state === 'scrolled');
 }

@@ -5,8 +5,7 @@ import { useCardContext } from '../../hooks/useCardContext';
 import type { KnownArticle } from '../../utils/articles/knownArticle';
 import { toCardData } from '../../utils/articles/toCardData';
 import { ArticleCard, type CardOptions } from './ArticleCard';
-import { StarButton } from './StarButton';
-import { useStar } from './useStar';
+import { StarButton, useStar } from './StarButton';
 
 interface Props extends CardOptions {
   article: KnownArticle;

@@ -1,5 +1,6 @@
 import { getArticles, type ArticleDetail } from '../../../types/api/articles';
 import { libraryIn } from '../../articles/articleLibrary';
+import { isWhole } from '../../articles/knownArticle';
 import { savedList } from '../../articles/savedEntries';
 import { inTurns } from '../inTurns';
 import type { AppThunk, RootState } from '../rootState';
@@ -26,7 +27,12 @@ export const readLibrary =
         .get(left.splice(0, BATCH))
         .catch(() => []);
       if (getState().session.owner !== owner) return;
-      if (articles.length > 0) dispatch(articlesHeld(articles));
+      // A whole article in memory may have learnt from a newer card, such as that it is retracted.
+      const { byId } = getState().articles;
+      const news = articles.filter(
+        ({ id, revision }) => !isWhole(byId[id]) || byId[id].revision < revision,
+      );
+      if (news.length > 0) dispatch(articlesHeld(news));
     }
   };
 

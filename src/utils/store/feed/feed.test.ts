@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { feedServer } from '../../../../test/feedServer';
 import { readerReplies } from '../../../../test/readerReplies';
+import { testCard } from '../../../../test/testArticles';
 import { failure, settle, signedInStore } from '../../../../test/testStore';
 import { getFilters } from '../../../types/api/catalog';
 import { putVisit, queryFeed } from '../../../types/api/feed';
@@ -10,6 +11,8 @@ import { putReads, putSweep } from '../../../types/api/reads';
 import { libraryIn } from '../../articles/articleLibrary';
 import { countUnread, feedNews, markOf, visibleItems } from '../../articles/feedReads';
 import { toInterest, toSelection } from '../../matching/selection';
+import { articlesHeld } from '../articles/articlesSlice';
+import { readLibrary } from '../articles/libraryThunks';
 import { choicesSaved } from '../preferences/preferencesSlice';
 import { saveEdits } from '../preferences/syncPreferences';
 import { markRead } from '../reads/readsSlice';
@@ -323,6 +326,14 @@ describe('mark all as read', () => {
     expect(app.server.calls(putSweep)[0].body.asOf).toBe(3);
     expect(app.feed().shown.items.map(markOf)).toEqual(['new', 'new', 'read', 'read', 'read']);
   });
+});
+
+test('the stored copy of an article does not take back a retraction that a card told of', async () => {
+  const app = await launch(backendOf(1));
+  await app.act(readLibrary(['1']));
+  app.dispatch(articlesHeld([testCard('1', { revision: 2, retracted: true })]));
+  await app.act(readLibrary(['1']));
+  expect(app.store.getState().articles.byId['1'].retracted).toBe(true);
 });
 
 test('after a restore, cards, articles and marks are the server’s again', async () => {
