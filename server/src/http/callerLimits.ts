@@ -9,24 +9,31 @@ const PUBLIC_WRITES_A_MINUTE = 600;
 const WRITES_A_MINUTE = 3000;
 const AT_ONCE = 2;
 const MOST_WAITING = 1000;
+/** An app never has this many calls to one route under way. */
+const FLOOD = 8;
 
 /** A queue for each key, kept only while it has work. */
-function createQueues(): <T>(key: string, atOnce: number, work: () => Promise<T>) => Promise<T> {
-  const queues = new Map<string, { limit: LimitFunction; size: number }>();
-  return async (key, atOnce, work) => {
-    const queue = queues.get(key) ?? { limit: pLimit(atOnce), size: 0 };
+class Queues {
+  private readonly queues = new Map<string, { limit: LimitFunction; size: number }>();
+
+  sizeOf(key: string): number {
+    return this.queues.get(key)?.size ?? 0;
+  }
+
+  async run<T>(key: string, atOnce: number, work: () => Promise<T>): Promise<T> {
+    const queue = this.queues.get(key) ?? { limit: pLimit(atOnce), size: 0 };
     if (queue.size >= MOST_WAITING) {
       throw new Refusal('tooManyAttempts', `More than ${MOST_WAITING} calls of yours are waiting`);
     }
-    queues.set(key, queue);
+    this.queues.set(key, queue);
     queue.size += 1;
     try {
       return await queue.limit(work);
     } finally {
       queue.size -= 1;
-      if (queue.size === 0) queues.delete(key);
+      if (queue.size === 0) this.queues.delete(key);
     }
-  };
+  }
 }
 
 const turnTakers = new WeakMap<FastifyRequest, () => Promise<void>>();
@@ -52,21 +59,23 @@ export function createCallerLimits(
   server: FastifyInstance,
   keyOf: (request: FastifyRequest) => string,
 ): (route: Route) => RouteLimits {
-  const [turns, calls, awaitShare] = [createQueues(), createQueues(), createThreadShare()];
+  const [turns, calls, awaitShare] = [new Queues(), new Queues(), createThreadShare()];
   const rate = (max: number) => server.rateLimit({ max, timeWindow: 60_000, keyGenerator: keyOf });
   const [publicWrites, writes] = [rate(PUBLIC_WRITES_A_MINUTE), rate(WRITES_A_MINUTE)];
 
   return ({ method, path, access, readOnly = method === 'GET', limits = {} }) => {
     const usualRate = readOnly ? undefined : access === 'public' ? publicWrites : writes;
     const count = limits.perMinute ? rate(limits.perMinute) : usualRate;
+    const laneOf = (request: FastifyRequest): string => `${method} ${path} ${keyOf(request)}`;
     return {
       async admit(request, reply) {
         await count?.call(server, request, reply);
         const key = keyOf(request);
-        turnTakers.set(request, () => turns(key, 1, () => awaitShare(key)));
+        const isFlooding = (): boolean => turns.sizeOf(key) + calls.sizeOf(laneOf(request)) > FLOOD;
+        turnTakers.set(request, () => turns.run(key, 1, () => awaitShare(key, isFlooding())));
       },
       inTurn: (request, work) =>
-        calls(`${method} ${path} ${keyOf(request)}`, limits.atOnce ?? AT_ONCE, async () => {
+        calls.run(laneOf(request), limits.atOnce ?? AT_ONCE, async () => {
           await takeTurn(request);
           // Whoever types on has cancelled the searches and counts that were still waiting.
           if (readOnly && request.socket.destroyed) {

@@ -62,6 +62,7 @@ describe("one caller's share", () => {
     };
     expect([5, 30, 100, 250].map(busyShare)).toEqual([100, 34, 10, 4]);
     expect(restUntil(-Infinity, 0, 120)).toBeLessThan(0);
+    expect(restUntil(-Infinity, 0, 20, true)).toBe(60);
   });
 
   it('is as many calls at once, and in a minute, as the route says', async () => {

@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 /** Work that keeps the thread no longer than this delays nobody much. */
 const HARMLESS_MS = 10;
-/** What a caller has in hand, so that an occasional costly call is not followed by a rest. */
+/** What a caller has in hand unless they flood, so that no rest follows an odd costly call. */
 const CREDIT_MS = 2000;
 const LONGEST_REST_MS = 10_000;
 /** With no other caller for this long, nobody rests. */
@@ -13,9 +13,9 @@ const ALONE_AFTER_MS = 2000;
  * When a caller may have the thread again, after keeping it for `ms`. The rest grows with the square,
  * so that the longer a call makes others wait, the fewer of them it meets.
  */
-export function restUntil(before: number, now: number, ms: number): number {
+export function restUntil(before: number, now: number, ms: number, flooding = false): number {
   if (ms <= HARMLESS_MS) return before;
-  const until = Math.max(before, now - CREDIT_MS) + ms ** 2 / HARMLESS_MS;
+  const until = Math.max(before, flooding ? now + ms : now - CREDIT_MS) + ms ** 2 / HARMLESS_MS;
   return Math.min(until, now + LONGEST_REST_MS);
 }
 
@@ -29,12 +29,12 @@ function startStopwatch(): () => number {
  * Gives the wait for a caller's next turn on the thread: until the next round of the event loop, and
  * for longer if their last turns were costly. What they do before their next pause is counted.
  */
-export function createThreadShare(): (caller: string) => Promise<void> {
+export function createThreadShare(): (caller: string, flooding: boolean) => Promise<void> {
   const resting = new LRUCache<string, number>({ max: 10_000 });
   let last = { caller: '', at: -Infinity };
   let lastOtherAt = -Infinity;
 
-  return async (caller) => {
+  return async (caller, flooding) => {
     const now = performance.now();
     if (caller !== last.caller) lastOtherAt = last.at;
     last = { caller, at: now };
@@ -51,7 +51,7 @@ export function createThreadShare(): (caller: string) => Promise<void> {
       });
       setImmediate(() => {
         const before = resting.get(caller) ?? -Infinity;
-        const until = restUntil(before, performance.now(), elapsed());
+        const until = restUntil(before, performance.now(), elapsed(), flooding);
         if (until !== before) resting.set(caller, until);
       });
     });
