@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
 import type { Choices } from '../types/api/preferences';
-
 import type { FailureKind } from '../types/client';
 import { selectCatalogFailure } from '../utils/store/catalog/catalogSlice';
 import {
