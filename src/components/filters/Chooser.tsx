@@ -104,6 +104,8 @@ export function Chooser({ editor, layout, showCounts = true, label, onDone }: Pr
   const review = useCallback(() => setView('selected'), []);
   const done = useLatestCallback(onDone);
 
+  const rate = useMemo(() => (showCounts ? { counts, stale } : null), [showCounts, counts, stale]);
+
   const state = useMemo(
     () => ({
       ...editor,
@@ -111,10 +113,10 @@ export function Chooser({ editor, layout, showCounts = true, label, onDone }: Pr
       lists: listsInFocus(editor.draft),
       ticks: new Map(layout.groups.map((id) => [id, ticksIn(editor.draft, id, editor.offer)])),
       counts: lateCounts,
-      stale: stale || counts !== lateCounts,
+
       showCounts: showCounts && layout.of !== 'mutes',
     }),
-    [editor, layout, counts, lateCounts, stale, showCounts],
+    [editor, layout, lateCounts, showCounts],
   );
 
   return (
@@ -126,7 +128,7 @@ export function Chooser({ editor, layout, showCounts = true, label, onDone }: Pr
           <Options offer={offer} layout={layout} view={view} onChange={setView} />
         )}
         <ChooserFooter
-          counted={showCounts}
+          rate={useDeferredValue(rate)}
           label={label}
           onDone={done}
           onReview={view === 'browse' ? review : undefined}

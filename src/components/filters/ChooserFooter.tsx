@@ -93,7 +93,8 @@ function effectOf(draft: Draft): EffectOf {
 }
 
 interface Props {
-  counted: boolean;
+  /** Null where nothing is counted. */
+  rate: CountsState | null;
   label: string;
   onDone: (filter: FeedFilter) => void;
   /** Leads to the choices that a curator has changed; absent while those are in view. */
@@ -103,7 +104,7 @@ interface Props {
 /** Whatever comes and goes here grows upward and scrolls, so the button and the chips stay put. */
 export const ChooserFooter = memo(function ChooserFooter(props: Props): ReactElement {
   const [t, styles, room] = [useStrings('filters'), useStyles(), useRoom()];
-  const { counts, stale, draft, perform } = useChooser('trailing');
+  const { counts, draft, perform } = useChooser('trailing');
   const [open, setOpen] = useState(false);
   const { height } = useWindowDimensions();
   const titles = (draft.focus.view === 'interest' && room !== 'cramped' && counts?.latest) || [];
@@ -143,9 +144,9 @@ export const ChooserFooter = memo(function ChooserFooter(props: Props): ReactEle
         </ScrollView>
       )}
       <Footer>
-        {props.counted && (
+        {props.rate && (
           <View style={styles.line}>
-            <Rate counts={counts} stale={stale} of={effectOf(draft)} brief={room !== 'ample'} />
+            <Rate {...props.rate} of={effectOf(draft)} brief={room !== 'ample'} />
             {titles.length > 0 && (
               <Touchable
                 aria-label={t('latest')}
@@ -162,7 +163,7 @@ export const ChooserFooter = memo(function ChooserFooter(props: Props): ReactEle
             {room !== 'ample' && button}
           </View>
         )}
-        {(room === 'ample' || !props.counted) && button}
+        {(room === 'ample' || !props.rate) && button}
       </Footer>
     </>
   );

@@ -76,14 +76,17 @@ function synonyms({ group, id, general }: Choice, catalog: Catalog): string[] {
   return general ? [] : Object.values(findOption(catalog, group, id)?.synonyms ?? {}).flat();
 }
 
+const withAndWithoutHyphens = (texts: string[]): string[] => [
+  ...new Set(texts.flatMap((text) => [text, text.replace(/-/g, '')])),
+];
+
 export type ChoiceIndex = { choice: Choice; names: Name[] }[];
 
-/** Every name of these choices in all three languages, with and without its hyphens. */
+/** Every name of these choices in all three languages. */
 export function indexChoices(roots: Choice[], catalog: Catalog): ChoiceIndex {
   return withDescendants(roots).map((choice) => {
     const names = [...ownNames(choice, catalog), ...synonyms(choice, catalog)];
-    const spellings = new Set(names.flatMap((name) => [name, name.replace(/-/g, '')]));
-    return { choice, names: [...spellings].map(toName) };
+    return { choice, names: withAndWithoutHyphens(names).map(toName) };
   });
 }
 
@@ -93,11 +96,15 @@ export type Hits = ReadonlyMap<Choice, number>;
 /** The choices with a name that holds every word of the query; null while there is no query. */
 export function searchChoices(index: ChoiceIndex, query: string): Hits | null {
   if (query.trim() === '') return null;
-  const sought = tellingWords(query).map(soughtWord);
+  const readings = withAndWithoutHyphens([query])
+    .map((spelling) => tellingWords(spelling).map(soughtWord))
+    .filter((sought) => sought.length > 0);
   const hits = new Map<Choice, number>();
-  if (sought.length === 0) return hits;
   for (const { choice, names } of index) {
-    const best = Math.max(0, ...names.map((name) => fit(sought, name)));
+    const best = Math.max(
+      0,
+      ...readings.flatMap((sought) => names.map((name) => fit(sought, name))),
+    );
     if (best > 0) hits.set(choice, best);
   }
   return hits;
