@@ -65,7 +65,7 @@ describe('following and muting', () => {
     await page.getByRole('button', { name: /^Muted/ }).click();
     await expect(page.getByText(/^Mutes hid 1 in the last/)).toBeVisible();
     await expectAccessible(page);
-    await press(page, 'Hidden articles');
+    await page.getByRole('button', { name: /^Hidden articles 1 in/ }).click();
     await expect(page.getByText('Your mutes hid 1 article')).toBeVisible();
     await expect(page.getByRole('button', { name: /^Stroke in mice/ })).toBeVisible();
     await expect(page.getByText('Muted: “mouse”', { exact: true })).toBeVisible();

@@ -49,7 +49,9 @@ export function HiddenArticles({ catalog, filter, onEdit }: Props): ReactElement
     if (canOpen) return <ArticleRow article={item} compact footer={why} />;
     return (
       <View style={styles.plain}>
-        <Text lang="en">{item.title}</Text>
+        <Text lang="en" style={rowLayout.padded}>
+          {item.title}
+        </Text>
         {why}
       </View>
     );
@@ -86,6 +88,6 @@ export function HiddenArticles({ catalog, filter, onEdit }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  why: { paddingBottom: 12 },
-  plain: { paddingHorizontal: GUTTER, paddingTop: 12 },
+  why: { paddingHorizontal: GUTTER, paddingBottom: 12 },
+  plain: { paddingTop: 12 },
 });

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useStrings } from '../../hooks/useStrings';
 import { LONGEST_NAME, type Interest } from '../../types/api/selection';
-import { briefRate } from '../../utils/filters/describeEffect';
+import { briefRate, describeTotal } from '../../utils/filters/describeEffect';
 import {
   describeMutes,
   describeSelection,
@@ -155,8 +155,8 @@ export function InterestLinks(): ReactElement {
 }
 
 export function AboutMutes(): ReactElement {
-  const t = useStrings('interests');
-  const { perform } = useChooser('trailing');
+  const [t, language] = [useStrings('interests'), useLanguage()];
+  const { counts, perform } = useChooser('trailing');
   return (
     <View style={styles.links}>
       <Text variant="secondary" color="muted" style={styles.about}>
@@ -164,6 +164,7 @@ export function AboutMutes(): ReactElement {
       </Text>
       <LinkRow
         label={t('hidden')}
+        value={counts ? describeTotal(counts.muted.total, counts.days, language) : ' '}
         onPress={() => perform({ type: 'open', focus: { view: 'hidden' } })}
       />
     </View>

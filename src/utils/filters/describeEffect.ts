@@ -31,9 +31,10 @@ export function describeTotal(total: number, days: number, language: Language): 
 
 /** "≈ 23 a week". Less than a week of articles gives no weekly rate. */
 export function briefRate({ total, perWeek }: Rate, days: number, language: Language): string {
+  const t = translator(language, 'filters');
+  if (total === 0) return t('noneRecently');
   if (days < WEEK) return describeTotal(total, days, language);
-  const rate = perWeek < 1 ? perWeek : Math.round(perWeek);
-  return translator(language, 'filters')('perWeekShort', { rate });
+  return t('perWeekShort', { rate: perWeek < 1 ? perWeek : Math.round(perWeek) });
 }
 
 /** Whose rate the footer gives: the open interest's, beside others or not, or the whole feed's. */

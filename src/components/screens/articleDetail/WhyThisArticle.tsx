@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../../hooks/useCatalog';
-import { useTemporaryFilter } from '../../../hooks/useFeedFilter';
+import { useTemporaryFilter } from '../../../hooks/useFeed';
 import { useSavedFilter } from '../../../hooks/useInterests';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useStrings } from '../../../hooks/useStrings';
