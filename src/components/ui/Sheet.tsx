@@ -3,12 +3,12 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../hooks/makeStyles';
 import { useStrings } from '../../hooks/useStrings';
-import { COLUMN, GUTTER, RADIUS, TARGET } from '../../utils/theme/metrics';
+import { COLUMN, GUTTER, RADIUS } from '../../utils/theme/metrics';
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
-import { ToastList } from './ToastProvider';
+import { SheetToasts } from './ToastProvider';
 
 interface Props {
   title: string;
@@ -49,8 +49,7 @@ export function Sheet({ title, onClose, fit, footer, children }: Props): ReactEl
         )}
         {!!footer && <Footer>{footer}</Footer>}
       </View>
-      {/* Over the title, clear of the sheet's own buttons. */}
-      <ToastList style={{ top: insets.top + 12, right: TARGET + 12 }} />
+      <SheetToasts top={insets.top + 12} />
     </Overlay>
   );
 }

@@ -113,9 +113,14 @@ function ToastRow({ toast }: { toast: Shown }): ReactElement {
   );
 }
 
-export function ToastList({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
+function ToastList({
+  toasts,
+  style,
+}: {
+  toasts: Shown[];
+  style: StyleProp<ViewStyle>;
+}): ReactElement {
   const styles = useStyles();
-  const toasts = useContext(Toasts);
   return (
     <View aria-live="polite" style={[styles.list, style]}>
       {toasts.slice(-MOST_ON_SCREEN).map((toast) => (
@@ -125,10 +130,19 @@ export function ToastList({ style }: { style: StyleProp<ViewStyle> }): ReactElem
   );
 }
 
-/** Each screen has one, above its footer or the tab bar. An open sheet draws the toasts itself. */
+/** Each screen has one, so that the toasts sit above that screen's footer or the tab bar. */
 export function ToastOutlet(): ReactElement | null {
-  const [styles, focused, covered] = [useStyles(), useIsFocused(), useOverlayOpen()];
-  return focused && !covered ? <ToastList style={styles.atFoot} /> : null;
+  const [styles, toasts] = [useStyles(), useContext(Toasts)];
+  const [focused, covered] = [useIsFocused(), useOverlayOpen()];
+  return focused && !covered ? <ToastList toasts={toasts} style={styles.atFoot} /> : null;
+}
+
+/** The toasts raised since a sheet opened, over its title and clear of its buttons. */
+export function SheetToasts({ top }: { top: number }): ReactElement {
+  const toasts = useContext(Toasts);
+  const [earlier] = useState(toasts);
+  const since = toasts.filter((toast) => !earlier.includes(toast));
+  return <ToastList toasts={since} style={{ top, right: TARGET + 12 }} />;
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -49,13 +49,14 @@ describe('toasts', () => {
   async function toaster() {
     const held = { undone: [] };
     function Host() {
-      Object.assign(held, useToast());
-      return <Screen />;
+      const [open, setOpen] = useState(false);
+      Object.assign(held, useToast(), { setOpen });
+      return <Screen>{open && <Sheet title="Filter" />}</Screen>;
     }
     await renderScreen(<Host />);
     const show = (message, name?) =>
       act(() => held.show({ message, undo: name && (() => held.undone.push(name)) }));
-    return { show, undone: held.undone };
+    return { show, undone: held.undone, setOpen: (open) => act(() => held.setOpen(open)) };
   }
 
   it('keep every Undo through later actions, and undo the newest first', async () => {
@@ -70,6 +71,17 @@ describe('toasts', () => {
     for (const undo of screen.getAllByRole('button', { name: 'Undo' })) fireEvent.press(undo);
     expect(undone).toEqual(['sweep', 'second', 'first']);
     expect(screen.queryByText(/Removed/)).toBeNull();
+  });
+
+  it('show over a sheet when they come from it, and otherwise wait for it to close', async () => {
+    const { show, setOpen } = await toaster();
+    const shown = () => ['Removed', 'Following'].map((text) => screen.queryAllByText(text).length);
+    show('Removed', 'first');
+    setOpen(true);
+    show('Following', 'second');
+    expect(shown()).toEqual([0, 1]);
+    setOpen(false);
+    expect(shown()).toEqual([1, 1]);
   });
 
   it('end by themselves, and then undo nothing with a later one', async () => {

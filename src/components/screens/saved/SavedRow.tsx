@@ -5,7 +5,7 @@ import { makeStyles } from '../../../hooks/makeStyles';
 import type { KnownArticle } from '../../../utils/articles/knownArticle';
 import { GUTTER } from '../../../utils/theme/metrics';
 import { ArticleRow } from '../../article/ArticleRow';
-import { useStar } from '../../article/useStar';
+import { useStar } from '../../article/StarButton';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { countAsTap } from '../../ui/Touchable';
