@@ -19,7 +19,7 @@ it('Acceptance check 7: Offline save', async () => {
   await phone.reload();
   await expect(phone.getByText('Offline – showing last update.')).toBeVisible();
   await phone.getByRole('tab', { name: 'Saved' }).click();
-  await expect(phone.getByText('1 change is waiting to be synced.')).toBeVisible();
+  await expect(phone.getByText('1 change is waiting to be sent')).toBeVisible();
   await expect(card(phone, title)).toBeVisible();
   await expectAccessible(phone);
   await openArticle(phone, title);

@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import type { FastifyRequest } from 'fastify';
 import type { Catalog } from '../../../src/types/api/catalog';
 import type { Language } from '../../../src/types/api/common';
 import type { RouteInput } from '../../../src/types/api/route';
@@ -18,13 +19,14 @@ import type { MatchIndex } from '../articles/matchIndex/matchIndex';
 import type { OpenIndex } from '../articles/matchIndex/openIndex';
 import type { Context } from '../db/context';
 import type { Api, Reader } from '../http/api';
+import { takeTurn } from '../http/callerLimits';
 import { loadPreferences } from '../preferences/preferenceStore';
 import { Refusal } from '../runtime/refusal';
 import { openThreads } from '../textIndex/threads';
 import { Ranking } from './ranking';
 import type * as SearchWorker from './search.worker';
 
-type Request = Omit<RouteInput<typeof postSearch>['body'], 'selection'>;
+type Asked = Omit<RouteInput<typeof postSearch>['body'], 'selection'>;
 
 // One core is left to the main thread. Each further thread takes some 25 MB.
 const THREADS = Math.min(Math.max(availableParallelism() - 1, 1), 3);
@@ -44,29 +46,31 @@ export function addSearchRoutes(
   const rankings = new WeakMap<MatchIndex, Ranking>();
 
   async function answer(
-    request: Request,
+    asked: Asked,
     sent: Partial<Selection>,
     reader: Reader,
+    request: FastifyRequest,
   ): Promise<SearchPage> {
     const index = await openIndex();
     const { catalog } = index;
     const ranking = rankings.get(index) ?? new Ranking(index);
     rankings.set(index, ranking);
     const filters = checkedSelection(sent, catalog);
-    if (!request.q && tickedGroups(filters).length === 0) throw new Refusal('invalid', LENGTH_RULE);
-    const lang = request.lang ?? (await loadPreferences(store.db, reader.id)).locale;
+    if (!asked.q && tickedGroups(filters).length === 0) throw new Refusal('invalid', LENGTH_RULE);
+    const lang = asked.lang ?? (await loadPreferences(store.db, reader.id)).locale;
 
-    const search = readSearch(request.q, request.scope, catalog);
+    const search = readSearch(asked.q, asked.scope, catalog);
     const filed = new Map<string, Int32Array>();
     for (const leaf of leavesOf(search.whole)) {
       if (leaf.kind !== 'filed' || filed.has(queryKey(leaf))) continue;
       filed.set(queryKey(leaf), ranking.idsWithin(withIds(toSelection({}), leaf.group, [leaf.id])));
     }
-    const { foundBy, tiers } = request.q
+    const { foundBy, tiers } = asked.q
       ? await threads.run('find', { search, filed })
       : { foundBy: 'words' as const, tiers: [ranking.idsWithin(filters)] };
 
-    const end = request.page * RESULTS_PER_PAGE;
+    await takeTurn(request);
+    const end = asked.page * RESULTS_PER_PAGE;
     const { ids, total } = ranking.page(tiers, filters, end - RESULTS_PER_PAGE, end);
     const query = foundBy === 'words' ? search.whole : search.loose;
     const label = (one: Filed): string => labelOf(one, catalog, lang);
@@ -74,7 +78,7 @@ export function addSearchRoutes(
       items: ids.length > 0 ? await threads.run('loadItems', { ids, query, lang }) : [],
       total,
       foundBy,
-      problem: request.q && foundBy !== 'reference' ? search.problem : null,
+      problem: asked.q && foundBy !== 'reference' ? search.problem : null,
       filedUnder: foundBy === 'reference' ? [] : [...new Set(search.named.map(label))],
       related:
         foundBy === 'reference'
@@ -83,7 +87,7 @@ export function addSearchRoutes(
     };
   }
 
-  api.on(getSearch, ({ query, caller }) => answer(query, query, caller));
-  api.on(postSearch, ({ body, caller }) => answer(body, body.selection, caller));
+  api.on(getSearch, ({ query, caller, request }) => answer(query, query, caller, request));
+  api.on(postSearch, ({ body, caller, request }) => answer(body, body.selection, caller, request));
   return threads.close;
 }

@@ -31,12 +31,12 @@ describe('spellings', () => {
     ['APOE4', 'APOE ε4', 'ApoE-ε4', 'APOEε4', 'APOE e4', 'APOE ɛ4', 'APOE-4', 'APOE*4', 'Apo E4'],
     ['APOE4', 'APOE epsilon4', 'APOE epsilon 4'],
     ['TDP43', 'TDP-43', 'TDP 43', 'TDP‑43'],
-    ['NF-kB', 'NF-κB', 'NFkB', 'NFκB', 'NF-kappaB', 'NF-kappa B', 'nfkb'],
+    ['NF-kB', 'NF-κB', 'NFkB', 'NFκB', 'NF-kappaB', 'NF-kappa B', 'NF κB', 'nfkb'],
     ['COVID19', 'COVID-19', 'Covid 19'],
     ['SARS-CoV-2', 'SARS-CoV2', 'SARSCoV2'],
     ['p-tau217', 'pTau217', 'p-tau-217', 'ptau-217', 'p-tau 217'],
     ['Aβ42', 'Abeta42', 'Aβ-42', 'Aß42', 'Ab42'],
-    ['TNF-α', 'TNFα', 'TNF-alpha', 'TNFa'],
+    ['TNF-α', 'TNFα', 'TNF-alpha', 'TNF α', 'TNFa'],
     ['IL-1β', 'IL1B', 'IL-1beta'],
     ['α-synuclein', 'alpha-synuclein', 'a-synuclein'],
     ['post-stroke', 'poststroke'],
@@ -73,6 +73,8 @@ describe('spellings', () => {
 
   it.each([
     ['APOE', 'APOE4 carriers'],
+    ['APOE4', 'In ε3/ε4 carriers'],
+    ['stroke in the young', 'Young adults with stroke'],
     ['p-tau', 'Plasma p-tau217'],
     ['NFkB', 'NF-κB-mediated'],
     ['rituximab B cells', 'B-cell counts after rituximab'],

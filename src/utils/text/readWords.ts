@@ -33,6 +33,8 @@ const MOST_SPELLINGS = 24;
 const MOST_REPEATS = 4;
 const LONGEST_NAME = 16;
 const PARTICLES = new Set('van von de der den del della di da dos du la le el ter'.split(' '));
+// Nearly every abstract has these, so they cost much and tell nothing. With a capital they count.
+const FILLERS = new Set('of the and in to with for was were by that from'.split(' '));
 
 const proseOf = (fields: readonly Field[]): Field[] => fields.filter((one) => one !== 'authors');
 const authorsOf = (fields: readonly Field[]): Field[] => fields.filter((one) => one === 'authors');
@@ -42,6 +44,9 @@ const isLetters = (run: Run): boolean => run.words.every((word) => /^\p{L}$/u.te
 const isCapitals = (run: Run): boolean => /^\p{Lu}{1,6}\.?$/u.test(run.typed);
 const isParticles = (run: Run): boolean =>
   run.words.every((word) => PARTICLES.has(word)) && !isCapitals(run);
+
+const isFiller = (run: Run): boolean =>
+  run.words.every((word) => FILLERS.has(word)) && run.typed === run.typed.toLowerCase();
 
 function continues(last: Run, run: Run): boolean {
   if (isLetters(run)) return isLetters(last);
@@ -179,7 +184,7 @@ export function readWords(text: string, options: WordOptions): Query {
   /** "TDP 43", "TNF alpha" and "APOE ε4" are also one word. */
   const closedWithNext = (at: number): Query => {
     const tail = wordAt(at + 1);
-    if (at < 0 || !tail || !/^(?:\d{1,3}$|\p{L}\d?$|alpha|beta|gamma|epsilon)/u.test(tail))
+    if (at < 0 || !tail || !/^(?:\d{1,3}$|\p{L}\d?$|alpha|beta|gamma|epsilon|kappa)/u.test(tail))
       return NOTHING;
     const closed = closeUp([...runs[at]!.words, ...runs[at + 1]!.words]);
     // "Li U" is not Liu.
@@ -204,8 +209,9 @@ export function readWords(text: string, options: WordOptions): Query {
     return anyOf([span(at, at), ...filed[at]!]);
   }
 
+  const keptFiller = runs.every(isFiller) ? 0 : -1;
   const parts = runs.flatMap((run, at) => {
-    if (isEtAl(at) || isEtAl(at - 1)) return [];
+    if (isEtAl(at) || isEtAl(at - 1) || (isFiller(run) && at !== keptFiller)) return [];
     const word = wordAt(at)!;
     const initialsFirst = isLetters(run) ? isLetters(runs[0]!) : at === 0 && isCapitals(run);
     return anyOf([

@@ -101,13 +101,15 @@ export function spellOutUmlauts(text: string): string {
 }
 
 const JOINERS = "-‐‑‒–−'’ʼ*";
+const STARTS_GREEK = /^(?:alpha|beta|gamma|kappa)(?:\d*|b)$/;
 const MOST_PARTS = 3;
 const HAS_OTHER_SPELLING = /[a-z]\d|alpha|beta|gamma|delta|epsilon|kappa/;
 
-/** By a hyphen or the like, or by the space in APOE ε4, NF-kappa B and p-tau 217. */
+/** By a hyphen or the like, or by the space in TGF β1, APOE e4, NF-kappa B and p-tau 217. */
 function isJoined(text: string, before: Word, word: Word): boolean {
   if (word.start !== before.end + 1) return false;
   if (text[before.end] !== ' ') return JOINERS.includes(text[before.end]!);
+  if (STARTS_GREEK.test(word.text)) return /[A-Z]{2}$/.test(text.slice(before.start, before.end));
   if (before.text === 'kappa') return word.text === 'b';
   if (before.text === 'apo' || before.text === 'apoe') return /^(?:e|epsilon)\d?$/.test(word.text);
   return (before.text === 'epsilon' || before.text === 'tau') && /^\d+$/.test(word.text);
@@ -115,7 +117,7 @@ function isJoined(text: string, before: Word, word: Word): boolean {
 
 /**
  * What else a text answers to: its compounds closed up (TDP-43 as "tdp43"), a numbered name without
- * its number (APOE4 as "apoe"), and its umlauts spelled out.
+ * its number (APOE4 as "apoe"), a lone ε4 as "apoe4", and its umlauts spelled out.
  */
 export function otherSpellings(text: string, words: Word[]): Word[] {
   const spellings: Word[] = [];
@@ -133,6 +135,11 @@ export function otherSpellings(text: string, words: Word[]): Word[] {
       const name = /[a-z]\d/.test(word.text) ? /^[a-z]{4,}(?=\d)/.exec(parts.join('')) : null;
       add(closeUp(parts), words[from]!, word);
       add(name?.[0], words[from]!, word);
+      add(
+        /^epsilon[234]$/.test(parts.join('')) ? `apoe${word.text.at(-1)}` : null,
+        words[from]!,
+        word,
+      );
     }
     const shown = hasUmlauts ? text.slice(word.start, word.end) : '';
     if (MAY_HAVE_UMLAUT.test(shown)) add(toWords(spellOutUmlauts(shown))[0], word, word);
