@@ -1,6 +1,6 @@
-import { listingsOfDay, type Listing, type View } from '../articles/matchIndex/view';
+import { forEachOfDay, type Listing, type View } from '../articles/matchIndex/view';
 import { Refusal } from '../runtime/refusal';
-import { importanceOf } from './importance';
+import { scorerOf } from './importance';
 
 /** A place in the feed. Later days come first, then what matters more, then later ids. */
 interface Place {
@@ -36,18 +36,24 @@ export function listFeed(
   count: number,
   { after, firstDay = -Infinity }: { after?: Place; firstDay?: number } = {},
 ): PlacedListing[] {
+  const importanceOf = scorerOf(view.index);
   const page: PlacedListing[] = [];
+  const trim = (): void => void page.sort(inOrder).splice(count);
   for (const day of view.index.days) {
     if (page.length >= count || day < firstDay) break;
     if (after && day > after.day) continue;
-    const listings = listingsOfDay(view, day)
-      .map(({ current, arrival }) => {
-        const importance = importanceOf(view.index, current);
-        return { current, arrival, day, importance, articleId: current.articleId };
-      })
-      .filter((place) => !after || inOrder(after, place) < 0)
-      .sort(inOrder);
-    page.push(...listings.slice(0, count - page.length));
+    // An import can put a whole library under one day, so only the best so far are kept.
+    let least = -Infinity;
+    forEachOfDay(view, day, (current, arrival) => {
+      const importance = importanceOf(current);
+      if (importance < least) return;
+      const listing = { current, arrival, day, importance, articleId: current.articleId };
+      if (after && inOrder(after, listing) >= 0) return;
+      if (page.push(listing) < 2 * count) return;
+      trim();
+      least = page.at(-1)!.importance;
+    });
   }
+  trim();
   return page;
 }

@@ -16,6 +16,8 @@ const weights = z
     otherDesign: points,
     /** By tier, and for the `top` journals. */
     journal: pointsById,
+    /** By design. A review is worth what its journal is; a case report is one in any journal. */
+    journalFactor: pointsById,
     phase: pointsById,
     size: z.strictObject({
       usual: z.number().positive(),
@@ -25,6 +27,7 @@ const weights = z
     }),
     trialDesigns: z.array(z.string()),
     pilot: points,
+    noAbstract: points,
     /** In full for an article in which neurology plays no part. */
     notCentral: points,
     retracted: points,
@@ -33,6 +36,7 @@ const weights = z
   .parse(JSON.parse(readFileSync(packageFile('server/seed/importance.json'), 'utf8')));
 
 interface Ranked extends RankFacts {
+  hasAbstract: boolean;
   designId: string | null;
   phaseId: string | null;
   journal: Pick<Journal, 'tier' | 'top'> | undefined;
@@ -55,7 +59,8 @@ export function scoreImportance(article: Ranked): number {
   const { designId, phaseId, journal } = article;
   const sum =
     (weights.design[designId ?? ''] ?? weights.otherDesign) +
-    (weights.journal[journal?.top ? 'top' : String(journal?.tier)] ?? 0) +
+    (weights.journal[journal?.top ? 'top' : String(journal?.tier)] ?? 0) * (weights.journalFactor[designId ?? ''] ?? 1) +
+    (article.hasAbstract ? 0 : weights.noAbstract) +
     (weights.phase[phaseId ?? ''] ?? 0) +
     sizePoints(article) +
     article.pilot * weights.pilot +
@@ -64,28 +69,37 @@ export function scoreImportance(article: Ranked): number {
   return Math.round(sum * 10) / 10;
 }
 
-const journalsById = new WeakMap<Catalog, Map<string | null, Journal>>();
+type Scorer = (version: Version) => number;
 
-function optionOf(index: MatchIndex, group: string, { position }: Version): string | null {
-  return index.groups.get(group)?.idsAt(position)[0] ?? null;
+function createScorer(index: MatchIndex): Scorer {
+  const journals = new Map<string | null, Journal>(index.catalog.journals.map((j) => [j.id, j]));
+  const optionOf = (group: string, { position }: Version): string | null =>
+    index.groups.get(group)?.idsAt(position)[0] ?? null;
+  const known = new Map<Version, number>();
+  return (version) => {
+    let score = known.get(version);
+    if (score !== undefined) return score;
+    score = scoreImportance({
+      ...version.facts,
+      hasAbstract: version.hasAbstract,
+      designId: optionOf('design', version),
+      phaseId: optionOf('phase', version),
+      journal: journals.get(optionOf('journal', version)),
+    });
+    known.set(version, score);
+    return score;
+  };
 }
 
-export function importanceOf(index: MatchIndex, version: Version): number {
-  let journals = journalsById.get(index.catalog);
-  if (!journals) {
-    journals = new Map(index.catalog.journals.map((journal) => [journal.id, journal]));
-    journalsById.set(index.catalog, journals);
+const scorers = new WeakMap<MatchIndex, { catalog: Catalog; scorer: Scorer }>();
+
+/** Scores each version once, until a curator changes the catalog. */
+export function scorerOf(index: MatchIndex): Scorer {
+  const { catalog } = index;
+  if (scorers.get(index)?.catalog !== catalog) {
+    scorers.set(index, { catalog, scorer: createScorer(index) });
   }
-  const { participants, pilot, centrality, retracted } = version.facts;
-  return scoreImportance({
-    participants,
-    pilot,
-    centrality,
-    retracted,
-    designId: optionOf(index, 'design', version),
-    phaseId: optionOf(index, 'phase', version),
-    journal: journals.get(optionOf(index, 'journal', version)),
-  });
+  return scorers.get(index)!.scorer;
 }
 
 export function isLeading(designId: string | null, importance: number): boolean {

@@ -1,6 +1,6 @@
 // Rocchio's method on TF-IDF: a weight for each word, from the mean of what a reader liked less the
 // mean of what they did not. On so few examples it ranks better than a model trained by descent.
-import { splitWords } from '../../../src/utils/text/words';
+import { toWords } from '../../../src/utils/text/words';
 import type { Features } from '../learning/features';
 import { slotOf, WORD_SLOTS } from './articleWords';
 
@@ -23,11 +23,15 @@ const MEAN_LENGTH_SHARE = 0.3;
 const [MOST_POINTS, HALF_EVIDENCE] = [45, 3];
 const DAMPED_FROM = 3;
 const MOST_SHARED_WORDS = 3;
+/** Small words, and those of method. They count in the ranking, and make a poor reason. */
 const SAYS_NOTHING = new Set(
-  `about after among analysis and are associated association based before between can clinical
-  disease does during effect effects for from has how into its new not outcome outcomes over patient
-  patients people results study than that the their through treatment under use using versus what
-  when who with within without`.split(/\s+/),
+  `about after among and are before between can does during for from has how into its new not over
+  than that the their through under use using versus what when who with within without
+  adults analysis associated association based blind case clinical cohort comparison controlled data
+  disease double effect effects efficacy evidence factors following impact label meta multicenter
+  multicentre non open outcome outcomes patient patients people phase placebo population prospective
+  randomised randomized report results retrospective review risk role safety studies study
+  systematic therapy treatment trial trials`.split(/\s+/),
 );
 
 export interface Taste {
@@ -109,15 +113,17 @@ export function learnTaste(candidates: Features[], examples: Record<Signal, Feat
     points: standardise(candidates.map(score)).map((z) => z * points),
     sharedWords(title, signal) {
       const tie = (ties[signal] ??= pullTowards(examples[signal], 1, new Float32Array(WORD_SLOTS)));
-      const words = new Map(splitWords(title).map((word) => [word.text, word]));
-      const strength = ({ text }: { text: string }): number =>
-        text.length > 2 && !SAYS_NOTHING.has(text) ? tie[slotOf(text)]! : 0;
-      const ranked = [...words.values()].sort((a, b) => strength(b) - strength(a));
-      return ranked
-        .filter((word) => strength(word) > strength(ranked[0]!) / 3)
+      const printed = new Set(title.match(/[\p{L}\p{N}]+(?:[-'’][\p{L}\p{N}]+)*/gu));
+      const tied = [...printed].map((word) => {
+        const parts = toWords(word).filter((part) => part.length > 2 && !SAYS_NOTHING.has(part));
+        return { word, strength: Math.max(0, ...parts.map((part) => tie[slotOf(part)]!)) };
+      });
+      const strengths = tied.map(({ strength }) => strength).sort((a, b) => b - a);
+      const least = Math.max(strengths[0]! / 3, strengths[MOST_SHARED_WORDS - 1] ?? 0);
+      return tied
+        .filter(({ strength }) => strength > 0 && strength >= least)
         .slice(0, MOST_SHARED_WORDS)
-        .sort((a, b) => a.start - b.start)
-        .map(({ start, end }) => title.slice(start, end));
+        .map(({ word }) => word);
     },
   };
 }

@@ -28,7 +28,7 @@ export function openView(
   return { index, matching, shown, joinedAtSeq };
 }
 
-export function arrivalOf({ matching, joinedAtSeq }: View, current: Version): Version {
+function arrivalOf({ matching, joinedAtSeq }: View, current: Version): Version {
   const { first } = current;
   if (first === current) return first;
   const earliest = first.asOf(Math.min(joinedAtSeq, current.seq));
@@ -39,19 +39,21 @@ export function arrivalOf({ matching, joinedAtSeq }: View, current: Version): Ve
   return arrival === earliest || arrival.quiet || sameRun ? first : arrival;
 }
 
-/** The articles that the feed files under one day, in no order. */
-export function listingsOfDay(view: View, day: number): Listing[] {
-  const listings: Listing[] = [];
-  const visit = (position: number): void => {
-    const current = view.index.versions[position]!;
-    const arrival = arrivalOf(view, current);
-    if (dayOf(arrival.at) === day) listings.push({ current, arrival });
+/** Visits the articles that the feed files under one day, in no order. */
+export function forEachOfDay(
+  view: View,
+  day: number,
+  visit: (current: Version, arrival: Version) => void,
+): void {
+  const { versions, rangesByDay } = view.index;
+  const visitPosition = (position: number): void => {
+    const arrival = arrivalOf(view, versions[position]!);
+    if (dayOf(arrival.at) === day) visit(versions[position]!, arrival);
   };
-  const ranges = view.index.rangesByDay.get(day) ?? [];
+  const ranges = rangesByDay.get(day) ?? [];
   for (let i = 0; i < ranges.length; i += 2) {
-    forEachBit(view.shown, ranges[i]!, ranges[i + 1]!, visit);
+    forEachBit(view.shown, ranges[i]!, ranges[i + 1]!, visitPosition);
   }
-  return listings;
 }
 
 /** Counts the articles that the feed files under `time` or later. */
@@ -59,7 +61,7 @@ export function countListedSince(view: View, time: number): number {
   let count = 0;
   for (const day of view.index.days) {
     if (day < dayOf(time)) break;
-    for (const { arrival } of listingsOfDay(view, day)) if (arrival.at >= time) count += 1;
+    forEachOfDay(view, day, (_, arrival) => (count += Number(arrival.at >= time)));
   }
   return count;
 }
