@@ -73,22 +73,20 @@ async function eventfulStore() {
     return ids;
   };
 
+  const retag = async (changes) => {
+    await retagArticles(context, changes);
+    for (const { id, abstract } of changes) {
+      texts.get(id).abstract = toSearchText({ title: '', authors: [], abstract }).abstract;
+    }
+  };
+
   const ids = await add(make(150, (i) => ({ indexedAt: daysAgo(3 + ((i * 7) % 45)) })));
-  await retagArticles(
-    context,
-    make(40, (i) => ({ id: ids[i * 3], at: daysAgo(2) })),
-  );
+  await retag(make(40, (i) => ({ id: ids[i * 3], at: daysAgo(2) })));
   const reader = await signUp();
-  await retagArticles(
-    context,
-    make(50, (i) => ({ id: ids[i * 2], at: daysAgo(1) })),
-  );
+  await retag(make(50, (i) => ({ id: ids[i * 2], at: daysAgo(1) })));
   await reader.put('/feed/visit', { asOf: 240 });
   await indexPending(context);
-  await retagArticles(
-    context,
-    make(30, (i) => ({ id: ids[i * 4], runId: 'tonight' })),
-  );
+  await retag(make(30, (i) => ({ id: ids[i * 4], runId: 'tonight' })));
   await retagArticles(context, [
     { id: ids[8], mergedInto: ids[1], runId: 'tonight' },
     { id: ids[9], listed: false },

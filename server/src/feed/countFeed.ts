@@ -12,11 +12,10 @@ import {
   withBit,
   type Bits,
 } from '../articles/matchIndex/bits';
-import type { Matcher } from '../articles/matchIndex/matcher';
+import type { Asker, Matcher } from '../articles/matchIndex/matcher';
 import { dayOf } from '../articles/matchIndex/matchIndex';
-import { openView } from '../articles/matchIndex/view';
+import { openView, type View } from '../articles/matchIndex/view';
 import type { Context } from '../db/context';
-import type { Reader } from '../http/api';
 import { DAY_MS } from '../runtime/time';
 import { listFeed } from './feedOrder';
 
@@ -66,13 +65,13 @@ export function bestWidening(among: Bits, groups: Map<GroupId, Bits>): Widening 
 export async function countFeed(
   context: Context,
   matcher: Matcher,
-  reader: Reader,
+  reader: Asker & Pick<View, 'joinedAtSeq'>,
   filter: FeedFilter,
   focus: Interest,
 ): Promise<FeedCounts> {
   const { index, asOf } = matcher;
-  const sets = await matcher.match(filter, reader.id);
-  const groups = await matcher.groups(focus, reader.id);
+  const sets = await matcher.match(filter, reader);
+  const groups = await matcher.groups(focus, reader);
   const { articles, today, firstDay } = windowOf(matcher, dayOf(context.clock().getTime()));
   const days = today - firstDay + 1;
   const rate = (total: number): FeedCounts['feed'] => ({
@@ -94,7 +93,7 @@ export async function countFeed(
   const countHidden = overlapCounter(intersect([articles, sets.hidden], index.versions.length));
   const each: FeedCounts['muted']['each'] = {};
   for (const mute of listMutes(filter.muted)) {
-    (each[mute.group] ??= {})[mute.value] = countHidden(await matcher.mute(mute, reader.id));
+    (each[mute.group] ??= {})[mute.value] = countHidden(await matcher.mute(mute, reader));
   }
 
   const focused = subtract(sets.interests.get(focus.id)!, sets.muted);

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { addArticles, addRun, retagArticles } from '../../test/support/addArticles';
 import { testServer } from '../../test/support/testServer';
+import { addDays } from '../runtime/time';
+import { indexPending } from '../textIndex/indexPending';
 
 const NIGHT = (day) => `2027-03-${String(day).padStart(2, '0')}T02:00:00.000Z`;
 const titles = (page) => page.body.items.map((item) => item.title);
@@ -62,6 +64,83 @@ describe('matching', () => {
     const { body } = await reader.get('/feed?designIds=guideline&phaseIds=phase-3');
     expect(body.emptiedBy).toEqual({ group: 'phase', gain: 2 });
   });
+});
+
+describe('terms and mutes', () => {
+  it('hides only what a mute positively names, and tells how many and which', async () => {
+    const { context, reader } = await setUp();
+    await addArticles(context, [
+      { title: 'mouse study', designId: 'preclinical' },
+      { title: 'old mouse study', designId: 'preclinical', indexedAt: NIGHT(1) },
+      { title: 'no design' },
+    ]);
+    await reader.put('/preferences', { muted: { designIds: ['preclinical'] } });
+    const page = await reader.get('/feed');
+    expect([titles(page), page.body.muted]).toEqual([['no design'], { total: 2, week: 1 }]);
+    expect(titles(await reader.get('/feed?mutedOnly=true'))).toEqual([
+      'mouse study',
+      'old mouse study',
+    ]);
+    const { body } = await reader.post('/feed/counts', {});
+    expect(body.muted.each).toEqual({ design: { preclinical: 2 } });
+  });
+
+  it("takes neither a topic's synonym nor the start of a word for a term", async () => {
+    const { context, reader } = await setUp();
+    await addArticles(context, [
+      { title: 'On lecanemab' },
+      { title: 'On amyloid', topicIds: ['dementia'] },
+      { title: 'On tolebrutinib' },
+    ]);
+    await indexPending(context);
+    await reader.put('/preferences', { terms: ['lecanemab', 'tolebr'] });
+    expect((await reader.get('/feed')).body.items).toMatchObject([{ matchedTerms: ['lecanemab'] }]);
+  });
+
+  it('lifts an article whose abstract brings a followed term days later', async () => {
+    const { context, reader } = await setUp();
+    const ids = await addArticles(context, [
+      { title: 'late', indexedAt: NIGHT(1) },
+      { title: 'tolebrutinib all along', indexedAt: NIGHT(2) },
+    ]);
+    await indexPending(context);
+    await reader.put('/preferences', { terms: ['tolebrutinib'] });
+    await reader.put('/feed/visit', { asOf: (await reader.get('/feed')).body.asOf });
+    await retagArticles(
+      context,
+      ids.map((id) => ({ id, abstract: 'We gave tolebrutinib.' })),
+    );
+    for (const _ of ['before its text is indexed', 'and after']) {
+      expect((await reader.get('/feed')).body.items).toMatchObject([
+        { title: 'late', newlyMatched: true },
+        { isNew: false, listedAt: NIGHT(2) },
+      ]);
+      await indexPending(context);
+    }
+  });
+
+  it('takes a thousand ids in an address or a body', async () => {
+    const { context, reader } = await setUp();
+    await addArticles(context, [{ journalId: 'stroke' }, { journalId: 'lancet' }]);
+    const journalIds = Array(1000).fill('stroke');
+    const filter = { interests: [{ id: 'a', journalIds }] };
+    expect((await reader.get(`/feed?journalIds=${journalIds}`)).body.items).toHaveLength(1);
+    expect((await reader.post('/feed/query', { filter })).body.items).toHaveLength(1);
+  });
+});
+
+it.each([
+  [3, { days: 3, total: 3, perWeek: 3 }],
+  [20, { days: 20, total: 20, perWeek: 7 }],
+  [40, { days: 28, total: 28, perWeek: 7 }],
+])('gives the rate of a store of %i days over the days that it has', async (length, expected) => {
+  const { context, reader } = await setUp();
+  const daily = Array.from({ length }, (_, ago) => addDays(context.clock(), -ago).toISOString());
+  await addArticles(
+    context,
+    daily.map((indexedAt) => ({ indexedAt })),
+  );
+  expect((await reader.get('/feed/counts')).body).toMatchObject(expected);
 });
 
 describe('order', () => {
@@ -135,7 +214,19 @@ describe('what is new', () => {
 
     await reader.put('/feed/visit', { asOf: body.asOf });
     await retagArticles(context, [{ id: late, topicIds: ['stroke'] }]);
-    expect((await reader.get('/feed?designIds=rct')).body.newCount).toBe(0);
+    expect((await reader.get('/feed?designIds=rct')).body).toMatchObject({
+      newCount: 0,
+      items: [{ title: 'late', newlyMatched: false }, {}],
+    });
+  });
+
+  it("leaves an article under its own day when an upgrade's retagging makes it match", async () => {
+    const { context, reader } = await setUp();
+    const [id] = await addArticles(context, [{ indexedAt: NIGHT(1), quiet: true }]);
+    await retagArticles(context, [{ id, designId: 'rct', quiet: true }]);
+    expect((await reader.get('/feed?designIds=rct')).body.items).toMatchObject([
+      { listedAt: NIGHT(1), isNew: false },
+    ]);
   });
 
   it('counts no first fill as new, and keeps the furthest visit of any device', async () => {
@@ -150,61 +241,17 @@ describe('what is new', () => {
   });
 });
 
-describe('reading', () => {
-  const readOf = async (reader) =>
-    Object.fromEntries((await reader.get('/feed')).body.items.map((i) => [i.title, i.read]));
-
-  it('marks all of one feed as read, but no later arrival, and undoes just that', async () => {
-    const { context, reader, signUp } = await setUp();
-    const [opened] = await addArticles(context, [
-      { title: 'opened', topicIds: ['stroke'] },
-      { title: 'swept', topicIds: ['stroke'] },
-      { title: 'elsewhere', topicIds: ['epilepsy'] },
-    ]);
-    await reader.put('/reads', { articleIds: [opened, '999', 'x'] });
-    const selection = { topicIds: ['stroke'], designIds: [], phaseIds: [], journalIds: [] };
-    await addArticles(context, [{ title: 'later', topicIds: ['stroke'] }]);
-    await reader.put('/reads/sweeps/one', { selection, asOf: 3 });
-    expect(await readOf(reader)).toEqual({
-      opened: true,
-      swept: true,
-      elsewhere: false,
-      later: false,
-    });
-    expect(Object.values(await readOf(await signUp()))).not.toContain(true);
-
-    await reader.put('/reads/sweeps/two', { selection, asOf: 4 });
-    await reader.put('/reads/sweeps/three', { selection, asOf: 4 });
-    await reader.delete('/reads/sweeps/three');
-    expect(titles(await reader.get('/feed?unreadOnly=true'))).toEqual(['elsewhere']);
-    await reader.delete('/reads/sweeps/two');
-    expect(await readOf(reader)).toMatchObject({ opened: true, later: false });
-  });
-
-  it('shows two articles that turn out to be one as one card, still read', async () => {
-    const { context, reader } = await setUp();
-    const [kept, duplicate] = await addArticles(context, [
-      { title: 'kept' },
-      { title: 'duplicate' },
-    ]);
-    await reader.put('/reads', { articleIds: [duplicate] });
-    await retagArticles(context, [{ id: duplicate, mergedInto: kept }]);
-    expect(await readOf(reader)).toEqual({ kept: true });
-    expect((await reader.get(`/articles/${duplicate}`)).body.id).toBe(kept);
-  });
-});
-
 it('says when the feed was updated, and when the last run was partial, failed or is overdue', async () => {
   const { context, reader } = await setUp();
   const status = async () => (await reader.get('/feed')).body.status;
   expect(await status()).toMatchObject({ state: 'awaitingFirstRun', lastUpdatedAt: null });
-  await addRun(context, { id: 'run-1' });
+  await addRun(context);
   expect(await status()).toMatchObject({ state: 'current', lastUpdatedAt: NIGHT(10) });
   context.setNow(NIGHT(11));
-  await addRun(context, { id: 'run-2', sourcesDown: 1 });
+  await addRun(context, { sourcesDown: 1 });
   expect((await status()).state).toBe('partial');
   context.setNow(NIGHT(13));
   expect((await status()).state).toBe('overdue');
-  await addRun(context, { id: 'run-3', state: 'failed', sourcesDown: 2 });
+  await addRun(context, { state: 'failed', sourcesDown: 2 });
   expect(await status()).toMatchObject({ state: 'failed', lastUpdatedAt: NIGHT(11) });
 });

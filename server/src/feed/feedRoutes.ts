@@ -9,14 +9,15 @@ import type { RouteInput } from '../../../src/types/api/route';
 import { toFilter, toSelection } from '../../../src/utils/matching/selection';
 import type { OpenMatcher } from '../articles/matchIndex/openIndex';
 import type { Context } from '../db/context';
-import type { Api, Reader } from '../http/api';
-import { checkedFilter, loadPreferences } from '../preferences/preferenceStore';
+import type { Api } from '../http/api';
+import { checkedFilter } from '../preferences/checkedFilter';
+import { loadPreferences } from '../preferences/preferenceStore';
 import { countFeed } from './countFeed';
-import { interestIn, loadFeedPage } from './loadFeedPage';
+import { feedReader, interestIn, loadFeedPage, type FeedReader } from './loadFeedPage';
 
 export function addFeedRoutes(api: Api, context: Context, openMatcher: OpenMatcher): void {
   async function count(
-    reader: Reader,
+    reader: FeedReader,
     request: RouteInput<typeof queryCounts>['body'],
   ): Promise<FeedCounts> {
     const matcher = await openMatcher();
@@ -26,20 +27,19 @@ export function addFeedRoutes(api: Api, context: Context, openMatcher: OpenMatch
     return countFeed(context, matcher, reader, filter, interestIn(filter, request.interestId));
   }
 
-  api.on(getFeed, async ({ query, caller }) => {
+  api.on(getFeed, async ({ query, ...call }) => {
     const namesGroup = Object.keys(query).some((name) => name.endsWith('Ids'));
     const filter = namesGroup ? toFilter(toSelection(query)) : undefined;
-    return loadFeedPage(context, await openMatcher(), caller, { ...query, filter });
+    return loadFeedPage(context, await openMatcher(), feedReader(call), { ...query, filter });
   });
 
-  api.on(queryFeed, async ({ body, caller }) =>
-    loadFeedPage(context, await openMatcher(), caller, body),
+  api.on(queryFeed, async ({ body, ...call }) =>
+    loadFeedPage(context, await openMatcher(), feedReader(call), body),
   );
 
-  api.on(
-    getCounts,
-    ({ query, caller }) => count(caller, { filter: toFilter(toSelection(query)) }) as never,
+  api.on(getCounts, ({ query, ...call }) =>
+    count(feedReader(call), { filter: toFilter(toSelection(query)) }),
   );
 
-  api.on(queryCounts, ({ body, caller }) => count(caller, body));
+  api.on(queryCounts, ({ body, ...call }) => count(feedReader(call), body));
 }

@@ -1,3 +1,4 @@
+import type { FastifyRequest } from 'fastify';
 import type { Language } from '../../../src/types/api/common';
 import type { FeedItem, FeedPage, queryFeed } from '../../../src/types/api/feed';
 import type { RouteInput } from '../../../src/types/api/route';
@@ -5,11 +6,13 @@ import type { FeedFilter, Interest } from '../../../src/types/api/selection';
 import { interestsOf, termsOf } from '../../../src/utils/matching/selection';
 import { loadCards } from '../articles/loadArticles';
 import { countBits, hasBit, subtract, type Bits } from '../articles/matchIndex/bits';
-import type { FilterSets, Matcher } from '../articles/matchIndex/matcher';
+import type { Asker, FilterSets, Matcher } from '../articles/matchIndex/matcher';
 import { countListedSince, countNew, isNew, openView } from '../articles/matchIndex/view';
 import type { Context } from '../db/context';
 import type { Reader } from '../http/api';
-import { checkedFilter, loadPreferences } from '../preferences/preferenceStore';
+import { takeTurn } from '../http/callerLimits';
+import { checkedFilter } from '../preferences/checkedFilter';
+import { loadPreferences } from '../preferences/preferenceStore';
 import { Refusal } from '../runtime/refusal';
 import { DAY_MS } from '../runtime/time';
 import { bestWidening } from './countFeed';
@@ -18,7 +21,7 @@ import { feedStatus } from './feedStatus';
 import { isLeading } from './importance';
 import { loadRead, unreadView, type ArticleSet } from './readState';
 
-type FeedReader = Pick<Reader, 'id' | 'joinedAtSeq' | 'seenSeq'>;
+export type FeedReader = Asker & Pick<Reader, 'joinedAtSeq' | 'seenSeq'>;
 type PageRequest = Partial<RouteInput<typeof queryFeed>['body']> & { limit: number };
 
 /** One reader's feed under one filter, ready to be listed. */
@@ -30,6 +33,17 @@ export interface OpenFeed {
   since: number;
   lang: Language;
   preferenceVersion: number;
+}
+
+/** The reader of a call, whose costly work then counts against their share of the thread. */
+export function feedReader({
+  caller,
+  request,
+}: {
+  caller: Reader;
+  request: FastifyRequest;
+}): FeedReader {
+  return { ...caller, pause: () => takeTurn(request) };
 }
 
 export function interestIn(filter: FeedFilter, id: string | undefined): Interest {
@@ -51,9 +65,9 @@ export async function openFeed(
   const whole = request.filter ? checkedFilter(request.filter, matcher.catalog) : preferences;
   const interests = request.interestId ? [interestIn(whole, request.interestId)] : whole.interests;
   const filter = { interests, muted: whole.muted };
-  const sets = await matcher.match(filter, reader.id);
+  const sets = await matcher.match(filter, reader);
   const terms = new Map<string, Bits>();
-  for (const term of termsOf(filter)) terms.set(term, await matcher.term(term, reader.id));
+  for (const term of termsOf(filter)) terms.set(term, await matcher.term(term, reader));
   const { since = reader.seenSeq, lang = preferences.locale } = request;
   return { filter, sets, terms, read, since, lang, preferenceVersion: preferences.version };
 }
@@ -91,12 +105,12 @@ export async function loadItems(
 /** For a feed of one interest in which nothing matches: the group that keeps most articles out. */
 async function emptiedBy(
   matcher: Matcher,
-  readerId: string,
+  reader: Asker,
   { filter, sets }: OpenFeed,
 ): Promise<FeedPage['emptiedBy']> {
   const [interest, ...others] = interestsOf(filter);
   if (others.length > 0) return null;
-  const groups = await matcher.groups(interest, readerId);
+  const groups = await matcher.groups(interest, reader);
   return bestWidening(subtract(matcher.index.liveAt(matcher.asOf), sets.muted), groups);
 }
 
@@ -138,6 +152,6 @@ export async function loadFeedPage(
     muted: { total: countBits(hidden.shown), week: countListedSince(hidden, now - 7 * DAY_MS) },
     preferenceVersion,
     status,
-    emptiedBy: isEmpty && !after ? await emptiedBy(matcher, reader.id, feed) : null,
+    emptiedBy: isEmpty && !after ? await emptiedBy(matcher, reader, feed) : null,
   };
 }

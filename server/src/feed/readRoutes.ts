@@ -9,8 +9,9 @@ import { inChunks } from '../db/bulk';
 import type { Context } from '../db/context';
 import { historyId } from '../db/history';
 import type { Api } from '../http/api';
-import { checkedFilter } from '../preferences/preferenceStore';
+import { checkedFilter } from '../preferences/checkedFilter';
 import { Refusal } from '../runtime/refusal';
+import { feedReader } from './loadFeedPage';
 import { addSweep, loadRead, markRead, markUnread, removeSweep } from './readState';
 
 const OK = { ok: true };
@@ -46,12 +47,15 @@ export function addReadRoutes(api: Api, { store, clock }: Context, openMatcher: 
     return OK;
   });
 
-  api.on(putSweep, async ({ params, body, caller }) => {
+  api.on(putSweep, async ({ params, body, caller, request }) => {
     const sent = body.filter ?? (body.selection && toFilter(toSelection(body.selection)));
     if (!sent) throw new Refusal('invalid', 'body: needs a filter or a selection');
     if (await isForeign(body)) return OK;
     const matcher = await openMatcher();
-    const { matching } = await matcher.match(checkedFilter(sent, matcher.catalog), caller.id);
+    const { matching } = await matcher.match(
+      checkedFilter(sent, matcher.catalog),
+      feedReader({ caller, request }),
+    );
     const view = openView(matcher.index, matching, Math.min(body.asOf, matcher.asOf), 0);
     await store.write((tx) => addSweep(tx, view, caller.id, params.id));
     return OK;

@@ -7,6 +7,7 @@ import {
 import type { Context } from '../db/context';
 import type { Db } from '../db/store';
 import type { Api, Reader } from '../http/api';
+import { takeTurn } from '../http/callerLimits';
 import { Refusal } from '../runtime/refusal';
 import { loadAnnouncement } from './notifyReaders';
 import { openMessages } from './takeMessage';
@@ -51,5 +52,7 @@ export function addDeviceRoutes(api: Api, context: Context): void {
     return { ok: true };
   });
 
-  api.on(collectMessage, async ({ caller }) => ({ message: await takeMessage(caller) }));
+  api.on(collectMessage, async ({ caller, request }) => ({
+    message: await takeMessage({ ...caller, pause: () => takeTurn(request) }),
+  }));
 }

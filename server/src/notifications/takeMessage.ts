@@ -2,7 +2,7 @@ import type { Language } from '../../../src/types/api/common';
 import type { PushMessage } from '../../../src/types/api/devices';
 import type { FeedFilter } from '../../../src/types/api/selection';
 import { openTermFinder } from '../articles/matchIndex/findTerms';
-import { Matcher } from '../articles/matchIndex/matcher';
+import { Matcher, type Asker } from '../articles/matchIndex/matcher';
 import { MatchIndex } from '../articles/matchIndex/matchIndex';
 import { countNew, openView } from '../articles/matchIndex/view';
 import type { Context } from '../db/context';
@@ -51,16 +51,18 @@ export async function matchAnnounced(
 /** How many articles a reader's feed shows as new since a point in history. */
 export async function countNewFor(
   matcher: Matcher,
-  reader: Pick<Reader, 'id' | 'joinedAtSeq'>,
+  reader: Asker & Pick<Reader, 'joinedAtSeq'>,
   filter: FeedFilter,
   since: number,
 ): Promise<number> {
-  const { matching } = await matcher.match(filter, reader.id);
+  const { matching } = await matcher.match(filter, reader);
   return countNew(openView(matcher.index, matching, matcher.asOf, reader.joinedAtSeq), since);
 }
 
 /** Gives the call that hands a device the day's message, once. */
-export function openMessages(context: Context): (reader: Reader) => Promise<PushMessage | null> {
+export function openMessages(
+  context: Context,
+): (reader: Asker & Reader) => Promise<PushMessage | null> {
   const { store, clock } = context;
   let last: { state: unknown[]; matcher: Promise<Matcher> } | undefined;
 

@@ -1,4 +1,3 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { FeedItem } from '../../../src/types/api/feed';
 import type { getPicks, PickReason, Picks } from '../../../src/types/api/picks';
 import type { RouteInput } from '../../../src/types/api/route';
@@ -8,8 +7,7 @@ import { openView } from '../articles/matchIndex/view';
 import type { Context } from '../db/context';
 import type { Db } from '../db/store';
 import { listFeed, type PlacedListing } from '../feed/feedOrder';
-import { holdersOf, loadItems, openFeed } from '../feed/loadFeedPage';
-import type { Reader } from '../http/api';
+import { holdersOf, loadItems, openFeed, type FeedReader } from '../feed/loadFeedPage';
 import { DAY_MS } from '../runtime/time';
 import type { LoadWords } from './articleWords';
 import { learnTaste, type Signal, type Taste } from './learnTaste';
@@ -116,7 +114,7 @@ function reasonFor(item: FeedItem, taste: Taste | null, followed: string[]): Pic
 export async function choosePicks(
   context: Context,
   { matcher, loadWords }: { matcher: Matcher; loadWords: LoadWords },
-  reader: Reader,
+  reader: FeedReader,
   query: RouteInput<typeof getPicks>['query'],
 ): Promise<Picks> {
   const { index, asOf } = matcher;
@@ -144,10 +142,11 @@ export async function choosePicks(
       opened: await wordsOf(examples.opened),
       dismissed: await wordsOf(examples.dismissed),
     };
-    await letOthersRun();
+    await reader.pause?.();
     taste = learnTaste(words, taught);
   }
 
+  await reader.pause?.();
   const rank = (among: PlacedListing[], points?: number[]): Candidate[] =>
     among
       .map((listing, at) => {

@@ -3,6 +3,7 @@ import type { OpenMatcher } from '../articles/matchIndex/openIndex';
 import { resolveArticleIds } from '../articles/resolveArticleIds';
 import type { Context } from '../db/context';
 import type { Db } from '../db/store';
+import { feedReader } from '../feed/loadFeedPage';
 import type { Api } from '../http/api';
 import { openArticleWords } from './articleWords';
 import { choosePicks } from './choosePicks';
@@ -34,8 +35,8 @@ export function addPickRoutes(api: Api, context: Context, openMatcher: OpenMatch
   const { store, clock } = context;
   const loadWords = openArticleWords(store.db);
 
-  api.on(getPicks, async ({ query, caller }) =>
-    choosePicks(context, { matcher: await openMatcher(), loadWords }, caller, query),
+  api.on(getPicks, async ({ query, ...call }) =>
+    choosePicks(context, { matcher: await openMatcher(), loadWords }, feedReader(call), query),
   );
 
   api.on(putDismissed, async ({ body, caller: { id: userId } }) => {

@@ -19,11 +19,10 @@ import { lastSeq } from '../db/lastSeq';
 import type { Db } from '../db/store';
 import type { Api, Reader } from '../http/api';
 import { serverTime } from '../runtime/time';
+import { checkedFilter, refuse } from './checkedFilter';
 import {
-  checkedFilter,
   loadEditTimes,
   loadPreferences,
-  refuse,
   storePreferences,
   toPreferenceSet,
   type StoredPreferences,

@@ -1,16 +1,11 @@
-import type { Catalog } from '../../../src/types/api/catalog';
 import type { Language } from '../../../src/types/api/common';
 import {
   FIRST_INTEREST_ID,
   type Choices,
   type PreferenceSet,
-  type Problem,
 } from '../../../src/types/api/preferences';
-import type { FeedFilter } from '../../../src/types/api/selection';
 import { editKey, toChoices, toPreferenceFields } from '../../../src/utils/matching/choices';
-import { findProblem } from '../../../src/utils/matching/findProblem';
 import type { TimedChoices } from '../../../src/utils/matching/mergeEdits';
-import { toInterest, toMutes } from '../../../src/utils/matching/selection';
 import type { Db } from '../db/store';
 import { fromJson, toFlag, toJson } from '../db/tables/columns';
 import { Refusal } from '../runtime/refusal';
@@ -32,7 +27,7 @@ export async function loadPreferences(db: Db, userId: string): Promise<StoredPre
     .select(['feedFilter', 'notifyEnabled', 'locale', 'updatedAt', 'version'])
     .where('userId', '=', userId)
     .executeTakeFirst();
-  if (!row) throw new Refusal('unauthorized', 'This account has been deleted');
+  if (!row) throw new Refusal('accountNotFound', 'This account has been deleted');
   const { feedFilter, notifyEnabled, ...rest } = row;
   return { userId, ...rest, ...fromJson(feedFilter), notifyEnabled: notifyEnabled === 1 };
 }
@@ -67,17 +62,4 @@ export async function storePreferences(
     .values({ userId, ...values })
     .onConflict((conflict) => conflict.column('userId').doUpdateSet(values))
     .execute();
-}
-
-export function refuse(problem: Problem | null): void {
-  if (problem?.code === 'unknownIds')
-    throw new Refusal('unknownIds', problem.message, problem.values);
-  if (problem) throw new Refusal('invalid', problem.message);
-}
-
-/** The filter that a caller sent, tidied. What is wrong with it is refused by name. */
-export function checkedFilter(sent: FeedFilter, catalog: Catalog): FeedFilter {
-  const filter = { interests: sent.interests.map(toInterest), muted: toMutes(sent.muted) };
-  refuse(findProblem(filter, catalog));
-  return filter;
 }

@@ -96,3 +96,81 @@ it('saves a group with everything ticked as "all"', async () => {
   const { body } = await phone.put('/preferences', { journalIds, designIds: ['rct', 'rct'] });
   expect(body).toMatchObject({ journalIds: [], designIds: ['rct'] });
 });
+
+const interest = (id, fields = {}) => ({ id, topicIds: ['stroke'], ...fields });
+const idsOf = ({ body }) => body.interests.map(({ id }) => id);
+
+it('keeps further interests and mutes beside the first, with what is left out empty', async () => {
+  const { phone } = await twoDevices();
+  const none = { topicIds: [], designIds: [], journalIds: [], terms: [] };
+  await phone.put('/preferences', { interests: [{ id: 'first', terms: [' carotid  web '] }] });
+  await phone.put('/preferences', { muted: { designIds: ['preclinical'] }, terms: ['tau'] });
+  const { body } = await phone.get('/preferences');
+  expect(body.interests).toEqual([
+    { id: 'first', name: null, ...none, phaseIds: [], terms: ['carotid web'] },
+  ]);
+  expect([body.terms, body.muted]).toEqual([['tau'], { ...none, designIds: ['preclinical'] }]);
+  expect((await phone.put('/preferences', body)).body).toMatchObject({ ...body, version: 3 });
+});
+
+it('lets a later interest stand whole over an earlier offline tick in another group', async () => {
+  const { phone, tablet } = await twoDevices();
+  await tablet.put('/preferences', { topicIds: ['headache'], updatedAt: at(NOON - 1000) });
+  const earlier = { journalIds: ['epilepsia'], locale: 'nl', updatedAt: at(NOON - 5000) };
+  expect((await phone.put('/preferences', earlier)).body).toMatchObject({
+    ...{ accepted: false, topicIds: ['headache'], journalIds: [], locale: 'nl' },
+  });
+});
+
+it('loses no interest and brings none back when a stale list arrives', async () => {
+  const { phone, tablet } = await twoDevices();
+  const put = (device, interests, ago) =>
+    device.put('/preferences', { interests, updatedAt: at(NOON - ago) });
+  await put(phone, [interest('kept'), interest('deleted')], 9000);
+  await put(phone, [interest('kept'), interest('added')], 1000);
+  const stale = await put(tablet, [interest('kept', { name: 'Mine' }), interest('deleted')], 5000);
+  expect([idsOf(stale), stale.body.interests[0].name]).toEqual([['kept', 'added'], 'Mine']);
+});
+
+it('moves the next interest up when the first is removed, and judges each edit apart', async () => {
+  const { phone } = await twoDevices();
+  const edits = [
+    { kind: 'interest', interest: interest('second') },
+    { kind: 'mute', group: 'term', value: '"open quote', muted: true },
+    { kind: 'removeInterest', id: (await phone.get('/preferences')).body.interestId },
+  ].map((edit) => ({ edit, at: at(NOON) }));
+  for (const _ of ['sent', 'sent again']) {
+    expect((await phone.post('/preferences/edits', { edits })).body).toMatchObject({
+      preferences: { interestId: 'second', topicIds: ['stroke'], interests: [] },
+      outcomes: [
+        { result: 'applied' },
+        { problem: { code: 'unreadableTerm' } },
+        { result: 'applied' },
+      ],
+    });
+  }
+});
+
+it.each([
+  [{ interests: Array.from({ length: 20 }, (_, i) => interest(`i${i}`)) }, /interests: 21.* 20 /],
+  [{ terms: Array.from({ length: 101 }, (_, i) => `word${i}`) }, /terms: 101.* 100 /],
+  [{ muted: { terms: ['mice OR'] } }, /"mice OR" cannot be read: AND, OR and NOT/],
+  [{ terms: ['x'.repeat(5000)] }, /^.{0,100}longer than 200/],
+  [{ interests: [interest('a'), interest('a')] }, /Two interests have the id "a"/],
+  [{ muted: { topicsIds: ['stroke'] } }, /Unknown ids: stroke/],
+])('names what is wrong with choices %#, and the saved set stands', async (sent, cause) => {
+  const { phone } = await twoDevices();
+  const { body: before } = await phone.get('/preferences');
+  const { status, body } = await phone.put('/preferences', { locale: 'es', ...sent });
+  expect([status, body.message]).toEqual([400, expect.stringMatching(cause)]);
+  expect((await phone.get('/preferences')).body).toEqual(before);
+});
+
+it('is not locked by an edit that was saved while the server clock was ahead', async () => {
+  const { context, phone, tablet } = await twoDevices();
+  context.setNow(NOON + YEAR / 12);
+  await phone.put('/preferences', { topicIds: ['stroke'] });
+  context.setNow(NOON);
+  const { body } = await tablet.put('/preferences', { topicIds: ['sleep'], updatedAt: at(NOON) });
+  expect(body).toMatchObject({ topicIds: ['sleep'], updatedAt: at(NOON) });
+});

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 // These write rows directly, for tests of what readers are served. To test how articles come about,
 // or to have them summarised, send records through the pipeline instead.
 
@@ -99,11 +97,19 @@ export function addArticles(context, articles) {
   });
 }
 
-/** Changes articles' tags, as late indexing does; `mergedInto` makes one a duplicate. */
+/** Changes articles' tags or `abstract`, as late indexing does; `mergedInto` makes one a duplicate. */
 export function retagArticles(context, changes) {
   return context.store.write(async (tx) => {
     let seq = await highest(tx, 'articleVersions', 'seq');
-    for (const { id, runId = null, mergedInto, at, ...change } of changes) {
+    for (const {
+      id,
+      runId = null,
+      mergedInto,
+      at,
+      quiet = false,
+      abstract,
+      ...change
+    } of changes) {
       const row = await tx
         .selectFrom('articles')
         .selectAll()
@@ -119,15 +125,34 @@ export function retagArticles(context, changes) {
         mergedInto: mergedInto ? +mergedInto : null,
       };
       const revision = row.revision + 1;
+      if (abstract) {
+        const sections = JSON.stringify([{ label: null, category: null, text: abstract }]);
+        await tx
+          .updateTable('articleTexts')
+          .set({ abstract: sections })
+          .where('articleId', '=', +id)
+          .execute();
+      }
+      const texts = await tx
+        .selectFrom('articleTexts')
+        .select('abstract')
+        .where('articleId', '=', +id)
+        .executeTakeFirst();
+      const version = {
+        articleId: +id,
+        runId,
+        quiet: +quiet,
+        hasAbstract: +(texts.abstract !== '[]'),
+      };
       await tx
         .updateTable('articles')
-        .set({ ...columns, revision })
+        .set({ ...columns, revision, ...(abstract && { searchIndexed: 0 }) })
         .where('id', '=', +id)
         .execute();
       const moment = at ?? context.clock().toISOString();
       await tx
         .insertInto('articleVersions')
-        .values({ ...columns, seq: (seq += 1), articleId: +id, at: moment, runId, quiet: 0 })
+        .values({ ...columns, ...version, seq: (seq += 1), at: moment })
         .execute();
     }
   });
@@ -136,8 +161,10 @@ export function retagArticles(context, changes) {
 /** Records a finished run, which the feed's status reads. Gives its id. */
 export async function addRun(context, fields = {}) {
   const now = context.clock().toISOString();
+  const earlier = await context.store.db.selectFrom('runs').select('id').execute();
+  const id = `run-${String(earlier.length + 1).padStart(6, '0')}`;
   const run = {
-    ...{ id: randomUUID(), kind: 'fetch', state: 'done', startedAt: now, finishedAt: now },
+    ...{ id, kind: 'fetch', state: 'done', startedAt: now, finishedAt: now },
     ...{ fetched: 0, added: 0, errors: 0, sourcesDown: 0, details: '{}', ...fields },
   };
   await context.store.write((tx) => tx.insertInto('runs').values(run).execute());

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { articleCardSchema } from './articles';
 import { idSchema, languageSchema, momentSchema, okSchema } from './common';
 import type { Route } from './route';
-import { feedFilterSchema, groupKindSchema, selectionQuerySchema } from './selection';
+import { feedFilterSchema, selectionQuerySchema } from './selection';
 
 /** A point in the store's history, which rises with every added or retagged article. */
 export const markSchema = z.int().min(0).max(2_000_000_000);
@@ -29,7 +29,7 @@ export const feedItemSchema = articleCardSchema.extend({
 });
 export type FeedItem = z.infer<typeof feedItemSchema>;
 
-/** The narrowed group whose widening to "all" adds most articles, and how many. */
+/** The narrowed group, or `term`, whose widening to "all" adds most articles, and how many. */
 const wideningSchema = z.object({ group: z.string(), gain: z.int() });
 export type Widening = z.infer<typeof wideningSchema>;
 
@@ -60,9 +60,6 @@ const feedPageSchema = z.object({
   emptiedBy: wideningSchema.nullable(),
 });
 export type FeedPage = z.infer<typeof feedPageSchema>;
-
-/** For a POST that only reads, and so takes nothing from the allowance for writes. */
-const AS_A_READ = { perMinute: 6000 };
 
 const limitSchema = z.int().min(1).max(100);
 
@@ -95,7 +92,7 @@ export const queryFeed = {
   method: 'POST',
   path: '/feed/query',
   access: 'reader',
-  limits: AS_A_READ,
+  readOnly: true,
   summary: 'The feed under a filter of any length; without one, the saved preferences apply',
   body: z.object({
     ...pageOptions,
@@ -114,7 +111,7 @@ export const queryStates = {
   method: 'POST',
   path: '/feed/states',
   access: 'reader',
-  limits: AS_A_READ,
+  readOnly: true,
   summary: 'Revision and read state of articles; one that no feed lists any more is left out',
   body: z.object({ articleIds: z.array(idSchema).max(MOST_STATES_PER_CALL) }),
   response: z.object({
@@ -131,20 +128,30 @@ export const putVisit = {
   response: okSchema,
 } as const satisfies Route;
 
-const countsSchema = z.object({
+const rateSchema = z.object({ total: z.int(), perWeek: z.number() });
+const countsById = z.record(z.string(), z.int());
+
+/** Of the interest in focus, up to `latest`. Only `muted` counts muted articles. */
+const feedCountsSchema = rateSchema.extend({
   /** Every count is of the articles whose `indexedAt` is at or after this moment. */
   from: momentSchema,
-  total: z.int(),
-  perWeek: z.number(),
-  /** For each option and journal section: its articles that match the other three groups. */
-  options: z.record(groupKindSchema, z.record(z.string(), z.int())),
+  /** 28, or fewer in a young store. Under 7, `perWeek` is `total` and not yet a week's worth. */
+  days: z.int(),
+  /** By group, for each option and journal section: its articles that match the other groups. */
+  options: z.record(z.string(), countsById),
   /** Articles that match the other groups, and that a narrowed group hides for having no value. */
-  hiddenUntagged: z.object({ topic: z.int(), design: z.int(), phase: z.int() }),
+  hiddenUntagged: countsById,
   widening: wideningSchema.nullable(),
   /** The first three titles of the feed. */
   latest: z.array(z.object({ id: idSchema, title: z.string() })),
+  /** By interest id. */
+  interests: z.record(z.string(), rateSchema),
+  /** All interests together, each article once. */
+  feed: rateSchema,
+  /** What the mutes hid from the feed; `each` by group or `term`, and then by value. */
+  muted: rateSchema.extend({ each: z.record(z.string(), countsById) }),
 });
-export type Counts = z.infer<typeof countsSchema>;
+export type FeedCounts = z.infer<typeof feedCountsSchema>;
 
 export const getCounts = {
   method: 'GET',
@@ -152,34 +159,14 @@ export const getCounts = {
   access: 'reader',
   summary: 'What a selection, and each further option, brought in the last four weeks',
   query: selectionQuerySchema,
-  response: countsSchema,
+  response: feedCountsSchema,
 } as const satisfies Route;
-
-const rateSchema = z.object({ total: z.int(), perWeek: z.number() });
-const countsById = z.record(z.string(), z.int());
-
-/** `total`, `options`, `hiddenUntagged`, `widening` and `latest` are of the interest in focus. */
-const feedCountsSchema = countsSchema.extend({
-  /** 28, or fewer in a young store. Under 7, `perWeek` is `total` and not yet a week's worth. */
-  days: z.int(),
-  options: z.record(z.string(), countsById),
-  hiddenUntagged: countsById,
-  /** The widening's group may be `term`. */
-  widening: z.object({ group: z.string(), gain: z.int() }).nullable(),
-  /** By interest id. */
-  interests: z.record(z.string(), rateSchema),
-  /** All interests together, each article once. */
-  feed: rateSchema,
-  /** What the mutes hid from the feed, which no other count includes; `each` by group or `term`. */
-  muted: rateSchema.extend({ each: z.record(z.string(), countsById) }),
-});
-export type FeedCounts = z.infer<typeof feedCountsSchema>;
 
 export const queryCounts = {
   method: 'POST',
   path: '/feed/counts',
   access: 'reader',
-  limits: AS_A_READ,
+  readOnly: true,
   summary:
     'The counts for a filter, or else the saved one, with `interestId` or the first in focus',
   body: z.object({ filter: feedFilterSchema.optional(), interestId: idSchema.optional() }),

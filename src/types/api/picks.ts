@@ -35,6 +35,7 @@ export const getPicks = {
   path: '/feed/picks',
   access: 'reader',
   summary: "The best of the reader's feed that they have not dismissed, best first and saves last",
+  limits: { atOnce: 1 },
   query: z.object({
     /** Seven by default, or the time since `since`, the last visit, if that is longer. */
     days: whole.min(1).max(100_000).optional(),

@@ -1,10 +1,6 @@
 import { z } from 'zod';
 import { idListParameter, idSchema } from './common';
 
-export const GROUP_KINDS = ['topic', 'design', 'phase', 'journal'] as const;
-export const groupKindSchema = z.enum(GROUP_KINDS);
-export type GroupKind = z.infer<typeof groupKindSchema>;
-
 /** One of the catalog's `groups`. A selection holds its ticks under `${id}Ids`. */
 export type GroupId = string;
 export const groupIdSchema = z.string().regex(/^[a-z][A-Za-z]{0,29}$/, 'is not the id of a group');

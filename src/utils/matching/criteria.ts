@@ -1,11 +1,9 @@
 import type { Catalog } from '../../types/api/catalog';
-import type { GroupId, GroupKind, Selection } from '../../types/api/selection';
+import type { GroupId } from '../../types/api/selection';
 import { optionTree, type OptionNode } from './optionTree';
-import { mapGroups, SELECTION_FIELDS } from './selection';
 
 /** The ids that a group accepts, or null when it is not narrowed. */
 export type Accepted = ReadonlySet<string> | null;
-export type Criteria = Record<GroupKind, Accepted>;
 
 function coversAll(ticked: ReadonlySet<OptionNode>, nodes: OptionNode[]): boolean {
   return nodes.every(
@@ -42,8 +40,4 @@ export function idsUnder(ids: string[], catalog: Catalog, group: GroupId): Reado
 
 export function acceptedIds(ticked: string[], catalog: Catalog, group: GroupId): Accepted {
   return narrowingNodes(ticked, catalog, group) && idsUnder(ticked, catalog, group);
-}
-
-export function toCriteria(selection: Selection, catalog: Catalog): Criteria {
-  return mapGroups((kind) => acceptedIds(selection[SELECTION_FIELDS[kind]], catalog, kind));
 }

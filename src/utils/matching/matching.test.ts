@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { toCriteria } from './criteria';
-import { excludingGroups, matches } from './matches';
-import { selectionKey, toSelection } from './selection';
+import { createRule } from './rule';
+import { selectionKey, toFilter, toInterest, toMutes, toSelection } from './selection';
 import { expandTopics, publicTags } from './tags';
 
 const option = (groupId, id, more = {}) => ({ id, groupId, parentId: null, active: true, ...more });
@@ -34,7 +33,7 @@ const article = (tags, catalog) =>
   publicTags({ topicIds: [], designId: null, phaseId: null, journalId: 'one', ...tags }, catalog);
 
 const fits = (tags, ticked, catalog = catalogWith()) =>
-  matches(article(tags, catalog), toCriteria(toSelection(ticked), catalog));
+  createRule(toFilter(ticked), catalog)(article(tags, catalog), () => false).matches;
 
 describe('a selection', () => {
   it('hides an article without a design once designs are narrowed, but not when all are ticked', () => {
@@ -71,14 +70,45 @@ describe('a selection', () => {
   it('names each group that keeps an article out', () => {
     const catalog = catalogWith();
     const ticked = toSelection({ topicIds: ['sleep'], designIds: ['rct'], journalIds: ['one'] });
-    const groups = excludingGroups(article({}, catalog), toCriteria(ticked, catalog));
-    expect(groups).toEqual(['topic', 'design']);
+    const verdict = createRule(toFilter(ticked), catalog)(article({}, catalog), () => false);
+    expect(verdict.interests[0].excludedBy).toEqual(['topic', 'design']);
   });
 
   it('has a key that ignores order, but not the group of an id', () => {
     const key = (ticked) => selectionKey(toSelection(ticked));
     expect(key({ designIds: ['a', 'b'] })).toBe(key({ designIds: ['b', 'a'] }));
     expect(key({ designIds: ['preclinical'] })).not.toBe(key({ phaseIds: ['preclinical'] }));
+  });
+});
+
+describe('a filter', () => {
+  const catalog = catalogWith();
+  const judge = (interests, muted, tags, words = []) =>
+    createRule({ interests: interests.map(toInterest), muted: toMutes(muted) }, catalog)(
+      article(tags, catalog),
+      (term) => words.includes(term),
+    );
+
+  it('takes what any interest matches, and ANDs terms with the rest of theirs', () => {
+    const interests = [{ designIds: ['rct'], terms: ['a', 'b'] }, { journalIds: ['two'] }];
+    expect(judge(interests, {}, { journalId: 'two' }).matches).toBe(true);
+    expect(judge(interests, {}, { designId: 'rct' }, ['b']).interests[0].terms).toEqual(['b']);
+    expect(judge(interests, {}, { designId: 'rct' }).interests[0].excludedBy).toEqual(['term']);
+    expect(judge(interests, {}, {}, ['a']).matches).toBe(false);
+  });
+
+  it('mutes only what positively has it, also when every option is muted', () => {
+    const muted = { designIds: ['rct', 'cohort', 'case'], topicIds: ['stroke'], terms: ['mice'] };
+    expect(judge([{}], muted, {}).matches).toBe(true);
+    expect(
+      judge([{ topicIds: ['bleed'] }], muted, { topicIds: ['bleed'] }, ['mice']),
+    ).toMatchObject({
+      matches: false,
+      mutedBy: [
+        { group: 'topic', value: 'stroke' },
+        { group: 'term', value: 'mice' },
+      ],
+    });
   });
 });
 

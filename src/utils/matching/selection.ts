@@ -1,30 +1,7 @@
 import type { Catalog } from '../../types/api/catalog';
 import { FIRST_INTEREST_ID } from '../../types/api/preferences';
-import type {
-  FeedFilter,
-  GroupId,
-  GroupKind,
-  Interest,
-  Mutes,
-  Selection,
-} from '../../types/api/selection';
+import type { FeedFilter, GroupId, Interest, Mutes, Selection } from '../../types/api/selection';
 import { optionTree } from './optionTree';
-
-export const SELECTION_FIELDS = {
-  topic: 'topicIds',
-  design: 'designIds',
-  phase: 'phaseIds',
-  journal: 'journalIds',
-} as const satisfies Record<GroupKind, keyof Selection>;
-
-export function mapGroups<T>(valueOf: (kind: GroupKind) => T): Record<GroupKind, T> {
-  return {
-    topic: valueOf('topic'),
-    design: valueOf('design'),
-    phase: valueOf('phase'),
-    journal: valueOf('journal'),
-  };
-}
 
 /** Stands for the terms wherever a group is named. */
 export const TERM_GROUP = 'term';

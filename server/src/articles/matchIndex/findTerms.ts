@@ -12,9 +12,10 @@ import { emptyBits, withBit, type Bits } from './bits';
 import type { MatchIndex } from './matchIndex';
 import type { Version } from './version';
 
-export type FindTerm = (term: string) => Promise<Bits>;
+export type FindTerm = (term: string, pause?: () => Promise<void>) => Promise<Bits>;
 
 const TEXTS_PER_TURN = 50;
+const HITS_PER_TURN = 10_000;
 const MOST_UNINDEXED = 1000;
 // An older one is filed under its first day again, far down a feed where it makes no difference.
 const MOST_LATE_ABSTRACTS = 300;
@@ -67,7 +68,7 @@ export function openTermFinder(db: Db, index: MatchIndex, textIndex?: TextIndex)
   };
   let held: ReturnType<typeof hold> | undefined;
 
-  return async (term) => {
+  return async (term, pause) => {
     let bits = emptyBits(index.versions.length);
     const parsed = parseTerm(term);
     if ('problem' in parsed) return bits;
@@ -83,7 +84,12 @@ export function openTermFinder(db: Db, index: MatchIndex, textIndex?: TextIndex)
         if (at.hasAbstract || !needsAbstract) bits = withBit(bits, at.position);
       }
     };
-    for (const id of (await textIndex?.findTerm(term)) ?? []) if (!whole.ids.has(id)) add(id);
+    const indexed = (await textIndex?.findTerm(term)) ?? new Int32Array();
+    for (let from = 0; from < indexed.length; from += HITS_PER_TURN) {
+      await pause?.();
+      for (const id of indexed.subarray(from, from + HITS_PER_TURN))
+        if (!whole.ids.has(id)) add(id);
+    }
     whole.find(parsed.query).forEach(add);
     return bits;
   };

@@ -1,4 +1,3 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import type { Catalog } from '../../../../src/types/api/catalog';
 import type { FeedFilter, GroupId, Interest, Mutes } from '../../../../src/types/api/selection';
@@ -13,7 +12,12 @@ const BYTES_PER_ENTRY = 400;
 /** Twice what the largest filter needs, and a quarter of the cache at 200,000 articles. */
 const MOST_SETS_PER_READER = 250;
 const READERS_TRACKED = 1000;
-const TURN_MS = 4;
+
+export interface Asker {
+  id: string;
+  /** Lets other readers go first. It is called before each set that is worked out anew. */
+  pause?: () => Promise<void>;
+}
 
 /** The versions, past and present, that a filter lets through or hides. */
 export interface FilterSets {
@@ -39,7 +43,6 @@ export class Matcher {
     sizeCalculation: (bits, key) => bits.byteLength + key.length + BYTES_PER_ENTRY,
   });
   private readonly addedBy = new LRUCache<string, string[]>({ max: READERS_TRACKED });
-  private lastTurn = performance.now();
 
   constructor(
     readonly index: MatchIndex,
@@ -50,61 +53,58 @@ export class Matcher {
     this.size = index.versions.length;
   }
 
-  async match(filter: FeedFilter, readerId: string): Promise<FilterSets> {
+  async match(filter: FeedFilter, asker: Asker): Promise<FilterSets> {
     const interests = new Map<string, Bits>();
     for (const interest of interestsOf(filter)) {
-      interests.set(interest.id, await this.interest(interest, readerId));
+      interests.set(interest.id, await this.interest(interest, asker));
     }
     const wanted = unite([...interests.values()], this.size);
-    const muted = await this.mutes(filter.muted, readerId);
+    const muted = await this.mutes(filter.muted, asker);
     const hidden = intersect([wanted, muted], this.size);
     return { interests, muted, matching: subtract(wanted, muted), hidden };
   }
 
   /** What each narrowed group of an interest accepts, its terms being one more group. */
-  async groups(interest: Interest, readerId: string): Promise<Map<GroupId, Bits>> {
+  async groups(interest: Interest, asker: Asker): Promise<Map<GroupId, Bits>> {
     const groups = this.index.selectGroups(interest);
     const terms: Bits[] = [];
-    for (const term of interest.terms) terms.push(await this.term(term, readerId));
+    for (const term of interest.terms) terms.push(await this.term(term, asker));
     return terms.length > 0 ? groups.set(TERM_GROUP, unite(terms, this.size)) : groups;
   }
 
-  term(term: string, readerId: string): Promise<Bits> {
-    return this.cached(`term ${term}`, readerId, () => this.findTerm(term));
+  term(term: string, asker: Asker): Promise<Bits> {
+    return this.cached(`term ${term}`, asker, () => this.findTerm(term, asker.pause));
   }
 
-  async mute({ group, value }: Mute, readerId: string): Promise<Bits> {
-    if (group === TERM_GROUP) return this.term(value, readerId);
+  async mute({ group, value }: Mute, asker: Asker): Promise<Bits> {
+    if (group === TERM_GROUP) return this.term(value, asker);
     return this.index.groups.get(group)?.having(value) ?? emptyBits(0);
   }
 
-  private interest(interest: Interest, readerId: string): Promise<Bits> {
-    return this.cached(`interest ${selectionKey(interest)}`, readerId, async () => {
-      const groups = await this.groups(interest, readerId);
+  private interest(interest: Interest, asker: Asker): Promise<Bits> {
+    return this.cached(`interest ${selectionKey(interest)}`, asker, async () => {
+      const groups = await this.groups(interest, asker);
       return intersect([this.index.listed, ...groups.values()], this.size);
     });
   }
 
-  private mutes(muted: Mutes, readerId: string): Promise<Bits> {
-    return this.cached(`muted ${selectionKey(muted)}`, readerId, async () => {
+  private mutes(muted: Mutes, asker: Asker): Promise<Bits> {
+    return this.cached(`muted ${selectionKey(muted)}`, asker, async () => {
       const each: Bits[] = [];
-      for (const mute of listMutes(muted)) each.push(await this.mute(mute, readerId));
+      for (const mute of listMutes(muted)) each.push(await this.mute(mute, asker));
       return unite(each, this.size);
     });
   }
 
-  private async cached(key: string, readerId: string, find: () => Promise<Bits>): Promise<Bits> {
+  private async cached(key: string, asker: Asker, find: () => Promise<Bits>): Promise<Bits> {
     const known = this.sets.get(key);
     if (known) return known;
-    if (performance.now() - this.lastTurn > TURN_MS) {
-      await letOthersRun();
-      this.lastTurn = performance.now();
-    }
+    await asker.pause?.();
     const bits = await find();
     // A reader who asks for ever new sets pushes out their own, and nobody else's.
-    const added = [...(this.addedBy.get(readerId) ?? []), key];
+    const added = [...(this.addedBy.get(asker.id) ?? []), key];
     if (added.length > MOST_SETS_PER_READER) this.sets.delete(added.shift()!);
-    this.addedBy.set(readerId, added);
+    this.addedBy.set(asker.id, added);
     this.sets.set(key, bits);
     return bits;
   }
