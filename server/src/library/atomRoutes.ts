@@ -8,6 +8,7 @@ import type { OpenMatcher } from '../articles/matchIndex/openIndex';
 import type { Context } from '../db/context';
 import { loadFeedPage } from '../feed/loadFeedPage';
 import type { Api } from '../http/api';
+import { takeTurn } from '../http/callerLimits';
 import { loadPreferences } from '../preferences/preferenceStore';
 import { Refusal } from '../runtime/refusal';
 import { hashToken, newToken } from '../runtime/tokens';
@@ -51,7 +52,7 @@ export function addAtomRoutes(api: Api, context: Context, openMatcher: OpenMatch
     return { ok: true };
   });
 
-  api.on(getAtom, async ({ params }) => {
+  api.on(getAtom, async ({ params, request }) => {
     const reader = await store.db
       .selectFrom('atomAddresses')
       .innerJoin('users', 'id', 'userId')
@@ -60,8 +61,14 @@ export function addAtomRoutes(api: Api, context: Context, openMatcher: OpenMatch
       .executeTakeFirst();
     if (!reader) throw new Refusal('notFound', 'This feed address does not exist, or was revoked');
     const lang = (await loadPreferences(store.db, reader.id)).locale;
+    const pause = (): Promise<void> => takeTurn(request);
     const matcher = await openMatcher();
-    const { items } = await loadFeedPage(context, matcher, reader, { limit: ENTRIES, lang });
+    const { items } = await loadFeedPage(
+      context,
+      matcher,
+      { ...reader, pause },
+      { limit: ENTRIES, lang },
+    );
     const feed = { id: hashToken(reader.id), lang, createdAt: reader.createdAt, items };
     return { type: 'application/atom+xml' as const, text: writeAtom(feed, matcher.catalog) };
   });

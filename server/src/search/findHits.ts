@@ -17,13 +17,10 @@ import type { Store } from '../db/store';
 import { fromJson } from '../db/tables/columns';
 import { findIds } from '../textIndex/engines';
 
-export interface HitsTask {
-  search: Search;
-  /** By `queryKey`, from the match index, so that a retagged article needs no reindexing. */
-  filed: Map<string, Int32Array>;
-}
+/** By `queryKey`. They come from the match index, so a retagged article needs no reindexing. */
+type FiledIds = Map<string, Int32Array>;
 
-export interface Hits {
+interface Hits {
   foundBy: SearchPage['foundBy'];
   /** The best hits first. No id is in two tiers. */
   tiers: Int32Array[];
@@ -47,7 +44,7 @@ function merge(kind: 'all' | 'any' | 'without', first: Int32Array, second: Int32
 
 const isText = (query: Query): boolean => leavesOf(query).every(({ kind }) => kind === 'phrase');
 
-async function evaluate(store: Store, query: Query, filed: HitsTask['filed']): Promise<Int32Array> {
+async function evaluate(store: Store, query: Query, filed: FiledIds): Promise<Int32Array> {
   if (query.kind === 'filed') return filed.get(queryKey(query)) ?? new Int32Array();
   if (query.kind === 'phrase' || isText(query)) return findIds(store, query);
   const { kind } = query;
@@ -127,7 +124,7 @@ async function findCited(store: Store, citation: Citation): Promise<Int32Array> 
   return Int32Array.from(cited(articles, citation), ({ id }) => id).sort();
 }
 
-export async function findHits(store: Store, { search, filed }: HitsTask): Promise<Hits> {
+export async function findHits(store: Store, search: Search, filed: FiledIds): Promise<Hits> {
   const named = await findIdentified(store, search.identifiers);
   const whole = merge('without', await evaluate(store, search.whole, filed), named);
   if (named.length + whole.length > 0) {

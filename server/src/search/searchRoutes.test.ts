@@ -229,6 +229,15 @@ describe('searching', () => {
     expect((await search('zebra', { page: 29 })).total).toBe(541);
   });
 
+  it('sees articles that arrive between two searches', async () => {
+    const { context, ids, find } = await setUp([{ title: 'Zebra' }, { title: 'Zebra' }]);
+    expect(await find('zebra')).toEqual([1, 0]);
+    await retagArticles(context, [{ id: ids[0], designId: 'rct' }]);
+    ids.push(...(await addArticles(context, [{ title: 'Zebra', designId: 'rct' }])));
+    await indexPending(context);
+    expect(await find('zebra', { designIds: 'rct' })).toEqual([2, 0]);
+  });
+
   it('forgets the old words of a changed article', async () => {
     const { context, update, expectFound } = await setUp([{ title: 'Zebra' }]);
     await update(0, { title: 'Okapi', searchIndexed: 0 });

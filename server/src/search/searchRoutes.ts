@@ -1,29 +1,21 @@
 import { availableParallelism } from 'node:os';
-import type { FastifyRequest } from 'fastify';
 import type { Catalog } from '../../../src/types/api/catalog';
 import type { Language } from '../../../src/types/api/common';
 import type { RouteInput } from '../../../src/types/api/route';
-import {
-  getSearch,
-  LENGTH_RULE,
-  postSearch,
-  RESULTS_PER_PAGE,
-  type SearchPage,
-} from '../../../src/types/api/search';
+import { getSearch, LENGTH_RULE, postSearch, type SearchPage } from '../../../src/types/api/search';
 import type { Selection } from '../../../src/types/api/selection';
 import { tickedGroups, toSelection, withIds } from '../../../src/utils/matching/selection';
 import { leavesOf, queryKey, type Filed } from '../../../src/utils/text/query';
 import { readSearch } from '../../../src/utils/text/readSearch';
-import { checkedSelection } from '../articles/checkedSelection';
-import type { MatchIndex } from '../articles/matchIndex/matchIndex';
+import { intersect, type Bits } from '../articles/matchIndex/bits';
 import type { OpenIndex } from '../articles/matchIndex/openIndex';
 import type { Context } from '../db/context';
 import type { Api, Reader } from '../http/api';
-import { takeTurn } from '../http/callerLimits';
+import { checkedSelection } from '../preferences/checkedFilter';
 import { loadPreferences } from '../preferences/preferenceStore';
 import { Refusal } from '../runtime/refusal';
 import { openThreads } from '../textIndex/threads';
-import { Ranking } from './ranking';
+import { listArticles } from './ranking';
 import type * as SearchWorker from './search.worker';
 
 type Asked = Omit<RouteInput<typeof postSearch>['body'], 'selection'>;
@@ -43,51 +35,45 @@ export function addSearchRoutes(
   openIndex: OpenIndex,
 ): () => Promise<void> {
   const threads = openThreads<typeof SearchWorker>('search', config, THREADS);
-  const rankings = new WeakMap<MatchIndex, Ranking>();
 
   async function answer(
     asked: Asked,
     sent: Partial<Selection>,
     reader: Reader,
-    request: FastifyRequest,
   ): Promise<SearchPage> {
+    const lang = asked.lang ?? (await loadPreferences(store.db, reader.id)).locale;
     const index = await openIndex();
     const { catalog } = index;
-    const ranking = rankings.get(index) ?? new Ranking(index);
-    rankings.set(index, ranking);
     const filters = checkedSelection(sent, catalog);
     if (!asked.q && tickedGroups(filters).length === 0) throw new Refusal('invalid', LENGTH_RULE);
-    const lang = asked.lang ?? (await loadPreferences(store.db, reader.id)).locale;
 
-    const search = readSearch(asked.q, asked.scope, catalog);
-    const filed = new Map<string, Int32Array>();
-    for (const leaf of leavesOf(search.whole)) {
-      if (leaf.kind !== 'filed' || filed.has(queryKey(leaf))) continue;
-      filed.set(queryKey(leaf), ranking.idsWithin(withIds(toSelection({}), leaf.group, [leaf.id])));
+    const within = (selection: Selection): Bits =>
+      intersect([index.select(selection), index.live], index.versions.length);
+    const search = asked.q ? readSearch(asked.q, asked.scope, catalog) : null;
+    const filed = new Map<string, Bits>();
+    for (const leaf of search ? leavesOf(search.whole) : []) {
+      if (leaf.kind === 'filed' && !filed.has(queryKey(leaf)))
+        filed.set(queryKey(leaf), within(withIds(toSelection({}), leaf.group, [leaf.id])));
     }
-    const { foundBy, tiers } = asked.q
-      ? await threads.run('find', { search, filed })
-      : { foundBy: 'words' as const, tiers: [ranking.idsWithin(filters)] };
+    const task = { search, articles: listArticles(index), passing: within(filters), filed };
+    const found = await threads.run('findPage', { ...task, page: asked.page, lang });
 
-    await takeTurn(request);
-    const end = asked.page * RESULTS_PER_PAGE;
-    const { ids, total } = ranking.page(tiers, filters, end - RESULTS_PER_PAGE, end);
-    const query = foundBy === 'words' ? search.whole : search.loose;
+    // What a pasted citation's words happen to name is of no interest.
+    const {
+      problem = null,
+      named = [],
+      related = [],
+    } = (found.foundBy !== 'reference' && search) || {};
     const label = (one: Filed): string => labelOf(one, catalog, lang);
     return {
-      items: ids.length > 0 ? await threads.run('loadItems', { ids, query, lang }) : [],
-      total,
-      foundBy,
-      problem: asked.q && foundBy !== 'reference' ? search.problem : null,
-      filedUnder: foundBy === 'reference' ? [] : [...new Set(search.named.map(label))],
-      related:
-        foundBy === 'reference'
-          ? []
-          : search.related.map((one) => ({ group: one.group, id: one.id, label: label(one) })),
+      ...found,
+      problem,
+      filedUnder: [...new Set(named.map(label))],
+      related: related.map((one) => ({ group: one.group, id: one.id, label: label(one) })),
     };
   }
 
-  api.on(getSearch, ({ query, caller, request }) => answer(query, query, caller, request));
-  api.on(postSearch, ({ body, caller, request }) => answer(body, body.selection, caller, request));
+  api.on(getSearch, ({ query, caller }) => answer(query, query, caller));
+  api.on(postSearch, ({ body, caller }) => answer(body, body.selection, caller));
   return threads.close;
 }

@@ -7,7 +7,7 @@ import type { Db, Store } from '../db/store';
 interface TextEngine {
   put(tx: Db, texts: [id: number, text: SearchText][]): Promise<void>;
   /** As one JSON array, since a row for each hit would cost more than finding it. FTS5's is in order. */
-  find(db: Db, query: Query, lowestId: number): Promise<string | null>;
+  find(db: Db, query: Query): Promise<string | null>;
 }
 
 // A title's words are stored once more with a mark. Asking for a common word in the title alone,
@@ -53,10 +53,10 @@ const sqlite: TextEngine = {
     );
   },
 
-  async find(db, query, lowestId) {
+  async find(db, query) {
     const { rows } = await sql<{ ids: string }>`
       select json_group_array(rowid) as ids from "searchIndex"
-      where "searchIndex" match ${toMatch(query)} and rowid >= ${BigInt(lowestId)}
+      where "searchIndex" match ${toMatch(query)}
     `.execute(db);
     return rows[0]!.ids;
   },
@@ -96,10 +96,10 @@ const postgres: TextEngine = {
     `.execute(tx);
   },
 
-  async find(db, query, lowestId) {
+  async find(db, query) {
     const { rows } = await sql<{ ids: string | null }>`
       select json_agg(rowid)::text as ids from "searchIndex"
-      where words @@ ${toTsquery(query)}::tsquery and rowid >= ${lowestId}
+      where words @@ ${toTsquery(query)}::tsquery
     `.execute(db);
     return rows[0]!.ids;
   },
@@ -119,8 +119,8 @@ export function putTexts(
 }
 
 /** The articles whose text fits, lowest id first. With SQLite this blocks, so call it in a thread. */
-export async function findIds(store: Store, query: Query, lowestId = 0): Promise<Int32Array> {
-  const ids = isNothing(query) ? null : await ENGINES[store.engine].find(store.db, query, lowestId);
+export async function findIds(store: Store, query: Query): Promise<Int32Array> {
+  const ids = isNothing(query) ? null : await ENGINES[store.engine].find(store.db, query);
   const found = new Int32Array(JSON.parse(ids ?? '[]') as number[]);
   return store.engine === 'sqlite' ? found : found.sort();
 }

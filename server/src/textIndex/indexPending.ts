@@ -1,13 +1,15 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { toSearchText, type SearchText } from '../../../src/utils/text/matchQuery';
-import { inChunks, insertRows } from '../db/bulk';
+import { inChunks } from '../db/bulk';
 import type { Context } from '../db/context';
+import { readMeta, writeMeta } from '../db/meta';
 import type { Db, Store } from '../db/store';
 import { fromJson } from '../db/tables/columns';
 import { putTexts } from './engines';
 
 const BATCH_SIZE = 500;
+const STAMP = 'searchStamp';
 
 // A literal, as SQLite uses a partial index only when it can see the value.
 const PENDING = sql<boolean>`"searchIndexed" = 0`;
@@ -31,13 +33,9 @@ export async function loadSearchTexts(db: Db, ids: number[]): Promise<Map<number
   );
 }
 
-/** Rises whenever any process indexes a text; 0 while the index is empty. */
+/** Rises whenever any process indexes a text. */
 export async function lastStamp(db: Db): Promise<number> {
-  const { stamp } = await db
-    .selectFrom('searchStamps')
-    .select(({ fn }) => fn.max<number | null>('stamp').as('stamp'))
-    .executeTakeFirstOrThrow();
-  return stamp ?? 0;
+  return Number((await readMeta(db, STAMP)) ?? 0);
 }
 
 /** Reads and marks in one transaction, so that a text changed meanwhile is not taken as done. */
@@ -45,13 +43,7 @@ async function indexBatch(tx: Db, engine: Store['engine']): Promise<number> {
   const pending = tx.selectFrom('articles').select('id').where(PENDING).orderBy('id');
   const ids = (await pending.limit(BATCH_SIZE).execute()).map(({ id }) => id);
   if (ids.length === 0) return 0;
-  const stamp = (await lastStamp(tx)) + 1;
-  await tx.deleteFrom('searchStamps').where('articleId', 'in', ids).execute();
-  await insertRows(
-    tx,
-    'searchStamps',
-    ids.map((articleId) => ({ articleId, stamp })),
-  );
+  await writeMeta(tx, STAMP, String((await lastStamp(tx)) + 1));
   await tx.updateTable('articles').set({ searchIndexed: 1 }).where('id', 'in', ids).execute();
   await putTexts(tx, engine, await loadSearchTexts(tx, ids));
   return ids.length;
@@ -73,9 +65,6 @@ export async function rebuildEmptiedIndex(context: Context): Promise<void> {
     .selectFrom('articles')
     .select(({ fn }) => fn.countAll<number>().as('pending'))
     .where(PENDING)
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('searchStamps').select('stamp').whereRef('articleId', '=', 'id'))),
-    )
     .executeTakeFirstOrThrow();
   if (pending === 0) return;
   context.log.info(`Building the search index for ${pending} articles`);

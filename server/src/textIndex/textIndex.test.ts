@@ -4,12 +4,12 @@ import { testContext } from '../../test/support/testContext';
 import { indexPending, lastStamp } from './indexPending';
 import { openTextIndex } from './textIndex';
 
-it('tells what a term matches, and what was indexed after a stamp', async () => {
+it('tells what a term matches, and when that may have changed', async () => {
   const context = await testContext();
   const { store } = context;
   const index = openTextIndex(context);
   onTestFinished(index.close);
-  const find = async (term, after?) => [...(await index.findTerm(term, after))];
+  const find = async (term) => [...(await index.findTerm(term))];
 
   await addArticles(context, [{ title: 'Zebra' }, { title: 'Okapi' }, { title: 'Zebras' }]);
   expect(await lastStamp(store.db)).toBe(0);
@@ -18,7 +18,6 @@ it('tells what a term matches, and what was indexed after a stamp', async () => 
   expect(await find('zebra')).toEqual([1, 3]);
   expect(await find('zebr')).toEqual([]);
   expect(await find('zebra OR')).toEqual([]);
-  expect(await find('zebra', stamp)).toEqual([]);
 
   await addArticles(context, [{ abstract: 'A zebra.' }]);
   await store.write((tx) =>
@@ -30,8 +29,6 @@ it('tells what a term matches, and what was indexed after a stamp', async () => 
   );
   await indexPending(context);
   expect(await lastStamp(store.db)).toBeGreaterThan(stamp);
-  expect(await index.changedSince(stamp)).toEqual([1, 4]);
-  expect(await find('zebra', stamp)).toEqual([4]);
-  expect(await find('okapi', stamp)).toEqual([1]);
+  expect(await find('okapi')).toEqual([1, 2]);
   expect(await find('zebra')).toEqual([3, 4]);
 });

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAtomAddress, useSharing } from '../../hooks/useLibrary';
 import { useStrings } from '../../hooks/useStrings';
 import { Banner } from '../ui/Banner';
@@ -8,7 +9,6 @@ import { LinkRow } from '../ui/LinkRow';
 import { Sheet } from '../ui/Sheet';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
 import { useToast } from '../ui/ToastProvider';
 
 function AtomSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -22,35 +22,42 @@ function AtomSheet({ onClose }: { onClose: () => void }): ReactElement {
 
   return (
     <Sheet fit title={t('atom.title')} onClose={onClose}>
-      <Text variant="secondary">{t('atom.message')}</Text>
-      {failure && (
-        <Banner
-          inset
-          tone="danger"
-          message={failures(failure)}
-          action={on === undefined ? { label: common('retry'), onPress: retry } : undefined}
-        />
-      )}
-      {on === undefined && !failure && <Spinner />}
-      {on === false && <Button label={t('atom.make')} busy={busy} onPress={actions.create} />}
-      {url ? (
-        <>
-          <TextField label={t('atom.field')} hint={t('atom.once')} value={url} readOnly multiline />
-          <Button icon="copy-outline" label={t('atom.copy')} onPress={() => void copy(url)} />
-        </>
-      ) : (
-        on && <Text variant="secondary">{t('atom.hidden')}</Text>
-      )}
-      {on &&
-        (url ? (['revoke'] as const) : (['create', 'revoke'] as const)).map((action) => (
-          <Button
-            key={action}
-            variant="outlined"
-            label={t(`atom.${action}`)}
-            disabled={busy}
-            onPress={() => setAsking(action)}
+      <View style={styles.column}>
+        <Text variant="secondary">{t('atom.message')}</Text>
+        {failure && (
+          <Banner
+            inset
+            tone="danger"
+            message={failures(failure)}
+            action={on === undefined ? { label: common('retry'), onPress: retry } : undefined}
           />
-        ))}
+        )}
+        {on === undefined && !failure && <Spinner />}
+        {on === false && <Button label={t('atom.make')} busy={busy} onPress={actions.create} />}
+        {url ? (
+          <>
+            <Text variant="secondary" strong selectable>
+              {url}
+            </Text>
+            <Text variant="secondary" color="muted">
+              {t('atom.once')}
+            </Text>
+            <Button icon="copy-outline" label={t('atom.copy')} onPress={() => void copy(url)} />
+          </>
+        ) : (
+          on && <Text variant="secondary">{t('atom.hidden')}</Text>
+        )}
+        {on &&
+          (url ? (['revoke'] as const) : (['create', 'revoke'] as const)).map((action) => (
+            <Button
+              key={action}
+              variant="outlined"
+              label={t(`atom.${action}`)}
+              disabled={busy}
+              onPress={() => setAsking(action)}
+            />
+          ))}
+      </View>
       {asking && (
         <Dialog
           destructive
@@ -79,3 +86,5 @@ export function AtomRow(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ column: { gap: 12 } });

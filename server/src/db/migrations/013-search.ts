@@ -14,9 +14,6 @@ export function upgradeSearch(tx: Db, engine: Engine): Promise<void> {
     ${EMPTY_INDEX[engine]}
     update articles set "searchIndexed" = 0;
 
-    create table "searchStamps" ("articleId" integer primary key, stamp integer not null);
-    create index "searchStampsInOrder" on "searchStamps" (stamp);
-
     create table "atomAddresses" (
       "userId" text primary key references users (id) on delete cascade,
       "tokenHash" text not null unique,

@@ -32,7 +32,6 @@ export const libraryStrings = defineStrings({
       message:
         'A private address gives the newest articles of your feed to a feed reader or mail program. Whoever has it can read your feed, and nothing else.',
       make: 'Create an address',
-      field: 'Your address',
       once: 'Copy it now: it is shown only once.',
       copy: 'Copy address',
       copied: 'Address copied',
@@ -57,8 +56,8 @@ export const libraryStrings = defineStrings({
     formats: { ris: 'Exporteren als RIS', bibtex: 'Exporteren als BibTeX' },
     formatUses: { ris: 'Zotero, EndNote, Mendeley', bibtex: 'LaTeX, JabRef' },
     file: { downloaded: '{{name}} is gedownload', failed: 'Het exporteren is niet gelukt.' },
-    freeFullText: 'Gratis volledige tekst',
-    viaLibrary: 'Via mijn bibliotheek',
+    freeFullText: 'Gratis full text',
+    viaLibrary: 'Via bibliotheek',
     address: {
       title: 'Bibliotheektoegang',
       none: 'Niet ingesteld',
@@ -74,7 +73,6 @@ export const libraryStrings = defineStrings({
       message:
         'Een privéadres geeft de nieuwste artikelen van uw feed aan een feedlezer of mailprogramma. Wie het heeft, kan uw feed lezen, en verder niets.',
       make: 'Adres aanmaken',
-      field: 'Uw adres',
       once: 'Kopieer het nu: u ziet het maar één keer.',
       copy: 'Adres kopiëren',
       copied: 'Adres gekopieerd',
@@ -99,7 +97,7 @@ export const libraryStrings = defineStrings({
     formats: { ris: 'Exportar como RIS', bibtex: 'Exportar como BibTeX' },
     formatUses: { ris: 'Zotero, EndNote, Mendeley', bibtex: 'LaTeX, JabRef' },
     file: { downloaded: 'Se descargó {{name}}', failed: 'No se pudo exportar el archivo.' },
-    freeFullText: 'Texto completo gratuito',
+    freeFullText: 'Texto gratuito',
     viaLibrary: 'Por mi biblioteca',
     address: {
       title: 'Acceso de la biblioteca',
@@ -116,7 +114,6 @@ export const libraryStrings = defineStrings({
       message:
         'Una dirección privada lleva sus artículos más recientes a un lector de feeds o de correo. Quien la tenga puede leer su feed, y nada más.',
       make: 'Crear una dirección',
-      field: 'Su dirección',
       once: 'Cópiela ahora: solo se muestra una vez.',
       copy: 'Copiar la dirección',
       copied: 'Dirección copiada',
