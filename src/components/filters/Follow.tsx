@@ -73,15 +73,13 @@ interface RowProps {
   onWish: (wish: Wish) => void;
 }
 
-/** A name with its two switches. Each keeps its words and size, and is lit while it holds. */
+/** A name with its two switches, each lit while it holds. */
 export function FollowRow({ name, detail, relation, onWish }: RowProps): ReactElement {
   const t = useStrings('following');
   return (
     <View style={styles.row}>
       <View style={styles.words}>
-        <Text variant="secondary" strong>
-          {name}
-        </Text>
+        <Text variant="secondary">{name}</Text>
         {!!detail && (
           <Text variant="meta" color="muted">
             {detail}
@@ -90,14 +88,16 @@ export function FollowRow({ name, detail, relation, onWish }: RowProps): ReactEl
       </View>
       <View style={styles.switches}>
         <Chip
-          label={t('follow')}
+          quiet
+          label={t(relation === 'followed' ? 'following' : 'follow')}
           aria-label={t('followName', { name })}
           selected={relation === 'followed'}
           onPress={() => onWish(relation === 'followed' ? 'unfollow' : 'follow')}
         />
         <Chip
           muting
-          label={t('mute')}
+          quiet
+          label={t(relation === 'muted' ? 'muted' : 'mute')}
           aria-label={t('muteName', { name })}
           selected={relation === 'muted'}
           onPress={() => onWish(relation === 'muted' ? 'unmute' : 'mute')}
@@ -129,7 +129,7 @@ export function FollowActions({ subject, ...words }: Props): ReactElement | null
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 96, paddingVertical: 4 },
-  switches: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, maxWidth: '100%' },
+  switches: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4, maxWidth: '100%' },
 });

@@ -15,12 +15,14 @@ interface Props extends Action {
   muting?: boolean;
   /** One of a list of options: it fills its line, so that the list is an even block. */
   stretched?: boolean;
+  /** Only a word until it is selected, for where many stand in a column. */
+  quiet?: boolean;
   count?: string;
   'aria-label'?: string;
 }
 
-function iconOf({ selected, removable, muting, stretched }: Props): IconName | null {
-  if (removable) return null;
+function iconOf({ selected, removable, muting, stretched, quiet }: Props): IconName | null {
+  if (removable || quiet) return null;
   if (selected) return muting ? 'eye-off' : 'checkmark';
   if (!stretched) return null;
   return muting ? 'eye-outline' : 'add';
@@ -28,10 +30,20 @@ function iconOf({ selected, removable, muting, stretched }: Props): IconName | n
 
 /** It has the same size on and off, so nothing moves under the finger. */
 export function Chip(props: Props): ReactElement {
-  const { label, selected = false, removable, muting, stretched, count, ...touchable } = props;
+  const {
+    label,
+    selected = false,
+    removable,
+    muting,
+    stretched,
+    quiet,
+    count,
+    ...touchable
+  } = props;
   const styles = useStyles();
   const lit = selected ? (muting ? 'notice' : 'accent') : null;
   const icon = iconOf(props);
+  const plain = quiet ? (muting ? 'muted' : 'accent') : 'ink';
   return (
     <Touchable
       role={removable ? 'button' : 'checkbox'}
@@ -39,9 +51,15 @@ export function Chip(props: Props): ReactElement {
       style={[styles.target, stretched && styles.stretched]}
       {...touchable}
     >
-      <View style={[styles.chip, lit && styles[lit], !icon && !removable && styles.roomForIcon]}>
+      <View
+        style={[
+          styles.chip,
+          quiet ? styles.quiet : !icon && !removable && styles.roomForIcon,
+          lit && styles[lit],
+        ]}
+      >
         {icon && <Icon name={icon} size={ICON} color={lit ?? 'outline'} />}
-        <Text variant="secondary" color={lit ?? 'ink'} style={styles.label}>
+        <Text variant="secondary" strong={quiet} color={lit ?? plain} style={styles.label}>
           {label}
         </Text>
         {count !== undefined && (
@@ -71,9 +89,10 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS,
     borderColor: colors.outline,
   },
+  quiet: { minWidth: TARGET, borderColor: 'transparent' },
   accent: { borderColor: colors.accent, backgroundColor: colors.tint },
   notice: { borderColor: colors.notice, backgroundColor: colors.noticeGround },
   roomForIcon: { paddingHorizontal: PADDING + (ICON + GAP) / 2 },
   label: { flexGrow: 1, flexShrink: 1 },
-  count: { flexShrink: 0, paddingRight: 2, fontVariant: ['tabular-nums'] },
+  count: { flexShrink: 0, paddingHorizontal: 2, fontVariant: ['tabular-nums'] },
 }));

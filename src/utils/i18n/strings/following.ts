@@ -5,6 +5,8 @@ export const followingStrings = defineStrings({
     title: 'Follow or mute',
     follow: 'Follow',
     mute: 'Mute',
+    following: 'Following',
+    muted: 'Muted',
     followName: 'Follow {{name}}',
     muteName: 'Mute {{name}}',
     kinds: {
@@ -55,6 +57,8 @@ export const followingStrings = defineStrings({
     title: 'Volgen of dempen',
     follow: 'Volgen',
     mute: 'Dempen',
+    following: 'Gevolgd',
+    muted: 'Gedempt',
     followName: '{{name}} volgen',
     muteName: '{{name}} dempen',
     kinds: {
@@ -105,6 +109,8 @@ export const followingStrings = defineStrings({
     title: 'Seguir o silenciar',
     follow: 'Seguir',
     mute: 'Silenciar',
+    following: 'Siguiendo',
+    muted: 'Silenciado',
     followName: 'Seguir {{name}}',
     muteName: 'Silenciar {{name}}',
     kinds: {
