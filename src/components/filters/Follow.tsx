@@ -130,6 +130,6 @@ export function FollowActions({ subject, ...words }: Props): ReactElement | null
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96, paddingVertical: 4 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96, paddingVertical: 6 },
   switches: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4, maxWidth: '100%' },
 });

@@ -72,6 +72,7 @@ function TermWishes({ term }: Pick<SoughtProps, 'term'>): ReactElement {
       {layout.of === 'interest' && tickedGroups(lists).length > 0 && (
         <View style={styles.within}>
           <Chip
+            quiet
             label={t('within')}
             selected={within}
             onPress={() => perform({ type: within ? 'remove' : 'add', subject })}
@@ -109,5 +110,5 @@ export function SoughtTerm({ term, alone }: SoughtProps): ReactElement | null {
 const styles = StyleSheet.create({
   field: { paddingHorizontal: GUTTER, paddingBottom: 4 },
   sought: { gap: 4, paddingHorizontal: GUTTER, paddingVertical: 16 },
-  within: { alignItems: 'flex-start' },
+  within: { alignItems: 'flex-start', marginLeft: -9 },
 });
