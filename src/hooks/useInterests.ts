@@ -1,9 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import type { Problem } from '../types/api/preferences';
-import type { FeedFilter, Interest, Mutes } from '../types/api/selection';
+import type { FeedFilter, Interest, Mutes, Selection } from '../types/api/selection';
 import { describeFilter, interestName } from '../utils/filters/describeSelection';
 import { filterEdits, findNewProblem } from '../utils/filters/editInterests';
+import { toFilter } from '../utils/matching/selection';
 import { selectCatalog } from '../utils/store/catalog/catalogSlice';
 import { choicesSaved, selectChoices } from '../utils/store/preferences/preferencesSlice';
 import { saveEdits } from '../utils/store/preferences/syncPreferences';
@@ -50,6 +51,11 @@ export function useFilterSummary(filter: FeedFilter | null): string {
     () => (filter && catalog ? describeFilter(filter, catalog, language) : ''),
     [filter, catalog, language],
   );
+}
+
+/** "Epilepsy, Stroke · RCT · All journals". */
+export function useSelectionSummary(selection: Selection | null): string {
+  return useFilterSummary(useMemo(() => selection && toFilter(selection), [selection]));
 }
 
 type Saved = { undo: () => void } | { problem: Problem };

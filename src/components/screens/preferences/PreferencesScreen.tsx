@@ -21,7 +21,8 @@ export function PreferencesScreen(): ReactElement {
   const [t, common, language] = [useStrings('preferences'), useStrings('common'), useLanguage()];
   const [navigation, toast] = [useNavigation(), useToast()];
   const { params } = useRoute<StackProps<'Preferences'>['route']>();
-  const [catalog, saved] = [useCatalog(), useSavedFilter()];
+  const catalog = useCatalog();
+  const saved = useSavedFilter();
   const [save, awaitOutcome] = [useSaveFilter(), useSaveOutcome()];
   // Only the edits, so that the rest follows what another device saves meanwhile.
   const [edits, setEdits] = useState<Edit[]>([]);
