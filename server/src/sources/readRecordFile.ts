@@ -49,7 +49,7 @@ async function* readBatches(path: string): AsyncIterable<RecordBatch> {
     const [start, chunks] = await peek(limitBytes(await unzipped(stream), MOST_FILE_BYTES));
     const opening = new TextDecoder().decode(start).trimStart();
     if (opening.startsWith('<')) yield* parsePubmedXml(chunks);
-    else if (/^[{[]/.test(opening)) yield parsePage(await readJson(chunks));
+    else if (/^[{[]/.test(opening)) yield parsePage(await readJson(chunks, 'file'));
     else throw new Refusal('invalid', 'it is neither PubMed XML nor Europe PMC JSON in UTF-8');
   } finally {
     stream.destroy();

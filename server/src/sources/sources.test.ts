@@ -293,6 +293,12 @@ describe('Europe PMC alone', () => {
     await expect(fetchAll('europepmc', standIn)).rejects.toThrow('29 records and delivered 1');
   });
 
+  it('keeps a page in which one record has a raw control character and a stray byte', async () => {
+    const page = europepmcJson(some(2, {}, 1)).replace('Seizure ', 'Seizure\u000b');
+    const standIn = await withPages(Buffer.from(page, 'latin1'));
+    expect((await fetchAll('europepmc', standIn)).added).toEqual(['1', '2']);
+  });
+
   it('fails when hits are announced and none comes', async () => {
     const standIn = await withPages(europepmcJson([], { hitCount: 3 }));
     await expect(fetchAll('europepmc', standIn)).rejects.toThrow('counts 3 hits');
