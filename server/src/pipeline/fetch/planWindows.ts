@@ -1,5 +1,6 @@
 import { sourceIdSchema, type SourceId } from '../../../../src/types/api/articles';
 import { insertRows } from '../../db/bulk';
+import { lastSeq } from '../../db/lastSeq';
 import { deleteMeta, readMeta, writeMeta } from '../../db/meta';
 import type { Db } from '../../db/store';
 import { addDays, isoDay, nightStart, shiftDay } from '../../runtime/time';
@@ -25,8 +26,8 @@ export interface WindowPlan {
   newsFrom: string;
   /** A later such day, by id, for journals that are new or have missed nights on their own. */
   journalNewsFrom: Map<string, string>;
-  /** The store was restored, and readers may have been told of what the source has had since. */
-  afterRestore: boolean;
+  /** Until the source has caught up after a restore: readers may know its records before this day. */
+  restoredOn: string | undefined;
   /** Shortest first. */
   windows: JournalWindow[];
 }
@@ -43,7 +44,7 @@ export interface WindowResult {
 const KEYS = {
   completeUpTo: (source: SourceId) => `lastSuccess:${source}`,
   earliestNews: (source: SourceId) => `earliestNews:${source}`,
-  afterRestore: (source: SourceId) => `afterRestore:${source}`,
+  restoredOn: (source: SourceId) => `restoredOn:${source}`,
 };
 
 export const latest = (...texts: string[]): string => texts.sort().at(-1)!;
@@ -104,7 +105,7 @@ export async function planWindows(
     completeUpTo: complete,
     newsFrom: latest(startAfter(complete), (await readMeta(db, KEYS.earliestNews(source))) ?? ''),
     journalNewsFrom,
-    afterRestore: (await readMeta(db, KEYS.afterRestore(source))) !== undefined,
+    restoredOn: await readMeta(db, KEYS.restoredOn(source)),
     windows: [...windows.values()].sort((a, b) => b.from.localeCompare(a.from)),
   };
 }
@@ -145,7 +146,7 @@ export async function markCovered(tx: Db, plan: WindowPlan, result: WindowResult
  * Gives the day from which the source has had nothing new.
  */
 export async function moveWindow(tx: Db, plan: WindowPlan, result: WindowResult): Promise<string> {
-  const { source, now, completeUpTo: before } = plan;
+  const { source, now, completeUpTo: before, restoredOn } = plan;
   const dayAfter = result.newestDay && new Date(shiftDay(result.newestDay, 1)).toISOString();
   const reached = result.short ? aFillAgo(now) : now.toISOString();
   const upTo = before
@@ -157,11 +158,17 @@ export async function moveWindow(tx: Db, plan: WindowPlan, result: WindowResult)
 
   const key = KEYS.earliestNews(source);
   if (!before) await writeMeta(tx, key, shiftDay(isoDay(now), -OVERLAP_DAYS));
-  else if (plan.afterRestore && result.short) await writeMeta(tx, key, isoDay(now));
-  await deleteMeta(tx, KEYS.afterRestore(source));
+  else if (restoredOn && result.short) await writeMeta(tx, key, restoredOn);
+  if (restoredOn && (result.short || upTo >= restoredOn))
+    await deleteMeta(tx, KEYS.restoredOn(source));
   const earliestNews = await readMeta(tx, key);
   const filledOn = earliestNews ? shiftDay(earliestNews, OVERLAP_DAYS) : '';
   return latest(dayAfter, upTo, filledOn).slice(0, 10);
+}
+
+/** The feed shows the articles so far as new where they are, but no message counts them. */
+export async function announceNothingSoFar(tx: Db): Promise<void> {
+  await writeMeta(tx, 'announceAfterSeq', String(await lastSeq(tx)));
 }
 
 /** For a restored store. If a night has begun since its last run, that night may have been run. */
@@ -174,7 +181,9 @@ export async function noteRestore(tx: Db, now: Date): Promise<void> {
     .where('startedAt', '<=', now.toISOString())
     .executeTakeFirstOrThrow();
   if (!lastRun || lastRun >= nightStart(now).toISOString()) return;
-  for (const source of sourceIdSchema.options) await writeMeta(tx, KEYS.afterRestore(source), '1');
+  const day = isoDay(nightStart(now));
+  for (const source of sourceIdSchema.options) await writeMeta(tx, KEYS.restoredOn(source), day);
+  await announceNothingSoFar(tx);
 }
 
 /** Takes back what a run under a clock that was ahead claims to have read. */

@@ -1,8 +1,6 @@
 import type { SourceReport } from '../../../../src/types/api/runs';
 import { SOURCE_NAMES } from '../../catalog/sourceNames';
 import { inChunks } from '../../db/bulk';
-import { lastSeq } from '../../db/lastSeq';
-import { writeMeta } from '../../db/meta';
 import type { Db } from '../../db/store';
 import { shiftDay } from '../../runtime/time';
 import { europepmcSource } from '../../sources/europepmc/europepmcSource';
@@ -19,6 +17,7 @@ import {
   type Fetching,
 } from './intake';
 import {
+  announceNothingSoFar,
   latest,
   markCovered,
   moveWindow,
@@ -68,7 +67,7 @@ async function takeEvents(
   newsFrom: string,
 ): Promise<void> {
   const { run, plan, report, result, awaited, onProgress } = read;
-  const lateNewsFrom = isQuiet(read) ? NEVER_NEWS : plan.afterRestore ? run.date : newsFrom;
+  const lateNewsFrom = isQuiet(read) ? NEVER_NEWS : (plan.restoredOn ?? newsFrom);
   const expect = (pmids: string[], revised: boolean): void =>
     awaitRecords(awaited, pmids, revised ? null : lateNewsFrom, run.startedAt);
 
@@ -157,10 +156,9 @@ async function readSource(
   onProgress?.(`Searching ${SOURCE_NAMES[source.id]} from ${report.from}`);
   await readWindows(read, source);
   if (report.failure) context.log.error({ source: source.id }, report.failure);
+  const mayHaveAdded = report.outcomes.added ?? run.details.interruptions.length;
   await context.store.write(async (tx) => {
-    // The feed shows these as new, but readers may have had a message about them already.
-    if (plan.afterRestore && report.fetched > 0)
-      await writeMeta(tx, 'announceAfterSeq', String(await lastSeq(tx)));
+    if (plan.restoredOn && mayHaveAdded) await announceNothingSoFar(tx);
     if (!report.failure) await finishSource(tx, read, source);
   });
   return report;
