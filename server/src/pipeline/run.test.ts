@@ -170,27 +170,30 @@ describe('holes in one journal', () => {
 });
 
 describe('revisions', () => {
-  it('retags when MeSH arrives, admits what it shows neurological, and adds no old record', async () => {
-    const records = [
-      on('03-01', '01'),
-      on('03-01', '02', { journal: LANCET, ...NOT_NEUROLOGICAL }),
-    ];
-    const rig = await pipelineRig([...records, on('01-01', '03')]);
-    await rig.night('2026-03-09');
-    for (const record of rig.sources.records)
-      Object.assign(record, { revised: '2026-03-09', mesh: EPILEPSY, types: RCT });
-    const run = await rig.night('2026-03-10');
-    expect(run.added).toBe(1);
-    expect(await rig.versions()).toMatchObject([
-      { articleId: 1, ...backIssue('03-01') },
-      { articleId: 1, designId: 'rct', ...news(run) },
-      { articleId: 2, ...news(run) },
-    ]);
-    expect(await rig.articles()).toMatchObject([
-      { indexedAt: '2026-03-01T00:00:00.000Z' },
-      { indexedAt: run.startedAt, sourceIds: '["pubmed","europepmc"]' },
-    ]);
-  });
+  it.each([0, 30])(
+    'retags when MeSH arrives, admits what it shows neurological, and adds no old record (--days %i)',
+    async (days) => {
+      const records = [
+        on('03-01', '01'),
+        on('03-01', '02', { journal: LANCET, ...NOT_NEUROLOGICAL }),
+      ];
+      const rig = await pipelineRig([...records, on('01-01', '03')]);
+      await rig.night('2026-03-09');
+      for (const record of rig.sources.records)
+        Object.assign(record, { revised: '2026-03-09', mesh: EPILEPSY, types: RCT });
+      const run = await rig.night('2026-03-10', { days });
+      expect(run.added).toBe(1);
+      expect(await rig.versions()).toMatchObject([
+        { articleId: 1, ...backIssue('03-01') },
+        { articleId: 1, designId: 'rct', ...news(run) },
+        { articleId: 2, ...news(run) },
+      ]);
+      expect(await rig.articles()).toMatchObject([
+        { indexedAt: '2026-03-01T00:00:00.000Z' },
+        { indexedAt: run.startedAt, sourceIds: '["pubmed","europepmc"]' },
+      ]);
+    },
+  );
 });
 
 describe('the run', () => {

@@ -5,7 +5,7 @@ import type { Db } from '../../db/store';
 import { shiftDay } from '../../runtime/time';
 import { europepmcSource } from '../../sources/europepmc/europepmcSource';
 import { pubmedSource } from '../../sources/pubmed/pubmedSource';
-import type { Source, SourceEvent, SourceJournal } from '../../sources/source';
+import type { RecordBatch, Source, SourceEvent, SourceJournal } from '../../sources/source';
 import type { Occasion } from '../store/planWrites';
 import { askAgain, awaitRecords, saveAwaited, type Awaited } from './awaitedRecords';
 import {
@@ -47,17 +47,23 @@ async function storedPmids(db: Db, pmids: string[]): Promise<string[]> {
 
 const isQuiet = ({ plan, run }: SourceRead): boolean => !plan.completeUpTo || run.kind !== 'fetch';
 
-function occasionOf(read: SourceRead, newsFrom: string | null): Occasion {
-  const { run, plan } = read;
-  return {
-    runId: run.id,
-    now: run.startedAt,
-    quietRetags: isQuiet(read),
-    isBackIssue: ({ enteredOn, journalId }) =>
-      isQuiet(read) ||
-      (newsFrom !== null &&
-        (enteredOn ?? '') < latest(newsFrom, plan.journalNewsFrom.get(journalId) ?? '')),
+/** Stores new records, or with a `newsFrom` of null revisions. */
+async function takeBatch(
+  read: SourceRead,
+  batch: RecordBatch,
+  newsFrom: string | null,
+): Promise<void> {
+  const { context, run, plan, report } = read;
+  const pmids = newsFrom ? batch.records.flatMap(({ pmid }) => pmid ?? []) : [];
+  const stored = new Set<string | null>(await storedPmids(context.store.db, pmids));
+  const isBackIssue: Occasion['isBackIssue'] = ({ pmid, enteredOn, revisedOn, journalId }) => {
+    if (isQuiet(read) || newsFrom === null) return isQuiet(read);
+    // A longer window also brings the revisions that admit a held-back record.
+    const day = stored.has(pmid) ? revisedOn : enteredOn;
+    return (day ?? '') < latest(newsFrom, plan.journalNewsFrom.get(journalId) ?? '');
   };
+  const occasion = { runId: run.id, now: run.startedAt, quietRetags: isQuiet(read), isBackIssue };
+  await takeIn(read, report, { ...batch, revised: newsFrom === null }, occasion);
 }
 
 /** Stores a source's answers. Records that entered it before `newsFrom` are back issues. */
@@ -85,12 +91,7 @@ async function takeEvents(
         noteBadRecord(read, report, `Record ${pmid} is listed, but was not delivered`);
     } else {
       const { batch, revised } = event;
-      await takeIn(
-        read,
-        report,
-        { ...batch, revised },
-        occasionOf(read, revised ? null : newsFrom),
-      );
+      await takeBatch(read, batch, revised ? null : newsFrom);
       const skipped = batch.problems.filter(({ kind }) => kind !== 'mended').map(({ key }) => key);
       expect(skipped, revised);
       const days = revised ? [] : batch.records.map(({ enteredOn }) => enteredOn ?? '');
@@ -114,8 +115,7 @@ async function readWindows(read: SourceRead, source: Source): Promise<void> {
   } else if (run.kind === 'fetch') {
     const late = askAgain(context, source, read.awaited);
     for await (const { batch, newsFrom } of untilFailure(read, report, late)) {
-      const revised = newsFrom === null;
-      await takeIn(read, report, { ...batch, revised }, occasionOf(read, newsFrom));
+      await takeBatch(read, batch, newsFrom);
     }
   }
 }
