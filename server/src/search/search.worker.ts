@@ -1,4 +1,3 @@
-import { workerData } from 'piscina';
 import type { Language } from '../../../src/types/api/common';
 import { RESULTS_PER_PAGE, type SearchItem, type SearchPage } from '../../../src/types/api/search';
 import { markHits } from '../../../src/utils/text/hits';
@@ -8,13 +7,12 @@ import { loadCards } from '../articles/loadArticles';
 import type { Bits } from '../articles/matchIndex/bits';
 import { cacheCatalog } from '../catalog/cacheCatalog';
 import type { Context } from '../db/context';
-import { connectStore } from '../db/openStore';
 import { fromJson } from '../db/tables/columns';
-import type { Config } from '../runtime/config';
+import { connectThread } from '../textIndex/threads';
 import { findHits } from './findHits';
 import { idsWithin, rankHits, type ArticleList } from './ranking';
 
-const store = await connectStore(workerData as Config);
+const store = await connectThread();
 const context = { store, catalog: cacheCatalog(store) } as Context;
 
 interface SearchTask {

@@ -20,7 +20,7 @@ import type * as SearchWorker from './search.worker';
 
 type Asked = Omit<RouteInput<typeof postSearch>['body'], 'selection'>;
 
-// One core is left to the main thread. Each further thread takes some 25 MB.
+// One core is left to the main thread. Each further thread takes some 30 MB.
 const THREADS = Math.min(Math.max(availableParallelism() - 1, 1), 3);
 
 function labelOf({ group, id }: Filed, catalog: Catalog, lang: Language): string {

@@ -1,10 +1,8 @@
-import { workerData } from 'piscina';
 import { parseTerm } from '../../../src/utils/text/parseQuery';
-import { connectStore } from '../db/openStore';
-import type { Config } from '../runtime/config';
+import { connectThread } from './threads';
 import { findIds } from './engines';
 
-const store = await connectStore(workerData as Config);
+const store = await connectThread();
 
 export async function findTerm(text: string): Promise<Int32Array> {
   const term = parseTerm(text);

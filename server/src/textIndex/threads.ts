@@ -1,4 +1,7 @@
-import { Piscina } from 'piscina';
+import { sql } from 'kysely';
+import { Piscina, workerData } from 'piscina';
+import { connectStore } from '../db/openStore';
+import type { Store } from '../db/store';
 import type { Config } from '../runtime/config';
 import { packageFile } from '../runtime/packageFile';
 
@@ -29,10 +32,18 @@ export function openThreads<Module extends Jobs>(
     atomics: 'disabled',
     recordTiming: false,
     // By default each thread would gather 48 MB of garbage between collections.
-    resourceLimits: { maxYoungGenerationSizeMb: 12 },
+    resourceLimits: { maxYoungGenerationSizeMb: 6 },
   });
   return {
     run: (name, task) => pool.run(task, { name }) as ReturnType<Module[typeof name]>,
     close: () => pool.close({ force: true }),
   };
+}
+
+/** Called within such a thread. */
+export async function connectThread(): Promise<Store> {
+  const store = await connectStore(workerData as Config);
+  // 4 MB in place of 16 for each thread; the operating system caches the file for all of them.
+  if (store.engine === 'sqlite') await sql`pragma cache_size = -4000`.execute(store.db);
+  return store;
 }
