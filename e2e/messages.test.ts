@@ -1,25 +1,14 @@
 import { it } from 'vitest';
-import { addArticles, addRun } from '../server/test/support/addArticles';
 import { expect, expectAccessible, newPhone, startServer } from './support/browser';
 import { choice } from './support/chooser';
 import { deviceRows } from './support/deviceRows';
 import { star } from './support/feed';
+import { readingOneArticle, TITLE } from './support/oneArticle';
 import { arriveSignedIn, PASSWORD, signInByForm } from './support/signIn';
 
-const TITLE = 'A study worth keeping';
 const tab = (page, name) => page.getByRole('tab', { name });
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const stored = async (page) => JSON.stringify(await deviceRows(page));
-
-async function reading() {
-  const server = await startServer();
-  await addRun(server.context);
-  await addArticles(server.context, [{ title: TITLE }]);
-  const page = await newPhone(server);
-  const { token } = await arriveSignedIn(page, server.url);
-  await expect(page.getByText(TITLE)).toBeVisible();
-  return { server, page, reader: server.as(token) };
-}
 
 async function deleteAccount(page) {
   await tab(page, 'Settings').click();
@@ -29,7 +18,7 @@ async function deleteAccount(page) {
 }
 
 it('shows preferences as waiting while the server answers 503, and then sends them', async () => {
-  const { page, reader } = await reading();
+  const { page, reader } = await readingOneArticle();
   await tab(page, 'Settings').click();
   await page.getByRole('button', { name: /^Edit preferences/ }).click();
   await page.getByRole('searchbox').fill('epilepsy');
@@ -47,7 +36,7 @@ it('shows preferences as waiting while the server answers 503, and then sends th
 });
 
 it('does not call a failing server offline', async () => {
-  const { page } = await reading();
+  const { page } = await readingOneArticle();
   await expect.poll(() => page.evaluate(() => localStorage['persist:feed'])).toContain(TITLE);
   await page.route('**/api/feed**', (route) => route.fulfill({ status: 500 }));
   await page.reload();
@@ -57,7 +46,7 @@ it('does not call a failing server offline', async () => {
 });
 
 it('finds out by itself that the account was deleted when the reply was lost', async () => {
-  const { page } = await reading();
+  const { page } = await readingOneArticle();
   await page.route('**/api/account', (route) => route.fetch().then(() => route.abort()));
   await deleteAccount(page);
   await expect(page.getByText(/not known whether the account was deleted/)).toBeVisible();
@@ -66,7 +55,7 @@ it('finds out by itself that the account was deleted when the reply was lost', a
 });
 
 it("clears a deleted account from the reader's second device", async () => {
-  const { server, page } = await reading();
+  const { server, page } = await readingOneArticle();
   const tablet = await newPhone(server);
   await arriveSignedIn(tablet, server.url);
   await expect(tablet.getByText(TITLE)).toBeVisible();
@@ -79,7 +68,7 @@ it("clears a deleted account from the reader's second device", async () => {
 });
 
 it("ends a reader's Undo with their session", async () => {
-  const { server, page } = await reading();
+  const { server, page } = await readingOneArticle();
   await server.as().post('/auth/signup', { email: 'next@example.org', password: PASSWORD });
   await star(page, TITLE);
   await button(page, 'Unsave').click();
@@ -106,7 +95,7 @@ it('asks before signing out of onboarding', async () => {
 });
 
 it('warns at sign-out while the server still hangs, and says when it has answered', async () => {
-  const { page } = await reading();
+  const { page } = await readingOneArticle();
   const held = [];
   await page.route('**/api/saved', (route) => void held.push(route));
   await star(page, TITLE);

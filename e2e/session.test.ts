@@ -4,24 +4,19 @@ import { PASSWORD } from '../server/test/support/testServer';
 import { expect, expectAccessible, goOffline, newPhone, startServer } from './support/browser';
 import { deviceRows } from './support/deviceRows';
 import { star } from './support/feed';
+import { readingOneArticle, TITLE } from './support/oneArticle';
 import { arriveSignedIn, signInByForm } from './support/signIn';
 
-const TITLE = 'A study worth keeping';
 const tab = (page, name) => page.getByRole('tab', { name });
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** A reader who has starred an article while offline. */
 async function starredOffline() {
-  const server = await startServer();
-  await addRun(server.context);
-  await addArticles(server.context, [{ title: TITLE }]);
-  const page = await newPhone(server);
-  const { token } = await arriveSignedIn(page, server.url);
-  await expect(page.getByText(TITLE)).toBeVisible();
+  const { server, page, reader } = await readingOneArticle();
   const goOnline = await goOffline(page);
   await star(page, TITLE);
   const saves = () => server.context.store.db.selectFrom('savedArticles').selectAll().execute();
-  return { server, page, goOnline, saves, reader: server.as(token) };
+  return { server, page, goOnline, saves, reader };
 }
 
 it('explains each failed sign-in, keeps the form, and then lets the reader in', async () => {

@@ -1,12 +1,63 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { makeStyles } from '../../hooks/makeStyles';
+import { useStrings } from '../../hooks/useStrings';
 import { COLUMN, GUTTER } from '../../utils/theme/metrics';
 import { Footer } from './Footer';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
 import { ToastOutlet } from './ToastProvider';
-import { TopBar, type TopBarProps } from './TopBar';
+
+interface TopBarProps {
+  title?: string;
+  onBack?: () => void;
+  /** Icon buttons, at the right. */
+  actions?: ReactNode;
+}
+
+function TopBar({ title, onBack, actions }: TopBarProps): ReactElement | null {
+  const t = useStrings('common');
+  if (!title && !onBack && !actions) return null;
+  return (
+    <View style={[barStyles.bar, onBack && barStyles.withBack]}>
+      {onBack && (
+        <IconButton
+          icon={Platform.OS === 'ios' ? 'chevron-back' : 'arrow-back'}
+          label={t('back')}
+          onPress={onBack}
+        />
+      )}
+      <View style={barStyles.title}>
+        {!!title && (
+          <Text
+            variant={onBack ? 'articleTitle' : 'screenTitle'}
+            heading={1}
+            maxFontSizeMultiplier={1.5}
+          >
+            {title}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const barStyles = StyleSheet.create({
+  bar: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: 8,
+    paddingBottom: 4,
+    paddingLeft: GUTTER,
+    paddingRight: 8,
+  },
+  withBack: { paddingLeft: 6 },
+  title: { flex: 1 },
+});
 
 interface Props extends TopBarProps {
   /** Pinned under the title, unpadded. */

@@ -9,7 +9,7 @@ import { languageSchema } from '../../types/api/common';
 import type { CredentialStore, Platform, Surroundings } from '../../types/platform';
 import { createSend, httpsOnly } from '../api/send';
 import { pushChannel } from './pushChannel';
-import * as sharing from './sharing';
+import { openInBrowser, removeSharedFiles, shareFile, shareLink } from './sharing';
 import { articleStorage, onStorageChange, secrets } from './storage';
 
 const CREDENTIALS_KEY = 'credentials.v1';
@@ -67,7 +67,6 @@ export function realSurroundings(): Surroundings {
   // By default NetInfo polls an address of Google's to test the connection.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const platform: Platform = {
-    ...sharing,
     storage: AsyncStorage,
     articleStorage,
     credentials,
@@ -79,6 +78,10 @@ export function realSurroundings(): Surroundings {
     onStorageChange,
     onForeground: onAppState('active'),
     onBackground: onAppState('background'),
+    openInBrowser,
+    shareLink,
+    shareFile,
+    removeSharedFiles,
     copyText: (text) => setStringAsync(text).catch(() => false),
   };
   const send = platform.server.allowHttp ? createSend() : httpsOnly(createSend());
