@@ -63,8 +63,8 @@ export function ArticleDetailScreen(): ReactElement {
       {isWhole(article) ? (
         <>
           <ArticleText article={article} />
-          <FollowSection article={article} />
           <WhyThisArticle article={article} />
+          <FollowSection article={article} />
         </>
       ) : (
         <CardOnly teaser={article.teaser} failure={failure} onRetry={retry} />

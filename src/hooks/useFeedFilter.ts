@@ -1,1 +1,0 @@
-export { useTemporaryFilter } from './useFeed';
