@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
+import { markRestored } from '../../src/backup/backup';
 import { writeMeta } from '../../src/db/meta';
 import { feedStatus } from '../../src/feed/feedStatus';
 import { importFiles } from '../../src/pipeline/run';
@@ -7,6 +8,7 @@ import { describeRun } from '../../src/pipeline/runs/describeRun';
 import { inventedRecords } from '../support/inventedRecords';
 import { editJournals, pipelineRig, recordFile, rowsOf } from '../support/pipelineRig';
 import { pubmedXml } from '../support/pubmedXml';
+import { testServer } from '../support/testServer';
 
 const day = (number) => new Date(Date.UTC(2026, 2, number)).toISOString().slice(0, 10);
 const pubmedOf = (run) => run.details.sources.find(({ source }) => source === 'pubmed');
@@ -167,6 +169,25 @@ describe('a wrong clock', () => {
     expect((await rig.articles()).slice(0, before.length)).toEqual(before);
     expect(pubmedOf(await rig.nights(12, 12)).from).toBe(day(8));
     expect(await rig.news()).toBe(2 + 2);
+  });
+});
+
+describe('a restored store', () => {
+  it.each([
+    ['a night has passed since its backup', 11, [undefined, 1]],
+    ['its backup is of this night', 9, [3, 1]],
+  ])('shows what it catches up on as new, when %s', async (_, restoredOn, counts) => {
+    const rig = await filledRig(2);
+    const reader = await (await testServer({}, rig.context)).signUp();
+    await reader.put('/preferences', { notifyEnabled: true });
+    await reader.post('/devices', { token: 'a-phone', platform: 'ios' });
+    await markRestored(rig.context.store, new Date(`${day(restoredOn)}T12:00Z`));
+    const countAfter = async (night) => {
+      await rig.nights(night, night);
+      return (await reader.post('/devices/collect')).body.message?.count;
+    };
+    expect([await countAfter(12), await countAfter(13)]).toEqual(counts);
+    expect((await reader.get('/feed')).body.newCount).toBe(4);
   });
 });
 

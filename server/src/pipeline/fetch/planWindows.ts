@@ -173,15 +173,20 @@ export async function announceNothingSoFar(tx: Db): Promise<void> {
 
 /** For a restored store. If a night has begun since its last run, that night may have been run. */
 export async function noteRestore(tx: Db, now: Date): Promise<void> {
-  const { lastRun } = await tx
+  const night = nightStart(now).toISOString();
+  const day = night.slice(0, 10);
+  const upTo = await Promise.all(
+    sourceIdSchema.options.map(async (id) => (await completeUpTo(tx, id)) ?? ''),
+  );
+  const tonightsRun = await tx
     .selectFrom('runs')
-    .select(({ fn }) => fn.max<string | null>('startedAt').as('lastRun'))
+    .select('id')
     .where('kind', '=', 'fetch')
     .where('state', '=', 'done')
-    .where('startedAt', '<=', now.toISOString())
-    .executeTakeFirstOrThrow();
-  if (!lastRun || lastRun >= nightStart(now).toISOString()) return;
-  const day = isoDay(nightStart(now));
+    .where((eb) => eb.between('startedAt', night, now.toISOString()))
+    .executeTakeFirst();
+  // The records must bear the run's date out, as its clock may have been ahead.
+  if (!latest(...upTo) || (tonightsRun && latest(...upTo) >= shiftDay(day, -1))) return;
   for (const source of sourceIdSchema.options) await writeMeta(tx, KEYS.restoredOn(source), day);
   await announceNothingSoFar(tx);
 }
