@@ -29,7 +29,7 @@ async function expectSameStore(original, settings) {
   const copy = await testServer({}, await testContext(settings));
   const contents = async ({ context }) => {
     const { meta, ...tables } = await dumpStore(context.store);
-    const marksRestore = (row) => /"(historyId|leastArticleId)"/.test(row);
+    const marksRestore = (row) => /"(historyId|leastArticleId|searchStamp)"/.test(row);
     return { ...tables, meta: meta.filter((row) => !marksRestore(row)) };
   };
   expect(await contents(copy)).toEqual(await contents(original));
