@@ -4,7 +4,7 @@ import { otherForms } from './wordForms';
 import { toWords } from './words';
 
 /** The topics, designs, phases and journals that go by these words, in any language. */
-export type FindFiled = (words: string[]) => Filed[];
+type FindFiled = (words: string[]) => Filed[];
 
 interface CatalogNames {
   byName: FindFiled;

@@ -9,7 +9,7 @@ export interface Word {
 }
 
 /** Stands between words that no phrase may join. No query holds it. */
-export const BREAK = '_';
+const BREAK = '_';
 
 // A figure is one word, be it 0.72, 0·72 or 0,72; a power is not part of it. The possessive goes.
 const WORD =
@@ -50,7 +50,7 @@ const onlyParts = (code: number): boolean =>
   code < 128 && code !== 39 && code !== 96 && !(code >= 48 && code <= 57);
 
 // Nine words in ten are plain letters, and reading those without WORD halves a search's time.
-export function splitWords(text: string): Word[] {
+function splitWords(text: string): Word[] {
   const words: Word[] = [];
   for (let start = 0; start < text.length;) {
     let end = start;
@@ -119,7 +119,7 @@ function isJoined(text: string, before: Word, word: Word): boolean {
  * What else a text answers to: its compounds closed up (TDP-43 as "tdp43"), a numbered name without
  * its number (APOE4 as "apoe"), a lone ε4 as "apoe4", and its umlauts spelled out.
  */
-export function otherSpellings(text: string, words: Word[]): Word[] {
+function otherSpellings(text: string, words: Word[]): Word[] {
   const spellings: Word[] = [];
   const hasUmlauts = MAY_HAVE_UMLAUT.test(text);
   const add = (spelling: string | null | undefined, first: Word, last: Word): void => {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSearch } from '../../../hooks/useSearch';
-import { useSelectionSummary } from '../../../hooks/useSelectionSummary';
+import { useSelectionSummary } from '../../../hooks/useInterests';
 import { useStrings } from '../../../hooks/useStrings';
 import { LONGEST_QUERY, searchScopeSchema } from '../../../types/api/search';
 import { toSelection } from '../../../utils/matching/selection';
