@@ -24,7 +24,7 @@ wording:
     - in(?:ab|ac|ad|ap|compl|conc|consis|cor|cur|def|dep|dir|dis|ef|eli|ev|ex|fre|sig|suf|tol|trac|val|vis|vol)\p{L}*
     - (?:lack|fail|absen|negativ|exclu|refus|disagree|prevent|miss)\p{L}*|\p{L}+less(?:ly)?
     - free|nor|not|no|yet|only|until|little|few|poor(?:ly)?|rather|instead|but|despite|remains?
-    - naive|naïve|hardly|rarely|elusive|regardless|pending|zero|less|except|otherwise|avoid\p{L}*|contra-?indicat\p{L}*
+    - naive|naïve|hardly|rarely|elusive|regardless|pending|zero|less|except|otherwise|withdraw\p{L}*|discontinu\p{L}*|avoid\p{L}*|contra-?indicat\p{L}*
   up:
     - \b(?:increas|improv|elevat|enhanc|rais|prolong)
     - \b(?:higher|greater|longer|larger|more|better|rose|rise[sn]?|superior)\b

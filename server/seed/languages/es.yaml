@@ -58,6 +58,9 @@ proof:
 # English forms, with what to `say` for each, what is `also` right, and what to `mend` in place: a
 # known wrong rendering and a replacement of the same gender and number.
 terms:
+  mean: { say: [media], also: [medio, promedi, signific, decir, implic] }
+  prospective: { say: [prospectivo], also: [prospectiv] }
+  mild: { say: [leve], also: [ligero, ligera] }
   stroke / strokes:
     {
       say: [ictus, ictus],

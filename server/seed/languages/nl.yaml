@@ -47,6 +47,9 @@ proof:
 # English forms, with what to `say` for each, what is `also` right, and what to `mend` in place: a
 # known wrong rendering and a replacement of the same gender and number.
 terms:
+  mean: { say: [gemiddelde], also: [gemiddeld, beteken, wil zeggen] }
+  prospective: { say: [prospectieve], also: [prospectief] }
+  mild: { say: [lichte], also: [licht, mild] }
   stroke / strokes:
     {
       say: [beroerte, beroertes],

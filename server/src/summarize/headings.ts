@@ -1,4 +1,3 @@
-import { LRUCache } from 'lru-cache';
 import type { Part } from '../../../src/types/api/summaries';
 import type { AbstractSection } from '../sources/sourceRecord';
 
@@ -23,9 +22,9 @@ const words = (pattern: string): RegExp => new RegExp(`\\b(?:${pattern})`, 'i');
 const ASIDE = words(
   'fund(?!am|us)|financ|sponsor|regist(?:ration|ered)|registry n|identifier|prospero|irrid|clinical ?trials?(?:\\.?gov| n|$)|' +
     'disclos|disclaim|conflicts? of|competing|acknowledg|ethics|dissemination|trial status|full protocol|' +
-    'citation$|linked articles?|gov registry|key ?words|abbreviations|supplement|copyright|availability|(?:patient|public) (?:contribution|involvement)|' +
+    'citation$|linked articles?|gov registry|key ?words|abbreviations|supplement(?:ary|al)|copyright|availability|(?:patient|public) (?:contribution|involvement)|' +
     'level of evidence|evidence level|lay (?:summary|abstract)|plain.language|patient summary|' +
-    'video|graphical|tweetable|^translations?$|what is (?:already )?known$|' +
+    'video(?: abstract|$)|graphical|tweetable|^translations?$|what is (?:already )?known$|' +
     'objetivo|m[eé]todos?$|resultados|conclusi[oó]nes|conclusión|conclusão|antecedentes|introducci',
 );
 const AIM = words('aims?\\b|obje[ct]|purpose|goals?\\b|hypothes|question');
@@ -75,34 +74,16 @@ const WORDS: [Part, RegExp][] = [
   ],
 ];
 
-/** NLM's categories, for a label that none of the words above explains. */
-const CATEGORIES: Partial<Record<string, Part>> = {
-  OBJECTIVE: 'objective',
-  METHODS: 'methods',
-  RESULTS: 'results',
-  CONCLUSIONS: 'conclusion',
-};
-
-function interpret(label: string, category: string | null): Heading | null {
+/** Null for a label that says nothing of its sentences. */
+function readHeading(label: string): Heading | null {
   // "TYPE OF STUDY/LEVEL OF EVIDENCE" is an aside; "METHODS AND REGISTRATION" is not.
-  if (ASIDE.test(label) && !/^(?:method|result|conclusions?\b)/i.test(label))
+  if (ASIDE.test(label) && !/^method|results?\b|findings|^conclusions?\b/i.test(label))
     return { parts: [], aim: false };
   const named =
     PHRASES.find(([pattern]) => pattern.test(label))?.[1] ??
     WORDS.filter(([, pattern]) => pattern.test(label)).map(([part]) => part);
   const aim = AIM.test(label) && !/backgr|introd|context|rationale|known/i.test(label);
-  if (named.length > 0) return { parts: named, aim };
-  const part = CATEGORIES[category ?? ''];
-  return part ? { parts: [part], aim: false } : null;
-}
-
-const headings = new LRUCache<string, [Heading | null]>({ max: 2000 });
-
-/** Null for a label that says nothing of its sentences. A few hundred labels recur, so they are kept. */
-export function readHeading(label: string, category: string | null = null): Heading | null {
-  const key = `${category}|${label}`;
-  if (!headings.has(key)) headings.set(key, [interpret(label.trim(), category)]);
-  return headings.get(key)![0];
+  return named.length > 0 ? { parts: named, aim } : null;
 }
 
 /** A heading that a publisher left in the text is made of these words alone. */
@@ -118,7 +99,7 @@ const LABEL_WORD =
 const LABEL = String.raw`(?:${LABEL_WORD})(?:s|\(s\))?(?:(?:,? and |,? | ?[&/] ?| of (?:the )?| for )(?:${LABEL_WORD})(?:s|\(s\))?){0,5}`;
 /** Where a sentence may start, and words in capitals, which may follow a lost full stop. */
 const PLACE =
-  /(?:^|(?<=[.?!)\]]\s?|\n))(?:\(\d\) ?)?(?=\**[A-Z])|(?<=\s)(?=\*\*[A-Z]|[A-Z]{4,}[A-Z ,]{0,40}:)/g;
+  /(?:^|[.?!)\]]\s?|\n)(?=(\(\d\) ?)?\**[A-Z])|\s(?=\*\*[A-Z]|[A-Z]{4,}[A-Z ,]{0,40}:)/g;
 const LABEL_AT = new RegExp(String.raw`\**(${LABEL})`, 'iy');
 const UNKNOWN_AT = /(?<=^|[.?!]\s)[A-Z]{4}[A-Z ,]{3,40}(?=: [A-Z])/y;
 /** "Methods: We", "**Methods** We" and "Methods - We". */
@@ -141,7 +122,8 @@ function labelAt(text: string, at: number): { label: string; end: number } | nul
     const inCapitals = label === label.toUpperCase();
     const gap = MARKED.exec(after) ?? (inCapitals || BARE.test(label) ? SPACED.exec(after) : null);
     if (gap) return { label, end: end + gap[0].length };
-    if (!inCapitals && FUSED.test(after)) return { label, end };
+    // "ClinicalTrials.gov" has no heading in it.
+    if (!inCapitals && FUSED.test(after) && readHeading(label)) return { label, end };
   }
   // It may be a trial's name and no heading, so these words stay in the text.
   const unknown = UNKNOWN_AT.exec(text)?.[0];
@@ -155,10 +137,11 @@ const LABEL_REST = /^AND [A-Z]{4,20}:? /;
 export function headedTexts(abstract: AbstractSection[]): HeadedText[] {
   return abstract.flatMap((section) => {
     const text = section.text.replace(LABEL_REST, '');
-    const own = section.label ? readHeading(section.label, section.category) : null;
+    const own = section.label ? readHeading(section.label.trim()) : null;
     const texts: HeadedText[] = [{ label: section.label, heading: own, text }];
     let from = 0;
-    for (const { 0: numbering, index } of text.matchAll(PLACE)) {
+    for (const { 0: lead, 1: numbering = '', index: at } of text.matchAll(PLACE)) {
+      const index = at + lead.length;
       const found = index >= from && labelAt(text, index + numbering.length);
       if (!found) continue;
       const { label, end } = found;

@@ -65,10 +65,15 @@ const wording = z.object({
 });
 
 const term = z.object({
-  say: words,
+  say: words.min(1),
   also: words.default([]),
   mend: z.record(z.string(), z.string()).default({}),
 });
+
+const byForm = ([forms, one]: [string, z.infer<typeof term>]) =>
+  forms
+    .split(' / ')
+    .map((form, i) => [form.toLowerCase(), { ...one, write: one.say[i] ?? one.say[0]! }] as const);
 
 const englishPack = z.object({
   numbers,
@@ -85,19 +90,7 @@ const targetPack = z.object({
   dangling: source.transform((text) => new RegExp(` (?:${text})\\.$`)),
   proof: mapOf(z.array(pattern)),
   /** By English form in small letters, with what to `write` for that form. */
-  terms: mapOf(term)
-    .refine(
-      (terms) => [...terms].every(([forms, { say }]) => forms.split(' / ').length === say.length),
-      '"say" needs an entry for each English form',
-    )
-    .transform((terms) => {
-      const entries = [...terms].flatMap(([forms, one]) =>
-        forms
-          .split(' / ')
-          .map((form, i) => [form.toLowerCase(), { ...one, write: one.say[i]! }] as const),
-      );
-      return new Map(entries);
-    }),
+  terms: mapOf(term).transform((terms) => new Map([...terms].flatMap(byForm))),
   abbreviations: mapOf(words),
   statistics: mapOf(z.string()),
 });

@@ -26,8 +26,8 @@ export interface Summarizer {
     attempt: Attempt,
     english?: Draft,
   ): Promise<Draft | null>;
-  /** For a summarizer that can give a card's finding ahead of the rest. */
-  translateFinding?(finding: string, lang: Language): Promise<string | null>;
+  /** For a summarizer that can give a card's finding ahead of the rest. Empty where it cannot. */
+  translateFinding?(finding: string, lang: Language): Promise<string>;
 }
 
 export type Outcome =

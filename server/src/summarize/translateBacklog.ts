@@ -3,7 +3,7 @@ import type { Context } from '../db/context';
 import { describeError } from '../runtime/describeError';
 import { TARGET_LANGUAGES } from './languages';
 import { checkedSummary, type Summarizer } from './summarizer';
-import { openModels, type Translation } from './translate/openModels';
+import { withModels, type Translation } from './translate/openModels';
 import {
   countWaiting,
   dropMergedJobs,
@@ -12,7 +12,6 @@ import {
   nextJobs,
   postponeJob,
   saveFinding,
-  type Job,
   type Scope,
 } from './translationQueue';
 
@@ -48,43 +47,26 @@ export interface TranslationReport {
   problem: string | null;
 }
 
-const newest = (ids?: readonly number[]): number[] | undefined =>
-  ids?.toSorted((a, b) => b - a).slice(0, MOST_CHOSEN_ARTICLES);
-
-/** Opens the models for `work`, which is spared when there is none. Returns why one is lacking. */
-async function withModels(
-  context: Context,
-  { summarizer, articleIds, signal }: TranslateOptions & { signal: AbortSignal },
-  work: (translation: Translation, scope: Scope) => Promise<void>,
-): Promise<string | null> {
-  const translation: Translation = summarizer
-    ? { summarizer, languages: TARGET_LANGUAGES, models: {}, problem: null }
-    : await openModels(context, signal);
-  const { languages, problem } = translation;
-  try {
-    if (languages.length > 0)
-      await work(translation, { languages, articleIds: newest(articleIds) });
-    return problem;
-  } finally {
-    await translation.close?.();
-  }
-}
+const scopeOf = ({ articleIds }: TranslateOptions, translation?: Translation): Scope => ({
+  languages: translation ? [...translation.models.keys()] : TARGET_LANGUAGES,
+  articleIds: articleIds?.toSorted((a, b) => b - a).slice(0, MOST_CHOSEN_ARTICLES),
+});
 
 async function workFindings(
   { store }: Context,
-  { summarizer, models }: Translation,
-  scope: Scope,
-  signal: AbortSignal,
+  translation: Translation,
+  options: TranslateOptions,
 ): Promise<void> {
+  const scope = scopeOf(options, translation);
   for (const job of await nextJobs(store.db, scope, 'desc', MOST_EARLY_FINDINGS)) {
     await setImmediate();
-    signal.throwIfAborted();
-    if (!job.english.finding || (await hasFinding(store.db, job))) continue;
+    options.signal?.throwIfAborted();
+    const { finding } = job.english;
+    if (!finding || (await hasFinding(store.db, job))) continue;
     // An error comes up again with the whole summary, and is reported there.
-    const text = await summarizer
-      .translateFinding?.(job.english.finding, job.lang)
-      .catch(() => null);
-    if (text) await store.write((tx) => saveFinding(tx, job, text, models[job.lang] ?? null));
+    const text = await translation.summarizer.translateFinding?.(finding, job.lang).catch(() => '');
+    if (text)
+      await store.write((tx) => saveFinding(tx, job, text, translation.models.get(job.lang)!));
   }
 }
 
@@ -93,12 +75,12 @@ export async function translateFindings(
   context: Context,
   options: TranslateOptions & { withinMs: number },
 ): Promise<void> {
-  const scope = { languages: TARGET_LANGUAGES, articleIds: newest(options.articleIds) };
-  if (!context.config.translate || (await countWaiting(context.store.db, scope)) === 0) return;
+  if (!context.config.translate || options.summarizer) return;
+  if ((await countWaiting(context.store.db, scopeOf(options))) === 0) return;
   const deadline = AbortSignal.timeout(options.withinMs);
   const signal = AbortSignal.any([deadline, options.signal ?? deadline]);
-  await withModels(context, { ...options, signal }, (translation, within) =>
-    workFindings(context, translation, within, signal),
+  await withModels(context, signal, (translation) =>
+    workFindings(context, translation, { ...options, signal }),
   ).catch((error: unknown) => {
     if (!deadline.aborted) throw error;
   });
@@ -106,38 +88,32 @@ export async function translateFindings(
 
 async function workSummaries(
   { store, clock, log }: Context,
-  { summarizer, models }: Translation,
-  scope: Scope,
-  { signal, onProgress, direction }: TranslateOptions & { direction: 'asc' | 'desc' },
+  translation: Translation,
+  options: TranslateOptions,
+  direction: 'asc' | 'desc',
   report: TranslationReport,
 ): Promise<void> {
+  const scope = scopeOf(options, translation);
   const total = await countWaiting(store.db, scope);
-  const keyOf = (job: Job): string => `${job.articleId} ${job.lang}`;
-  const postponed = new Set<string>();
-  for (let done = 1; postponed.size < MOST_ERRORS; done++) {
+  for (let done = 1, errors = 0; errors < MOST_ERRORS; done++) {
     await setImmediate();
-    signal?.throwIfAborted();
+    options.signal?.throwIfAborted();
     // Asked anew each time, so that articles which arrive meanwhile go first.
-    const jobs = await nextJobs(store.db, scope, direction, postponed.size + 1);
-    const job = jobs.find((one) => !postponed.has(keyOf(one)));
+    const [job] = await nextJobs(store.db, scope, direction, 1);
     if (!job) return;
     const { articleId, lang, title, abstract, english } = job;
-    const outcome = await checkedSummary(summarizer, title, abstract, lang, english).catch(
-      (error: unknown) => {
-        signal?.throwIfAborted();
-        report.problem ??= `Translating article ${articleId} failed: ${describeError(error)}`;
-      },
-    );
-    const made = { generatedAt: clock().toISOString(), model: models[lang] ?? null };
-    if (!outcome) {
-      postponed.add(keyOf(job));
+    try {
+      const outcome = await checkedSummary(translation.summarizer, title, abstract, lang, english);
+      const made = { generatedAt: clock().toISOString(), model: translation.models.get(lang)! };
+      if (await store.write((tx) => finishJob(tx, job, outcome, made))) report[outcome.kind] += 1;
+      if ('fault' in outcome) log.warn({ articleId, lang }, `Summary blocked: ${outcome.fault}`);
+    } catch (error) {
+      options.signal?.throwIfAborted();
+      report.problem ??= `Translating article ${articleId} failed: ${describeError(error)}`;
+      errors += 1;
       await store.write((tx) => postponeJob(tx, job));
-    } else if (await store.write((tx) => finishJob(tx, job, outcome, made))) {
-      report[outcome.kind] += 1;
-      if (outcome.kind === 'blocked')
-        log.warn({ articleId, lang }, `Summary blocked: ${outcome.fault}`);
     }
-    onProgress?.(done, Math.max(done, total));
+    options.onProgress?.(done, Math.max(done, total));
   }
 }
 
@@ -150,9 +126,8 @@ export async function translateBacklog(
   options: TranslateOptions = {},
 ): Promise<TranslationReport> {
   const { config, store, log } = context;
-  const articleIds = newest(options.articleIds);
-  const count = (): Promise<number> =>
-    countWaiting(store.db, { languages: TARGET_LANGUAGES, articleIds });
+  const { articleIds, summarizer } = options;
+  const count = (): Promise<number> => countWaiting(store.db, scopeOf(options));
   const report: TranslationReport = {
     state: config.translate ? 'done' : 'off',
     ready: 0,
@@ -167,13 +142,21 @@ export async function translateBacklog(
   const lock = await store.tryLock('translate');
   if (!lock && !articleIds) return { ...report, state: 'busy' };
   const signal = AbortSignal.any([options.signal, lock?.lost].filter((one) => one !== undefined));
-  // The lock's holder takes the newest, so a run starts at the other end and they meet halfway.
-  const direction = lock ? 'desc' : 'asc';
-  const lacking = await withModels(context, { ...options, signal }, async (translation, scope) => {
-    await workFindings(context, translation, scope, signal);
-    await workSummaries(context, translation, scope, { ...options, signal, direction }, report);
-  }).finally(() => lock?.release());
-  const problem = lacking ?? report.problem;
+  const work = async (translation: Translation): Promise<void> => {
+    await workFindings(context, translation, { ...options, signal });
+    // The lock's holder takes the newest, so a run starts at the other end and they meet halfway.
+    await workSummaries(
+      context,
+      translation,
+      { ...options, signal },
+      lock ? 'desc' : 'asc',
+      report,
+    );
+  };
+  const models = new Map(TARGET_LANGUAGES.map((lang) => [lang, null]));
+  const working = summarizer ? work({ summarizer, models }) : withModels(context, signal, work);
+  const lacking = await working.finally(() => lock?.release());
+  const problem = lacking || report.problem;
   if (problem && !options.quiet) log.warn(problem);
   return { ...report, problem, waiting: await count() };
 }

@@ -1,5 +1,9 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { summarizePending } from '../../src/summarize/summarizePending';
+import {
+  hasOutdatedSummaries,
+  remakeSummaries,
+  summarizePending,
+} from '../../src/summarize/summarizePending';
 import { queueTranslations } from '../../src/summarize/translationQueue';
 import { translateBacklog } from '../../src/summarize/translateBacklog';
 import { addArticles } from '../support/addArticles';
@@ -111,6 +115,49 @@ describe('English summaries', () => {
       failed: 1,
       errors: 1,
     });
+  });
+});
+
+describe("an earlier release's summaries", () => {
+  async function outdated(days) {
+    const context = await queued(days);
+    await translateBacklog(context, { summarizer: summarizerStandIn() });
+    await context.store.write((tx) =>
+      tx.updateTable('summaries').set({ version: 1, results: 'Old.' }).execute(),
+    );
+    return context;
+  }
+
+  it('are made again once, newest first, and no article becomes new', async () => {
+    const context = await outdated([2, 3, 1]);
+    const history = await rowsOf(context, 'articleVersions', 'seq');
+    const summarizer = summarizerStandIn();
+    expect(await remakeSummaries(context, { summarizer })).toBe(3);
+    expect(titles(summarizer)).toEqual(['Day 3', 'Day 2', 'Day 1']);
+    expect(await hasOutdatedSummaries(context.store.db)).toBe(false);
+    expect(await rowsOf(context, 'articleVersions', 'seq')).toEqual(history);
+  });
+
+  it('each stay until their successor is there', async () => {
+    const context = await outdated([1]);
+    const seen = [];
+    const look = async () => seen.push((await results(context)).map(([, text]) => text === 'Old.'));
+    await remakeSummaries(context, { summarizer: interrupted(look) });
+    await look();
+    await translateBacklog(context, { summarizer: summarizerStandIn() });
+    await look();
+    expect(seen).toEqual([
+      [true, true, true],
+      [false, true, true],
+      [false, false, false],
+    ]);
+  });
+
+  it('stay when no successor can be made', async () => {
+    const context = await outdated([1]);
+    await remakeSummaries(context, { summarizer: summarizerStandIn({ missing: ['en'] }) });
+    expect((await results(context))[0]).toEqual(['en', 'Old.']);
+    expect((await rowsOf(context, 'articles'))[0].summaryStatus).toBe('ready');
   });
 });
 

@@ -1,29 +1,15 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import type { Part } from '../../../src/types/api/summaries';
-import { readRecordFile } from '../../src/sources/readRecordFile';
-import type { SourceRecord } from '../../src/sources/sourceRecord';
 import { readSentences } from '../../src/summarize/english/readSentences';
+import { corpusRecords, linesOf, type CorpusRecord } from '../classifier/corpus';
 
-/** Kept for measuring, and never trained or tuned on: a fifth of the corpus, a third of a labelled set. */
-export const isHeldOut = {
-  record: ({ pmid }: SourceRecord): boolean => Number(pmid) % 5 === 0,
-  item: ({ pmid }: { pmid: string }): boolean => Number(pmid) % 3 === 0,
-};
+/** The third of a labelled set on which nothing is trained or tuned; a fifth would be too few. */
+export const isHeldOutItem = ({ pmid }: { pmid: string }): boolean => Number(pmid) % 3 === 0;
 
 /** Each record with an abstract once, by PMID. */
-export async function readCorpus(folder: string): Promise<SourceRecord[]> {
-  const records = new Map<number, SourceRecord>();
-  const files = readdirSync(join(folder, 'corpus')).filter((name) => name.endsWith('.xml.gz'));
-  for (const file of files.sort()) {
-    for await (const batch of readRecordFile(join(folder, 'corpus', file))) {
-      for (const record of batch) {
-        if (record.pmid && record.abstract.length > 0) records.set(Number(record.pmid), record);
-      }
-    }
-  }
-  return [...records].sort(([a], [b]) => a - b).map(([, record]) => record);
+export async function abstracts(): Promise<CorpusRecord[]> {
+  const records = (await corpusRecords()).filter(({ pmid, abstract }) => pmid && abstract[0]);
+  const byPmid = new Map(records.map((record) => [Number(record.pmid), record]));
+  return [...byPmid].sort(([a], [b]) => a - b).map(([, record]) => record);
 }
 
 interface Labelled {
@@ -38,22 +24,14 @@ interface Labelled {
   parallel: { lang: 'nl' | 'es'; english: string; text: string };
 }
 
-export function readLabelled<Name extends keyof Labelled>(
-  folder: string,
-  name: Name,
-): Labelled[Name][] {
-  const text = gunzipSync(readFileSync(join(folder, 'labelled', `${name}.jsonl.gz`))).toString();
-  return text
-    .trim()
-    .split('\n')
-    .map((line) => JSON.parse(line) as Labelled[Name]);
-}
+export const readLabelled = <Name extends keyof Labelled>(name: Name): Labelled[Name][] =>
+  linesOf(`labelled/${name}.jsonl.gz`).map((line) => JSON.parse(line) as Labelled[Name]);
 
 /** An abstract's sentences, each with the parts that are right for it. */
 export type Example = { text: string; parts: readonly Part[] }[];
 
 /** By the authors' own headings, if those leave no doubt. */
-export function headedExample(record: SourceRecord): Example[] {
+export function headedExample(record: CorpusRecord): Example[] {
   const sentences = readSentences(record.abstract);
   const isClear = sentences.every(({ parts }) => parts.length === 1);
   return isClear && new Set(sentences.map(({ parts }) => parts[0])).size >= 3 ? [sentences] : [];

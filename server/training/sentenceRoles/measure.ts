@@ -1,12 +1,12 @@
-// npx tsx server/training/sentenceRoles/measure.ts FOLDER [--tuning]   (the part that is not held out)
+// npx tsx server/training/sentenceRoles/measure.ts [--tuning, for the part that is not held out]
 import { PARTS } from '../../../src/types/api/summaries';
 import { englishSummarizer, extractSummary } from '../../src/summarize/english/extractSummary';
 import { assignParts } from '../../src/summarize/english/roleModel';
 import { checkedSummary, type Draft } from '../../src/summarize/summarizer';
 import { findDamage } from '../../src/summarize/translate/findDamage';
+import { isHeldOut } from '../classifier/corpus';
 import * as data from './examples';
 
-const folder = process.argv[2] ?? '../shared';
 const heldOut = !process.argv.includes('--tuning');
 
 function report(name: string, hits: boolean[]): void {
@@ -25,9 +25,7 @@ function holds(text: string, marked: string): boolean {
 }
 
 function measureLabelled(): void {
-  const trials = data
-    .readLabelled(folder, 'trials')
-    .filter((one) => data.isHeldOut.item(one) === heldOut);
+  const trials = data.readLabelled('trials').filter((one) => data.isHeldOutItem(one) === heldOut);
   const kept = (field: 'participants' | 'armResults', how: 'some' | 'every'): boolean[] =>
     trials.flatMap(({ title, abstract, [field]: marks }) => {
       const stated = marks.filter((marked) => holds(abstract, marked));
@@ -37,9 +35,7 @@ function measureLabelled(): void {
   report('Sample size kept', kept('participants', 'some'));
   report('Results kept', kept('armResults', 'every'));
 
-  const items = data
-    .readLabelled(folder, 'roles')
-    .filter((one) => data.isHeldOut.item(one) === heldOut);
+  const items = data.readLabelled('roles').filter((one) => data.isHeldOutItem(one) === heldOut);
   const empty = items.map((item) => {
     const stated = data.labelledExample(item).flatMap(({ parts }) => parts);
     const summary = summarize('', item.sentences.join(' '));
@@ -51,7 +47,7 @@ function measureLabelled(): void {
     empty.map((parts) => parts.includes(true)),
   );
 
-  const pairs = data.readLabelled(folder, 'parallel').filter((_, i) => (i % 2 === 1) === heldOut);
+  const pairs = data.readLabelled('parallel');
   const refused = pairs.map(
     ({ english, text, lang }) => findDamage(english, text, lang).length > 0,
   );
@@ -59,9 +55,7 @@ function measureLabelled(): void {
 }
 
 async function measureCorpus(): Promise<void> {
-  const records = (await data.readCorpus(folder)).filter(
-    (one) => data.isHeldOut.record(one) === heldOut,
-  );
+  const records = (await data.abstracts()).filter((one) => isHeldOut(one.pmid) === heldOut);
   const right = records
     .flatMap(data.headedExample)
     .flatMap((sentences) =>

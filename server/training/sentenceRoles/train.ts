@@ -1,8 +1,9 @@
-// npx tsx server/training/sentenceRoles/train.ts FOLDER   (with corpus/ and labelled/ in it)
+// npx tsx server/training/sentenceRoles/train.ts
 import { PARTS } from '../../../src/types/api/summaries';
 import { writeModel } from '../../src/learning/linearModel';
 import { train } from '../../src/learning/train';
 import { ROLE_MODEL_FILE, roleFeatures } from '../../src/summarize/english/roleModel';
+import { isHeldOut } from '../classifier/corpus';
 import * as data from './examples';
 
 /** The few abstracts that were written without headings are most like those the model is used on. */
@@ -19,10 +20,10 @@ function examplesOf(sentences: data.Example, weight: number) {
   });
 }
 
-async function trainRoles(folder: string): Promise<void> {
-  const records = (await data.readCorpus(folder)).filter((one) => !data.isHeldOut.record(one));
+async function trainRoles(): Promise<void> {
+  const records = (await data.abstracts()).filter((one) => !isHeldOut(one.pmid));
   const headed = records.flatMap(data.headedExample);
-  const unheaded = data.readLabelled(folder, 'roles').filter((one) => !data.isHeldOut.item(one));
+  const unheaded = data.readLabelled('roles').filter((one) => !data.isHeldOutItem(one));
   const examples = [
     ...headed.flatMap((sentences) => examplesOf(sentences, 1)),
     ...unheaded.flatMap((item) => examplesOf(data.labelledExample(item), UNHEADED_WEIGHT)),
@@ -32,4 +33,4 @@ async function trainRoles(folder: string): Promise<void> {
   console.log(`Trained on ${headed.length} + ${unheaded.length} abstracts: ${ROLE_MODEL_FILE}`);
 }
 
-void trainRoles(process.argv[2] ?? '../shared');
+void trainRoles();

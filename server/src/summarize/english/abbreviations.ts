@@ -24,7 +24,7 @@ function longForm(short: string, before: string): string | null {
 /** An abbreviation such as DM, for myotonic dystrophy, has no `long` form that can be told. */
 function definitions(text: string): { short: string; long: string | null }[] {
   return [...text.matchAll(IN_BRACKETS)].flatMap(({ 1: short, index }) => {
-    const long = longForm(short!, text.slice(0, index - 1));
+    const long = longForm(short!, text.slice(Math.max(0, index - 200), index - 1));
     if (long && long.length > short!.length && /\p{Lu}/u.test(short!))
       return { short: short!, long };
     return /\p{Lu}.*\p{Lu}/u.test(short!) ? { short: short!, long: null } : [];

@@ -13,40 +13,22 @@ const LONGEST_LEAD_UP = 4;
 function fitToProse(sentences: Sentence[], roles: Role[]): void {
   const own = sentences.findIndex(({ text }) => cue.OWN_WORK.test(text) || cue.SCOPE.test(text));
   const isReview = own >= 0 && cue.SCOPE.test(sentences[own]!.text);
-  // A case report may start with the case, and so have no background at all.
-  const isStory = own < 0 && /\b(?:was|were|presented)\b/.test(sentences[0]!.text);
-  const last = sentences.length - 1;
   const summing = sentences.findLastIndex(({ text }) => /^In (?:conclusion|summary)/.test(text));
 
   function fit(role: Role, text: string, i: number): Role {
-    const isClaim = cue.CLAIM.test(text) || cue.REMARK.test(text);
+    const isClaim = cue.CLAIM.test(text);
     const setsOut = i === own || (i < own && own <= LONGEST_LEAD_UP && !cue.DEED.test(text));
     if (isReview && setsOut && !/search|database/.test(text)) return 'background';
     if (role === 'background') {
       if (isClaim) return 'results';
-      if (isStory && i > 0) return 'methods';
       const isLate = own < 0 ? i >= LONGEST_LEAD_UP : i > own || (own > LONGEST_LEAD_UP && i > 1);
       return isLate && i !== own && !cue.OWN_WORK.test(text) ? 'results' : role;
     }
     if (role === 'methods' && isClaim && !/\d/.test(text)) return 'results';
-    if (role === 'conclusion' && i < summing) return 'results';
-    if (role !== 'results') return role;
-    const concludes = i >= last - 2 && cue.CONCLUDING.test(text);
-    return concludes || roles[i - 1] === 'conclusion' ? 'conclusion' : role;
+    return role === 'conclusion' && i < summing ? 'results' : role;
   }
   sentences.forEach(({ text, under }, i) => {
     if (under === 'nothing') roles[i] = fit(roles[i]!, text, i);
-  });
-}
-
-/** Under "Methods and results", the first sentence and the allocation are methods, numbers or not. */
-function fitToJointHeading(sentences: Sentence[], roles: Role[]): void {
-  sentences.forEach(({ text, parts, under }, i) => {
-    if (roles[i] !== 'results' || under !== 'heading' || !parts.includes('methods')) return;
-    const followsMethods = roles[i - 1] === 'methods';
-    const opens = sentences[i - 1]?.parts !== parts && !followsMethods;
-    if (roles[i + 1] === 'results' && (opens || (followsMethods && cue.ALLOCATION.test(text))))
-      roles[i] = 'methods';
   });
 }
 
@@ -95,7 +77,6 @@ function fillEmptyParts(sentences: Sentence[], guesses: Guess[], roles: Role[]):
 export function arrangeSentences(sentences: Sentence[], guesses: Guess[]): Role[] {
   const roles = guesses.map(({ part }): Role => (part === 'objective' ? 'background' : part));
   fitToProse(sentences, roles);
-  fitToJointHeading(sentences, roles);
   fillEmptyParts(sentences, guesses, roles);
   for (const i of findAims(sentences, roles)) roles[i] = 'objective';
   return roles;

@@ -32,9 +32,6 @@ export const SCOPE = new RegExp(
 export const CLAIM =
   /\b[Ww]e (?:\w+ )?(?:show|showed|demonstrated?|found|find|identif(?:y|ied)|discover(?:ed)?|reveal(?:ed)?|uncover(?:ed)?|observed?|provide evidence|report (?:here )?that)\b|^(?:Our|The) (?:research|results|data|findings) (?:show|demonstrat|indicat|reveal)/;
 
-export const REMARK =
-  /^(?:Strikingly|Interestingly|Surprisingly|Notably|Importantly|Unexpectedly),/;
-
 /** An aim in the passive, which only counts among the opening sentences. */
 export const STUDIED =
   /\b(?:was|were) (?:\w+ly )?(?:studied|investigated|examined|evaluated|analy[sz]ed|assessed)/;
@@ -46,9 +43,6 @@ export const PURPOSE =
 /** The open question that leads up to a study. */
 export const GAP =
   /\b(?:un(?:known|clear|certain|explored)|not (?:\w+ ){0,2}(?:known|clear|understood|established|studied)|poorly|little|limited|lack|elusive|controvers|whether|remains? to|yet to|no (?:\w+ ){0,3}stud)/i;
-
-export const CONCLUDING =
-  /^(?:In (?:conclusion|summary)|Overall|Taken together|Together|Collectively|Altogether)\b|\b[Ww]e conclude|^(?:These|Our|The) (?:\w+ )?(?:results|findings|data|observations) (?:\w+ )?(?:suggest|indicate|support|highlight)/;
 
 /** Something was or will be done, as opposed to a timeless statement. */
 export const DEED =
@@ -76,7 +70,7 @@ export const NULL_RESULT =
 export const STATISTIC = /\b(?:CI|CrI|a?[HOR]R|AUC)\b.{0,4}\d|\b[Pp]\s?[<=>≤]|confidence interval/;
 export const STOPPED =
   /\b(?:terminated|stopped|halted|futility|(?:closed|ended|discontinued) (?:early|premature))/;
-export const RECOMMENDING = /\b(?:[Rr]ecommend|should\b|[Ww]e suggest)/;
+export const RECOMMENDING = /\b(?:recommend(?:s|ed)?|should|(?:[Ww]e|panel) suggests?)\b/;
 export const ALLOCATION =
   /\b(?:[Rr]andomly (?!s)|randomi[sz]ed (?:\S+ )?to|assigned|allocated|divided into|[Gg]roup [1AI]\b)/;
 export const SAMPLE =

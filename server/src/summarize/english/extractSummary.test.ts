@@ -31,6 +31,7 @@ describe('an abstract with headings', () => {
         FINDINGS: RESULT,
         'CONCLUSIONS AND RELEVANCE': `${CONCLUSION} (Funded by the Example Fund; EudraCT number, 2099-000001-01.). © 2026 The Authors.`,
         FUNDING: 'The Example Fund.',
+        'TRIAL REGISTRATION': 'ClinicalTrials.gov Identifier: NCT09999999.',
       }),
     ).toMatchObject({ ...STUDY, abridged: true });
   });
@@ -62,6 +63,13 @@ describe('an abstract with headings', () => {
     expect(all({ SCOPE: `${BACKGROUND} ${AIM}`, METHODS: DESIGN })).toContain(BACKGROUND);
     expect(all({ AIM, METHODS: `${DESIGN} STRUCTURE: ${update}` })).toContain(update);
   });
+
+  it.each(['VIDEO-EEG', 'SUPPLEMENTATION', 'FINANCIAL FINDINGS'])(
+    'takes %s for no aside',
+    (label) => {
+      expect(summarize({ AIM, METHODS: DESIGN, [label]: RESULT, CONCLUSION }).results).toBe(RESULT);
+    },
+  );
 
   it('gives a protocol no results and no conclusion', () => {
     const methods = 'We will enrol 400 adults.';
@@ -150,6 +158,12 @@ describe("the card's finding", () => {
       expect([findingOf(`${sentence} ${FIRST}`), findingOf(sentence)]).toEqual([FIRST, '']);
     },
   );
+
+  it("is a guideline's first recommendation, where no heading marks a conclusion", () => {
+    const advice = 'We recommend closure in selected patients.';
+    const text = `This guideline aims to guide the care of a patent foramen. A panel graded the evidence. ${advice} Overall, we suggest against closure in the elderly.`;
+    expect(summarize(text, 'Guideline on patent foramen ovale').finding).toBe(advice);
+  });
 
   it('is none for a withdrawn paper, but stays when a drug was withdrawn', () => {
     expect(findingOf(FIRST, 'WITHDRAWN: Examplumab in adults')).toBe('');

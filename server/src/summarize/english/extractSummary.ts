@@ -76,10 +76,12 @@ export function extractSummary(
     results: results.join(' '),
     conclusion: conclusion.join(' '),
   };
+  const isUnheadedGuidance =
+    GUIDANCE.test(title) && !sentences.some(({ parts }) => parts[0] === 'conclusion');
   const leftOut = texts.filter((_, i) => !kept[i]);
   return {
     ...text,
-    finding: isWithdrawn(title, texts) ? '' : findFinding(results, conclusion),
+    finding: isWithdrawn(title, texts) ? '' : findFinding(results, conclusion, isUnheadedGuidance),
     abridged: leftOut.length > 0,
     abbreviations: leftOut
       .flatMap(lostAbbreviations(Object.values(text).join(' ')))

@@ -1,4 +1,4 @@
-import { CLAIM, DOUBT, HARM, NULL_RESULT, QUALIFYING, SCOPE } from './cues';
+import { CLAIM, DOUBT, HARM, NULL_RESULT, QUALIFYING, RECOMMENDING, SCOPE } from './cues';
 
 const WITHDRAWN_TITLE =
   /^\W*(?:withdrawn|retracted|retraction|removed|temporary removal)\b[^a-z]*(?:$|[:.]|note|notice|article)/i;
@@ -15,6 +15,7 @@ const IDLE = new RegExp(
     String.raw`^(?:To (?:the best of )?our knowledge, )?(?:[Tt]his|[Oo]urs?)(?: \w+)? (?:is|was|represents) (?:one of )?the (?:first|largest) (?!.*\b(?:show|demonstrat|that|find|reveal|identif))`,
     String.raw`^(?:Further|Future|More|Additional|Larger)\b.{0,60}\b(?:needed|required|warranted|necessary|should)`,
     String.raw`^(?:The )?(?:[Mm]ain |[Ss]tudy )?[Ll]imitations?\b|^(?:Finally|Lastly|Thereafter|We also)\b|\b(?:th[ei]s?|our) (?:review|article) (?:\w+ly )?(?:deliberat|consider|aim)|\b(?:study|trial|results|findings|review) will\b`,
+    String.raw`\b[Tt]his (?:\w+ ){0,2}guidelines? (?:represents|is intended|is to|aims)`,
     SCOPE.source,
   ].join('|'),
 );
@@ -30,11 +31,17 @@ const GRADE = /Class I+V? evidence/;
  * What a card shows: the conclusion's first sentence of substance, with what it refers to and what
  * takes it back. A paper without a conclusion may have "Here we show". Else the empty string.
  */
-export function findFinding(results: string[], conclusion: string[]): string {
+export function findFinding(
+  results: string[],
+  conclusion: string[],
+  isUnheadedGuidance: boolean,
+): string {
   const sentences = [...results, ...conclusion];
   const concluding = conclusion.findIndex((text) => !IDLE.test(text));
-  const first =
-    concluding >= 0 ? results.length + concluding : results.findIndex((text) => CLAIM.test(text));
+  // Where a list of recommendations has no headings, the last few are no conclusion.
+  const advising = isUnheadedGuidance ? sentences.findIndex((text) => RECOMMENDING.test(text)) : -1;
+  const claiming = results.findIndex((text) => CLAIM.test(text));
+  const first = advising >= 0 ? advising : concluding >= 0 ? results.length + concluding : claiming;
   if (first < 0) return '';
 
   const chosen = new Set<number>();
@@ -47,7 +54,7 @@ export function findFinding(results: string[], conclusion: string[]): string {
     const text = sentences[i]!;
     const takesBack = QUALIFYING.test(text) && chosen.has(i - 1);
     const weighs =
-      concluding >= 0 &&
+      first >= results.length &&
       !GRADE.test(text) &&
       [HARM, NULL_RESULT, DOUBT].some((cue) => cue.test(text));
     if (takesBack || weighs) add(i);

@@ -17,16 +17,16 @@ const REGISTRY =
 /** Sentences that are about the paper and not the study, wherever they stand. */
 const OPENING = new RegExp(
   '^[([]?(?:©|\\(c\\) ?\\d|Copyright\\b|All rights reserved|Published (?:by|\\d{4})|This article is (?:protected|part of|categorized|a U)|' +
-    '(?:Funded|Supported|Sponsored) (?:in part )?by (?:the )?[A-Z]|Funding\\b.{0,12}:|(?:Trial|Study|Clinical [Tt]rials?) [Rr]egist(?:ration|ry)|' +
+    '(?:Funded|Supported|Sponsored) (?:in part )?by (?:the )?[A-Z]|Funding\\b.{0,12}:|(?:Trial|Study|Clinical [Tt]rials?) [Rr]egist(?:ration|ry|ered)|' +
     'Unique identifier|(?:Registration )?URL|https?:|www\\.|Registered (?:on|at|in)? ?\\d|(?:Re|Pro)t?r?o?spectively registered|' +
     '(?:This|The) (?:work|study|trial|research) (?:was|is) (?:funded|supported|sponsored)|ABSTRACT TRUNCATED|PsycI(?:NFO|nfo) Database|' +
     'Key ?words?\\b|Video [Aa]bstract|Level of [Ee]vidence|Expected final online|Please see http|Communicated by|' +
     'DOI:|Database URL|Supplement\\w+ (?:data|material)s? (?:for|is|are)|For (?:commercial re-use|permission)|To view the other|Clinical trial registered|' +
     'No abstract|Abstract not available|Not (?:available|applicable)\\.?$|N/?A\\.?$|None\\.?$|' +
     '(?:ANN NEUROL|Ann Neurol|Muscle Nerve|Mov Disord|Hum Brain Mapp|Laryngoscope|GLIA),? (?:\\d|[A-Z]\\W)|' +
+    'JAMA\\.$|(?:[A-Z][a-z]*\\.? ){1,6}(?:\\d{4};|\\d+\\(\\d+\\):)|' +
     `${REGISTRY})`,
 );
-const MENTION = /[Rr]egist|Periodic|behalf/;
 const ABOUT_THE_PAPER =
   /^(?:Th(?:is|e|ese)|Our|A|Both) (?:[\w-]+ ){0,6}(?:is|was|are|were|been) (?:\w+ly |pre-?)?registered\b|^.{0,30}\bregistration (?:number|no|ID)|^.{0,60}published by .* on behalf of|^.{0,12}Wiley Periodicals/i;
 
@@ -37,8 +37,7 @@ const LIST_OF_NAMES = /^(?:(?:[^\sa-z]\S*|of|and|for|the|on|in|de|des|du|la|van)
 const isVital = (text: string): boolean =>
   [STOPPED, SAMPLE, STATISTIC].some((cue) => cue.test(text));
 
-const isBoilerplate = (text: string): boolean =>
-  OPENING.test(text) || (MENTION.test(text) && ABOUT_THE_PAPER.test(text));
+const isBoilerplate = (text: string): boolean => OPENING.test(text) || ABOUT_THE_PAPER.test(text);
 
 /** The parts that a text may belong to, by its heading and those around it. */
 function partsOf(texts: HeadedText[], at: number): readonly Part[] {
@@ -64,7 +63,8 @@ export function readSentences(abstract: AbstractSection[]): Sentence[] {
   const texts = headedTexts(abstract);
   const sentences = texts.flatMap(({ label, heading, text: whole }, at) => {
     const parts = partsOf(texts, at);
-    const isAside = heading?.parts.length === 0;
+    // A plain-language summary may be all that a record has.
+    const isAside = heading?.parts.length === 0 && texts.length > 1;
     const isUnknown = !heading && label !== null && !/^(?:unlabelled|abstract)$/i.test(label);
     const known = heading?.aim ? 'aimHeading' : 'heading';
     const under = heading ? known : isUnknown ? 'unknownHeading' : 'nothing';

@@ -1,5 +1,5 @@
 import type { Language } from '../../../../src/types/api/common';
-import { anyOf, packOf, perLanguage, targetPackOf } from '../languages';
+import { anyOf, packOf, perLanguage } from '../languages';
 
 /** A number, or a name with digits, as a reader of the text understands it. */
 export interface Quantity {
@@ -87,14 +87,6 @@ function readPhases(phrase: string): Pick<Quantity, 'key' | 'kind'>[] {
   });
 }
 
-/** "VIH-1" is HIV-1. Shorter abbreviations are left alone, or IC-50 would become a CI. */
-function readName(name: string, lang: Language): string {
-  const lead = /^\p{L}{3,}(?=-)/u.exec(name)?.[0];
-  const known = lang === 'en' || !lead ? [] : [...targetPackOf(lang).abbreviations];
-  const english = known.find(([, others]) => others.includes(lead!))?.[0];
-  return (english ? name.replace(lead!, english) : name).toLowerCase().replace(/[-‐‑]/, '');
-}
-
 function readValue(
   groups: Partial<Record<string, string>>,
   lang: Language,
@@ -125,7 +117,7 @@ export function readFigures(text: string, lang: Language): Quantity[] {
     const { phase, name, numeral } = groups!;
     const place = { loose: false, start: index, end: index + match.length };
     if (phase) return readPhases(phase).map((stage) => ({ ...stage, ...place }));
-    if (name) return [{ key: readName(name, lang), kind: 'name', ...place }];
+    if (name) return [{ key: name.toLowerCase().replace(/[-‐‑]/, ''), kind: 'name', ...place }];
     return [{ ...readValue(groups!, lang), ...place, numeral }];
   });
 }

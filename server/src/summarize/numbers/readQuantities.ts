@@ -58,7 +58,7 @@ function readWordNumbers(text: string, lang: Language): Quantity[] {
   return [...text.matchAll(patternsOf(lang).phrase)].flatMap(({ 0: phrase, index, groups }) => {
     const { run, ending, percent } = groups!;
     // An abbreviation, such as TEN for toxic epidermal necrolysis.
-    if (/^\p{Lu}{2}/u.test(phrase)) return [];
+    if (/^\p{Lu}{2}/u.test(phrase) && /\p{Ll}/u.test(text)) return [];
     const implied = packOf(lang).numbers.implying.get(phrase.toLowerCase()) ?? NaN;
     const sums = run ? addUp(run, lang) : [{ value: implied, counted: false, start: 0, end: 0 }];
     return sums.map(({ value, counted, start, end }, i) => {

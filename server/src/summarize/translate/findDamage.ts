@@ -3,7 +3,7 @@ import { ENGLISH, targetPackOf } from '../languages';
 import { findReordered } from '../numbers/checkNumbers';
 import type { Quantity } from '../numbers/readFigures';
 import { readQuantities } from '../numbers/readQuantities';
-import { lostNames, lostTerms, swapsTreatments } from './guardWords';
+import { lostNames, lostTerms, mendAbbreviation, mendTerms, swapsTreatments } from './guardWords';
 
 export type Damage =
   'numbers' | 'names' | 'terms' | 'treatments' | 'negation' | 'direction' | 'garbled';
@@ -58,8 +58,13 @@ function isGarbled(source: string, output: string, lang: TargetLanguage): boolea
   return plain.length >= 6 && plain.filter((word) => written.has(word)).length > 0.6 * plain.length;
 }
 
-/** Each way in which `output` fails as a translation of the English sentence `source`. */
-export function findDamage(source: string, output: string, lang: TargetLanguage): Damage[] {
+/** Puts right what can be: known wrong terms, and an abbreviation that was changed. */
+export const mend = (source: string, output: string, lang: TargetLanguage): string =>
+  mendAbbreviation(source, mendTerms(source, output, lang), lang);
+
+/** Each way in which `written`, once mended, fails as a translation of the English sentence. */
+export function findDamage(source: string, written: string, lang: TargetLanguage): Damage[] {
+  const output = mend(source, written, lang);
   const names = lostNames(source, output, lang).length > 0;
   const found: Record<Damage, boolean> = {
     numbers: changesNumbers(source, output, lang),

@@ -25,12 +25,6 @@ function skeleton(text: string): string {
 }
 
 const drugStem = (name: string): string => skeleton(name).replace(/e$/, '');
-const asMask = (start: number, text: string): Mask => ({
-  start,
-  end: start + text.length,
-  text,
-  standIn: 'code',
-});
 
 /** Masks for the names of `source` that `output` lacks. Against no output, for all of them. */
 export function lostNames(source: string, output: string, lang: TargetLanguage): Mask[] {
@@ -48,30 +42,46 @@ export function lostNames(source: string, output: string, lang: TargetLanguage):
       (name.length > 4 && written.has(name.toLowerCase()))
     );
   };
-  const lost = (pattern: RegExp, isKept: (name: string) => boolean): Mask[] =>
-    [...source.matchAll(pattern)].flatMap(({ 0: name, index }) =>
-      isKept(name) ? [] : asMask(index, name),
+  const found = (pattern: RegExp, isKept: (name: string) => boolean) =>
+    [...source.matchAll(pattern)].flatMap(({ 0: name, index: start }) =>
+      isKept(name) ? [] : { start, end: start + name.length },
     );
-
+  // The numerals of phases are the number check's business.
+  const isPhase = (name: string): boolean => /^I[IV]+[abc]?$/.test(name) && /phase/i.test(source);
   const keys = new Set(readFigures(output, lang).map(({ key }) => key));
   const coded = readFigures(source, 'en').filter(({ kind }) => kind === 'name');
-  const isPartOfCoded = (mask: Mask): boolean =>
-    coded.some(({ start, end }) => mask.start >= start && mask.end <= end);
-  return [
-    ...coded
-      .filter(({ key }) => !keys.has(key))
-      .map(({ start, end }) => asMask(start, source.slice(start, end))),
-    ...[
-      ...lost(DRUG, (name) => spelled.includes(drugStem(name))),
-      // The numerals of phases are the number check's business.
-      ...lost(
-        ABBREVIATION,
-        (name) =>
-          keepsAbbreviation(name) || (/^I[IV]+[abc]?$/.test(name) && /phases?\b/i.test(source)),
-      ),
-      ...lost(TRIAL, stands),
-    ].filter((mask) => !isPartOfCoded(mask)),
-  ];
+  const plain = [
+    ...found(DRUG, (name) => spelled.includes(drugStem(name))),
+    ...found(ABBREVIATION, (name) => keepsAbbreviation(name) || isPhase(name)),
+    ...found(TRIAL, stands),
+  ].filter((name) => !coded.some(({ start, end }) => name.start >= start && name.end <= end));
+  const lost = [...coded.filter(({ key }) => !keys.has(key)), ...plain];
+  return lost.map(({ start, end }) => ({
+    start,
+    end,
+    text: source.slice(start, end),
+    standIn: 'code',
+  }));
+}
+
+/** A model makes "TEV" of EVT, which means something else. Where it changed just one, that is undone. */
+export function mendAbbreviation(source: string, output: string, lang: TargetLanguage): string {
+  const own: string[] = source.match(ABBREVIATION) ?? [];
+  const right = own.flatMap((name) => [
+    name,
+    ...(targetPackOf(lang).abbreviations.get(name) ?? []),
+  ]);
+  const missing = lostNames(source, output, lang).map(({ text }) => text);
+  const [lost, ...moreLost] = new Set(own.filter((name) => missing.includes(name)));
+  const [added, ...more] = new Set(
+    output.match(ABBREVIATION)?.filter((one) => !right.includes(one)),
+  );
+  if (!lost || !added || moreLost.length + more.length > 0) return output;
+  // The new one may also abbreviate other words, so it must share letters or stand in the same place.
+  const place = (text: string, name: string): number => text.split(name)[0]!.split(' ').length;
+  const shared = [...added].filter((letter) => lost.includes(letter)).length;
+  if (shared < 2 && place(source, lost) !== place(output, added)) return output;
+  return output.replace(ABBREVIATION, (name) => (name === added ? lost : name));
 }
 
 /** In a comparison, treatments that change places take each other's results. */

@@ -12,23 +12,15 @@ import { translatingSummarizer } from './translatingSummarizer';
 
 export interface Translation {
   summarizer: Summarizer;
-  languages: readonly TargetLanguage[];
-  /** The name of each language's model, with the digest of its files. */
-  models: Partial<Record<TargetLanguage, string>>;
-  /** Why a language is not among `languages`. */
-  problem: string | null;
-  close?: () => Promise<void>;
+  /** The name of each usable language's model, with the digest of its files. */
+  models: Map<TargetLanguage, string | null>;
 }
 
 /** Null when the model translates its language's known sentences well, else the first miss. */
 async function findMiss(translate: Translate, lang: TargetLanguage): Promise<string | null> {
   const { proof } = targetPackOf(lang);
-  for (const { source, result, damage } of await translateSentences(
-    translate,
-    [...proof.keys()],
-    lang,
-    1,
-  )) {
+  const renderings = await translateSentences(translate, [...proof.keys()], lang, 1);
+  for (const { source, result, damage } of renderings) {
     if (!result) return `"${source}" was rejected (${damage.join(', ')})`;
     if (!proof.get(source)!.every((pattern) => result.match(pattern)))
       return `"${source}" became "${result}"`;
@@ -36,64 +28,59 @@ async function findMiss(translate: Translate, lang: TargetLanguage): Promise<str
   return null;
 }
 
-/**
- * Loads each language's model, downloading it unless the operator names a folder, and records its
- * state. A model proves itself at every load, so that changed files never go unproven.
- */
-export async function openModels(context: Context, signal: AbortSignal): Promise<Translation> {
-  const { config, log, clock } = context;
+/** Downloads the model unless the operator names a folder. It proves itself at every load. */
+async function openModel(
+  { config }: Context,
+  lang: TargetLanguage,
+  signal: AbortSignal,
+): Promise<Omit<TranslationModel, 'checkedAt'> & { loaded?: LoadedModel }> {
+  const name = targetPackOf(lang).model;
   const download = config.modelDir === undefined;
   const folder = resolve(config.modelDir ?? join(config.dataDir, 'models'));
-  const remedy = download
-    ? 'Allow downloads from huggingface.co or set DIGEST_MODEL_DIR'
-    : `Put the files under ${folder}`;
-  const loaded: LoadedModel[] = [];
-  const proven: Partial<Record<TargetLanguage, Translate>> = {};
-  const models: Translation['models'] = {};
-  const reasons = new Set<string>();
-
-  async function open(
-    lang: TargetLanguage,
-    name: string,
-  ): Promise<Pick<TranslationModel, 'state' | 'reason' | 'files'>> {
-    try {
-      loaded.push(await loadModel(name, { folder, download }, signal));
-      const { translate, files } = loaded.at(-1)!;
-      const miss = await findMiss(translate, lang);
-      if (miss) {
-        const reason = `${name} failed its test: ${miss}. Replace the files in ${join(folder, name)}`;
-        return { state: 'failed', reason, files };
-      }
-      [proven[lang], models[lang]] = [translate, `${name}@${files}`];
-      return { state: 'ready', reason: null, files };
-    } catch (error) {
-      signal.throwIfAborted();
-      const cause = describeError(error).replace(/\.$/, '');
-      const reason =
-        error instanceof NoRuntime ? cause : `Could not load ${name}: ${cause}. ${remedy}`;
-      return { state: 'unavailable', reason, files: null };
-    }
+  try {
+    const loaded = await loadModel(name, { folder, download }, signal);
+    const miss = await findMiss(loaded.translate, lang);
+    const reason = miss && `${name} failed its test: ${miss}. Replace its files under ${folder}`;
+    return { lang, name, state: miss ? 'failed' : 'ready', reason, files: loaded.files, loaded };
+  } catch (error) {
+    signal.throwIfAborted();
+    const cause = describeError(error).replace(/\.$/, '');
+    const remedy = download
+      ? 'Allow downloads from huggingface.co or set DIGEST_MODEL_DIR'
+      : `Put the files under ${folder}`;
+    const reason =
+      error instanceof NoRuntime ? cause : `Could not load ${name}: ${cause}. ${remedy}`;
+    return { lang, name, state: 'unavailable', reason, files: null };
   }
+}
 
-  for (const lang of TARGET_LANGUAGES) {
-    const name = targetPackOf(lang).model;
-    const found = await open(lang, name);
-    if (found.reason) reasons.add(`${found.reason}.`);
-    await recordTranslationModel(context, {
-      lang,
-      name,
-      ...found,
-      checkedAt: clock().toISOString(),
-    });
+/** Records each model's state, and lends `work` those that are ready. Returns why the others are not. */
+export async function withModels(
+  context: Context,
+  signal: AbortSignal,
+  work: (translation: Translation) => Promise<void>,
+): Promise<string | null> {
+  const opened: (LoadedModel | undefined)[] = [];
+  const proven: Partial<Record<TargetLanguage, Translate>> = {};
+  const models: Translation['models'] = new Map();
+  const reasons = new Set<string>();
+  try {
+    for (const lang of TARGET_LANGUAGES) {
+      const { loaded, ...model } = await openModel(context, lang, signal);
+      opened.push(loaded);
+      await recordTranslationModel(context, { ...model, checkedAt: context.clock().toISOString() });
+      if (model.reason) reasons.add(model.reason);
+      if (model.state !== 'ready') continue;
+      proven[lang] = loaded!.translate;
+      models.set(lang, `${model.name}@${model.files}`);
+    }
+    if (models.size > 0)
+      await work({ summarizer: translatingSummarizer(proven, context.log), models });
+  } finally {
+    for (const loaded of opened) await loaded?.close();
   }
   const meanwhile = 'Until then readers get English, and the translations wait.';
-  return {
-    summarizer: translatingSummarizer(proven, log),
-    languages: TARGET_LANGUAGES.filter((lang) => proven[lang]),
-    models,
-    problem: reasons.size > 0 ? [...reasons, meanwhile].join(' ') : null,
-    close: async () => void (await Promise.all(loaded.map((model) => model.close()))),
-  };
+  return reasons.size > 0 ? [...reasons, meanwhile].join('. ') : null;
 }
 
 /** Loads and proves each model now, unless translation is off. It changes no article. */
@@ -101,6 +88,6 @@ export async function checkModels(
   context: Context,
   signal: AbortSignal = new AbortController().signal,
 ): Promise<TranslationModel[]> {
-  if (context.config.translate) await (await openModels(context, signal)).close?.();
+  if (context.config.translate) await withModels(context, signal, async () => {});
   return translationModels(context);
 }

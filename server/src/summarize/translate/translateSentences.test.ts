@@ -141,6 +141,17 @@ describe('words', () => {
     expect(await translate(wordByWord({ Stroke: said }), 'Stroke.', lang)).toBe(expected);
   });
 
+  it('get back an abbreviation that the model changed', async () => {
+    const model = wordByWord({ ...DUTCH, EVT: 'TEV' });
+    expect(await translate(model, 'Risk fell in EVT.')).toBe('Risico daalde bij EVT.');
+    expect(model.seen).toHaveLength(1);
+  });
+
+  it('take no abbreviation of other words for one that was lost', async () => {
+    const model = wordByWord({ ...DUTCH, MS: 'sclerose', imaging: 'RM' });
+    expect(await translate(model, 'MS fell in imaging.')).toBe('MS daalde bij RM.');
+  });
+
   it('go clause by clause when the model drops the end of a sentence', async () => {
     const model = wordByWord({ ...DUTCH, but: 'Maar' }, (text) => text.replace(/,.*/, '.'));
     expect(await translate(model, 'Risk fell in adults, but not in 12 adults.')).toBe(

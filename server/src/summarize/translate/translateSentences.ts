@@ -1,7 +1,7 @@
 import type { TargetLanguage } from '../../db/tables/translations';
 import type { Attempt } from '../summarizer';
-import { findDamage, type Damage } from './findDamage';
-import { lostNames, lostTerms, mendTerms } from './guardWords';
+import { findDamage, mend, type Damage } from './findDamage';
+import { lostNames, lostTerms } from './guardWords';
 import type { Translate } from './loadModel';
 import { applyMasks, type Mask } from './masks';
 import { numberMasks } from './numberMasks';
@@ -74,8 +74,8 @@ const capitalized = (source: string, output: string): string =>
 /** Accepts `output`, or hides from the next round whatever it damaged. */
 function judge(draft: Rendering, output: string | null, lang: TargetLanguage): void {
   const { source } = draft;
-  const mended = output === null ? '' : capitalized(source, mendTerms(source, output, lang));
-  draft.damage = output === null ? ['garbled'] : findDamage(source, mended, lang);
+  const mended = output === null ? '' : capitalized(source, mend(source, output, lang));
+  draft.damage = output === null ? ['garbled'] : findDamage(source, output, lang);
   if (draft.damage.length === 0) draft.result = mended;
   if (output === null) return;
   if (draft.damage.includes('numbers')) draft.masks.push(...numberMasks(source, lang, true));

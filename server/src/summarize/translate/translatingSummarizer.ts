@@ -12,32 +12,20 @@ export function translatingSummarizer(
   models: Partial<Record<TargetLanguage, Translate>>,
   log: Logger,
 ): Summarizer {
-  /** Returns what rewrites any of the texts, and the sentences that it leaves as they are. */
+  /** The translation of each sentence of the texts; undefined for one that was rejected. */
   async function translateTexts(texts: string[], lang: Language, attempt: Attempt) {
     if (lang === 'en' || !models[lang]) throw new Error(`No model for ${lang} is loaded`);
     const sentences = [...new Set(texts.flatMap(splitSentences))];
-    const results = new Map<string, string>();
-    for (const { source, result, damage } of await translateSentences(
-      models[lang],
-      sentences,
-      lang,
-      attempt,
-    )) {
-      if (result) results.set(source, result);
-      else log.debug({ lang, source, damage }, 'Left in English');
-    }
-    const rewrite = (text: string): string =>
-      splitSentences(text)
-        .map((sentence) => results.get(sentence) ?? sentence)
-        .join(' ');
-    return {
-      rewrite,
-      /** A card has no room to mark a sentence, so its finding is translated whole or not at all. */
-      whole: (text: string) =>
-        splitSentences(text).every((one) => results.has(one)) ? rewrite(text) : '',
-      untranslated: sentences.filter((sentence) => !results.has(sentence)),
-      isEmpty: results.size === 0,
-    };
+    const renderings = await translateSentences(models[lang], sentences, lang, attempt);
+    for (const { source, result, damage } of renderings)
+      if (!result) log.debug({ lang, source, damage }, 'Left in English');
+    return new Map(renderings.map(({ source, result }) => [source, result]));
+  }
+
+  /** A card has no room to mark a sentence, so its finding is translated whole or not at all. */
+  function whole(finding: string, results: Map<string, string | undefined>): string {
+    const sentences = splitSentences(finding).map((sentence) => results.get(sentence));
+    return sentences.every(Boolean) ? sentences.join(' ') : '';
   }
 
   return {
@@ -45,14 +33,18 @@ export function translatingSummarizer(
       if (!english) return null;
       const { finding = '' } = english;
       const texts = [finding, ...PARTS.map((part) => english[part])];
-      const { rewrite, whole, untranslated, isEmpty } = await translateTexts(texts, lang, attempt);
-      const summary = { ...english, finding: whole(finding), untranslated };
-      for (const part of PARTS) summary[part] = rewrite(english[part]);
+      const results = await translateTexts(texts, lang, attempt);
+      const untranslated = [...results.keys()].filter((sentence) => !results.get(sentence));
+      const summary = { ...english, finding: whole(finding, results), untranslated };
+      for (const part of PARTS)
+        summary[part] = splitSentences(english[part])
+          .map((one) => results.get(one) ?? one)
+          .join(' ');
       // Text that is known to fail again is not offered: that would block the English as well.
       const failsAgain = attempt === 2 && findNumberFault(title, abstract, summary, lang);
-      return isEmpty || failsAgain ? null : summary;
+      return untranslated.length === results.size || failsAgain ? null : summary;
     },
     translateFinding: async (finding, lang) =>
-      (await translateTexts([finding], lang, 1)).whole(finding) || null,
+      whole(finding, await translateTexts([finding], lang, 1)),
   };
 }
