@@ -1,3 +1,5 @@
+import { SUMMARY_VERSION } from '../../src/summarize/english/extractSummary';
+
 // These write rows directly, for tests of what readers are served. To test how articles come about,
 // or to have them summarised, send records through the pipeline instead.
 
@@ -61,7 +63,12 @@ function rowsOf(article, id, seq) {
     ],
     summaries: Object.entries(summaries).map(([lang, text]) => ({
       ...{ objective: '', methods: '', results: '', conclusion: '', ...text },
-      ...{ articleId: id, lang, generatedAt: indexedAt },
+      ...{ articleId: id, lang, generatedAt: indexedAt, version: SUMMARY_VERSION },
+    })),
+    findings: Object.entries(article.findings).map(([lang, text]) => ({
+      articleId: id,
+      lang,
+      text,
     })),
   };
 }
@@ -76,7 +83,14 @@ export function addArticles(context, articles) {
       const defaults = {
         ...{ title: `Invented study ${id}`, authors: ['Example Study Group'], abstract: [] },
         ...{ pmid: String(90_000_000 + id), doi: `10.5555/test.${id}`, journalId: 'stroke' },
-        ...{ topicIds: [], designId: null, phaseId: null, evidence: [], summaries: {} },
+        ...{
+          topicIds: [],
+          designId: null,
+          phaseId: null,
+          evidence: [],
+          summaries: {},
+          findings: {},
+        },
         ...{ pmcid: null, volume: null, issue: null, issueYear: null, pages: null },
         ...{ moreTags: {}, participants: null, pilot: false, centrality: 1, listed: true },
         ...{ retracted: false, expressionOfConcern: false, freeFullText: false },
@@ -84,7 +98,7 @@ export function addArticles(context, articles) {
       };
       return rowsOf({ ...defaults, ...given }, id, lastSeq + i + 1);
     });
-    for (const table of ['articles', 'articleTexts', 'articleVersions', 'summaries']) {
+    for (const table of ['articles', 'articleTexts', 'articleVersions', 'summaries', 'findings']) {
       const rows = all.flatMap((tables) => tables[table]);
       for (let i = 0; i < rows.length; i += 200) {
         await tx

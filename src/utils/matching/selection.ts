@@ -29,11 +29,13 @@ export function withIds<T extends Lists>(lists: T, group: GroupId, ids: string[]
 
 /** Each group in which something is ticked, with its ids. The terms are not among them. */
 export function tickedGroups(lists: Lists): [GroupId, string[]][] {
-  return Object.entries(lists).flatMap(([field, list]: [string, unknown]) => {
-    if (!field.endsWith('Ids') || !list) return [];
+  const groups: [GroupId, string[]][] = [];
+  for (const [field, list] of Object.entries<unknown>(lists)) {
+    if (!field.endsWith('Ids') || !list) continue;
     const ids = Array.isArray(list) ? list.map(asText) : asText(list).split(',');
-    return ids.length > 0 ? [[field.slice(0, -'Ids'.length), ids] as [GroupId, string[]]] : [];
-  });
+    if (ids.length > 0) groups.push([field.slice(0, -'Ids'.length), ids]);
+  }
+  return groups;
 }
 
 function copyTicks<T extends Lists>(source: Lists, blank: T): T {

@@ -14,7 +14,8 @@ import type { Version } from './version';
 
 export type FindTerm = (term: string, pause?: () => Promise<void>) => Promise<Bits>;
 
-const TEXTS_PER_TURN = 50;
+// Each of these takes about ten milliseconds.
+const [TEXTS_PER_TURN, TEXTS_PER_MATCHER] = [50, 300];
 const HITS_PER_TURN = 10_000;
 const MOST_UNINDEXED = 1000;
 // An older one is filed under its first day again, far down a feed where it makes no difference.
@@ -30,14 +31,21 @@ async function holdTexts(
   ids: number[],
   part: (text: SearchText) => SearchText = (text) => text,
 ): Promise<HeldTexts> {
-  const finders: HeldTexts['find'][] = [];
+  const texts: [number, SearchText][] = [];
   for (const chunk of chunksOf(ids, TEXTS_PER_TURN)) {
-    const texts = await loadSearchTexts(db, chunk);
-    const [held, match] = [[...texts.keys()], createMatcher([...texts.values()].map(part))];
-    finders.push((query) => match(query).map((place) => held[place]!));
+    texts.push(...(await loadSearchTexts(db, chunk)));
     await letOthersRun();
   }
-  return { ids: new Set(ids), find: (query) => finders.flatMap((find) => find(query)) };
+  const finders: HeldTexts['find'][] = [];
+  for (const chunk of chunksOf(texts, TEXTS_PER_MATCHER)) {
+    const match = createMatcher(chunk.map(([, text]) => part(text)));
+    finders.push((query) => match(query).map((place) => chunk[place]![0]));
+    await letOthersRun();
+  }
+  return {
+    ids: new Set(ids),
+    find: (query) => ([] as number[]).concat(...finders.map((find) => find(query))),
+  };
 }
 
 /** A run stores articles minutes before it indexes their text, and a feed shows them meanwhile. */

@@ -2,7 +2,12 @@ import { LRUCache } from 'lru-cache';
 import type { Catalog } from '../../../../src/types/api/catalog';
 import type { FeedFilter, GroupId, Interest, Mutes } from '../../../../src/types/api/selection';
 import { listMutes, type Mute } from '../../../../src/utils/matching/rule';
-import { interestsOf, selectionKey, TERM_GROUP } from '../../../../src/utils/matching/selection';
+import {
+  interestsOf,
+  selectionKey,
+  TERM_GROUP,
+  type Lists,
+} from '../../../../src/utils/matching/selection';
 import { emptyBits, intersect, subtract, unite, type Bits } from './bits';
 import type { FindTerm } from './findTerms';
 import type { MatchIndex } from './matchIndex';
@@ -11,6 +16,8 @@ const CACHE_BYTES = 24_000_000;
 const BYTES_PER_ENTRY = 400;
 /** Twice what the largest filter needs, and a quarter of the cache at 200,000 articles. */
 const MOST_SETS_PER_READER = 250;
+/** In a smaller index an interest is worked out sooner than its key, and would push terms out. */
+const CACHED_FROM_SIZE = 5000;
 const READERS_TRACKED = 1000;
 
 export interface Asker {
@@ -82,18 +89,28 @@ export class Matcher {
   }
 
   private interest(interest: Interest, asker: Asker): Promise<Bits> {
-    return this.cached(`interest ${selectionKey(interest)}`, asker, async () => {
+    return this.combined('interest', interest, asker, async () => {
       const groups = await this.groups(interest, asker);
       return intersect([this.index.listed, ...groups.values()], this.size);
     });
   }
 
   private mutes(muted: Mutes, asker: Asker): Promise<Bits> {
-    return this.cached(`muted ${selectionKey(muted)}`, asker, async () => {
+    return this.combined('muted', muted, asker, async () => {
       const each: Bits[] = [];
       for (const mute of listMutes(muted)) each.push(await this.mute(mute, asker));
       return unite(each, this.size);
     });
+  }
+
+  private combined(
+    kind: string,
+    lists: Lists,
+    asker: Asker,
+    find: () => Promise<Bits>,
+  ): Promise<Bits> {
+    if (this.size < CACHED_FROM_SIZE) return find();
+    return this.cached(`${kind} ${selectionKey(lists)}`, asker, find);
   }
 
   private async cached(key: string, asker: Asker, find: () => Promise<Bits>): Promise<Bits> {
