@@ -2,7 +2,7 @@ import type { Part } from '../../../src/types/api/summaries';
 import type { AbstractSection } from '../sources/sourceRecord';
 
 /** What a section's label says of its sentences. */
-export interface Heading {
+interface Heading {
   /** The parts that they may belong to, in order; none for funding, registration and the like. */
   parts: readonly Part[];
   /** The section states the aim, and not only the background. */
@@ -75,7 +75,7 @@ const WORDS: [Part, RegExp][] = [
 ];
 
 /** Null for a label that says nothing of its sentences. */
-function readHeading(label: string): Heading | null {
+export function readHeading(label: string): Heading | null {
   // "TYPE OF STUDY/LEVEL OF EVIDENCE" is an aside; "METHODS AND REGISTRATION" is not.
   if (ASIDE.test(label) && !/^method|results?\b|findings|^conclusions?\b/i.test(label))
     return { parts: [], aim: false };

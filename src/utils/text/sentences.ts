@@ -38,19 +38,12 @@ function endsSentence(text: string, start: number, at: number, next: number): bo
   return !DOUBTFUL.test(before) || CAPITALISED.test(after);
 }
 
-/** Where each sentence of scientific prose starts, the first at 0. */
-export function sentenceStarts(text: string): number[] {
+/** The sentences of scientific prose, unchanged but for the space around them. */
+export function splitSentences(text: string): string[] {
   const starts = [0];
   for (const { 0: stop, index } of text.matchAll(STOP)) {
     const next = index + stop.length;
     if (stop.includes('\n') || endsSentence(text, starts.at(-1)!, index, next)) starts.push(next);
   }
-  return starts;
-}
-
-/** The sentences themselves, unchanged but for the space around them. */
-export function splitSentences(text: string): string[] {
-  return sentenceStarts(text)
-    .map((start, i, starts) => text.slice(start, starts[i + 1]).trim())
-    .filter((sentence) => sentence !== '');
+  return starts.map((start, i) => text.slice(start, starts[i + 1]).trim()).filter(Boolean);
 }

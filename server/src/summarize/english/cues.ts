@@ -54,7 +54,7 @@ export const LEANING =
 
 /** Points back from anywhere in a sentence: "We tested these factors". */
 export const POINTING =
-  /\b(?:[Tt]h(?:is|ese) (?!(?:(?!(?:is|was|of|in|the|we) )[\w,/()-]+ ){0,7}(?:study|trial|review|Review|Seminar|article|paper|report|work|analysis|cohort|survey|guideline|chapter|research|case)\b|(?:was|is) an? )|[Ss]uch (?!as|that)|the (?:latter|former))/;
+  /\b(?:[Tt]h(?:is|ese) (?!(?:(?!(?:is|was|of|in|the|we) )[\w,/()-]+ ){0,7}(?:study|trial|review|Review|Seminar|article|paper|report|work|analysis|cohort|survey|guideline|chapter|research|case)\b|(?:was|is) an? )|[Ss]uch (?!as|that)|the (?:latter|former))|^(?:Therefore|Thus|Hence|Accordingly|Consequently|As a result)\b|\b(?:therefore|thus)\b/;
 
 /** Takes back part of what came before it. */
 export const QUALIFYING =

@@ -111,15 +111,16 @@ describe('the objective', () => {
     );
   });
 
-  it.each(['We aimed to test these factors.', 'This question was the aim of our study.'])(
-    'brings along what "%s" refers to',
-    (aim) => {
-      const named = 'Smoking and obesity may cause relapses.';
-      expect(summarize({ BACKGROUND: `${BACKGROUND} ${named} ${aim}`, ...rest }).objective).toBe(
-        `${named} ${aim}`,
-      );
-    },
-  );
+  it.each([
+    'We aimed to test these factors.',
+    'Therefore, we aimed to test diet.',
+    'This question was the aim of our study.',
+  ])('brings along what "%s" refers to', (aim) => {
+    const named = 'Smoking and obesity may cause relapses.';
+    expect(summarize({ BACKGROUND: `${BACKGROUND} ${named} ${aim}`, ...rest }).objective).toBe(
+      `${named} ${aim}`,
+    );
+  });
 
   it('has the abbreviations explained that only the background defines', () => {
     const { abbreviations } = summarize({
