@@ -27,7 +27,7 @@ export type Guards = {
 };
 
 /** What the handler of a route with `produces` answers. */
-export interface FileReply<Type extends string = string> {
+interface FileReply<Type extends string = string> {
   type: Type;
   text: string;
   /** Makes it a download of this name. */

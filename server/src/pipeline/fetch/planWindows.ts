@@ -178,15 +178,18 @@ export async function noteRestore(tx: Db, now: Date): Promise<void> {
   const upTo = await Promise.all(
     sourceIdSchema.options.map(async (id) => (await completeUpTo(tx, id)) ?? ''),
   );
-  const tonightsRun = await tx
+  const lastRun = await tx
     .selectFrom('runs')
-    .select('id')
+    .select('startedAt')
     .where('kind', '=', 'fetch')
     .where('state', '=', 'done')
-    .where((eb) => eb.between('startedAt', night, now.toISOString()))
+    .orderBy('id', 'desc')
+    .limit(1)
     .executeTakeFirst();
+  if (!lastRun) return;
+  const ranTonight = lastRun.startedAt >= night && lastRun.startedAt <= now.toISOString();
   // The records must bear the run's date out, as its clock may have been ahead.
-  if (!latest(...upTo) || (tonightsRun && latest(...upTo) >= shiftDay(day, -1))) return;
+  if (ranTonight && latest(...upTo) >= shiftDay(day, -1)) return;
   for (const source of sourceIdSchema.options) await writeMeta(tx, KEYS.restoredOn(source), day);
   await announceNothingSoFar(tx);
 }
