@@ -20,17 +20,6 @@ export async function startServer(settings = {}) {
   return { ...server, url };
 }
 
-/** The app takes two quick taps in one place as one, so Playwright waits while this mark stands. */
-function markTaps() {
-  let taps = 0;
-  const mark = () => {
-    const [tap, { dataset }] = [++taps, document.documentElement];
-    dataset.tapped = '';
-    requestAnimationFrame(() => setTimeout(() => tap === taps && delete dataset.tapped, 380));
-  };
-  addEventListener('click', mark, true);
-}
-
 /** Two taps in the middle of `target`, whatever the first one puts there. */
 export async function doubleTap(target, apartMs = 150) {
   await target.click({ trial: true });
@@ -59,10 +48,6 @@ export async function newPhone(server, options = {}) {
   onTestFinished(async () => {
     await device.close();
     expect(errors).toEqual([]);
-  });
-  await device.addInitScript(markTaps);
-  device.on('page', (page) => {
-    page.addLocatorHandler(page.locator('html[data-tapped]'), async () => {}).catch(() => {});
   });
   return device.newPage();
 }

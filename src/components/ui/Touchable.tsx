@@ -8,6 +8,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { raiseShield } from './tapShield';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -24,8 +25,13 @@ let lastTap: { x: number; y: number } | null = null;
 /** Makes a press at this place, in the next moment, a second tap. */
 export function countAsTap(x: number, y: number): void {
   const tap = (lastTap = { x, y });
+  const lowerShield = raiseShield(x, y, DOUBLE_TAP.distance);
+  const end = (): void => {
+    lowerShield();
+    if (lastTap === tap) lastTap = null;
+  };
   // Counted from the next frame, so that a slow render cannot use the time up.
-  requestAnimationFrame(() => setTimeout(() => lastTap === tap && (lastTap = null), DOUBLE_TAP.ms));
+  requestAnimationFrame(() => setTimeout(end, DOUBLE_TAP.ms));
 }
 
 /**
