@@ -1,5 +1,6 @@
 // The part of a search that asks the engine. It runs in a thread; ids are kept lowest first.
 import type { SearchPage } from '../../../src/types/api/search';
+import { mergeRising } from '../../../src/utils/text/matchQuery';
 import { cited, identified, type Citation, type Identifier } from '../../../src/utils/text/pasted';
 import {
   allOf,
@@ -26,21 +27,8 @@ interface Hits {
   tiers: Int32Array[];
 }
 
-/** Above every article's. */
-const NO_ID = 1_000_000_000;
-
-function merge(kind: 'all' | 'any' | 'without', first: Int32Array, second: Int32Array): Int32Array {
-  const merged = new Int32Array(first.length + (kind === 'any' ? second.length : 0));
-  let length = 0;
-  for (let i = 0, j = 0; i < first.length || (kind === 'any' && j < second.length);) {
-    const a = i < first.length ? first[i]! : NO_ID;
-    const b = j < second.length ? second[j]! : NO_ID;
-    if (a <= b) i += 1;
-    if (b <= a) j += 1;
-    if (kind === 'any' || (kind === 'all' ? a === b : a < b)) merged[length++] = Math.min(a, b);
-  }
-  return merged.slice(0, length);
-}
+const merge = (...lists: Parameters<typeof mergeRising>): Int32Array =>
+  new Int32Array(mergeRising(...lists));
 
 const isText = (query: Query): boolean => leavesOf(query).every(({ kind }) => kind === 'phrase');
 

@@ -1,4 +1,4 @@
-import { FIELDS, type Field, type Filed, type Phrase, type Query } from './query';
+import { FIELDS, type Combination, type Field, type Filed, type Phrase, type Query } from './query';
 import { authorWords, searchableWords, yearWord } from './words';
 
 export interface ArticleText {
@@ -63,36 +63,67 @@ export function matchesQuery(
   }
 }
 
-const shortest = (lists: number[][]): number[] =>
-  lists.reduce((best, list) => (list.length < best.length ? list : best));
+/** Rising places in a list of texts. */
+type Places = number[];
+
+/** Above every id and place. */
+const BEYOND = 1_000_000_000;
+
+/** What both, either, or only the first of two rising lists hold. */
+export function mergeRising(
+  kind: Combination['kind'],
+  first: ArrayLike<number>,
+  second: ArrayLike<number>,
+): number[] {
+  const merged: number[] = [];
+  for (let i = 0, j = 0; i < first.length || (kind === 'any' && j < second.length);) {
+    const a = i < first.length ? first[i]! : BEYOND;
+    const b = j < second.length ? second[j]! : BEYOND;
+    if (a <= b) i += 1;
+    if (b <= a) j += 1;
+    if (kind === 'any' || (kind === 'all' ? a === b : a < b)) merged.push(Math.min(a, b));
+  }
+  return merged;
+}
+
+function mergeAll(kind: Combination['kind'], lists: Places[]): Places {
+  const [first = [], ...others] = kind === 'any' ? lists.filter((list) => list.length > 0) : lists;
+  return others.reduce((all, list) => mergeRising(kind, all, list), first);
+}
 
 /**
  * For many terms against the same articles. It gives the places in `texts` that fit, in order, and
- * reads only the texts that hold a term's rarest word.
+ * reads a text only to see whether a phrase's words stand together.
  */
-export function createMatcher(texts: SearchText[]): (query: Query) => number[] {
+export function createMatcher(texts: SearchText[]): (query: Query) => Places {
   const everywhere = texts.map((_, place) => place);
-  const placesByWord = new Map<string, number[]>();
-  texts.forEach((text, place) => {
-    for (const word of new Set(FIELDS.flatMap((field) => text[field].split(' ')))) {
-      const places = placesByWord.get(word);
-      if (places) places.push(place);
-      else placesByWord.set(word, [place]);
-    }
-  });
-
-  function candidates(query: Query): number[] {
-    if (query.kind === 'filed') return [];
-    if (query.kind === 'phrase') {
-      const whole = query.prefix ? query.words.slice(0, -1) : query.words;
-      return shortest([everywhere, ...whole.map((word) => placesByWord.get(word) ?? [])]);
-    }
-    if (query.kind === 'without') return candidates(query.parts[0]!);
-    const lists = query.parts.map(candidates);
-    if (query.kind === 'all') return shortest(lists);
-    const filled = lists.filter((list) => list.length > 0);
-    return filled.length === 1 ? filled[0]! : [...new Set(filled.flat())].sort((a, b) => a - b);
+  const placesByWord = new Map(FIELDS.map((field) => [field, new Map<string, Places>()]));
+  for (const [field, byWord] of placesByWord) {
+    texts.forEach((text, place) => {
+      for (const word of new Set(text[field].split(' '))) {
+        const places = byWord.get(word);
+        if (places) places.push(place);
+        else byWord.set(word, [place]);
+      }
+    });
   }
 
-  return (query) => candidates(query).filter((place) => matchesQuery(query, texts[place]!));
+  function inField(phrase: Phrase, field: Field): Places {
+    const whole = phrase.prefix ? phrase.words.slice(0, -1) : phrase.words;
+    const lists = whole.map((word) => placesByWord.get(field)!.get(word) ?? []);
+    const places = lists.length > 0 ? mergeAll('all', lists) : everywhere;
+    if (phrase.words.length === 1 && !phrase.prefix) return places;
+    return places.filter((place) => lineHolds(texts[place]![field], phrase));
+  }
+
+  function find(query: Query): Places {
+    if (query.kind === 'filed') return [];
+    if (query.kind !== 'phrase') return mergeAll(query.kind, query.parts.map(find));
+    return mergeAll(
+      'any',
+      query.fields.map((field) => inField(query, field)),
+    );
+  }
+
+  return find;
 }

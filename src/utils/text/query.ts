@@ -20,7 +20,7 @@ export interface Filed {
 }
 
 /** `without` is its first part less the others. `any` of no parts fits nothing. */
-interface Combination {
+export interface Combination {
   kind: 'all' | 'any' | 'without';
   parts: Query[];
 }
