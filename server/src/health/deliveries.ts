@@ -1,8 +1,12 @@
 import type { Db } from '../db/store';
 import { addDays, isoDay } from '../runtime/time';
-import type { Delivery } from './journalFlags';
 
 const RHYTHM_DAYS = 365;
+
+export interface Delivery {
+  day: string;
+  records: number;
+}
 
 /** By journal id: the last time that a source was read to the end for it. */
 export async function lastReads(db: Db): Promise<Map<string, string>> {

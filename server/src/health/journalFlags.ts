@@ -5,7 +5,7 @@ import { SOURCE_NAMES } from '../catalog/sourceNames';
 import { loadHistory } from '../catalog/storedEntries';
 import type { Context } from '../db/context';
 import { DAY_MS } from '../runtime/time';
-import { deliveries, firstFetch, lastReads } from './deliveries';
+import { deliveries, firstFetch, lastReads, type Delivery } from './deliveries';
 
 const SHORTEST_SILENCE = 14;
 /** Longer than the gap between a quarterly's issues. */
@@ -15,11 +15,6 @@ const LONGEST_OVERDUE = 90;
 const SMALLEST_SURGE = 150;
 const SURGE_FACTOR = 4;
 const SURGE_SHOWN_DAYS = 7;
-
-export interface Delivery {
-  day: string;
-  records: number;
-}
 
 function daysBetween(from: string, to: string): number {
   return Math.floor((Date.parse(to.slice(0, 10)) - Date.parse(from.slice(0, 10))) / DAY_MS);
