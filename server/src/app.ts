@@ -49,7 +49,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   addSavedRoutes(api, context);
   addExportRoute(api, context);
   addAtomRoutes(api, context, matcher);
-  addDeviceRoutes(api, context);
+  addDeviceRoutes(api, context, matcher);
   addAdminRoutes(api, context);
   addArticleAdminRoutes(api, context);
   await addWebApp(server);

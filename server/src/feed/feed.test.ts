@@ -110,8 +110,8 @@ describe('terms and mutes', () => {
       context,
       ids.map((id) => ({ id, abstract: 'We gave tolebrutinib.' })),
     );
-    for (const _ of ['before its text is indexed', 'and after']) {
-      expect((await reader.get('/feed')).body.items).toMatchObject([
+    for (const when of ['before its text is indexed', 'and after']) {
+      expect((await reader.get('/feed')).body.items, when).toMatchObject([
         { title: 'late', newlyMatched: true },
         { isNew: false, listedAt: NIGHT(2) },
       ]);

@@ -74,7 +74,12 @@ export function addReadRoutes(api: Api, { store, clock }: Context, openMatcher: 
     });
     const read = await loadRead(store, index, caller.id);
     const rows = await inChunks(listed, (ids) =>
-      store.db.selectFrom('articles').select(['id', 'revision']).where('id', 'in', ids).execute(),
+      store.db
+        .selectFrom('articles')
+        .select(['id', 'revision'])
+        .where('id', 'in', ids)
+        .orderBy('id')
+        .execute(),
     );
     const items = rows.map(({ id, revision }) => ({
       id: String(id),

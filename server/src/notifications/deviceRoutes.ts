@@ -4,6 +4,7 @@ import {
   unregisterDevice,
   type Device,
 } from '../../../src/types/api/devices';
+import type { OpenMatcher } from '../articles/matchIndex/openIndex';
 import type { Context } from '../db/context';
 import type { Db } from '../db/store';
 import type { Api, Reader } from '../http/api';
@@ -36,9 +37,9 @@ async function addDevice(tx: Db, reader: Reader, device: Device, now: Date): Pro
     .execute();
 }
 
-export function addDeviceRoutes(api: Api, context: Context): void {
+export function addDeviceRoutes(api: Api, context: Context, openMatcher: OpenMatcher): void {
   const { store, clock } = context;
-  const takeMessage = openMessages(context);
+  const takeMessage = openMessages(context, openMatcher);
 
   api.on(registerDevice, async ({ caller, body }) => {
     await store.write((tx) => addDevice(tx, caller, body, clock()));

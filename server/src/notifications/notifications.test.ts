@@ -151,6 +151,12 @@ describe('the daily message', () => {
     expect((await collect(reader)).count).toBe(49);
   });
 
+  it('counts as well when a night brings thousands', async () => {
+    const { reader, run } = await setUp();
+    await run([...times(3000, EPILEPSY), ...times(4, STROKE)]);
+    expect((await collect(reader)).count).toBe(4);
+  });
+
   it('goes on after a night under a clock that was 30 days ahead', async () => {
     const { reader, run, context } = await setUp();
     context.setNow('2026-04-09T02:10:00Z');

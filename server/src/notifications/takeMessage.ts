@@ -4,6 +4,7 @@ import type { FeedFilter } from '../../../src/types/api/selection';
 import { openTermFinder } from '../articles/matchIndex/findTerms';
 import { Matcher, type Asker } from '../articles/matchIndex/matcher';
 import { MatchIndex } from '../articles/matchIndex/matchIndex';
+import type { OpenMatcher } from '../articles/matchIndex/openIndex';
 import { countNew, openView } from '../articles/matchIndex/view';
 import type { Context } from '../db/context';
 import { lastSeq } from '../db/lastSeq';
@@ -13,6 +14,8 @@ import type { Reader } from '../http/api';
 import { Refusal } from '../runtime/refusal';
 import { addDays, isoDay } from '../runtime/time';
 import { loadAnnouncement, type Announcement } from './notifyReaders';
+
+const MOST_HELD = 3000;
 
 const WORDS: Record<Language, { one: string; other: string }> = {
   en: { one: 'new article matches your filters', other: 'new articles match your filters' },
@@ -27,16 +30,20 @@ export function messageText(count: number, language: Language): string {
   return `${count.toLocaleString(language)} ${WORDS[language][count === 1 ? 'one' : 'other']}`;
 }
 
-/** Indexes only the articles that were announced, with their texts, so a reader costs microseconds. */
+/**
+ * Indexes only the articles that were announced, with their texts, so that a reader costs little.
+ * Null when they are too many to hold, as after a curator's retagging of the whole store.
+ */
 export async function matchAnnounced(
   { store: { db }, catalog }: Context,
   { fromSeq }: Pick<Announcement, 'fromSeq'>,
-): Promise<Matcher> {
+): Promise<Matcher | null> {
   const announced = db
     .selectFrom('articleVersions')
     .select('articleId')
     .where('seq', '>', fromSeq)
     .where('quiet', '=', 0);
+  if (await announced.limit(1).offset(MOST_HELD).executeTakeFirst()) return null;
   const rows = await db
     .selectFrom('articleVersions')
     .selectAll()
@@ -62,9 +69,10 @@ export async function countNewFor(
 /** Gives the call that hands a device the day's message, once. */
 export function openMessages(
   context: Context,
+  openMatcher: OpenMatcher,
 ): (reader: Asker & Reader) => Promise<PushMessage | null> {
   const { store, clock } = context;
-  let last: { state: unknown[]; matcher: Promise<Matcher> } | undefined;
+  let last: { state: unknown[]; matcher: Promise<Matcher | null> } | undefined;
 
   async function matcherFor(announcement: Announcement): Promise<Matcher> {
     const state = [announcement.fromSeq, await lastSeq(store.db), await context.catalog()];
@@ -72,7 +80,7 @@ export function openMessages(
       last = { state, matcher: matchAnnounced(context, announcement) };
       last.matcher.catch(() => (last = undefined));
     }
-    return last.matcher;
+    return (await last.matcher) ?? openMatcher();
   }
 
   return async (reader) => {

@@ -139,8 +139,8 @@ it('moves the next interest up when the first is removed, and judges each edit a
     { kind: 'mute', group: 'term', value: '"open quote', muted: true },
     { kind: 'removeInterest', id: (await phone.get('/preferences')).body.interestId },
   ].map((edit) => ({ edit, at: at(NOON) }));
-  for (const _ of ['sent', 'sent again']) {
-    expect((await phone.post('/preferences/edits', { edits })).body).toMatchObject({
+  for (const when of ['sent', 'sent again']) {
+    expect((await phone.post('/preferences/edits', { edits })).body, when).toMatchObject({
       preferences: { interestId: 'second', topicIds: ['stroke'], interests: [] },
       outcomes: [
         { result: 'applied' },
