@@ -1,5 +1,5 @@
 import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useChoiceSearch, type DraftEditor } from '../../hooks/useChooser';
 import { useCounts } from '../../hooks/useCounts';
@@ -141,5 +141,9 @@ export function Chooser({ editor, layout, showCounts = true, label, onDone }: Pr
 const styles = StyleSheet.create({
   pinned: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: 12 },
   fill: { flex: 1 },
-  away: { display: 'none' },
+  // In a browser it keeps its layout, which would otherwise hold up the keystroke that brings it back.
+  away: Platform.select<ViewStyle>({
+    web: { ...StyleSheet.absoluteFill, visibility: 'hidden' } as ViewStyle,
+    default: { display: 'none' },
+  }),
 });

@@ -14,7 +14,7 @@ import { Divider } from '../ui/Divider';
 import { ChoiceChip, ExplainedChip, SectionRow } from './ChoiceRows';
 import { GroupActions, GroupHeading, GroupRow, HiddenNote } from './GroupRows';
 import { AboutMutes, AddInterest, InterestLinks, NameField, StartingPoints } from './InterestRows';
-import { INDENT, rowLayout, RowList } from './RowList';
+import { FoundRows, INDENT, rowLayout, RowList } from './RowList';
 import { SoughtTerm, Terms } from './TermRows';
 
 function drawRow(row: ChooserRow, onFold: (key: string) => void): ReactElement {
@@ -100,7 +100,6 @@ export const BrowseList = memo(function BrowseList({ offer, layout }: Props): Re
   return <RowList ref={list} rows={rows} renderRow={renderRow} firstRows={10} />;
 });
 
-/** Each query starts at the top, and first draws what fits above a keyboard. */
 export const SearchResults = memo(function SearchResults(
   props: Props & { found: NonNullable<ChoiceSearch['found']> },
 ): ReactElement {
@@ -108,7 +107,7 @@ export const SearchResults = memo(function SearchResults(
   const [unfolded, fold] = useUnfolded();
   const renderRow = useCallback((row: ChooserRow) => drawRow(row, fold), [fold]);
   const rows = buildFoundRows(offer, layout, unfolded, found);
-  return <RowList key={found.query} rows={rows} renderRow={renderRow} firstRows={5} />;
+  return <FoundRows query={found.query} rows={rows} renderRow={renderRow} />;
 });
 
 const styles = StyleSheet.create({ nested: { paddingLeft: GUTTER + INDENT }, end: { height: 16 } });

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement, type Ref } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement, type Ref } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../utils/theme/metrics';
 
@@ -62,6 +62,8 @@ interface RowListProps<Row> {
 interface Props<Row> extends RowListProps<Row> {
   /** How many rows the first frame draws. */
   firstRows: number;
+  /** What the rows answer, in a search. */
+  query?: string;
   empty?: ReactElement;
   ref?: Ref<FlatList<Row>>;
 }
@@ -88,23 +90,41 @@ const Cell = memo(MeasuredRow) as typeof MeasuredRow;
  * web it does not notice a row move when a section above it unfolds, so it is told where each lies.
  */
 export function RowList<Row extends { key: string }>(props: Props<Row>): ReactElement {
-  const { rows, renderRow, firstRows, empty, ref } = props;
+  const { rows, renderRow, firstRows, query, empty, ref } = props;
   const [heights] = useState(rowHeights);
   return (
     <FlatList
       ref={ref}
       testID="rows"
+      id={query && `found-${encodeURIComponent(query)}`}
       data={rows}
       renderItem={({ item }) => <Cell row={item} renderRow={renderRow} note={heights.note} />}
       getItemLayout={(data, index) => heights.layoutOf(data ?? [], index)}
       initialNumToRender={firstRows}
-      maxToRenderPerBatch={4}
+      maxToRenderPerBatch={query ? 2 : 4}
       updateCellsBatchingPeriod={16}
-      windowSize={3}
+      windowSize={query ? 2 : 3}
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={rowLayout.list}
       ListEmptyComponent={empty}
     />
+  );
+}
+
+const LETTERS_THAT_CHANGE_ALL = 2;
+
+/**
+ * A search's rows, from the top. The first letters change all of them, and a new list draws those a
+ * few at a time. Later letters change few, so the list stays and a keystroke has little to redraw.
+ */
+export function FoundRows<Row extends { key: string }>(
+  props: Omit<Props<Row>, 'firstRows' | 'ref'> & { query: string },
+): ReactElement {
+  const list = useRef<FlatList<Row>>(null);
+  const { query } = props;
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  return (
+    <RowList key={query.slice(0, LETTERS_THAT_CHANGE_ALL)} ref={list} firstRows={4} {...props} />
   );
 }

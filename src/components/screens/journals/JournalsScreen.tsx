@@ -15,7 +15,7 @@ import { optionLabel } from '../../../utils/filters/optionLabels';
 import type { Lists } from '../../../utils/matching/selection';
 import { GUTTER } from '../../../utils/theme/metrics';
 import { AwaitingChoices } from '../../filters/PreferenceNotice';
-import { rowLayout, RowList } from '../../filters/RowList';
+import { FoundRows, rowLayout } from '../../filters/RowList';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
@@ -78,11 +78,10 @@ function JournalDirectory({ catalog }: { catalog: Filters }): ReactElement {
         />
       </View>
       {found ? (
-        <RowList
-          key={found.query}
+        <FoundRows
+          query={found.query}
           rows={rows}
           renderRow={renderRow}
-          firstRows={5}
           empty={
             <View role="status">
               <EmptyState title={nothing} message={t('notListed')} />
