@@ -1,1 +1,0 @@
-export { useSelectionSummary } from './useInterests';
