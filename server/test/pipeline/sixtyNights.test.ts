@@ -156,6 +156,7 @@ async function startInstallation(records) {
 async function simulate({ days, spells, backupAfter, nightsLost }) {
   const records = [{ pmid: '90000000', created: isoDay(nightOf(-1)) }];
   const [calm, troubled] = [await startInstallation(records), await startInstallation(records)];
+  const backedUp = new Set();
   const announced = { calm: 0, troubled: 0 };
   for (let number = 1; number <= NIGHTS + 1; number += 1) {
     if (number <= NIGHTS) publish(records, number, days[number - 1]);
@@ -166,7 +167,10 @@ async function simulate({ days, spells, backupAfter, nightsLost }) {
       const trouble = number > NIGHTS ? {} : Object.assign({}, ...active.map((one) => one.trouble));
       announced.troubled += await troubled.check(addDays(nightOf(number), minutes / 1440), trouble);
     }
-    if (number === backupAfter) await troubled.backUp();
+    if (number === backupAfter) {
+      await troubled.backUp();
+      for (const { pmid } of await rowsOf(troubled.context(), 'articles')) backedUp.add(pmid);
+    }
     if (number === backupAfter + nightsLost) await troubled.restore(addDays(nightOf(number), 0.5));
   }
 
@@ -175,11 +179,11 @@ async function simulate({ days, spells, backupAfter, nightsLost }) {
   const found = await articlesOf(troubled.context());
   expect(found.map(comparable)).toEqual(expected.map(comparable));
   // A record that a source withholds just after the restore may have been announced before it.
-  const [lostFrom, lostTo] = [backupAfter - 7, backupAfter + nightsLost + 7].map((n) =>
-    isoDay(nightOf(n)),
-  );
+  const restoredOn = isoDay(nightOf(backupAfter + nightsLost));
   const backIssues = (all) =>
-    all.filter(({ isNews, pubDate }) => !isNews && (pubDate < lostFrom || pubDate > lostTo));
+    all.filter(
+      ({ isNews, pmid, pubDate }) => !isNews && (backedUp.has(pmid) || pubDate >= restoredOn),
+    );
   expect(backIssues(found)).toEqual(backIssues(expected));
   expect(announced.calm).toBe(expected.filter(({ isNews }) => isNews).length);
   expect(announced.troubled).toBeGreaterThan(announced.calm / 2);
