@@ -19,7 +19,7 @@ const MOST_EXAMPLES: Record<Signal, number> = { saved: 300, dismissed: 200, open
 /** The share of the picks that is divided evenly over the interests. */
 const EVEN_SHARE = 0.6;
 /** A pick that gained fewer points is there for its importance. */
-const TELLING_POINTS = 8;
+const TELLING_POINTS = 4;
 
 interface Candidate {
   listing: PlacedListing;

@@ -16,11 +16,11 @@ const SIGNAL_NAMES = Object.keys(SIGNALS) as Signal[];
 /** What all candidates share says little of this reader. */
 const COMMON_PULL = -0.2;
 /** The best candidates lend their words too, which fills out what few examples leave unsaid. */
-const [BEST_PULL, BEST_SHARE] = [0.4, 0.03];
+const [BEST_PULL, BEST_SHARE] = [0.55, 0.03];
 /** Dividing by length alone would favour a bare title over an abstract. */
 const MEAN_LENGTH_SHARE = 0.3;
 /** Importance points for one standard deviation of likeness, reached by half at this evidence. */
-const [MOST_POINTS, HALF_EVIDENCE] = [45, 3];
+const [MOST_POINTS, HALF_EVIDENCE] = [52, 6];
 const DAMPED_FROM = 3;
 const MOST_SHARED_WORDS = 3;
 /** Small words, and those of method. They count in the ranking, and make a poor reason. */
@@ -29,7 +29,7 @@ const SAYS_NOTHING = new Set(
   than that the their through under use using versus what when who with within without
   adults analysis associated association based blind case clinical cohort comparison controlled data
   disease double effect effects efficacy evidence factors following impact label meta multicenter
-  multicentre non open outcome outcomes patient patients people phase placebo population prospective
+  multicentre non observational longitudinal global long term open outcome outcomes patient patients people phase placebo population prospective
   randomised randomized report results retrospective review risk role safety studies study
   systematic therapy treatment trial trials`.split(/\s+/),
 );
@@ -53,7 +53,7 @@ function weighWords(articles: Features[]): {
   for (const slot of used) rarity[slot] = 1 + Math.log((1 + articles.length) / (1 + rarity[slot]!));
   const lengths = articles.map(({ ids, values }) => {
     let squares = 0;
-    for (let at = 0; at < ids.length; at += 1) squares += (values[at]! * rarity[ids[at]!]!) ** 2;
+    for (let at = 0; at < ids.length; at += 1) squares += square(values[at]! * rarity[ids[at]!]!);
     return Math.sqrt(squares);
   });
   const floor = mean(lengths) * MEAN_LENGTH_SHARE || 1;
@@ -61,12 +61,13 @@ function weighWords(articles: Features[]): {
   return { rarity, lengthOf: new Map(articles.map((article, at) => [article, adjusted(at)])) };
 }
 
+const square = (value: number): number => value * value;
 const mean = (values: number[]): number => values.reduce((a, b) => a + b, 0) / values.length;
 
 /** In standard deviations. A near copy of a save is damped, or nothing else about it would count. */
 function standardise(scores: number[]): number[] {
   const middle = mean(scores);
-  const spread = Math.sqrt(mean(scores.map((score) => (score - middle) ** 2))) || 1;
+  const spread = Math.sqrt(mean(scores.map((score) => square(score - middle)))) || 1;
   return scores
     .map((score) => (score - middle) / spread)
     .map((z) => (z > DAMPED_FROM ? DAMPED_FROM + Math.log1p(z - DAMPED_FROM) : z));
@@ -79,7 +80,7 @@ export function learnTaste(candidates: Features[], examples: Record<Signal, Feat
     for (const article of articles) {
       const [{ ids, values }, step] = [article, pull / lengthOf.get(article)!];
       for (let at = 0; at < ids.length; at += 1) {
-        target[ids[at]!]! += step * values[at]! * rarity[ids[at]!]! ** 2;
+        target[ids[at]!]! += step * values[at]! * square(rarity[ids[at]!]!);
       }
     }
     return target;
@@ -100,17 +101,17 @@ export function learnTaste(candidates: Features[], examples: Record<Signal, Feat
     liking += Math.max(0, pull * length);
   }
   pullTowards(candidates, (COMMON_PULL * liking) / candidates.length);
+  const trust = evidence / (evidence + HALF_EVIDENCE);
   const first = candidates.map((article) => ({ article, score: score(article) }));
   const best = first.sort((a, b) => b.score - a.score).slice(0, candidates.length * BEST_SHARE);
   pullTowards(
     best.map(({ article }) => article),
-    (BEST_PULL * liking) / best.length,
+    (BEST_PULL * liking * trust) / best.length,
   );
-  const points = (MOST_POINTS * evidence) / (evidence + HALF_EVIDENCE);
 
   const ties: Partial<Record<Signal, Float32Array>> = {};
   return {
-    points: standardise(candidates.map(score)).map((z) => z * points),
+    points: standardise(candidates.map(score)).map((z) => z * MOST_POINTS * trust),
     sharedWords(title, signal) {
       const tie = (ties[signal] ??= pullTowards(examples[signal], 1, new Float32Array(WORD_SLOTS)));
       const printed = new Set(title.match(/[\p{L}\p{N}]+(?:[-'’][\p{L}\p{N}]+)*/gu));
