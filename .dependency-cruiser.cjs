@@ -1,5 +1,5 @@
 const TESTS = '\\.test\\.tsx?$';
-const SHARED = '^src/(types/api|utils/matching|utils/text)/';
+const SHARED = '^src/(types/api|utils/languages|utils/matching|utils/text)/';
 
 // Each list runs from the top down. A layer may import its own and those beneath it.
 const APP_LAYERS = [

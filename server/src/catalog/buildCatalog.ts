@@ -6,16 +6,10 @@ import {
   type JournalSection,
   type StartingPoint,
 } from '../../../src/types/api/catalog';
-import type { Labels } from '../../../src/types/api/common';
+import { labelsFrom } from '../../../src/utils/languages/packs';
 import { optionTree } from '../../../src/utils/matching/optionTree';
 import { tickedGroups, withIds } from '../../../src/utils/matching/selection';
 import { sectionIdOf, slug, type Entries } from './entries';
-
-const CATEGORY_LABELS: Record<Journal['category'], Labels> = {
-  neurology: { nl: 'Neurologie', en: 'Neurology', es: 'Neurología' },
-  related: { nl: 'Verwante vakgebieden', en: 'Related fields', es: 'Campos afines' },
-  general: { nl: 'Algemeen medisch', en: 'General medical', es: 'Revistas médicas generales' },
-};
 
 const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
@@ -38,7 +32,12 @@ function journalSections(entries: Entries): JournalSection[] {
     const parentId = `category:${category}`;
     const fields = inOrder(entries.field.filter((field) => field.category === category));
     return [
-      { id: parentId, parentId: null, labels: CATEGORY_LABELS[category], order: position },
+      {
+        id: parentId,
+        parentId: null,
+        labels: labelsFrom(({ catalog }) => catalog.categories[category]),
+        order: position,
+      },
       ...fields.map(({ id, labels }, order) => ({ id, parentId, labels, order })),
     ];
   });

@@ -1,4 +1,6 @@
 import type { FilterOption } from '../../../src/types/api/catalog';
+import { inEachLanguage } from '../../../src/types/api/common';
+import { labelsFrom } from '../../../src/utils/languages/packs';
 import { withOptions, type Entries } from './entries';
 import { journalProblems } from './journals/journalIndex';
 import { withFields } from './journals/journalValues';
@@ -8,8 +10,8 @@ function newGeneral(topic: FilterOption): FilterOption {
     ...topic,
     id: `${topic.id}-general`,
     parentId: topic.id,
-    labels: { nl: 'Algemeen', en: 'General', es: 'General' },
-    synonyms: { nl: [], en: [], es: [] },
+    labels: labelsFrom(({ catalog }) => catalog.generalTopic),
+    synonyms: inEachLanguage(() => []),
     explanations: null,
     order: 0,
     general: true,

@@ -1,5 +1,6 @@
 import type { NewOption, OptionPatch } from '../../../src/types/api/admin/vocabulary';
 import type { FilterOption } from '../../../src/types/api/catalog';
+import { inEachLanguage, labelsSchema } from '../../../src/types/api/common';
 import type { GroupId } from '../../../src/types/api/selection';
 import { Refusal } from '../runtime/refusal';
 import { inTreeOrder } from './buildCatalog';
@@ -27,14 +28,17 @@ function reworded(option: FilterOption, patch: OptionPatch): FilterOption {
     const key = language as keyof typeof labels;
     return option.shortLabels[key] === option.labels[key];
   });
-  const { nl, en, es } = { ...option.explanations, ...patch.explanations };
-  if (patch.explanations && !(nl && en && es)) refuse('An explanation needs all three languages');
+  const explanations = labelsSchema.safeParse({
+    ...option.explanations,
+    ...patch.explanations,
+  }).data;
+  if (patch.explanations && !explanations) refuse('An explanation needs all three languages');
   return {
     ...option,
     labels,
     shortLabels: { ...option.shortLabels, ...Object.fromEntries(copied), ...patch.shortLabels },
     synonyms: { ...option.synonyms, ...patch.synonyms },
-    explanations: nl && en && es ? { nl, en, es } : null,
+    explanations: explanations ?? null,
   };
 }
 
@@ -103,7 +107,7 @@ export function newOption(groupId: GroupId, values: NewOption): FilterOption {
     parentId,
     labels,
     shortLabels: labels,
-    synonyms: { nl: [], en: [], es: [] },
+    synonyms: inEachLanguage(() => []),
     explanations: null,
     order: 0,
     general: false,

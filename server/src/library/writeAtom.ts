@@ -2,26 +2,9 @@ import { escapeUTF8 } from 'entities';
 import type { ArticleCard } from '../../../src/types/api/articles';
 import type { Catalog } from '../../../src/types/api/catalog';
 import type { Language } from '../../../src/types/api/common';
+import { PACKS } from '../../../src/utils/languages/packs';
 import { articleLinks } from '../../../src/utils/text/articleLinks';
 import { toVancouver } from '../../../src/utils/text/references';
-
-const WORDS: Record<Language, Record<'disclaimer' | 'retracted' | 'concern', string>> = {
-  en: {
-    disclaimer: 'Summary of the article only – read the original; not clinical guidance.',
-    retracted: 'Retracted',
-    concern: 'Expression of concern',
-  },
-  nl: {
-    disclaimer: 'Alleen een samenvatting – lees het origineel; geen klinisch advies.',
-    retracted: 'Ingetrokken',
-    concern: 'Redactionele waarschuwing',
-  },
-  es: {
-    disclaimer: 'Solo un resumen del artículo – lea el original; no es orientación clínica.',
-    retracted: 'Retractado',
-    concern: 'Expresión de preocupación',
-  },
-};
 
 const TITLE = 'Neurology Literature Digest';
 const MOST_AUTHORS = 3;
@@ -42,14 +25,16 @@ interface AtomFeed {
 }
 
 function toEntry(item: AtomFeed['items'][number], lang: Language, catalog: Catalog): string {
-  const words = WORDS[lang];
-  const warning = item.retracted ? words.retracted : item.expressionOfConcern && words.concern;
+  const { warnings, disclaimer } = PACKS[lang].article;
+  const warning = item.retracted
+    ? warnings.retracted
+    : item.expressionOfConcern && warnings.concern;
   const [link] = articleLinks(item);
   const summary = item.retracted ? [] : [item.teaser?.objective, item.teaser?.conclusion];
   const paragraphs = [
     ...summary,
     toVancouver(item, catalog),
-    summary.some(Boolean) ? words.disclaimer : '',
+    summary.some(Boolean) ? disclaimer : '',
   ];
   return [
     '<entry>',

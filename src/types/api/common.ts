@@ -4,6 +4,10 @@ export const LANGUAGES = ['nl', 'en', 'es'] as const;
 export const languageSchema = z.enum(LANGUAGES);
 export type Language = z.infer<typeof languageSchema>;
 
+export function inEachLanguage<T>(valueOf: (language: Language) => T): Record<Language, T> {
+  return Object.fromEntries(LANGUAGES.map((one) => [one, valueOf(one)])) as Record<Language, T>;
+}
+
 export const labelsSchema = byLanguage(z.string());
 export type Labels = z.infer<typeof labelsSchema>;
 
@@ -57,8 +61,7 @@ export function knownItems<Item extends z.ZodType>(item: Item): z.ZodType<z.outp
 export function byLanguage<Value extends z.ZodType>(
   value: Value,
 ): z.ZodObject<Record<Language, Value>> {
-  const shape = Object.fromEntries(LANGUAGES.map((language) => [language, value]));
-  return z.object(shape as Record<Language, Value>);
+  return z.object(inEachLanguage(() => value));
 }
 
 /** A query parameter that holds comma-separated ids. */

@@ -1,4 +1,5 @@
 import type { Language } from '../../types/api/common';
+import { PACKS } from '../languages/packs';
 
 type Precision = 'year' | 'month' | 'day';
 
@@ -11,7 +12,6 @@ export interface Formats {
   time(moment: string): string;
 }
 
-const LOCALES = { nl: 'nl-NL', en: 'en-GB', es: 'es-ES' };
 const DAY = { day: 'numeric', month: 'short' } as const;
 const TIME = { hour: '2-digit', minute: '2-digit' } as const;
 
@@ -38,5 +38,5 @@ function createFormats(locale: string): Formats {
 const made: Partial<Record<Language, Formats>> = {};
 
 export function formats(language: Language): Formats {
-  return (made[language] ??= createFormats(LOCALES[language]));
+  return (made[language] ??= createFormats(PACKS[language].language.locale));
 }

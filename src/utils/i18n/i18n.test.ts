@@ -1,6 +1,6 @@
 import { afterEach, expect, it, vi } from 'vitest';
+import { PACKS } from '../languages/packs';
 import { formats } from './formats';
-import { namespaces } from './namespaces';
 import { translator } from './translator';
 
 afterEach(() => {
@@ -13,9 +13,8 @@ const placeholders = (strings) =>
     ? [...new Set(strings.match(/(?<={{)\w+/g))].filter((name) => name !== 'count').sort()
     : Object.fromEntries(Object.entries(strings).map(([key, each]) => [key, placeholders(each)]));
 
-it.each(Object.entries(namespaces))('gives %s the same values in every language', (_, strings) => {
-  expect(placeholders(strings.nl)).toEqual(placeholders(strings.en));
-  expect(placeholders(strings.es)).toEqual(placeholders(strings.en));
+it.each(Object.entries(PACKS))('gives %s the keys and values of English', (_, pack) => {
+  expect(placeholders(pack)).toEqual(placeholders(PACKS.en));
 });
 
 it('picks singular and plural without Intl.PluralRules, which a phone may lack', () => {

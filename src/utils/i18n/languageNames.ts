@@ -1,7 +1,8 @@
 import { LANGUAGES, type Labels } from '../../types/api/common';
+import { labelsFrom } from '../languages/packs';
 
 /** Each language in its own words, so that a reader finds theirs from any other. */
-export const LANGUAGE_NAMES: Labels = { nl: 'Nederlands', en: 'English', es: 'Español' };
+export const LANGUAGE_NAMES: Labels = labelsFrom(({ language }) => language.name);
 
 /** The options of every language switcher. */
 export const LANGUAGE_OPTIONS = LANGUAGES.map((lang) => ({

@@ -1,23 +1,20 @@
 import { createInstance, type TFunction } from 'i18next';
-import { LANGUAGES, type Language } from '../../types/api/common';
-import { namespaces } from './namespaces';
+import type { Language } from '../../types/api/common';
+import { PACKS, type Pack } from '../languages/packs';
 
-export type Namespace = keyof typeof namespaces;
+export type Namespace = keyof Pack;
 export type Translate<Name extends Namespace> = TFunction<Name>;
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: { [Name in Namespace]: (typeof namespaces)[Name]['en'] };
+    resources: Pack;
   }
 }
 
-const stringsIn = (language: Language): Record<string, object> =>
-  Object.fromEntries(Object.entries(namespaces).map(([name, all]) => [name, all[language]]));
-
 const i18n = createInstance();
 void i18n.init({
-  resources: Object.fromEntries(LANGUAGES.map((language) => [language, stringsIn(language)])),
+  resources: PACKS,
   lng: 'en',
   fallbackLng: 'en',
   defaultNS: 'common',

@@ -1,7 +1,8 @@
 import type { JournalPatch } from '../../../../src/types/api/admin/journals';
+import { labelsFrom } from '../../../../src/utils/languages/packs';
 import { sectionIdOf, slug, type Entries, type FieldEntry, type JournalEntry } from '../entries';
 
-const OTHER = { name: 'other', labels: { nl: 'Overig', en: 'Other', es: 'Otros' } };
+const OTHER = { name: 'other', labels: labelsFrom(({ catalog }) => catalog.otherField) };
 
 const DEFAULT_FIELDS: Record<JournalEntry['category'], string> = {
   neurology: 'general neurology',
@@ -21,7 +22,7 @@ export function withFields(entries: Entries): Entries {
     const known = sections.get(id);
     if (known) return known;
     const { category, field } = journal;
-    const asTyped = { name: field, labels: { nl: field, en: field, es: field } };
+    const asTyped = { name: field, labels: labelsFrom(() => field) };
     const { name, labels } = namesakes.get(slug(field)) ?? asTyped;
     const section = { id, category, name, labels, order: sections.size };
     sections.set(id, section);

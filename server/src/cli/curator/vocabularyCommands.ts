@@ -1,13 +1,13 @@
 import type { Command } from 'commander';
+import { LANGUAGES } from '../../../../src/types/api/common';
 import type { GroupId } from '../../../../src/types/api/selection';
 import { editCommand, listOf, reportCommand, type EditOptions, type Output } from './options';
-
-const LANGUAGE_NAMES = { en: 'English', nl: 'Dutch', es: 'Spanish' };
 
 const work = () => import('./vocabularyActions');
 
 function withWording(command: Command, group: GroupId): Command {
-  for (const [code, language] of Object.entries(LANGUAGE_NAMES)) {
+  for (const code of LANGUAGES) {
+    const language = new Intl.DisplayNames('en', { type: 'language' }).of(code);
     command
       .option(`--label-${code} <text>`, `its ${language} name`)
       .option(`--short-${code} <text>`, `its ${language} name on an article's card`)

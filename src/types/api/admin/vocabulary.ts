@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { filterOptionSchema } from '../catalog';
+import { inEachLanguage, type Language } from '../common';
 import type { Route } from '../route';
 import { groupIdSchema } from '../selection';
 import { dryRunSchema, editResultSchema, nameSchema, slugSchema } from './edits';
 
 function perLanguage<T extends z.ZodType>(
   value: T,
-): z.ZodObject<{ nl: T; en: T; es: T }, z.core.$strict> {
-  return z.strictObject({ nl: value, en: value, es: value });
+): z.ZodObject<Record<Language, T>, z.core.$strict> {
+  return z.strictObject(inEachLanguage(() => value));
 }
 
 export const typedLabelsSchema = perLanguage(nameSchema(100));

@@ -1,0 +1,14 @@
+import { inEachLanguage, type Labels, type Language } from '../../types/api/common';
+import en from './en.json';
+import es from './es.json';
+import nl from './nl.json';
+
+/** All the words of one language, for the app and the server. */
+export type Pack = typeof en;
+
+/** The compiler refuses a pack that lacks a key. */
+export const PACKS: Record<Language, Pack> = { nl, en, es };
+
+export function labelsFrom(pick: (pack: Pack) => string): Labels {
+  return inEachLanguage((language) => pick(PACKS[language]));
+}
