@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import type { FailureKind } from '../types/client';
 import { fresher, isWhole, type KnownArticle } from '../utils/articles/knownArticle';
 import { failureOf } from '../utils/store/api';
@@ -12,6 +12,8 @@ interface OpenArticle {
   article: KnownArticle | undefined;
   failure: FailureKind | null;
   retry: () => void;
+  /** The text has been drawn, so what lies below it can follow. */
+  onScreen: boolean;
   markUnread: () => void;
 }
 
@@ -30,16 +32,22 @@ export function useArticle(id: string): OpenArticle {
     if (!whole) void dispatch(readLibrary([id]));
   }, [dispatch, id, whole]);
 
-  const exists = article !== undefined;
+  // The mark redraws the feed and rewrites its cache, which the text must not wait for.
+  const onScreen = useDeferredValue(whole || (article !== undefined && error !== undefined), false);
+  const keptUnread = useRef(false);
   useEffect(() => {
-    if (exists) dispatch(markRead(id));
-  }, [dispatch, id, exists]);
+    if (onScreen && !keptUnread.current) dispatch(markRead(id));
+  }, [dispatch, id, onScreen]);
 
   return {
     article,
     failure: isFetching ? null : (failureOf(error)?.kind ?? null),
     retry: () => void refetch(),
-    markUnread: () => dispatch(markRead(id, false)),
+    onScreen,
+    markUnread() {
+      keptUnread.current = true;
+      dispatch(markRead(id, false));
+    },
   };
 }
 

@@ -97,6 +97,7 @@ export function updateInPlace(list: FeedList, fresh: FeedList): FeedList {
 
 /** The list at the next visit, to a reader who has seen it. */
 export function withNothingNew(list: FeedList): FeedList {
+  if (list.since === list.asOf && list.newCount === 0) return list;
   const items = list.items.map((item) =>
     item.isNew ? { ...item, isNew: false, newlyMatched: false } : item,
   );

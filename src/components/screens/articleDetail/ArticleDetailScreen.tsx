@@ -24,7 +24,7 @@ export function ArticleDetailScreen(): ReactElement {
   const failures = useStrings('failures');
   const [navigation, toast] = [useNavigation(), useToast()];
   const { params } = useRoute<StackProps<'Article'>['route']>();
-  const { article, failure, retry, markUnread } = useArticle(params.id);
+  const { article, failure, retry, onScreen, markUnread } = useArticle(params.id);
   const back = (): void =>
     navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs');
 
@@ -63,8 +63,8 @@ export function ArticleDetailScreen(): ReactElement {
       {isWhole(article) ? (
         <>
           <ArticleText article={article} />
-          <WhyThisArticle article={article} />
-          <FollowSection article={article} />
+          {onScreen && <WhyThisArticle article={article} />}
+          {onScreen && <FollowSection article={article} />}
         </>
       ) : (
         <CardOnly teaser={article.teaser} failure={failure} onRetry={retry} />
