@@ -1,15 +1,12 @@
-import fc from 'fast-check';
-import { describe, expect, onTestFinished, test } from 'vitest';
-import { feedServer } from '../../../../test/feedServer';
-import { readerReplies } from '../../../../test/readerReplies';
+import { describe, expect, test } from 'vitest';
 import { testCard } from '../../../../test/testArticles';
-import { failure, settle, signedInStore } from '../../../../test/testStore';
+import { failure } from '../../../../test/testStore';
 import { getFilters } from '../../../types/api/catalog';
 import { putVisit, queryFeed } from '../../../types/api/feed';
 import { getPreferences } from '../../../types/api/preferences';
-import { putReads, putSweep } from '../../../types/api/reads';
+import { putReads } from '../../../types/api/reads';
 import { libraryIn } from '../../articles/articleLibrary';
-import { countUnread, feedNews, markOf, visibleItems } from '../../articles/feedReads';
+import { markOf } from '../../articles/feedReads';
 import { toInterest, toSelection } from '../../matching/selection';
 import { articlesHeld } from '../articles/articlesSlice';
 import { readLibrary } from '../articles/libraryThunks';
@@ -18,76 +15,8 @@ import { saveEdits } from '../preferences/syncPreferences';
 import { markRead } from '../reads/readsSlice';
 import { feedActions } from './feedSlice';
 import { filterForNow, loadMore, loadTop, markAllRead, refreshFeed, showFeed } from './loadFeed';
-import { beginVisit, recordVisit, refreshIfDue } from './visits';
-
-const LAST_WEEK = { listedAt: '2026-03-05T02:00:00.000Z' };
-const EPILEPSY = { topicIds: ['epilepsy', 'epilepsy-general'] };
-const quiet = async () => {
-  for (let turn = 0; turn < 20; turn++) await settle();
-};
-
-function backendOf(...nights) {
-  const backend = feedServer();
-  for (const night of nights) backend.add(...[night].flat());
-  return backend;
-}
-
-/** Does what the screen does when it appears, and after each change of query. */
-async function launch(backend, { storage, offline, preferences, before } = {}) {
-  const replies = (server) => {
-    readerReplies({ preferences })(server);
-    backend.attach(server);
-    server.setReachable(!offline);
-    before?.(server);
-  };
-  const app = await signedInStore({ storage, replies });
-  onTestFinished(app.stop);
-  const { dispatch, getState } = app.store;
-  const feed = () => getState().feed;
-  const now = () => app.clock.time.getTime();
-  const act = async (action) => {
-    const result = dispatch(action);
-    await quiet();
-    dispatch(recordVisit());
-    await quiet();
-    return result;
-  };
-  dispatch(beginVisit());
-  dispatch(feedActions.cameIntoView(now()));
-  dispatch(showFeed());
-  await act(() => undefined);
-  return {
-    ...{ ...app, dispatch, feed, act, now },
-    change: (action) => (dispatch(action), act(showFeed())),
-    ids: () => visibleItems(feed().shown).map(({ id }) => Number(id)),
-    news: () => feedNews(feed().shown, now(), feed().visit.answer !== null),
-    async restart(options = {}) {
-      await app.persistor.flush();
-      app.stop();
-      return launch(backend, { storage: app.device.storage, preferences, ...options });
-    },
-    async returnAfter(minutes) {
-      dispatch(feedActions.appLeft(now()));
-      app.clock.time = new Date(now() + minutes * 60_000);
-      await act(() => app.device.foreground());
-    },
-  };
-}
-
-/** Keeps the feed's replies, as they were when asked for, until `release`. */
-function holdReplies(server, backend) {
-  const held = [];
-  server.on(queryFeed, ({ body }, { signal }) => {
-    const page = backend.answer(body);
-    return new Promise((resolve) => held.push({ signal, reply: () => resolve(page) }));
-  });
-  const release = () => (
-    backend.attach(server),
-    held.toReversed().forEach(({ reply }) => reply()),
-    quiet()
-  );
-  return { held, release };
-}
+import { refreshIfDue } from './visits';
+import { backendOf, EPILEPSY, holdReplies, LAST_WEEK, launch } from '../../../../test/feedApp';
 
 describe('requests', () => {
   test('a filter change cancels the request in flight, whose late reply is dropped', async () => {
@@ -297,37 +226,6 @@ describe('offline', () => {
   });
 });
 
-describe('mark all as read', () => {
-  test('a second one does nothing, so one undo brings all back, in the same list', async () => {
-    const backend = backendOf([1913, LAST_WEEK]);
-    const app = await launch(backend);
-    const undo = await app.act(markAllRead());
-    expect([await app.act(markAllRead()), backend.countUnread()]).toEqual([null, 0]);
-    await app.act(loadMore());
-    app.dispatch(feedActions.listScrolled(true));
-    const { listKey } = app.feed();
-    await app.act(undo);
-    expect([backend.countUnread(), app.news().count]).toEqual([1913, 1913]);
-    expect(app.feed().shown.items.filter(({ read }) => !read)).toHaveLength(240);
-    expect(app.feed().listKey).toBe(listKey);
-  });
-
-  test('during the launch refresh it covers what was shown, and the night still comes', async () => {
-    const backend = backendOf(3);
-    const first = await launch(backend);
-    backend.add(2);
-    let replies;
-    const app = await first.restart({
-      before: (server) => (replies = holdReplies(server, backend)),
-    });
-    app.clock.time = new Date(app.now() + 5000);
-    await app.act(markAllRead());
-    await replies.release();
-    expect(app.server.calls(putSweep)[0].body.asOf).toBe(3);
-    expect(app.feed().shown.items.map(markOf)).toEqual(['new', 'new', 'read', 'read', 'read']);
-  });
-});
-
 test('the stored copy of an article does not take back a retraction that a card told of', async () => {
   const app = await launch(backendOf(1));
   await app.act(readLibrary(['1']));
@@ -346,34 +244,4 @@ test('after a restore, cards, articles and marks are the server’s again', asyn
   expect([first.ids(), first.news()]).toEqual([[2, 1], { kind: 'new', count: 2 }]);
   const stored = await libraryIn(first.device.platform.articleStorage).get(['1', '2', '5']);
   expect(stored.map(({ title }) => title)).toEqual(['After', 'After']);
-});
-
-test('after any marks, sweeps, undos, nights and outages the device agrees with the server', () => {
-  const step = fc.oneof(
-    fc.tuple(fc.constantFrom('read', 'unread'), fc.integer({ min: 1, max: 50 })),
-    fc.tuple(fc.constantFrom('sweep', 'undo', 'night', 'network', 'resume', 'unreadOnly')),
-  );
-  const holds = async (steps) => {
-    const backend = backendOf([20, LAST_WEEK], 30);
-    const app = await launch(backend);
-    let [online, undo] = [true, null];
-    for (const [kind, id] of steps) {
-      if (id) app.dispatch(markRead(String(id), kind === 'read'));
-      if (kind === 'sweep') undo = app.dispatch(markAllRead()) ?? undo;
-      if (kind === 'undo') undo = undo?.();
-      if (kind === 'night') backend.add(3);
-      if (kind === 'network') app.device.setConnected((online = !online));
-      if (kind === 'resume') await app.returnAfter(40);
-      if (kind === 'unreadOnly')
-        await app.change(feedActions.unreadOnlySwitched(!app.feed().unreadOnly));
-    }
-    await app.act(() => app.device.setConnected(true));
-    await app.returnAfter(1);
-    await app.act(feedActions.heldBackShown());
-    for (const list of [app.feed().shown, app.feed().cached]) {
-      expect(countUnread(list, app.now()).total).toBe(backend.countUnread());
-    }
-    app.stop();
-  };
-  return fc.assert(fc.asyncProperty(fc.array(step, { maxLength: 12 }), holds), { numRuns: 60 });
 });

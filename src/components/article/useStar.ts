@@ -1,1 +1,0 @@
-export { useStar } from './StarButton';
