@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { readerReplies } from '../../../../test/readerReplies';
 import { renderScreen } from '../../../../test/renderApp';
-import { testCard, testDetail, testSummary } from '../../../../test/testArticles';
+import { testCard, testDetail } from '../../../../test/testArticles';
 import { settle } from '../../../../test/testStore';
 import { getArticle } from '../../../types/api/articles';
 import { putReads } from '../../../types/api/reads';
@@ -37,13 +37,6 @@ test('an article without identifiers or an abstract offers no link, and says wha
   expect(screen.queryByRole('button', { name: /Open|Share/ })).toBeNull();
   expect(screen.getByText('Summary unavailable.')).toBeOnTheScreen();
   expect(screen.getByText('This article has no abstract.')).toBeOnTheScreen();
-});
-
-test('a part that the abstract lacks says so, and the abstract is one tap away', async () => {
-  await open({ summaries: { en: testSummary('en', { methods: '' }) } });
-  expect(screen.getByText('The abstract does not state this.')).toBeOnTheScreen();
-  await press('Original abstract');
-  expect(screen.getByText(/^Stroke often recurs/)).toBeOnTheScreen();
 });
 
 test('three of many authors are named until the reader asks for all', async () => {

@@ -9,11 +9,12 @@ interface Props {
   title: string;
   /** Shown also while it is closed. */
   gist?: string;
+  startsOpen?: boolean;
   children: ReactNode;
 }
 
-export function Fold({ title, gist, children }: Props): ReactElement {
-  const [open, setOpen] = useState(false);
+export function Fold({ title, gist, startsOpen = false, children }: Props): ReactElement {
+  const [open, setOpen] = useState(startsOpen);
   return (
     <View>
       <Divider />

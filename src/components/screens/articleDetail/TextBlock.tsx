@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../../hooks/makeStyles';
 import { useStrings } from '../../../hooks/useStrings';
@@ -8,16 +8,36 @@ import { Text } from '../../ui/Text';
 
 interface Props {
   heading: string | null;
-  /** Empty for a part that the abstract lacks. */
+  /** Empty for a part of which the summary has nothing. */
   text: string;
   lang: Language;
+  /** Sentences that stand in English within a translation. */
+  untranslated?: string[];
   tinted?: boolean;
 }
 
+/** The text with each of the English sentences set apart. */
+function marked(text: string, untranslated: string[]): ReactNode[] {
+  const [first] = untranslated
+    .filter((sentence) => text.includes(sentence))
+    .sort((a, b) => text.indexOf(a) - text.indexOf(b) || b.length - a.length);
+  if (!first) return [text];
+  const at = text.indexOf(first);
+  const rest = text.slice(at + first.length);
+  return [
+    text.slice(0, at),
+    <Text key={rest.length} color="notice" lang="en">
+      <Text strong>[EN]{'\u00a0'}</Text>
+      {first}
+    </Text>,
+    ...marked(rest, untranslated),
+  ];
+}
+
 /** A part of a summary, or a section of an abstract. */
-export function TextBlock({ heading, text, lang, tinted }: Props): ReactElement {
+export function TextBlock({ heading, text, lang, untranslated = [], tinted }: Props): ReactElement {
   const styles = useStyles();
-  const t = useStrings('article');
+  const t = useStrings('summary');
   return (
     <View style={[styles.block, tinted && text !== '' && styles.tinted]}>
       {!!heading && (
@@ -27,11 +47,11 @@ export function TextBlock({ heading, text, lang, tinted }: Props): ReactElement 
       )}
       {text ? (
         <Text selectable lang={lang}>
-          {text}
+          {marked(text, untranslated)}
         </Text>
       ) : (
         <Text variant="secondary" color="muted">
-          {t('partLacking')}
+          {t('seeAbstract')}
         </Text>
       )}
     </View>
