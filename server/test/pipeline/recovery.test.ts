@@ -73,7 +73,10 @@ describe('records that do not come', () => {
     await rig.nights(10, 10);
     rig.sources.records.splice(1, 1);
     expect(pubmedOf(await rig.nights(11, 16)).awaited).toBe(1);
-    expect(pubmedOf(await rig.nights(17, 18)).awaited).toBe(0);
+    rig.sources.faults.pubmed = 'empty';
+    expect(pubmedOf(await rig.nights(17, 19)).awaited).toBe(1);
+    rig.sources.faults = {};
+    expect(pubmedOf(await rig.nights(20, 20)).awaited).toBe(0);
   });
 
   it.each([

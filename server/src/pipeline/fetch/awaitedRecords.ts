@@ -28,14 +28,22 @@ export function awaitRecords(
   for (const key of keys) if (/^\d+$/.test(key)) due.set(key, { newsFrom, since });
 }
 
-/** Asks for what earlier runs did not get. A record is gone when the search has also dropped it. */
+/**
+ * Asks for what earlier runs did not get. A record is gone when the search has also dropped it,
+ * unless that search finds nothing else either.
+ */
 export async function* askAgain(
   { store, clock }: Context,
   { id, byPmid }: Source,
   { due, settled }: Awaited,
+  findsOthers: boolean,
 ): AsyncIterable<{ batch: RecordBatch; newsFrom: Row['newsFrom'] }> {
   if (!byPmid) return;
-  const all = await store.db.selectFrom('awaitedRecords').selectAll().where('source', '=', id).execute();
+  const all = await store.db
+    .selectFrom('awaitedRecords')
+    .selectAll()
+    .where('source', '=', id)
+    .execute();
   const rows = all.filter(({ pmid }) => !due.has(pmid));
   const received = new Set<string>();
   for (const newsFrom of new Set(rows.map((row) => row.newsFrom))) {
@@ -48,7 +56,9 @@ export async function* askAgain(
     }
   }
   const longAgo = addDays(clock(), -GONE_AFTER_DAYS).toISOString();
-  const overdue = rows.filter(({ pmid, since }) => !received.has(pmid) && since < longAgo);
+  const overdue = rows.filter(
+    ({ pmid, since }) => findsOthers && !received.has(pmid) && since < longAgo,
+  );
   const listed = new Set(await byPmid.listed(overdue.map(({ pmid }) => pmid)));
   settled.push(...received, ...overdue.map(({ pmid }) => pmid).filter((pmid) => !listed.has(pmid)));
 }

@@ -113,7 +113,7 @@ async function readWindows(read: SourceRead, source: Source): Promise<void> {
     report.errors += 1;
     report.failure = `${SOURCE_NAMES[source.id]} recognises none of the journals`;
   } else if (run.kind === 'fetch') {
-    const late = askAgain(context, source, read.awaited);
+    const late = askAgain(context, source, read.awaited, result.newestDay !== '');
     for await (const { batch, newsFrom } of untilFailure(read, report, late)) {
       await takeBatch(read, batch, newsFrom);
     }
