@@ -39,7 +39,7 @@ function toArticleSet(index: MatchIndex, ids: number[]): ArticleSet {
   return versions.reduce((set, { first }) => withBit(set, first.position), emptyBits(0));
 }
 
-export function articlesInView({ index, shown }: View): ArticleSet {
+function articlesInView({ index, shown }: View): ArticleSet {
   const articles = emptyBits(index.versions.length);
   forEachBit(shown, 0, index.versions.length, (at) => withBit(articles, index.firstPositions[at]!));
   return articles;

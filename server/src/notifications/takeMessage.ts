@@ -1,6 +1,7 @@
 import type { Language } from '../../../src/types/api/common';
 import type { PushMessage } from '../../../src/types/api/devices';
 import type { FeedFilter } from '../../../src/types/api/selection';
+import { PACKS } from '../../../src/utils/languages/packs';
 import { openTermFinder } from '../articles/matchIndex/findTerms';
 import { Matcher, type Asker } from '../articles/matchIndex/matcher';
 import { MatchIndex } from '../articles/matchIndex/matchIndex';
@@ -17,17 +18,8 @@ import { loadAnnouncement, type Announcement } from './notifyReaders';
 
 const MOST_HELD = 3000;
 
-const WORDS: Record<Language, { one: string; other: string }> = {
-  en: { one: 'new article matches your filters', other: 'new articles match your filters' },
-  nl: { one: 'nieuw artikel past bij uw filters', other: 'nieuwe artikelen passen bij uw filters' },
-  es: {
-    one: 'artículo nuevo coincide con sus filtros',
-    other: 'artículos nuevos coinciden con sus filtros',
-  },
-};
-
 export function messageText(count: number, language: Language): string {
-  return `${count.toLocaleString(language)} ${WORDS[language][count === 1 ? 'one' : 'other']}`;
+  return `${count.toLocaleString(language)} ${PACKS[language].notification[count === 1 ? 'one' : 'other']}`;
 }
 
 /**

@@ -21,7 +21,7 @@ export const slotOf = (word: string): number => hashOf(word) % WORD_SLOTS;
 const wordsOf = (text: string): string[] => toWords(text).filter((word) => /\p{L}/u.test(word));
 
 /** Each word with its damped count. A word of the title counts double, and once more as such. */
-export function countWords(title: string, abstract: string): Features {
+function countWords(title: string, abstract: string): Features {
   const counts = new Map<number, number>();
   const add = (slot: number, count: number): void => {
     counts.set(slot, (counts.get(slot) ?? 0) + count);

@@ -142,8 +142,7 @@ export async function choosePicks(
       opened: await wordsOf(examples.opened),
       dismissed: await wordsOf(examples.dismissed),
     };
-    await reader.pause?.();
-    taste = learnTaste(words, taught);
+    taste = await learnTaste(words, taught, reader.pause);
   }
 
   await reader.pause?.();

@@ -73,7 +73,13 @@ function standardise(scores: number[]): number[] {
     .map((z) => (z > DAMPED_FROM ? DAMPED_FROM + Math.log1p(z - DAMPED_FROM) : z));
 }
 
-export function learnTaste(candidates: Features[], examples: Record<Signal, Features[]>): Taste {
+/** `pause` comes between its passes over the candidates, each of which takes milliseconds. */
+export async function learnTaste(
+  candidates: Features[],
+  examples: Record<Signal, Features[]>,
+  pause?: () => Promise<void>,
+): Promise<Taste> {
+  await pause?.();
   const { rarity, lengthOf } = weighWords([...candidates, ...Object.values(examples).flat()]);
   const weights = new Float32Array(WORD_SLOTS);
   const pullTowards = (articles: Features[], pull: number, target = weights): Float32Array => {
@@ -92,6 +98,7 @@ export function learnTaste(candidates: Features[], examples: Record<Signal, Feat
     return sum / lengthOf.get(article)!;
   };
 
+  await pause?.();
   let [evidence, liking] = [0, 0];
   for (const name of SIGNAL_NAMES) {
     const [signal, { length }] = [SIGNALS[name], examples[name]];
@@ -101,6 +108,7 @@ export function learnTaste(candidates: Features[], examples: Record<Signal, Feat
     liking += Math.max(0, pull * length);
   }
   pullTowards(candidates, (COMMON_PULL * liking) / candidates.length);
+  await pause?.();
   const trust = evidence / (evidence + HALF_EVIDENCE);
   const first = candidates.map((article) => ({ article, score: score(article) }));
   const best = first.sort((a, b) => b.score - a.score).slice(0, candidates.length * BEST_SHARE);

@@ -9,7 +9,7 @@ import {
   type PreferenceSet,
 } from '../../../src/types/api/preferences';
 import type { RouteInput } from '../../../src/types/api/route';
-import { editsBetween, toChoices } from '../../../src/utils/matching/choices';
+import { editsBetween, toChoices, toPreferenceFields } from '../../../src/utils/matching/choices';
 import { narrowingNodes } from '../../../src/utils/matching/criteria';
 import { findEditProblem } from '../../../src/utils/matching/findProblem';
 import { mergeEdits } from '../../../src/utils/matching/mergeEdits';
@@ -48,13 +48,21 @@ function withAllAsEmpty(edit: Edit, catalog: Catalog): Edit {
  */
 function editsOf(named: NamedFields, stored: StoredPreferences, catalog: Catalog): Edit[] {
   const standing = toPreferenceSet(stored);
-  const sent = toChoices({ ...standing, ...named, interestId: standing.interestId });
+  const namesFirst = Object.keys(named).some((field) => /Ids$|^terms$|^name$/.test(field));
+  // A caller who lists the first interest among the others has not seen it move up.
+  const movedUp = named.interests?.some(({ id }) => id === standing.interestId);
+  const sent = movedUp
+    ? toChoices({
+        ...toPreferenceFields({ ...stored, interests: [] }),
+        ...named,
+        interestId: undefined,
+      })
+    : toChoices({ ...standing, ...named, interestId: standing.interestId });
+  if (movedUp && !namesFirst) sent.interests.shift();
   const wanted = { ...sent, ...checkedFilter(sent, catalog) };
   const edits = editsBetween(toChoices(standing), wanted);
   const { locale, notifyEnabled } = named;
-  if (Object.keys(named).some((field) => /Ids$|^terms$|^name$/.test(field))) {
-    edits.push({ kind: 'interest', interest: wanted.interests[0]! });
-  }
+  if (namesFirst) edits.push({ kind: 'interest', interest: wanted.interests[0]! });
   if (locale !== undefined) edits.push({ kind: 'locale', locale });
   if (notifyEnabled !== undefined) edits.push({ kind: 'notify', notifyEnabled });
   return edits;

@@ -151,6 +151,19 @@ it('moves the next interest up when the first is removed, and judges each edit a
   }
 });
 
+it('takes a whole set from a caller who has not seen the first interest go', async () => {
+  const { phone, tablet } = await twoDevices();
+  const whole = { topicIds: ['sleep'], interests: [interest('second')] };
+  const { body } = await phone.put('/preferences', { ...whole, updatedAt: at(NOON - 9000) });
+  const edit = { kind: 'removeInterest', id: body.interestId };
+  await tablet.post('/preferences/edits', { edits: [{ edit, at: at(NOON - 5000) }] });
+  const standing = { interestId: 'second', topicIds: ['stroke'], interests: [] };
+  const put = async (sent) => (await phone.put('/preferences', sent)).body;
+  expect(await put({ ...whole, updatedAt: at(NOON - 9000) })).toMatchObject(standing);
+  expect(await put({ interests: whole.interests })).toMatchObject(standing);
+  expect(await put(whole)).toMatchObject(whole);
+});
+
 it.each([
   [{ interests: Array.from({ length: 20 }, (_, i) => interest(`i${i}`)) }, /interests: 21.* 20 /],
   [{ terms: Array.from({ length: 101 }, (_, i) => `word${i}`) }, /terms: 101.* 100 /],

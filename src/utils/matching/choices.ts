@@ -1,4 +1,9 @@
-import type { Choices, Edit, PreferenceSet } from '../../types/api/preferences';
+import {
+  FIRST_INTEREST_ID,
+  type Choices,
+  type Edit,
+  type PreferenceSet,
+} from '../../types/api/preferences';
 import { listMutes } from './rule';
 import {
   idsIn,
@@ -37,17 +42,16 @@ export function editKey(edit: Edit): string {
   return edit.kind === 'mute' ? `mute:${edit.group}:${mutedValue(edit)}` : edit.kind;
 }
 
-/** A changed interest keeps its place, and a new one comes last. */
+/** A changed interest keeps its place, and a new one comes last, unless it is the original first. */
 export function applyEdit(choices: Choices, edit: Edit): Choices {
   const { interests, muted } = choices;
   switch (edit.kind) {
     case 'interest': {
       const interest = toInterest(edit.interest);
       const changed = interests.map((other) => (other.id === interest.id ? interest : other));
-      return {
-        ...choices,
-        interests: changed.includes(interest) ? changed : [...changed, interest],
-      };
+      if (changed.includes(interest)) return { ...choices, interests: changed };
+      const isFirst = interest.id === FIRST_INTEREST_ID;
+      return { ...choices, interests: isFirst ? [interest, ...changed] : [...changed, interest] };
     }
     case 'removeInterest':
       return { ...choices, interests: interests.filter(({ id }) => id !== edit.id) };
