@@ -3,7 +3,7 @@ import type { FeedFilter, Selection } from '../../../../src/types/api/selection'
 import type { TimedChoices } from '../../../../src/utils/matching/mergeEdits';
 import type { Flag, Json } from './columns';
 
-export interface PreferenceRow {
+interface PreferenceRow {
   userId: string;
   feedFilter: Json<FeedFilter>;
   notifyEnabled: Flag;
