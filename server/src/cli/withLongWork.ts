@@ -10,7 +10,7 @@ interface Controls {
   onProgress: (text: string) => void;
 }
 
-/** Lets the server have the processor first. On a shared core, feeds would otherwise slow twofold. */
+/** Lets the server have the processor first. Else a feed gets only half of a core that they share. */
 export function lowerPriority(to: 'belowNormal' | 'lowest'): void {
   const { PRIORITY_BELOW_NORMAL, PRIORITY_LOW } = constants.priority;
   const priority = to === 'lowest' ? PRIORITY_LOW : PRIORITY_BELOW_NORMAL;
