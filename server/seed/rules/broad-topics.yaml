@@ -95,7 +95,7 @@ neuroimaging:
     near infrared spectroscopy; cerebral blood flow
   unless: >
     cardiac|cardiovascular|nuclear magnetic resonance; cardiac|cardiovascular MRI|PET;
-    pet owner|ownership|therapy|dog
+    Neuroimaging Initiative; pet owner|ownership|therapy|dog
 
 practice-education:
   phrases: >

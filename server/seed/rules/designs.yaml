@@ -57,7 +57,7 @@ guideline:
     consensus|position|scientific|policy statement; position paper;
     consensus paper|document|recommendation|guideline|guidance|criteria|definition|report|conference;
     expert|international|national|European consensus; practice advisory|parameter;
-    guideline update|summary; ^ guideline for|on|from|of;
+    guideline update|summary; report of the ... consortium|task|committee|workgroup; ^ guideline for|on|from|of;
     clinical|practice|practical|management|treatment|national|international|revised|updated|based guideline for|on|from|by|of|management;
     clinical|practice|treatment|national|international|based|consensus guideline .;
     clinical practice update; clinical guidance .; $society ... guideline|guidance for|on; $society ... guideline .;
@@ -87,6 +87,8 @@ guideline:
 
 meta-analysis:
   firm: >
+    conducting|performing a meta $analysis; included|eligible in|for the|this? meta $analysis;
+    and a meta $analysis of; individual patient|participant data ... meta $analysis;
     we $did ... meta $analysis; meta $analysis was|were $did; random|fixed effect meta $analysis;
     using|with a? random|fixed effect model ... pool|pooled; pooled RR|OR|HR|odds|risk|prevalence|estimate;
     we pooled ... study|trial|result|data; RR|MD|SMD ... CI ... study|trial|participant
@@ -97,6 +99,7 @@ meta-analysis:
     pooled prevalence|estimate|effect|odds|risk|sensitivity|proportion|incidence|mean|OR|RR;
     I2|heterogeneity #; we pooled ... risk|odds|estimate|effect; standardized mean difference;
     RR|MD|SMD ... trial|study|participant
+  unlessTitle: genome wide association; GWAS; Mendelian randomization
   unless: >
     genome wide association? study? meta analysis; GWAS meta analysis; meta analysis of genome wide;
     without meta analysis; genome wide ... meta analysis; meta analysis was not;
@@ -116,6 +119,7 @@ systematic-review:
     systematic literature? search was|of|in; systematically review|reviewed the|all|published;
     eligible study were|included; $count study|article|publication|paper were included|eligible|selected;
     search ... $databases ... $databases ... $databases; searched ... $databases ... $databases ... $databases;
+    paper|article|study systematically review;
     study ... met the|our? inclusion|eligibility criteria; integrative literature? review;
     searched the Cochrane ... register; two review author independently;
     $count article|publication|study|trial met|fulfilled the|our? inclusion|eligibility criteria
@@ -150,9 +154,10 @@ trial-secondary-analysis:
     this is|was? a|an? prespecified|preplanned|planned|exploratory? secondary|subgroup|pooled|ancillary $analysis|study;
     secondary data? $analysis of|using ... trial|RCT|randomized|data; this open label extension;
     this is|was? a|an? prespecified|preplanned? exploratory $analysis of;
+    using data from ... a randomized $study!; data were combined|pooled from $few ... randomized;
     data from $count phase $phases $study ... were pooled|used|analyzed|combined
   abstract: >
-    we ... post hoc $analysis; we ... secondary $analysis;
+    data|results from the ... trial! were used|analyzed; we ... post hoc $analysis; we ... secondary $analysis;
     data|sample from ... randomized|phase ... trial; data were pooled|drawn|derived from ... trial;
     we used|analyzed|pooled ... data from ... trial; as part of a|an ... randomized;
     in the context of a|an ... randomized;
@@ -166,6 +171,9 @@ rct:
     divided|assigned|allocated randomly; $few randomized group; were randomized to|into|in|#;
     this was|is? a|an? ... randomized ... $study!; we $did a|an ... randomized;
     a|an ... randomized ... $study|design! was $did|used; $study randomized $count;
+    ^ randomized controlled|clinical? $study! .; in a randomized ... design|manner|fashion;
+    randomized controlled|cross|crossover|group ... design; randomized ... assignment|allocation to;
+    in random|randomized order;
     in this ... randomized ... $study!; in a randomized controlled|clinical? trial! with|involving $count
   types: Randomized Controlled Trial; Equivalence Trial; Pragmatic Clinical Trial
   yieldsTo: protocol; trial-secondary-analysis
@@ -258,8 +266,8 @@ preclinical:
   firm: $animals were|underwent|received; extracted human? teeth|molar|premolar; an in vitro study
   title: $animals; in vitro; animal model
   abstract: >
-    $animals; in vitro|vivo; cell line|culture; cultured; knockout; transgenic; organoid; iPSC;
-    Wistar; Sprague; C57BL; primate; cat; wild type; knockdown; western blot; overexpression
+    $animals; in vitro; cell line|culture; cultured; knockout; transgenic; organoid; iPSC;
+    Wistar; Sprague; stem cell; recombinant; neuronal|cell model; C57BL; primate; cat; wild type; knockdown; western blot; overexpression
   unless: chicken pox; dog|rat|monkey|animal bite|attack|ownership|owner|assisted; therapy|service|assistance dog
   headings: >
     Disease Models, Animal; Drug Evaluation, Preclinical; In Vitro Techniques; Cells, Cultured
@@ -318,14 +326,15 @@ human-experiment:
     healthy young? volunteer; task; experiment #; stimulus|stimuli; sham; session; experimental condition;
     $people ... received|performed ... stimulation|training|session|infusion|dose;
     before and after ... stimulation|training|intervention|treatment; intervention;
+    transplantation|implantation|infusion|injection of|in; safety; tolerated;
     pre and? post; stimulation was applied|delivered; training program|programme
 
 genetic-association:
   suggests: >
     genome wide; GWAS; Mendelian randomization; exome; genome|Sanger|read|generation sequencing;
-    polymorphism|SNP; allele; haplotype; locus|loci; linkage; genotyped|genotyping; heritability;
+    polymorphism|SNP; allele; haplotype; risk|disease|susceptibility|novel|new locus|loci; linkage; genotyped|genotyping; heritability;
     pathogenic|rare|novel|missense|novo|biallelic|genetic|coding variant; pedigree; kindred;
-    mutation; repeat expansion|length|size|number; segregated|segregation; proband; polygenic;
+    mutation in|was|were; repeat expansion in|was|were; segregated|cosegregated with; proband; polygenic;
     genetic analysis|screening|testing|study|correlation|association
 
 laboratory:
@@ -335,8 +344,7 @@ laboratory:
     staining|stained; histological|histochemical|ultrastructural|neuropathological; microscopy;
     assay; PCR; blot|blotting; proteomic|transcriptomic|transcriptome|proteome; mass spectrometry;
     RNA seq|sequencing; single cell|nucleus; mRNA; gene|protein expression; cadaveric|cadaver;
-    specimen; fibroblast; flow cytometry; cloning|cloned; cryo; crystal structure; inclusion body;
-    neuron; astrocyte; microglia
+    specimen; fibroblast; flow cytometry; cloning; cryo; crystal structure; in ... brain from; inclusion body
 
 observational:
   suggests: >

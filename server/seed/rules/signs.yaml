@@ -31,7 +31,7 @@ nervousSystem:
     nervous system; spinal cord; cerebrospinal; white|grey|gray matter;
     encephalopathy|leukoencephalopathy|hydrocephalus|craniotomy;
     neuroscience|neuroimage|EMG|neuroinflammation|neuroprotection|neuroprotective|neurotoxicity|neurofilament|neurophysiology|electroencephalography|EEG|transcranial;
-    cranial nerve; CNS; neurocognitive|neuropsychiatric|neuropsychological|neurodevelopmental;
+    cranial nerve; paired helical filament; CNS; neuro; neurocognitive|neuropsychiatric|neuropsychological|neurodevelopmental;
     synapse|synaptic|presynaptic|postsynaptic|axon|interneuron|neurite|neurogenesis|neurotransmitter;
     glia|glial|microglial|astrocytic|oligodendrocyte|myelin|myelination|meninges|meningeal;
     neocortex|neocortical|prefrontal|amygdala|thalamus|striatum|forebrain|midbrain|hypothalamic;

@@ -7,7 +7,8 @@ movement:
     brain iron accumulation; brain calcification; neuroleptic malignant
   hints: >
     synuclein; dopaminergic; substantia nigra; nigrostriatal; bradykinesia; basal ganglia;
-    extrapyramidal; polyglutamine; polyQ; CAG repeat; Purkinje; dentatorubral; subthalamic; pallidal
+    extrapyramidal; polyglutamine; polyQ; CAG repeat; Purkinje cell loss|degeneration|death;
+    dentatorubral; subthalamic; pallidal
   unless: >
     Wolff Parkinson; ciliary|biliary|scapular dyskinesia; PD 1|L1|L2; PK PD; anti PD;
     eye|limb movement disorder; ataxia telangiectasia mutated; ataxia telangiectasia and Rad3;
@@ -57,7 +58,8 @@ dementia:
   hints: >
     cognitive deficit|function|performance|symptom|complaint|outcome|aging|ageing|frailty|reserve|screening|status|impaired;
     cognitively; memory deficit|decline|dysfunction; cognition; brain fog; tau; MMSE; MoCA;
-    neuropsychological; neurocognitive; cognitive; memory; argyrophilic grain
+    neuropsychological; neurocognitive; cognitive; memory; argyrophilic grain; APOE; APOE4; amyloid; TREM2; donepezil;
+    memantine; cholinesterase inhibitor; neurofibrillary
   unless: >
     AD HIES; amyloid cardiomyopathy|neuropathy|polyneuropathy;
     cognitive behavior|behavioral|therapy|processing|load|interview; memory T|B|cell|CD4|CD8;
@@ -70,9 +72,7 @@ dementia:
         APP PS1; 3xTg
       hints: >
         amyloid beta|β|plaque|precursor|pathology|deposition; beta|β amyloid; Abeta; Aβ; Aβ42;
-        neurofibrillary; presenilin; PSEN1; donepezil; memantine; APOE; APOE4;
-        cholinesterase inhibitor; amyloid; APP; BACE1; secretase; TREM2; Aβ40; Abeta42;
-        senile plaque
+        presenilin; PSEN1; APP; BACE1; secretase; Aβ40; Abeta42; senile plaque
       abbreviations: AD
     mild-cognitive-impairment:
       phrases: >
@@ -97,7 +97,7 @@ dementia:
       phrases: >
         amyloid|tau PET|positron; tau217; ptau217; tau181; ptau181; florbetapir; flortaucipir;
         centiloid
-      within: biomarker; neurofilament; GFAP; p|phosphorylated tau
+      within: biomarker; neurofilament light; plasma|serum|blood|CSF GFAP|tau; plasma|CSF p tau
     normal-pressure-hydrocephalus:
       phrases: normal pressure hydrocephalus; iNPH
 
@@ -156,7 +156,7 @@ neuromuscular:
     muscular-dystrophies:
       phrases: >
         muscular|myotonic dystrophy; Duchenne; dystrophinopathy; facioscapulohumeral; FSHD; LGMD;
-        Pompe; myotonia; dysferlinopathy; periodic paralysis; oculopharyngodistal; mdx;
+        Pompe; myotonia; paramyotonia; dysferlinopathy; periodic paralysis; oculopharyngodistal; mdx;
         congenital|distal|nemaline|myofibrillar|metabolic|mitochondrial|centronuclear|myotubular|GNE|hereditary myopathy
       hints: dystrophin; DMPK; McArdle; DM2; CUG repeat
       abbreviations: DMD; DM1
@@ -190,7 +190,7 @@ neurogenetics:
         leukodystrophy; adrenoleukodystrophy; adrenomyeloneuropathy;
         neurometabolic disease|disorder; Krabbe; Niemann Pick; ceroid lipofuscinosis|lipofuscinoses;
         Batten; gangliosidosis; Wilson|Fabry|Gaucher|Pompe disease; vanishing white matter;
-        GLUT1 deficiency; Aicardi Goutieres; cerebrotendinous; phenylketonuria;
+        GLUT1 deficiency; Aicardi Goutieres; cerebrotendinous; polyglucosan; phenylketonuria;
         brain iron accumulation; ALSP; CSF1R related; axonal spheroids and pigmented
       hints: lysosomal storage; inborn error of metabolism
     spastic-paraplegia:

@@ -67,7 +67,7 @@ neuro-infectious:
   unless: >
     autoimmune|limbic|paraneoplastic|NMDAR|LGI1|CASPR2|antibody|receptor|mediated|Rasmussen|Bickerstaff|seronegative encephalitis;
     anti|antibody ... encephalitis; myalgic|autoimmune|allergic|disseminated encephalomyelitis;
-    transverse myelitis; prion like; tetanus toxoid|toxin|diphtheria; diphtheria and? tetanus;
+    transverse|extensive|autoimmune myelitis; prion like; tetanus toxoid|toxin|diphtheria; diphtheria and? tetanus;
     carcinomatous|neoplastic meningitis; immune|hematopoietic system infection
   subspecialties:
     meningitis:

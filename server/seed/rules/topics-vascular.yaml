@@ -109,7 +109,9 @@ neurocritical:
     critical illness polyneuropathy|myopathy; ICU acquired weakness
   hints: acute brain injury
   within: critically ill; intensive|critical care; mechanical ventilation; tracheostomy
-  unless: Glasgow Coma; idiopathic intracranial hypertension; loss of consciousness
+  unless: >
+    Glasgow Coma; idiopathic intracranial hypertension; loss of consciousness;
+    home|noninvasive mechanical ventilation
   subspecialties:
     disorders-of-consciousness:
       phrases: >

@@ -1,7 +1,7 @@
 import type { ClassifierInput, Badge } from './classification';
 import { designWording, TRIALS } from './designFromText';
 import { firstIn, namesOf } from './chooseDesign';
-import { isSign, phraseBadge, wordOf, type Hit, type Scan } from './scan';
+import { hasSign, isSign, phraseBadge, titleSign, wordOf, type Hit, type Scan } from './scan';
 import type { ClassifierRules } from './rules/compileRules';
 
 const HAVE_A_PHASE = [...TRIALS, 'protocol'];
@@ -41,10 +41,7 @@ export function choosePhase(
   return hit ? phraseBadge(scan, hit.rule.id, hit) : null;
 }
 
-/** Whether the record calls its own study a pilot, outside what it says of other studies. */
+/** Whether the record calls its own study a pilot. */
 export function isPilot(scan: Scan): boolean {
-  return scan.cues.some((cue) => {
-    const { zone } = wordOf(scan, cue);
-    return isSign(cue, 'pilot') ? zone === 'title' : isSign(cue, 'ownPilot');
-  });
+  return titleSign(scan, 'pilot') !== undefined || hasSign(scan, 'ownPilot');
 }

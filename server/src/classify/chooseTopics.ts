@@ -9,48 +9,18 @@ import {
   phraseBadge,
   prominent,
   sentencesOf,
-  strongestClaim,
   type Hit,
   type Scan,
 } from './scan';
 import { addTo } from './text/phraseIndex';
 
-/** Those that the title names, or that fill a good share of what is said about their topic. */
-export function subspecialties(scan: Scan, topic: string): Badge[] {
-  const hits = scan.mentions.get(topic) ?? [];
-  const byId = new Map<string, Hit[]>();
-  for (const hit of hits) if (hit.rule.id !== topic) addTo(byId, hit.rule.id, hit);
-  const most = Math.max(...[...byId.values()].map((own) => sentencesOf(scan, own)));
-  const mentions = ownMentions(hits);
-  const usual = Math.max(SENTENCES.subspecialty, most / 2);
-  const tags: Badge[] = [];
-  for (const [id, own] of byId) {
-    const named = own.find(({ rule }) => rule.kind === 'phrases' || rule.kind === 'abbreviations');
-    // Where little is said of the topic, more than half of it is enough.
-    const least = named ? Math.min(usual, Math.floor(sentencesOf(scan, mentions) / 2) + 1) : usual;
-    const isAllThereIs = named && mentions.every(({ rule }) => rule.id === id);
-    const hit = prominent(scan, own, isAllThereIs ? 1 : Math.max(2, least));
-    if (hit) tags.push(phraseBadge(scan, id, named ?? hit));
-  }
-  return tags;
-}
-
 const LIKELY = 0.39;
+/** Beside a disease that the title names, another is often only a comparison group. */
+const LIKELY_BESIDE_ANOTHER = 0.5;
 /** Enough for a topic that NLM lists among the minor headings. */
 const PLAUSIBLE = 0.15;
 /** In how many sentences the words must come that no model weighs, unless the title has them. */
-const SENTENCES = { curatorTopic: 2, qualifier: 4, broadTopic: 5, subspecialty: 3 };
-
-const BASIC_SCIENCE = 'neuroscience';
-const BASIC_DESIGNS = [
-  'preclinical',
-  'laboratory',
-  'human-experiment',
-  'modelling',
-  'genetic-association',
-  'narrative-review',
-  'editorial',
-];
+const SENTENCES = { curatorTopic: 2, qualifier: 4, subspecialty: 3 };
 
 interface Indexing {
   /** The topics of the headings that decide. */
@@ -96,7 +66,11 @@ function weighMentions(
   if (best.rule.kind !== 'hints' && inTitle(scan, best)) return phraseBadge(scan, id, best);
   const listed = minor.get(id);
   if (!listed && decided.size > 0) return undefined;
-  if (chanceOfYes(model, topicFeatures(scan, id)) < (listed ? PLAUSIBLE : LIKELY)) return undefined;
+  if (
+    chanceOfYes(model, topicFeatures(scan, id)) <
+    (listed ? PLAUSIBLE : titleNamesDisease(scan) ? LIKELY_BESIDE_ANOTHER : LIKELY)
+  )
+    return undefined;
   return listed ?? phraseBadge(scan, id, best);
 }
 
@@ -108,6 +82,36 @@ function qualifyingTopics(scan: Scan, topics: string[], rules: ClassifierRules):
     const qualifiers = hits.filter(({ rule }) => rule.kind === 'within' && rule.id === id);
     const hit = prominent(scan, qualifiers, SENTENCES.qualifier);
     if (hit) tags.push(phraseBadge(scan, id, hit));
+  }
+  return tags;
+}
+
+/** Whether the title names a particular disease, of any topic. */
+function titleNamesDisease(scan: Scan): boolean {
+  const names = (hit: Hit) =>
+    hit.rule.kind === 'phrases' && hit.rule.id !== hit.rule.owner && inTitle(scan, hit);
+  return [...scan.mentions.values()].some((hits) => hits.some(names));
+}
+
+/** Those that the title names, or that fill a good share of what is said about their topic. */
+function subspecialties(scan: Scan, topic: string): Badge[] {
+  const hits = scan.mentions.get(topic) ?? [];
+  const byId = new Map<string, Hit[]>();
+  for (const hit of hits) if (hit.rule.id !== topic) addTo(byId, hit.rule.id, hit);
+  let usual = SENTENCES.subspecialty;
+  for (const own of byId.values()) usual = Math.max(usual, sentencesOf(scan, own) / 2);
+  const mentions = ownMentions(hits);
+  // Where little is said of the topic, more than half of it is enough.
+  const ifNamed = Math.max(2, Math.min(usual, (sentencesOf(scan, mentions) + 1) / 2));
+  const tags: Badge[] = [];
+  for (const [id, own] of byId) {
+    const named = own.find(({ rule }) => rule.kind === 'phrases' || rule.kind === 'abbreviations');
+    const isAllThereIs = named && mentions.every(({ rule }) => rule.id === id);
+    const hit = prominent(scan, own, isAllThereIs ? 1 : named ? ifNamed : usual);
+    if (!hit) continue;
+    // Amyloid in a study of Parkinson's disease does not make it one of Alzheimer's.
+    const onlyHinted = own.every(({ rule }) => rule.kind === 'hints') && !inTitle(scan, hit);
+    if (!(onlyHinted && titleNamesDisease(scan))) tags.push(phraseBadge(scan, id, named ?? hit));
   }
   return tags;
 }
@@ -138,29 +142,4 @@ export function chooseTopics(
   const tags = [...topics.values(), ...indexed.subspecialties];
   for (const id of topics.keys()) tags.push(...subspecialties(scan, id));
   return tags;
-}
-
-/** The broad topics that the title names, or that the abstract keeps coming back to. */
-export function namedBroadTopics(scan: Scan, rules: ClassifierRules): Badge[] {
-  return Object.keys(rules.broadTopics).flatMap((id) => {
-    const named = scan.broad.get(id)?.filter(({ rule }) => rule.kind === 'phrases');
-    const hit = named && prominent(scan, named, SENTENCES.broadTopic);
-    return hit ? phraseBadge(scan, id, hit) : [];
-  });
-}
-
-/** The broad topic that best fits a record with no other. */
-export function nearestBroadTopic(
-  scan: Scan,
-  design: Badge | null,
-  rules: ClassifierRules,
-): Badge | undefined {
-  const ids = Object.keys(rules.broadTopics).filter((id) => id !== BASIC_SCIENCE);
-  // Every record here speaks of brains or nerves, so those words cannot compete with the others.
-  const canBeBasic = !design || BASIC_DESIGNS.includes(design.id);
-  return (
-    strongestClaim(scan, ids, 3) ??
-    (canBeBasic ? strongestClaim(scan, [BASIC_SCIENCE], 2) : undefined) ??
-    strongestClaim(scan, ids, 2)
-  );
 }

@@ -1,15 +1,15 @@
 import type { Evidence } from '../../../src/types/api/articles';
 import type { Catalog, Journal } from '../../../src/types/api/catalog';
 import { optionTree, type OptionNode } from '../../../src/utils/matching/optionTree';
+import { withBroadTopics } from './broadTopics';
 import { chooseDesign, inJournal } from './chooseDesign';
 import { choosePhase, isPilot } from './choosePhase';
-import { chooseTopics, namedBroadTopics, nearestBroadTopic } from './chooseTopics';
+import { chooseTopics } from './chooseTopics';
 import type { Badge, Classifier, ClassifierInput } from './classification';
 import { centrality, judgeRelevance } from './judgeRelevance';
 import { seedModels, type Models } from './models/seedModels';
 import { seedRules, withCuratorTopics } from './rules/compileRules';
 import { sampleSize } from './sampleSize';
-import type { Scan } from './scan';
 import { scanRecord } from './scanRecord';
 
 /** Finds a record's journal in the catalog. */
@@ -21,17 +21,6 @@ function journalFinder(catalog: Catalog): (input: ClassifierInput) => Journal | 
   }
   return ({ journal: { nlmId, issns } }) =>
     byKey.get([nlmId, ...issns].find((key) => byKey.has(key)));
-}
-
-/** Those of the topics in which a journal specialises. */
-function specialties(
-  journal: Journal | undefined,
-  topics: Record<string, { journalFields: string[] }>,
-): Badge[] {
-  if (!journal) return [];
-  return Object.keys(topics)
-    .filter((id) => topics[id]?.journalFields.includes(journal.field))
-    .map((id) => ({ id, basis: 'journal', detail: journal.title }));
 }
 
 type Group = 'topic' | 'design' | 'phase';
@@ -70,24 +59,6 @@ export function createClassifier(catalog: Catalog, models: Models = seedModels()
   const index = withCuratorTopics(rules, catalog);
   const journalOf = journalFinder(catalog);
 
-  /** The topics of a record that belongs in the feed: its diseases first, and never none needlessly. */
-  function withBroadTopics(
-    scan: Scan,
-    diseases: Badge[],
-    design: Badge | null,
-    journal?: Journal,
-  ): Badge[] {
-    const named = namedBroadTopics(scan, rules);
-    // A specialist journal vouches for its topic, unless the text is about something else instead.
-    const vouched = specialties(journal, rules.topics).filter(
-      ({ id }) => named.length === 0 || scan.mentions.has(id),
-    );
-    const topics = [...(diseases.length > 0 ? diseases : vouched), ...named];
-    if (topics.length > 0) return topics;
-    const nearest = nearestBroadTopic(scan, design, rules);
-    return nearest ? [nearest] : specialties(journal, rules.broadTopics);
-  }
-
   return (input) => {
     const journal = journalOf(input);
     const scan = scanRecord(input, index, journal?.category === 'neurology');
@@ -99,7 +70,7 @@ export function createClassifier(catalog: Catalog, models: Models = seedModels()
     const topicTags = inCatalog(
       catalog,
       'topic',
-      inFeed ? withBroadTopics(scan, diseases, design, journal) : [],
+      inFeed ? withBroadTopics(scan, diseases, design, journal, rules) : [],
     );
     const [designTag] = inCatalog(catalog, 'design', design ? [design] : []);
     const [phaseTag] = inCatalog(catalog, 'phase', phase ? [phase] : []);

@@ -3,8 +3,9 @@ import type { Badge } from './classification';
 import { MODEL_DESIGNS, OBSERVATIONAL_DESIGNS, OTHER, type Models } from './models/seedModels';
 import { textFeatures } from './models/textFeatures';
 import type { ClassifierRules } from './rules/compileRules';
-import { isSign, phraseBadge, strongestClaim, wordOf, type Hit, type Scan } from './scan';
+import { hasSign, phraseBadge, strongestClaim, wordOf, type Hit, type Scan } from './scan';
 import { addTo } from './text/phraseIndex';
+import { NUMBER_STEMS } from './text/splitWords';
 
 export const SECONDARY = 'trial-secondary-analysis';
 
@@ -55,13 +56,8 @@ const BORNE_OUT_BY: Record<string, string[]> = {
 /** Designs whose title wording others use too, such as "mice" or "post hoc". */
 const LOOSE_TITLES = ['narrative-review', 'preclinical', SECONDARY, ...OBSERVATIONAL_DESIGNS];
 const OBSERVATIONAL = 'observational';
-const BROAD_DESIGNS = [
-  'qualitative',
-  'modelling',
-  'human-experiment',
-  'genetic-association',
-  'laboratory',
-];
+const GENETIC = 'genetic-association';
+const BROAD_DESIGNS = ['qualitative', 'modelling', 'human-experiment', GENETIC, 'laboratory'];
 const REPORTS_NO_STUDY = ['protocol', 'guideline', 'narrative-review', ...SYNTHESES];
 const CLASSES = [...MODEL_DESIGNS, OTHER];
 
@@ -72,13 +68,15 @@ const LEAST = {
   byRandomisation: 0.05,
   byWording: 0.2,
   byModel: 0.35,
+  trialByModel: 0.75,
   byBareTitle: 0.9,
   observationByWording: 0.1,
   observationByModel: 0.9,
 };
 /** What firm wording adds to a design's score: the corpus has too few trials to teach its worth. */
 const FIRM = 2.5;
-const CERTAIN = 8;
+/** And certain wording: more than any other words can outweigh. */
+const CERTAIN = 15;
 
 type ChanceOf = (id: string) => number;
 
@@ -88,12 +86,11 @@ const guessed = (id: string): TextDesign => ({
 });
 
 function weigh(raw: number[], scan: Scan, worded: Wording): ChanceOf {
-  const onlyAnimals =
-    worded('preclinical', 'firm') && !scan.cues.some((cue) => isSign(cue, 'people'));
+  const onlyAnimals = worded('preclinical', 'firm') && !hasSign(scan, 'people');
   // Whether a systematic review pools its studies is left to the model.
   const isCertain = (id: string) =>
     worded(id === 'meta-analysis' ? 'systematic-review' : id, 'certain');
-  const namesTrial = scan.cues.some((cue) => isSign(cue, 'trial'));
+  const namesTrial = hasSign(scan, 'trial');
   const odds = chances(
     MODEL_DESIGNS.map((id, at) => {
       if ((onlyAnimals && TRIALS.includes(id)) || worded(id, 'unlessTitle')) return -Infinity;
@@ -129,6 +126,9 @@ function fromTitle(
     const least =
       scan.hasAbstract && LOOSE_TITLES.includes(id) ? LEAST.byLooseTitle : LEAST.byTitle;
     if (id !== 'editorial' && familyChance(id, chanceOf) < least) continue;
+    // A title may leave out that its review pools the results.
+    if (id === 'systematic-review' && chanceOf('meta-analysis') > chanceOf(id))
+      return worded('meta-analysis', 'firm') ?? design;
     // "A phase 2 trial" leaves open whether it was randomised.
     if (id !== 'non-randomised-trial' || chanceOf('rct') < LEAST.byRandomisation) return design;
     return (
@@ -161,12 +161,20 @@ function observation(raw: number[], worded: Wording): TextDesign | null {
 }
 
 /** For a study that names no design, the broad one that its words suggest. */
-function broadDesign(scan: Scan, chanceOf: ChanceOf): TextDesign | null {
+function broadDesign(scan: Scan, worded: Wording, chanceOf: ChanceOf): TextDesign | null {
   if (REPORTS_NO_STUDY.reduce((sum, id) => sum + chanceOf(id), 0) > 0.5) return null;
+  // A study of people is observational at least, so a narrower claim must be clear or the stronger.
   const tag =
-    strongestClaim(scan, BROAD_DESIGNS, 4) ??
-    strongestClaim(scan, [...BROAD_DESIGNS, OBSERVATIONAL], 2);
-  return tag ? { tag, source: 'model' } : null;
+    strongestClaim(scan, BROAD_DESIGNS, 5) ??
+    strongestClaim(scan, [...BROAD_DESIGNS, OBSERVATIONAL], 3) ??
+    strongestClaim(scan, [OBSERVATIONAL, 'laboratory'], 2);
+  if (tag?.id !== OBSERVATIONAL) return tag ? { tag, source: 'model' } : null;
+  // An essay speaks of patients too, but does not count them.
+  const counts = scan.words.some(
+    ({ stem, zone }) => zone === 'body' && NUMBER_STEMS.includes(stem),
+  );
+  const intervenes = TRIALS.some((id) => worded(id, 'firm', 'abstract'));
+  return (counts || hasSign(scan, 'people')) && !intervenes ? { tag, source: 'model' } : null;
 }
 
 /** The design that title and abstract give: their own wording, weighed by the models. */
@@ -182,9 +190,7 @@ export function designFromText(
   if (stated) return stated;
   // A paper that sets out a method or a pathway, unless it goes on to try it in a study.
   const method =
-    !worded('protocol', 'unlessTitle') &&
-    !scan.cues.some((cue) => isSign(cue, 'people')) &&
-    worded('protocol', 'hints');
+    !worded('protocol', 'unlessTitle') && !hasSign(scan, 'people') && worded('protocol', 'hints');
   if (method) return method;
 
   const id = MODEL_DESIGNS.reduce((best, next) => (chanceOf(next) > chanceOf(best) ? next : best));
@@ -192,11 +198,17 @@ export function designFromText(
   if (!scan.hasAbstract)
     return !TRIALS.includes(id) && chance >= LEAST.byBareTitle ? guessed(id) : null;
   const isOther = chanceOf(OTHER) > chance;
+  // A genetic study speaks of cases, controls and cohorts too.
+  const genetic = isOther && strongestClaim(scan, [GENETIC], 7);
+  if (genetic) return { tag: genetic, source: 'model' };
   const observed = isOther && observation(scores(models.observation, features), worded);
   if (observed) return observed;
   const described = chance >= LEAST.byWording && worded(id, 'firm', 'abstract');
   if (described) return described;
-  // Studies about trials read much like the few unrandomised ones that the model has seen.
-  if (!isOther && chance >= LEAST.byModel && id !== 'non-randomised-trial') return guessed(id);
-  return broadDesign(scan, chanceOf);
+  const broad = broadDesign(scan, worded, chanceOf);
+  if (isOther || chance < (id === 'rct' ? LEAST.trialByModel : LEAST.byModel)) return broad;
+  // Studies about trials read like unrandomised ones, and work on people's tissue like that on mice.
+  const inPeople = broad && (broad.tag.id !== 'laboratory' || hasSign(scan, 'people'));
+  const misleads = id === 'non-randomised-trial' || (id === 'preclinical' && inPeople);
+  return misleads ? broad : guessed(id);
 }

@@ -2,10 +2,19 @@ import type { Evidence } from '../../../src/types/api/articles';
 import { chanceOfYes, type LinearModel } from '../learning/linearModel';
 import type { Badge } from './classification';
 import { relevanceFeatures } from './models/relevanceFeatures';
-import { inTitle, isSign, ownMentions, quote, wordOf, type Hit, type Scan } from './scan';
+import {
+  inTitle,
+  isSign,
+  ownMentions,
+  quote,
+  titleSign,
+  wordOf,
+  type Hit,
+  type Scan,
+} from './scan';
 
 /** The least chance at which the model admits a record, by how many sentences have a neurological word. */
-const LIKELY = [0.6, 0.3, 0.13];
+const LIKELY = [0.6, 0.35, 0.3, 0.13];
 /** These lead a reader's day, so the model's word is not enough: the text must be about neurology. */
 const LEADING_DESIGNS = ['guideline', 'rct', 'trial-secondary-analysis', 'meta-analysis'];
 const LEAST_CENTRALITY_TO_LEAD = 0.45;
@@ -31,8 +40,6 @@ const SHARED_SUBJECTS = [
   'neurodevelopmental',
 ];
 const isShared = ({ rule }: Hit): boolean => SHARED_SUBJECTS.includes(rule.id);
-const namesOtherSpecialty = (scan: Scan): boolean =>
-  scan.cues.some((cue) => isSign(cue, 'otherSpecialty') && inTitle(scan, cue));
 
 /**
  * From 0 to 1. Half is for a title that names the field, half for the sentences that do. It is
@@ -43,7 +50,7 @@ export function centrality(scan: Scan): number {
   const titled = hits.filter((hit) => inTitle(scan, hit));
   const sentences = (scan.words.at(-1)?.sentence ?? 0) + 1;
   const sum = Math.min(1, titled.length) + Math.min(1, (3 * spread(scan, hits)) / sentences);
-  const shared = titled.length > 0 ? titled.every(isShared) : namesOtherSpecialty(scan);
+  const shared = titled.length > 0 ? titled.every(isShared) : titleSign(scan, 'otherSpecialty');
   return Math.round((shared ? 25 : 50) * sum) / 100;
 }
 
@@ -61,19 +68,15 @@ export function judgeRelevance(
     detail,
   });
   if (topic) return because(topic.basis, topic.detail);
-  if (
-    namesOtherSpecialty(scan) &&
-    !scan.cues.some((cue) => isSign(cue, 'centralNervousSystem') && inTitle(scan, cue))
-  )
+  if (titleSign(scan, 'otherSpecialty') && !titleSign(scan, 'centralNervousSystem'))
     return undefined;
-  const leads = design !== null && LEADING_DESIGNS.includes(design.id);
-  const general = scan.cues.find((cue) => isSign(cue, 'nervousSystem') && inTitle(scan, cue));
-  const worded = general && because('phrase', quote(scan, general));
-  if (worded && (leads || !scan.hasAbstract)) return worded;
-  if (leads && centrality(scan) < LEAST_CENTRALITY_TO_LEAD) return undefined;
+  const general = titleSign(scan, 'nervousSystem');
+  if (general) return because('phrase', quote(scan, general));
+  if (design && LEADING_DESIGNS.includes(design.id) && centrality(scan) < LEAST_CENTRALITY_TO_LEAD)
+    return undefined;
   const sentences = spread(scan, neurologicalWords(scan));
   if (sentences === 0 && scan.falseFriends.size > 0) return undefined;
-  return chanceOfYes(model, relevanceFeatures(scan)) >= LIKELY[Math.min(sentences, 2)]!
-    ? (worded ?? because('model', ''))
-    : undefined;
+  const isLikely =
+    chanceOfYes(model, relevanceFeatures(scan)) >= LIKELY[Math.min(sentences, LIKELY.length - 1)]!;
+  return isLikely ? because('model', '') : undefined;
 }

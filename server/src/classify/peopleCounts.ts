@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { anyOf, packOf } from '../summarize/languages';
 import { readQuantities } from '../summarize/numbers/readQuantities';
 import { NUMBER_STEMS, splitWords, type Word } from './text/splitWords';
@@ -28,20 +29,26 @@ const PEOPLE =
   'newborns|volunteers|controls|cases|survivors|carriers|respondents|veterans|residents|students|athletes|players|caregivers|' +
   'neurologists|physicians|clinicians|nurses|workers|beneficiaries|donors|probands|females|males|boys|girls|mothers|parents|' +
   'youths?|twins|pw[a-z]+|hcs?|pts)\\b';
+const UNITS =
+  '(?:stud(?:y|ies)|trials?|rcts|articles|cohorts?|groups?|arms?|cent(?:er|re)s|sites|hospitals|practices|clinics|clusters|' +
+  'schools|homes|units|countries|families|pairs|eyes)(?![\\w-])';
 /** Words that show that a number counts something else than the people who follow. */
 const NO_MODIFIER =
-  '(?:of|in|for|to|with|from|per|among|by|on|at|as|the|than|vs|versus|were|was|had|after|involving|including|comprising|' +
-  'years?|months?|weeks?|days?|hours?|h|mg|million|percent|times|groups?|arms?|studies|trials|rcts|articles|cohorts?|' +
-  'cent(?:er|re)s|sites|hospitals|countries|families|pairs|types?)(?![\\w-])';
+  `${UNITS}|(?:of|in|for|to|with|from|per|among|by|on|at|as|the|than|vs|versus|were|was|had|after|involving|including|` +
+  'comprising|years?|months?|weeks?|days?|hours?|h|mg|million|percent|times|types?)(?![\\w-])';
 const MODIFIERS = String.raw`(?! (?:and|or) )(?: (?!${NO_MODIFIER})[a-z(][^\s;:]*)`;
-const COUNTS_PEOPLE = new RegExp(
-  String.raw`^(?:${MODIFIERS}{0,7}? ${PEOPLE}| randomly assigned ${PEOPLE}|${MODIFIERS}{0,2} (?:were|was|underwent) (?:\w+ly )?random| (?:\(\S+%\) )?were (?:enrolled|included|analy[sz]ed|evaluable)| enrolled)`,
-  'i',
+const at = (pattern: string): RegExp => new RegExp(pattern.replaceAll(' ', String.raw`\s`), 'iy');
+const COUNTS_PEOPLE = at(
+  String.raw`${MODIFIERS}{0,7}? ${PEOPLE}| randomly assigned ${PEOPLE}|(?: of whom| met(?: [a-z]+){1,4} and|${MODIFIERS}{0,5}) (?:were|was|underwent) (?:\w+ly )?random|` +
+    String.raw` (?:\(\S+%\) )?were (?:enrolled|included|analy[sz]ed|evaluable)| enrolled`,
 );
-const IS_N = /\bn ?= ?$/i;
-const N_OF_PEOPLE = new RegExp(
-  String.raw`(?:${PEOPLE}|sample|population)[^;()=]{0,70}[([](?:total )?n ?= ?$`,
-  'i',
+/** "We randomly assigned 1260 to the drug or placebo", unless what was assigned is clinics. */
+const ASSIGNED = at(
+  String.raw`(?<=(?:randomly assigned|randomly allocated|[Ww]e randomi[sz]ed|enrolled) )[\d,]+(?: to |(?!(?: \S+){0,2} ${UNITS})${MODIFIERS})`,
+);
+const IS_N = at(String.raw`(?<=\bn ?= ?)`);
+const N_OF_PEOPLE = at(
+  String.raw`(?<=(?:${PEOPLE}|sample|population|trial)[^;()=]{0,70}[([](?:total )?n ?= ?)`,
 );
 /** A label, the end of a range, or the rest of a number in words. */
 const NOT_A_COUNT = new RegExp(
@@ -53,21 +60,27 @@ const BEFORE_YEAR =
 
 const ODD_SPACE = /[\u00a0\u2000-\u200a\u202f]/g;
 
-function countAt(word: Word): Count | undefined {
-  const { source, start } = word;
+const inWords = new LRUCache<string, number>({
+  max: 1000,
+  memoMethod: (words) => Number(readQuantities(words, 'en')[0]?.key),
+});
+
+function countAt({ source, start }: Word): Count | undefined {
   NUMBER_AT.lastIndex = start;
-  const [number, digits] = NUMBER_AT.exec(source) ?? [];
-  if (!number) return undefined;
+  const match = NUMBER_AT.exec(source);
+  if (!match) return undefined;
+  const [number, digits] = [match[0], match[1]];
+  const end = (COUNTS_PEOPLE.lastIndex = start + number.length);
+  N_OF_PEOPLE.lastIndex = ASSIGNED.lastIndex = IS_N.lastIndex = start;
+  const isCount = IS_N.test(source)
+    ? N_OF_PEOPLE.test(source)
+    : COUNTS_PEOPLE.test(source) || ASSIGNED.test(source);
+  if (!isCount) return undefined;
   const before = source.slice(Math.max(0, start - 100), start).replace(ODD_SPACE, ' ');
-  const after = source.slice(start + number.length, start + 300).replace(ODD_SPACE, ' ');
-  const isN = IS_N.test(before.slice(-6));
-  const counts = isN
-    ? N_OF_PEOPLE.test(before)
-    : COUNTS_PEOPLE.test(after) || before.endsWith(' randomly assigned ');
-  if (!counts) return undefined;
+  const after = source.slice(end, start + 300).replace(ODD_SPACE, ' ');
   if (NOT_A_COUNT.test(before) || (/^(19|20)\d\d$/.test(number) && BEFORE_YEAR.test(before)))
     return undefined;
-  const value = Number(digits?.replace(/\D/g, '') ?? readQuantities(number, 'en')[0]?.key);
+  const value = Number(digits?.replace(/\D/g, '') ?? inWords.memo(number.toLowerCase()));
   if (!(value > 1)) return undefined;
   return { value, before: before.split('. ').at(-1)!, after: after.split(/\. [A-Z]/)[0]! };
 }

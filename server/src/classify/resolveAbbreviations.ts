@@ -46,7 +46,9 @@ export function resolveAbbreviations(words: Word[], hits: Hit[], vouched: boolea
   }
   const resolved = hits.filter(({ rule, from }) => {
     if (rule.kind !== 'abbreviations') return true;
-    const { capitals, stem, zone } = words[from] as Word;
+    const { capitals, stem, zone, source, end } = words[from] as Word;
+    // Stems spell z as s, but a trial called ALZ is not about ALS.
+    if (source[end - 1] === 'Z') return false;
     return (
       capitals && !defined.has(stem) && (named.has(rule.owner) || (vouched && zone === 'title'))
     );

@@ -6,9 +6,10 @@ const WITHOUT_PARTICIPANTS = [
   'narrative-review',
   'guideline',
   'editorial',
-  'protocol',
   'modelling',
 ];
+
+const FEW = 8;
 
 /** The rest of a count's own clause: up to its verb, and not into that of another count. */
 const SUBJECT = String.raw`^(?:(?!(?:,|and) (?:only )?\d| of wh| were | was | underwent )[^;]){0,220}?`;
@@ -21,27 +22,30 @@ const role = (before: string, after: string): ((count: Count) => boolean) => {
 };
 /** People who were not, or not yet, in the study, and those who left it. */
 const isOutside = role(
-  String.raw`(?:screened|approached|invited|contacted|excluded|excluding|planned|planned for|target\w*|required?|approximately|around|estimated?|per|\d out of|about|nearly|over|than|least|up to|every)(?: a total of| of| to \w+)?`,
-  String.raw`screened|(?:were |(?<=^ \w+ ))(?:approached|invited|contacted|excluded|assessed for|lost|needed|required|died|withdrew|dropped|discontinued)|(?<=^ \w+ )(?:(?:per|in each) (?:group|arm)|each)|(?<=^ )planned`,
+  String.raw`(?:screened|approached|invited|contacted|excluded|excluding|planned|planned for|target\w*|required?|approximately|around|estimated?|per|\d+ out of|about|nearly|over|than|least|up to|every)(?: a total of| of| to \w+)?`,
+  String.raw`screened|(?:were |(?<=^ \w+ ))(?:screened|approached|invited|contacted|excluded|assessed for|lost|needed|required|died|withdrew|dropped|discontinued)|(?<=^ \w+ )(?:(?:per|in each) (?:group|arm)|each)|(?<=^ )planned`,
 );
 const isRandomised = role(
   String.raw`(?:randomi[sz]ed|randomly (?:assigned|allocated)|we assigned)(?: a total of)?`,
-  String.raw`(?:were|was|underwent) (?:\w+(?: and)? )?random|(?<=^(?: \w+)? )random`,
+  String.raw`(?:(?<=^ )of whom )?(?:were|was|underwent|will be) (?:\w+(?: and)? )?random|(?<=^(?: \w+)? )random`,
 );
 const isIncluded = role(
-  String.raw`(?:includ(?:ed|es)|(?:trial|study) (?:in|of|with|on)|conducted (?:in|on|among)|enroll(?:ed|ing)|recruited|analy[sz]ed|studied|involv(?:ed|ing)|compris(?:ed|ing)|consisted of)(?: a total of)?`,
-  String.raw`(?:were (?:\w+ly )?|(?<=^(?: \w+)? ))(?:included|enrolled|recruited|analy[sz]ed|studied)|participated|took part|met (?:the )?(?:inclusion|eligibility)`,
+  String.raw`(?:includ(?:ed|es)|(?:trial|study) (?:in|of|with|on)|conducted (?:in|on|among)|enroll(?:ed|ing)?|recruit(?:ed)?|analy[sz]ed|studied|involv(?:ed|ing)|compris(?:ed|ing)|consisted of)(?: a total of)?`,
+  String.raw`(?:(?:were|will be) (?:\w+ly )?|(?<=^(?: \w+)? ))(?:included|enrolled|recruited|analy[sz]ed|studied)|participated|took part|met (?:the )?(?:inclusion|eligibility)`,
 );
 
-/** Whether numbers that follow one another in its sentence add up to it, as a trial's arms do. */
-function isSumOfParts({ value, after }: Count): boolean {
-  const numbers =
-    after.match(/(?<![\w.·-])\d+(?:,\d{3})*(?![.·]?\d|%|-| ?(?:mg|year|month|week|day))/g) ?? [];
-  const parts = numbers.map((text) => Number(text.replaceAll(',', '')));
-  return parts.some((_, from) => {
-    let sum = 0;
-    return parts.slice(from).some((part, more) => (sum += part) === value && more > 0);
-  });
+const WHOLE_NUMBER = /(?<![\w.·-])\d+(?:,\d{3})*(?![.·]?\d|%|-| ?(?:mg|year|month|week|day))/g;
+
+/** The numbers that follow one another in its sentence and add up to it, as a trial's arms do. */
+function partsOf({ value, after }: Count): number[] | undefined {
+  const numbers = (after.match(WHOLE_NUMBER) ?? []).map((text) => Number(text.replaceAll(',', '')));
+  for (let from = 0; from < numbers.length; from += 1) {
+    let sum = numbers[from]!;
+    for (let to = from + 1; to < numbers.length && sum < value; to += 1) {
+      if ((sum += numbers[to]!) === value) return numbers.slice(from, to + 1);
+    }
+  }
+  return undefined;
 }
 
 const NO_VERB = String.raw`(?:(?! were | was | had |includ|compris| of wh)[^;:()\d]|\B\d|\([^()]*\))`;
@@ -71,10 +75,10 @@ const CONTROLS = /^(?: [^\d\s]+){0,6}? (?:controls|HCs?|control (?:subjects|part
 function isOneGroup(count: Count): boolean {
   const { before, after } = count;
   if (CONTROLS.test(after)) return true;
-  if (isSumOfParts(count)) return false;
+  if (partsOf(count)) return false;
   // "Of the 299 patients, 127 took the drug and 128 placebo"
   if (
-    /(?:^|\.)(?:\w+:? )?(?:Of|Among)(?: the)?(?: \w+ed)? $/.test(before) &&
+    /(?:^|[.,] ?)(?:\w+:? )?(?:Of|[Aa]mong)(?: the)?(?: \w+ed)? $/.test(before) &&
     !/^[^,]* and \d/.test(after)
   )
     return false;
@@ -85,7 +89,7 @@ function isOneGroup(count: Count): boolean {
 }
 
 /**
- * How many people were studied: those randomised, or else those included, or else the largest group
+ * How many people were studied, or for a protocol will be: those randomised, or else those included, or else the largest group
  * named. Null where the abstract gives only the parts, or several totals that could each be meant.
  */
 export function sampleSize({ words }: Scan, design = ''): number | null {
@@ -96,14 +100,17 @@ export function sampleSize({ words }: Scan, design = ''): number | null {
   const total = stated ?? totals[0];
   if (!total) return null;
   const place = studied.indexOf(total);
+  if (isRandomised(total) && partsOf(total)) return total.value;
   // A larger number before a stated total is the pool from which that was drawn.
   if (studied.slice(stated ? place : 0).some(({ value }) => value > total.value)) return null;
+  // With nothing said of their role, a handful are more likely those who had some event.
+  if (!stated && total.value < FEW && design !== 'case-report') return null;
   if (studied.some(isRandomised)) return total.value;
-  if (!stated && place > 0 && !isSumOfParts(total)) return null;
+  if (!stated && place > 0 && !partsOf(total)) return null;
   const controls = studied.find(({ after }) => CONTROLS.test(after))?.value;
   const holdsControls =
     !controls ||
     studied.some(({ value }) => value + controls === total.value) ||
-    (controls < total.value && isSumOfParts(total));
+    partsOf(total)?.includes(controls);
   return holdsControls ? total.value : null;
 }

@@ -33,6 +33,12 @@ export function quote(scan: Pick<Scan, 'words'>, hit: Hit): string {
 export const isSign = (hit: Hit, name: string): boolean =>
   hit.rule.group === 'sign' && hit.rule.id === name;
 
+export const hasSign = (scan: Scan, name: string): boolean =>
+  scan.cues.some((cue) => isSign(cue, name));
+
+export const titleSign = (scan: Scan, name: string): Hit | undefined =>
+  scan.cues.find((cue) => isSign(cue, name) && inTitle(scan, cue));
+
 export function phraseBadge(scan: Scan, id: string, hit: Hit): Badge {
   return { id, basis: 'phrase', detail: quote(scan, hit) };
 }

@@ -1,4 +1,4 @@
-import { headedTexts, type HeadedText } from '../summarize/headings';
+import { headedTexts, readHeading, type HeadedText } from '../summarize/headings';
 import type { ClassifierInput } from './classification';
 import { resolveAbbreviations } from './resolveAbbreviations';
 import type { Rule } from './rules/compileRules';
@@ -12,10 +12,22 @@ function zoneOf({ heading }: HeadedText): Zone {
   return part === 'conclusion' ? 'conclusion' : 'body';
 }
 
+/** Looking for headings inside the text is slow, so it is done only where some were left there. */
+function sectionsOf(abstract: ClassifierInput['abstract']): HeadedText[] {
+  if (abstract.some(({ label, text }) => !label && /Method|METHOD/.test(text)))
+    return headedTexts(abstract);
+  // `category` is left out: NLM's indexing adds it, so a new record lacks it.
+  return abstract.map(({ label, text }) => ({
+    label,
+    text,
+    heading: label ? readHeading(label) : null,
+  }));
+}
+
 /** The words of the title, the abstract and the authors' keywords, in that order. */
 function recordWords({ title, abstract, keywords }: ClassifierInput): Word[] {
   const words = splitWords(title, 'title');
-  for (const section of headedTexts(abstract)) {
+  for (const section of sectionsOf(abstract)) {
     if (section.label) splitWords(section.label, 'label', words);
     splitWords(section.text, zoneOf(section), words);
   }
@@ -48,7 +60,8 @@ function withoutExceptions(hits: Hit[]): Hit[] {
   if (masked.size === 0) return hits;
   return hits.filter(({ rule, from, to }) => {
     const places = masked.get(rule.owner);
-    return !places || !(places.has(from) || places.has(to));
+    const rulesOut = rule.group === 'design' && rule.kind === 'unlessTitle';
+    return !places || rulesOut || !(places.has(from) || places.has(to));
   });
 }
 

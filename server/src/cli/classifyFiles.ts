@@ -6,7 +6,6 @@ import { seedCatalog } from '../catalog/seedCatalog';
 import { createClassifier } from '../classify/createClassifier';
 import { readRecordFile } from '../sources/readRecordFile';
 import { readConfig } from '../runtime/config';
-import { tuneForRecords } from '../runtime/tuneEngine';
 import { withContext } from './withContext';
 
 /** The curator's catalog where there is a store; asking for it must not create one. */
@@ -17,7 +16,6 @@ async function currentCatalog(): Promise<Catalog> {
 }
 
 export async function classifyFiles(files: string[]): Promise<void> {
-  tuneForRecords();
   const catalog = await currentCatalog();
   const classify = createClassifier(catalog);
   for (const file of files) {

@@ -11,16 +11,22 @@ export interface LinearModel {
   weights: Float32Array;
 }
 
+let rows = new Int32Array(0);
+
 /** One score for each of the model's outputs. */
 export function scores({ outputs, rowOf, weights }: LinearModel, features: Features): number[] {
   const { ids, values } = features;
-  const sums = new Array<number>(outputs).fill(0);
   const mask = rowOf.length - 1;
+  if (rows.length < ids.length) rows = new Int32Array(2 * ids.length);
+  // In a loop of their own the look-ups wait for memory together.
+  for (let at = 0; at < ids.length; at += 1) rows[at] = rowOf[ids[at]! & mask]!;
+  const sums = new Array<number>(outputs).fill(0);
   for (let at = 0; at < ids.length; at += 1) {
-    const start = rowOf[ids[at]! & mask]! * outputs;
+    const start = rows[at]! * outputs;
     if (start === 0) continue;
+    const value = values[at]!;
     for (let output = 0; output < outputs; output += 1)
-      sums[output]! += weights[start + output]! * values[at]!;
+      sums[output]! += weights[start + output]! * value;
   }
   return sums;
 }

@@ -20,7 +20,15 @@ const SHARED = { outputs: 1, bits: 20, runs: 4, dropout: 0.3, leastExamples: 4, 
 
 /** How each model is trained, and the least weight that its file keeps. */
 export const SETTINGS: Record<ModelName, Training & { leastWeight: number }> = {
-  topic: { ...SHARED, epochs: 12, rate: 0.08, dropout: 0.1, leastExamples: 2, leastWeight: 0.04 },
+  topic: {
+    ...SHARED,
+    bits: 21,
+    epochs: 12,
+    rate: 0.05,
+    dropout: 0.1,
+    leastExamples: 2,
+    leastWeight: 0.04,
+  },
   design: {
     ...SHARED,
     outputs: MODEL_DESIGNS.length,

@@ -1,20 +1,25 @@
 // npx tsx server/training/classifier/score.ts
-// Scores the built command on the fifth of the corpus that training never sees.
+// Scores the fifth of each set that `train.ts --hold-out` leaves out.
 import { execFileSync } from 'node:child_process';
-import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { gunzipSync, gzipSync } from 'node:zlib';
+import { gzipSync } from 'node:zlib';
 import { describeError } from '../../src/runtime/describeError';
 import { packageFile } from '../../src/runtime/packageFile';
-import { corpusFiles, isHeldOut, sharedPath } from './corpus';
+import { corpusFiles, corpusRecords, isHeldOut, linesOf, sharedPath } from './corpus';
+import {
+  measureCoverage,
+  measureDesigns,
+  measureSampleSizes,
+  measureSubspecialties,
+} from './measures';
 
 function score(folder: string): void {
   for (const name of corpusFiles()) {
-    const lines = gunzipSync(readFileSync(sharedPath(`corpus/${name}`)))
-      .toString()
-      .split('\n');
-    const heldOut = lines.filter((line) => isHeldOut(/<PMID[^>]*>(\d+)/.exec(line)?.[1]));
+    const heldOut = linesOf(`corpus/${name}`).filter((line) =>
+      isHeldOut(/<PMID[^>]*>(\d+)/.exec(line)?.[1]),
+    );
     writeFileSync(join(folder, name), gzipSync(heldOut.join('\n')));
   }
   copyFileSync(sharedPath('corpus/study-types.tsv'), join(folder, 'study-types.tsv'));
@@ -29,12 +34,19 @@ function score(folder: string): void {
   );
 }
 
-const folder = mkdtempSync(join(tmpdir(), 'digest-score-'));
-try {
+async function scoreAll(folder: string): Promise<void> {
   score(folder);
-} catch (error) {
-  console.error(describeError(error));
-  process.exitCode = 1;
-} finally {
-  rmSync(folder, { recursive: true });
+  const corpus = await corpusRecords();
+  console.table(measureDesigns());
+  console.table(measureSampleSizes());
+  console.table(measureSubspecialties(corpus));
+  console.table(measureCoverage(corpus));
 }
+
+const folder = mkdtempSync(join(tmpdir(), 'digest-score-'));
+scoreAll(folder)
+  .catch((error: unknown) => {
+    console.error(describeError(error));
+    process.exitCode = 1;
+  })
+  .finally(() => rmSync(folder, { recursive: true }));
