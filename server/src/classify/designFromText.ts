@@ -7,7 +7,7 @@ import { hasSign, phraseBadge, strongestClaim, wordOf, type Hit, type Scan } fro
 import { addTo } from './text/phraseIndex';
 import { NUMBER_STEMS } from './text/splitWords';
 
-export const SECONDARY = 'trial-secondary-analysis';
+const SECONDARY = 'trial-secondary-analysis';
 
 export interface TextDesign {
   tag: Badge;

@@ -54,6 +54,13 @@ describe('the sample size', () => {
     ['a year', COHORT, 'From 2010 to 2019 patients were followed.'],
     ['a name', COHORT, 'COVID-19 patients and type 2 diabetes patients were followed.'],
     ['a duration', COHORT, 'After 12 months patients were seen again.'],
+    ['a prevalence', COHORT, 'It affects 1 in 50000 individuals.'],
+    ['studies', 'Aspirin: a meta-analysis', 'Of 2949 studies screened, 18 were included.'],
+    [
+      'other cases',
+      'Chorea: a case report',
+      'A man had chorea. We found 58 patients in the literature.',
+    ],
     ['a rate', COHORT, 'It strikes 10 out of 100,000 people.'],
     [
       'a review',

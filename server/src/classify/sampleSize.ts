@@ -22,7 +22,7 @@ const role = (before: string, after: string): ((count: Count) => boolean) => {
 };
 /** People who were not, or not yet, in the study, and those who left it. */
 const isOutside = role(
-  String.raw`(?:screened|approached|invited|contacted|excluded|excluding|planned|planned for|target\w*|required?|approximately|around|estimated?|per|\d+ out of|about|nearly|over|than|least|up to|every)(?: a total of| of| to \w+)?`,
+  String.raw`(?:screened|approached|invited|contacted|excluded|excluding|planned|planned for|target\w*|required?|approximately|around|estimated?|per|\d+ out of|(?:1|one) in|\d+/\d+ of|about|nearly|over|than|least|up to|every)(?: a total of| of| to \w+)?`,
   String.raw`screened|(?:were |(?<=^ \w+ ))(?:screened|approached|invited|contacted|excluded|assessed for|lost|needed|required|died|withdrew|dropped|discontinued)|(?<=^ \w+ )(?:(?:per|in each) (?:group|arm)|each)|(?<=^ )planned`,
 );
 const isRandomised = role(
@@ -88,13 +88,26 @@ function isOneGroup(count: Count): boolean {
   );
 }
 
+const DESCRIBED =
+  /\b(?:report|describe|present|series of|analy[sz]ed)(?:ed|d|s)?(?: here| on| the)? $/i;
+const OF_STUDIES = /^ (?:\S+ )?(?:were|was|met|underwent|enrolled)\b/;
+
+/** A case report also counts controls and cases from the literature, and a review counts studies. */
+function fitsDesign({ before, after }: Count, design: string): boolean {
+  if (design === 'case-report') return DESCRIBED.test(before);
+  const isReview = design === 'meta-analysis' || design === 'systematic-review';
+  return !isReview || !OF_STUDIES.test(after) || /^ (?:patients|participants|people)/.test(after);
+}
+
 /**
  * How many people were studied, or for a protocol will be: those randomised, or else those included, or else the largest group
  * named. Null where the abstract gives only the parts, or several totals that could each be meant.
  */
 export function sampleSize({ words }: Scan, design = ''): number | null {
   if (WITHOUT_PARTICIPANTS.includes(design)) return null;
-  const studied = peopleCounts(words).filter((count) => !isOutside(count));
+  const studied = peopleCounts(words).filter(
+    (count) => !isOutside(count) && fitsDesign(count, design),
+  );
   const totals = studied.filter((count) => !isOneGroup(count));
   const stated = totals.find(isRandomised) ?? totals.find(isIncluded);
   const total = stated ?? totals[0];

@@ -52,13 +52,7 @@ export interface ClassifierRules {
   headings: Map<string, string[]>;
 }
 
-export function ruleOf(
-  group: Rule['group'],
-  owner: string,
-  id: string,
-  kind: Kind,
-  text: string,
-): Rule {
+function ruleOf(group: Rule['group'], owner: string, id: string, kind: Kind, text: string): Rule {
   const kindKey = hashOf(`${group} ${owner} ${kind}`);
   return {
     group,
