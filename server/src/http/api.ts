@@ -2,6 +2,7 @@ import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { errorSchema } from '../../../src/types/api/common';
 import type { Route, RouteInput, RouteResponse } from '../../../src/types/api/route';
+import type { Json } from '../db/tables/columns';
 import { Refusal } from '../runtime/refusal';
 import { createCallerLimits, takeTurn } from './callerLimits';
 
@@ -43,7 +44,7 @@ type Handler<R extends Route> = (
 ) => Promise<
   R extends { produces: readonly (infer Type extends string)[] }
     ? FileReply<Type>
-    : RouteResponse<R>
+    : RouteResponse<R> | Json<RouteResponse<R>>
 >;
 
 export interface Api {
@@ -118,6 +119,8 @@ export function createApi(server: FastifyInstance, guards: Guards): Api {
           const answer = await inTurn(request, () =>
             handler(call as Parameters<typeof handler>[0]),
           );
+          // A thread has checked and serialised such an answer already.
+          if (typeof answer === 'string') void reply.type('application/json; charset=utf-8');
           return produces ? sendFile(reply, answer as FileReply) : answer;
         },
       });

@@ -27,8 +27,19 @@ interface Hits {
   tiers: Int32Array[];
 }
 
-const merge = (...lists: Parameters<typeof mergeRising>): Int32Array =>
-  new Int32Array(mergeRising(...lists));
+/** Parts `ids` into those that `found` holds and the rest. */
+function divide(ids: Int32Array, found: Int32Array): [inside: Int32Array, rest: Int32Array] {
+  if (found.length === 0) return [found, ids];
+  const [inside, rest] = [new Int32Array(found.length), new Int32Array(ids.length)];
+  let held = 0;
+  for (let at = 0, next = 0; at < ids.length; at += 1) {
+    const id = ids[at]!;
+    while (next < found.length - 1 && found[next]! < id) next += 1;
+    if (found[next] === id) inside[held++] = id;
+    else rest[at - held] = id;
+  }
+  return [inside.subarray(0, held), rest.subarray(0, ids.length - held)];
+}
 
 const isText = (query: Query): boolean => leavesOf(query).every(({ kind }) => kind === 'phrase');
 
@@ -42,7 +53,7 @@ async function evaluate(store: Store, query: Query, filed: FiledIds): Promise<In
   let ids = await evaluate(store, first!, filed);
   for (const part of others) {
     if (ids.length === 0 && kind !== 'any') break;
-    ids = merge(kind, ids, await evaluate(store, part, filed));
+    ids = new Int32Array(mergeRising(kind, ids, await evaluate(store, part, filed)));
   }
   return ids;
 }
@@ -65,9 +76,9 @@ async function toTiers(
   let rest = ids;
   for (const better of isText(query) ? [title, inTitle] : [title, inTitle, inText]) {
     if (rest.length === 0 || isNothing(better)) continue;
-    const found = await findIds(store, better);
-    tiers.push(merge('all', rest, found));
-    rest = merge('without', rest, found);
+    const [tier, others] = divide(rest, await findIds(store, better));
+    tiers.push(tier);
+    rest = others;
   }
   return [...tiers, rest];
 }
@@ -114,7 +125,7 @@ async function findCited(store: Store, citation: Citation): Promise<Int32Array> 
 
 export async function findHits(store: Store, search: Search, filed: FiledIds): Promise<Hits> {
   const named = await findIdentified(store, search.identifiers);
-  const whole = merge('without', await evaluate(store, search.whole, filed), named);
+  const [, whole] = divide(await evaluate(store, search.whole, filed), named);
   if (named.length + whole.length > 0) {
     const tiers = [named, ...(await toTiers(store, search.whole, whole, search.title))];
     return { foundBy: named.length > 0 ? 'reference' : 'words', tiers };

@@ -1,15 +1,14 @@
 import { availableParallelism } from 'node:os';
-import type { Catalog } from '../../../src/types/api/catalog';
-import type { Language } from '../../../src/types/api/common';
 import type { RouteInput } from '../../../src/types/api/route';
 import { getSearch, LENGTH_RULE, postSearch, type SearchPage } from '../../../src/types/api/search';
 import type { Selection } from '../../../src/types/api/selection';
 import { tickedGroups, toSelection, withIds } from '../../../src/utils/matching/selection';
-import { leavesOf, queryKey, type Filed } from '../../../src/utils/text/query';
+import { leavesOf, queryKey } from '../../../src/utils/text/query';
 import { readSearch } from '../../../src/utils/text/readSearch';
 import { intersect, type Bits } from '../articles/matchIndex/bits';
 import type { OpenIndex } from '../articles/matchIndex/openIndex';
 import type { Context } from '../db/context';
+import type { Json } from '../db/tables/columns';
 import type { Api, Reader } from '../http/api';
 import { checkedSelection } from '../preferences/checkedFilter';
 import { loadPreferences } from '../preferences/preferenceStore';
@@ -23,11 +22,6 @@ type Asked = Omit<RouteInput<typeof postSearch>['body'], 'selection'>;
 // One core is left to the main thread. Each further thread takes some 30 MB.
 const THREADS = Math.min(Math.max(availableParallelism() - 1, 1), 3);
 
-function labelOf({ group, id }: Filed, catalog: Catalog, lang: Language): string {
-  if (group === 'journal') return catalog.journals.find((one) => one.id === id)!.abbreviation;
-  return catalog.options.find((one) => one.groupId === group && one.id === id)!.shortLabels[lang];
-}
-
 /** Gives the function that ends its threads. */
 export function addSearchRoutes(
   api: Api,
@@ -40,7 +34,7 @@ export function addSearchRoutes(
     asked: Asked,
     sent: Partial<Selection>,
     reader: Reader,
-  ): Promise<SearchPage> {
+  ): Promise<Json<SearchPage>> {
     const lang = asked.lang ?? (await loadPreferences(store.db, reader.id)).locale;
     const index = await openIndex();
     const { catalog } = index;
@@ -56,21 +50,7 @@ export function addSearchRoutes(
         filed.set(queryKey(leaf), within(withIds(toSelection({}), leaf.group, [leaf.id])));
     }
     const task = { search, articles: listArticles(index), passing: within(filters), filed };
-    const found = await threads.run('findPage', { ...task, page: asked.page, lang });
-
-    // What a pasted citation's words happen to name is of no interest.
-    const {
-      problem = null,
-      named = [],
-      related = [],
-    } = (found.foundBy !== 'reference' && search) || {};
-    const label = (one: Filed): string => labelOf(one, catalog, lang);
-    return {
-      ...found,
-      problem,
-      filedUnder: [...new Set(named.map(label))],
-      related: related.map((one) => ({ group: one.group, id: one.id, label: label(one) })),
-    };
+    return threads.run('findPage', { ...task, page: asked.page, lang });
   }
 
   api.on(getSearch, ({ query, caller }) => answer(query, query, caller));

@@ -118,9 +118,26 @@ export function putTexts(
   );
 }
 
+const ZERO = '0'.charCodeAt(0);
+
+/** Reads "[1,2,3]" in a third of the time that `JSON.parse` takes. */
+function readIds(list: string): Int32Array {
+  const ids = new Int32Array(list.length >> 1);
+  let count = 0;
+  for (let at = 0, id = 0; at < list.length; at += 1) {
+    const digit = list.charCodeAt(at) - ZERO;
+    if (digit >= 0 && digit <= 9) id = id * 10 + digit;
+    else if (id > 0) {
+      ids[count++] = id;
+      id = 0;
+    }
+  }
+  return ids.slice(0, count);
+}
+
 /** The articles whose text fits, lowest id first. With SQLite this blocks, so call it in a thread. */
 export async function findIds(store: Store, query: Query): Promise<Int32Array> {
-  const ids = isNothing(query) ? null : await ENGINES[store.engine].find(store.db, query);
-  const found = new Int32Array(JSON.parse(ids ?? '[]') as number[]);
-  return store.engine === 'sqlite' ? found : found.sort();
+  const list = isNothing(query) ? null : await ENGINES[store.engine].find(store.db, query);
+  const ids = readIds(list ?? '[]');
+  return store.engine === 'sqlite' ? ids : ids.sort();
 }

@@ -7,13 +7,35 @@ import { authorWords, searchableWords, type Word } from './words';
 
 const MOST_AUTHORS = 5;
 
-const phrasesByQuery = new WeakMap<Query, Phrase[]>();
+/** What a query wants of one field. The patterns only tell which texts to read first, or at all. */
+interface Wanted {
+  phrases: Phrase[];
+  anyWord: RegExp;
+  /** A plain name has no other spelling, so one that lacks a phrase's first letters is no hit. */
+  possibleName: RegExp;
+}
 
-function phrasesIn(query: Query, field: Field): Phrase[] {
-  const phrases =
-    phrasesByQuery.get(query) ?? wantedLeaves(query).filter((leaf) => leaf.kind === 'phrase');
-  phrasesByQuery.set(query, phrases);
-  return phrases.filter(({ fields }) => fields.includes(field));
+function readWanted(query: Query, field: Field): Wanted {
+  const phrases = wantedLeaves(query)
+    .filter((leaf) => leaf.kind === 'phrase')
+    .filter(({ fields }) => fields.includes(field));
+  const words = phrases.flatMap(({ words: own, prefix }) =>
+    own.map((word) => word + (prefix ? '' : '\\b')),
+  );
+  const starts = phrases.map(({ words: [first] }) => [...first!].slice(0, 4).join(' *'));
+  return {
+    phrases,
+    anyWord: new RegExp(`\\b(?:${[...new Set(words)].join('|')})`, 'gi'),
+    possibleName: new RegExp(['[^a-z ]', ...new Set(starts)].join('|'), 'i'),
+  };
+}
+
+const wantedByQuery = new WeakMap<Query, Partial<Record<Field, Wanted>>>();
+
+function wantedIn(query: Query, field: Field): Wanted {
+  const byField = wantedByQuery.get(query) ?? {};
+  wantedByQuery.set(query, byField);
+  return (byField[field] ??= readWanted(query, field));
 }
 
 function startsAt(words: Word[], start: number, phrase: Phrase): boolean {
@@ -27,7 +49,7 @@ function startsAt(words: Word[], start: number, phrase: Phrase): boolean {
 export function hitsIn(text: string, query: Query, field: 'title' | 'abstract'): TextRange[] {
   const words = searchableWords(text);
   const found: TextRange[] = [];
-  for (const phrase of phrasesIn(query, field)) {
+  for (const phrase of wantedIn(query, field).phrases) {
     const first = phrase.words[0]!.charCodeAt(0);
     for (let at = 0; at < words.length; at += 1) {
       if (words[at]!.text.charCodeAt(0) === first && startsAt(words, at, phrase))
@@ -43,16 +65,10 @@ export function hitsIn(text: string, query: Query, field: 'title' | 'abstract'):
   return hits;
 }
 
-const squeezed = (name: string): string => name.toLowerCase().replaceAll(' ', '');
-
 /** The first few authors that the query names. Müller B is no hit of "Muller A". */
 export function authorsHit(all: string[], query: Query): string[] {
-  const phrases = phrasesIn(query, 'authors');
-  const starts = phrases.map(({ words }) => words[0]!.slice(0, 4));
-  // A plain name has no other spelling, so one that lacks these letters need not be read.
-  const authors = all.filter(
-    (name) => /[^a-zA-Z ]/.test(name) || starts.some((start) => squeezed(name).includes(start)),
-  );
+  const { phrases, possibleName } = wantedIn(query, 'authors');
+  const authors = all.filter((name) => possibleName.test(name));
   const lines = authors.map((author) => toLine(authorWords(author)));
   const found = phrases.filter((phrase) => lines.some((line) => lineHolds(line, phrase)));
   const withInitials = found.filter((phrase) => phrase.words.at(-1)!.includes('_'));
@@ -66,20 +82,26 @@ export function authorsHit(all: string[], query: Query): string[] {
     .slice(0, MOST_AUTHORS);
 }
 
+/** How many letters of the query's words a text shows, counting each word once. */
+function lettersShown(text: string, anyWord: RegExp): number {
+  const shown = text.match(anyWord);
+  return shown ? [...new Set(shown.map((word) => word.toLowerCase()))].join('').length : 0;
+}
+
 /** A sentence with hits: the one that shows most of the query's words, so that few need reading. */
 function snippetOf(sections: { text: string }[], query: Query): Highlighted | null {
-  const words = phrasesIn(query, 'abstract').flatMap(({ words: own, prefix }) =>
-    own.map((word) => word + (prefix ? '' : '\\b')),
-  );
-  if (words.length === 0) return null;
-  const anyWord = new RegExp(`\\b(?:${[...new Set(words)].join('|')})`, 'g');
-  const sentences = sections
-    .flatMap((section) => splitSentences(section.text))
-    .map((text) => ({ text, shown: [...new Set(text.toLowerCase().match(anyWord))].join('') }))
-    .sort((a, b) => b.shown.length - a.shown.length);
-  for (const { text } of sentences) {
-    const hits = hitsIn(text, query, 'abstract');
-    if (hits.length > 0) return { text, hits };
+  const { phrases, anyWord } = wantedIn(query, 'abstract');
+  if (phrases.length === 0) return null;
+  const likely = sections.filter(({ text }) => text.search(anyWord) >= 0);
+  for (const group of [likely, sections.filter((section) => !likely.includes(section))]) {
+    const sentences = group
+      .flatMap((section) => splitSentences(section.text))
+      .map((text) => ({ text, shown: lettersShown(text, anyWord) }))
+      .sort((a, b) => b.shown - a.shown);
+    for (const { text } of sentences) {
+      const hits = hitsIn(text, query, 'abstract');
+      if (hits.length > 0) return { text, hits };
+    }
   }
   return null;
 }

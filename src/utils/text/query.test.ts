@@ -81,6 +81,9 @@ describe('spellings', () => {
     ['"subarachnoid haemorrhage"', 'Subarachnoid hemorrhages'],
     ['"ischaemic stroke"', 'Ischemic strokes'],
     ['"TDP43 pathology"', 'TDP-43 pathology'],
+    ['"poststroke depression"', 'Post-stroke depression'],
+    ['"post-stroke depression"', 'Poststroke depression'],
+    ['"acute nontraumatic haemorrhage"', 'Acute non-traumatic hemorrhages'],
     ['"parkinsons disease"', 'Parkinson’s disease'],
   ])('let %s find "%s"', (term, title) => {
     expect(finds(term, title)).toBe(true);

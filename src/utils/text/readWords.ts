@@ -95,12 +95,22 @@ function inflect(words: string[], last: boolean): string[][] {
   return forms.map((form) => [...words.slice(0, -1), form]);
 }
 
+const PREFIXED =
+  /^(post|pre|peri|non|anti|auto|multi|inter|intra|extra|sub|hyper|hypo|neuro|meta|co|re)([a-z]{4,})$/;
+
+/** The index closes "post-stroke" up outside its sentence, so a phrase must ask for it parted. */
+function parted(words: string[]): string[][] {
+  const parts = words.flatMap((word) => PREFIXED.exec(word)?.slice(1) ?? word);
+  return parts.length > words.length ? [parts] : [];
+}
+
 /** Runs that follow one another. Names are not inflected, as Peters is not Peter. */
 function inOrder(runs: Run[], fields: readonly Field[], unfinished = false): Query {
   let tails: { words: string[]; inflected: boolean }[] = [{ words: [], inflected: false }];
   for (let at = runs.length - 1; at >= 0; at -= 1) {
     const spellings = spellingsOf(runs[at]!);
     const forms = spellings.flatMap((words) => inflect(words, at === runs.length - 1));
+    if (runs.length > 1) forms.push(...[...spellings, ...forms].flatMap(parted));
     tails = [...spellings, ...forms]
       .flatMap((words, place) =>
         tails.map((tail) => ({

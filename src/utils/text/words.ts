@@ -142,7 +142,7 @@ function otherSpellings(text: string, words: Word[]): Word[] {
       );
     }
     const shown = hasUmlauts ? text.slice(word.start, word.end) : '';
-    if (MAY_HAVE_UMLAUT.test(shown)) add(toWords(spellOutUmlauts(shown))[0], word, word);
+    if (shown && MAY_HAVE_UMLAUT.test(shown)) add(toWords(spellOutUmlauts(shown))[0], word, word);
   }
   return spellings;
 }
