@@ -7,7 +7,7 @@ import { AppNavigation } from './src/components/navigation/AppNavigation';
 import { AppProviders } from './src/components/navigation/AppProviders';
 import { realSurroundings, whenShown } from './src/utils/platform/device';
 import { createAppStore } from './src/utils/store/createAppStore';
-import { FONTS } from './src/utils/theme/typography';
+import { FONTS } from './src/utils/theme/theme';
 
 export function App(): ReactElement | null {
   const [app] = useState(() => createAppStore(realSurroundings()));

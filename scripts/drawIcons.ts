@@ -1,6 +1,6 @@
 // Draws the app's icons into assets/. Run it with `npx tsx scripts/drawIcons.ts`.
 import { launchChromium } from '../e2e/support/launchChromium';
-import { palettes } from '../src/utils/theme/colors';
+import { palettes } from '../src/utils/theme/theme';
 
 const { light, dark } = palettes;
 

@@ -9,7 +9,7 @@ import { addRetagCommands } from './cli/retagCommands';
 import { addServerCommands } from './cli/serverCommands';
 import { addStoreCommands } from './cli/storeCommands';
 import { addTranslateCommands } from './cli/translateCommands';
-import { describeError } from './runtime/describeError';
+import { describeError } from './runtime/errors';
 
 // A reader of our output that has seen enough, such as `head`, is no failure.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {

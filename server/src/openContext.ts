@@ -1,9 +1,9 @@
 import { pino } from 'pino';
 import { applySeed } from './catalog/applySeed';
-import { cacheCatalog } from './catalog/cacheCatalog';
-import type { Context } from './db/context';
+import { cacheCatalog } from './catalog/storedEntries';
 import { nameHistory } from './db/history';
 import { openStore } from './db/openStore';
+import type { Context } from './db/store';
 import type { Config } from './runtime/config';
 
 /** Opens the store, seeded and up to date. The caller closes `store`. */

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { buildApp } from './app';
-import type { Context } from './db/context';
+import type { Context } from './db/store';
 import { startSchedule } from './pipeline/schedule';
 import { keepHeapSmall } from './runtime/tuneEngine';
 import { rebuildEmptiedIndex } from './textIndex/indexPending';

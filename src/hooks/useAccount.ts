@@ -2,8 +2,7 @@ import { useMemo } from 'react';
 import { changePassword } from '../types/api/accounts';
 import type { Failure } from '../types/client';
 import { forgetReader, leave, removeAccount } from '../utils/store/session/endSession';
-import { useAppDispatch, useAppSelector } from './useAppStore';
-import { useServices } from './useServices';
+import { useAppDispatch, useAppSelector, useServices } from './useAppStore';
 
 interface Account {
   /** Whose data the device holds, also after their session has expired. */

@@ -1,5 +1,6 @@
 import { shallowEqual } from 'react-redux';
-import { useAppSelector } from './useAppStore';
+import { selectOffline, type ConnectionProblem } from '../utils/store/connection/connectionSlice';
+import { useAppSelector, useServices } from './useAppStore';
 
 interface AppStatus {
   stage: 'starting' | 'welcome' | 'onboarding' | 'reading';
@@ -20,4 +21,18 @@ export function useAppStatus(): AppStatus {
     const { sample, storageFailed } = connection;
     return { stage: stages[session.status], sample, storageFailed };
   }, shallowEqual);
+}
+
+/** True without a network, or when the server cannot be reached; not when it fails or hangs. */
+export function useOffline(): boolean {
+  return useAppSelector(selectOffline);
+}
+
+/** The reader's changes that the server lacks. `heldUpBy` is null while they are on their way. */
+export function useUnsentChanges(): { count: number; heldUpBy: ConnectionProblem | null } {
+  const { countUnsynced } = useServices();
+  return useAppSelector(
+    ({ connection }) => ({ count: countUnsynced(), heldUpBy: connection.heldUpBy }),
+    shallowEqual,
+  );
 }

@@ -24,8 +24,8 @@ interface OpenArticle {
 export function useArticle(id: string): OpenArticle {
   const dispatch = useAppDispatch();
   const { currentData, error, isFetching, refetch } = useArticleQuery(id, { refetchOnFocus: true });
-  const standingId = currentData?.id ?? id;
-  const article = useAppSelector((state) => state.articles.byId[standingId]) ?? currentData;
+  const currentId = currentData?.id ?? id;
+  const article = useAppSelector((state) => state.articles.byId[currentId]) ?? currentData;
 
   const whole = isWhole(article);
   useEffect(() => {

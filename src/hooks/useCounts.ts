@@ -11,7 +11,7 @@ import {
 import type { FeedFilter } from '../types/api/selection';
 import type { FailureKind } from '../types/client';
 import { api, failureOf, request } from '../utils/store/api';
-import { useOffline } from './useConnection';
+import { useOffline } from './useAppStatus';
 import { useLanguage } from './useLanguage';
 
 /** Ticks in quick succession ask only once. */

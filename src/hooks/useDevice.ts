@@ -36,3 +36,10 @@ export function useReducedMotion(): boolean {
   }, []);
   return reduced;
 }
+
+/** Speaks a message as it appears. Android and the web do so for `aria-live`, which iOS ignores. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}

@@ -18,8 +18,7 @@ import {
   showFeed,
 } from '../utils/store/feed/loadFeed';
 import { beginVisit, recordVisit, refreshIfDue } from '../utils/store/feed/visits';
-import { useAppDispatch, useAppSelector } from './useAppStore';
-import { useServices } from './useServices';
+import { useAppDispatch, useAppSelector, useServices } from './useAppStore';
 
 const DUE_CHECK_MS = 60_000;
 

@@ -5,8 +5,7 @@ import type { FailureKind } from '../types/client';
 import type { Platform } from '../types/platform';
 import { failureOf } from '../utils/store/api';
 import { libraryAddressSet, useAtomAddressQuery } from '../utils/store/library/librarySlice';
-import { useAppDispatch, useAppSelector } from './useAppStore';
-import { useServices } from './useServices';
+import { useAppDispatch, useAppSelector, useServices } from './useAppStore';
 
 type Sharing = Pick<Platform, 'openInBrowser' | 'shareLink' | 'shareFile' | 'copyText'>;
 

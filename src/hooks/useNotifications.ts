@@ -1,8 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import type { NotificationPermission } from '../types/platform';
 import { askPermission } from '../utils/store/notifications/notificationsSlice';
-import { useAppDispatch, useAppSelector } from './useAppStore';
-import { useServices } from './useServices';
+import { useAppDispatch, useAppSelector, useServices } from './useAppStore';
 
 interface Notifications {
   permission: NotificationPermission;

@@ -1,7 +1,12 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { KnownArticle } from '../utils/articles/knownArticle';
-import { savedList } from '../utils/articles/savedEntries';
-import { loadSaved } from '../utils/store/saved/savedThunks';
+import { isSaved, savedList } from '../utils/articles/savedEntries';
+import {
+  loadSaved,
+  saveArticle,
+  unsaveArticle,
+  type SaveOutcome,
+} from '../utils/store/saved/savedThunks';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 
 interface Saved {
@@ -39,5 +44,21 @@ export function useSaved(visible: boolean): Saved {
     state: articles.length > 0 || nothingSaved ? 'ready' : failed ? 'unknown' : 'loading',
     missing: failed ? list.length - articles.length : 0,
     reload,
+  };
+}
+
+interface Saving {
+  saved: boolean;
+  save: (savedAt?: string) => Promise<SaveOutcome>;
+  /** Gives the `savedAt` with which `save` puts the article back in its place. */
+  unsave: () => string | undefined;
+}
+
+export function useSaving(article: KnownArticle): Saving {
+  const dispatch = useAppDispatch();
+  return {
+    saved: useAppSelector((state) => isSaved(state.saved.entries[article.id])),
+    save: (savedAt) => dispatch(saveArticle(article, savedAt)),
+    unsave: () => dispatch(unsaveArticle(article)),
   };
 }

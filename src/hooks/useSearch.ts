@@ -14,9 +14,8 @@ import {
   type RecentSearch,
   type SearchRequest,
 } from '../utils/store/search/searchSlice';
-import { useAppDispatch, useAppSelector } from './useAppStore';
+import { useAppDispatch, useAppSelector, useServices } from './useAppStore';
 import { useLanguage } from './useLanguage';
-import { useServices } from './useServices';
 
 const TYPING_PAUSE_MS = 300;
 /** Results that stood this long were looked at. */

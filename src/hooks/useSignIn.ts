@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { SignUpMode } from '../types/api/accounts';
+import { readServerAddress } from '../utils/api/serverAddress';
 import {
   checkSignInForm,
   describeSignInFailure,
@@ -7,13 +8,11 @@ import {
   type SignInErrors,
   type SignInForm,
 } from '../utils/api/signInForm';
-import { readServerAddress } from '../utils/api/serverAddress';
 import { checkHealth, serverChosen } from '../utils/store/connection/connectionSlice';
 import { selectReader } from '../utils/store/session/sessionSlice';
 import { authenticate } from '../utils/store/session/startSession';
-import { useAppDispatch, useAppSelector } from './useAppStore';
-import { useServices } from './useServices';
-import { useStrings } from './useStrings';
+import { useAppDispatch, useAppSelector, useServices } from './useAppStore';
+import { useStrings } from './useLanguage';
 
 interface SignIn {
   form: SignInForm;

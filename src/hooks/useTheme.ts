@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
-import { palettes, type Colors } from '../utils/theme/colors';
+import { StyleSheet } from 'react-native';
+import { palettes, type Colors } from '../utils/theme/theme';
 
 interface Theme {
   colors: Colors;
@@ -16,4 +17,15 @@ export const ThemeContext = createContext(themes.light);
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);
+}
+
+/** Builds a style sheet once for each palette, and gives the hook that picks the current one. */
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Colors) => Styles,
+): () => Styles {
+  const light = StyleSheet.create(build(palettes.light));
+  const dark = StyleSheet.create(build(palettes.dark));
+  return function useStyles() {
+    return useTheme().dark ? dark : light;
+  };
 }

@@ -1,7 +1,17 @@
 import type { Language } from './api/common';
-import type { ArticleStorage } from './articleStorage';
 import type { Device } from './api/devices';
 import type { Credentials, Send } from './client';
+
+/**
+ * Room for whole articles. Hundreds of them would overflow AsyncStorage, which holds 6 MB on
+ * Android and about 5 MB in a browser.
+ */
+export interface ArticleStorage {
+  keys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<(string | null | undefined)[]>;
+  setMany(entries: [key: string, value: string][]): Promise<void>;
+  deleteMany(keys: string[]): Promise<void>;
+}
 
 type Unsubscribe = () => void;
 

@@ -8,16 +8,15 @@ import {
   type Session,
   type User,
 } from '../../../src/types/api/accounts';
-import type { Context } from '../db/context';
-import { lastSeq } from '../db/lastSeq';
-import type { Db } from '../db/store';
+import { lastSeq } from '../db/history';
+import type { Context, Db } from '../db/store';
 import { networkOf, type Api } from '../http/api';
 import {
   defaultPreferences,
   loadPreferences,
   storePreferences,
 } from '../preferences/preferenceStore';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 import { admitSignUp } from './invitations';
 import { findUser, hashPassword, setPassword, withPassword } from './passwords';
 import { markSessionsDeleted, startSession } from './sessions';

@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import type { Context } from '../db/context';
-import type { Db } from '../db/store';
-import { Refusal } from '../runtime/refusal';
+import type { Context, Db } from '../db/store';
+import { Refusal } from '../runtime/errors';
 import { addDays } from '../runtime/time';
 import { hashToken } from '../runtime/tokens';
 

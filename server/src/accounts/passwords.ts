@@ -1,10 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import { emailSchema } from '../../../src/types/api/accounts';
-import type { Context } from '../db/context';
-import type { Db } from '../db/store';
+import type { Context, Db } from '../db/store';
 import type { Tables } from '../db/tables';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 import { endSessions } from './sessions';
 import { countAttempt, forgetAttempts, noteSuccess } from './signInAttempts';
 

@@ -1,8 +1,7 @@
 import { insertRows } from '../db/bulk';
-import type { Context } from '../db/context';
-import type { Db } from '../db/store';
+import type { Context, Db } from '../db/store';
 import type { Reader } from '../http/api';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 import { addDays, isoDay } from '../runtime/time';
 import { hashToken, newToken } from '../runtime/tokens';
 

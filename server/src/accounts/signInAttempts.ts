@@ -1,5 +1,5 @@
 import type { Db } from '../db/store';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 import { hashToken } from '../runtime/tokens';
 
 const WINDOW_MINUTES = 15;

@@ -6,11 +6,11 @@ import { sectionIdOf, slug, type JournalEntry } from '../catalog/entries';
 import { identifiersOf, nameOf } from '../catalog/journals/journalIndex';
 import { newJournal, newJournalId } from '../catalog/journals/journalValues';
 import { validated } from '../catalog/validated';
-import type { Context } from '../db/context';
+import type { Context } from '../db/store';
 import { fetchBackIssues, type RunOptions } from '../pipeline/run';
 import { describeFailure } from '../pipeline/runs/describeRun';
+import { Refusal } from '../runtime/errors';
 import { findJournal } from '../sources/findJournal';
-import { Refusal } from '../runtime/refusal';
 
 function refuseListed(journals: JournalEntry[], identifiers: string[], nlmId?: string): void {
   const listed = journals.find((j) =>

@@ -8,11 +8,11 @@ import {
   postJournalImport,
 } from '../../../src/types/api/admin/journals';
 import { listOptions, patchOption, postOption } from '../../../src/types/api/admin/vocabulary';
-import { getRuns } from '../../../src/types/api/runs';
+import { deleteCorrection, getRuns, patchCorrection } from '../../../src/types/api/runs';
 import { listChanges } from '../catalog/changeLog';
 import type { Editor } from '../catalog/editCatalog';
 import { writeJournalFile } from '../catalog/journalFile/journalFile';
-import type { Context } from '../db/context';
+import type { Context } from '../db/store';
 import { healthReport } from '../health/healthReport';
 import { translationModels } from '../health/translationModels';
 import type { Api } from '../http/api';
@@ -20,6 +20,9 @@ import { listRuns } from '../pipeline/runs/runHistory';
 import { addJournal } from './addJournal';
 import { editJournal, importJournals } from './editJournals';
 import { addToVocabulary, editVocabulary, listVocabulary } from './editVocabulary';
+
+// The classifier's models are large, and a server seldom needs them.
+const loadCorrection = () => import('../pipeline/correctArticle');
 
 function editorOf(call: { caller: { name: string }; query: { dryRun: boolean } }): Editor {
   return { who: call.caller.name, dryRun: call.query.dryRun };
@@ -53,4 +56,11 @@ export function addAdminRoutes(api: Api, context: Context): void {
     items: await healthReport(context),
     translationModels: await translationModels(context),
   }));
+
+  api.on(patchCorrection, async ({ params, body, caller }) =>
+    (await loadCorrection()).correctArticle(context, params.id, body, caller.name),
+  );
+  api.on(deleteCorrection, async ({ params, caller }) =>
+    (await loadCorrection()).correctArticle(context, params.id, null, caller.name),
+  );
 }

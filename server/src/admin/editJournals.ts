@@ -5,9 +5,9 @@ import { importRows } from '../catalog/journalFile/importRows';
 import { readJournalFile } from '../catalog/journalFile/journalFile';
 import { requireJournal } from '../catalog/journals/journalIndex';
 import { patchedJournal } from '../catalog/journals/journalValues';
-import type { Context } from '../db/context';
+import type { Context } from '../db/store';
 import { recoverHeldBack } from '../pipeline/reclassify';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 
 /** Recovers what a wider scope admits, and says what the next run will catch up on. */
 async function closeHoles(context: Context, result: EditResult): Promise<EditResult> {

@@ -5,9 +5,9 @@ import { addArticles } from '../../test/support/addArticles';
 import { curatedServer, labelsOf, optionIn } from '../../test/support/curating';
 import { buildCatalog } from '../catalog/buildCatalog';
 import { catalogProblems, completed } from '../catalog/catalogRules';
-import { fromKinds } from '../catalog/entries';
 import { addOption, editOption } from '../catalog/editOptions';
-import { Refusal } from '../runtime/refusal';
+import { fromKinds } from '../catalog/entries';
+import { Refusal } from '../runtime/errors';
 
 const TOPICS = '/admin/vocabulary/topic';
 const NOBODY = { narrowed: 0, emptied: 0, widened: 0, keptMoved: 0 };

@@ -3,10 +3,10 @@ import type { NewOption, OptionPatch } from '../../../src/types/api/admin/vocabu
 import type { FilterOption } from '../../../src/types/api/catalog';
 import type { GroupId } from '../../../src/types/api/selection';
 import { inTreeOrder } from '../catalog/buildCatalog';
-import { loadEntries } from '../catalog/storedEntries';
 import { editCatalog, type Editor } from '../catalog/editCatalog';
 import { addOption, editOption, optionsOf } from '../catalog/editOptions';
-import type { Context } from '../db/context';
+import { loadEntries } from '../catalog/storedEntries';
+import type { Context } from '../db/store';
 
 function withAdvice(result: EditResult): EditResult {
   const reworded = result.changes.some(

@@ -1,9 +1,8 @@
 import { getArticle, getArticles, type ArticleDetail } from '../../../src/types/api/articles';
-import type { Context } from '../db/context';
+import type { Context } from '../db/store';
 import type { Api } from '../http/api';
-import { Refusal } from '../runtime/refusal';
-import { loadDetails } from './loadArticles';
-import { resolveArticleIds } from './resolveArticleIds';
+import { Refusal } from '../runtime/errors';
+import { loadDetails, resolveArticleIds } from './loadArticles';
 
 export function addArticleRoutes(api: Api, context: Context): void {
   const load = async (ids: string[]): Promise<ArticleDetail[]> => {

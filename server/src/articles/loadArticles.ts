@@ -2,10 +2,22 @@ import type { Article, ArticleCard, ArticleDetail } from '../../../src/types/api
 import type { Catalog } from '../../../src/types/api/catalog';
 import type { Language } from '../../../src/types/api/common';
 import { publicTags } from '../../../src/utils/matching/tags';
-import type { Context } from '../db/context';
+import type { Context, Db } from '../db/store';
 import type { ArticleRow } from '../db/tables/articles';
 import { fromJson } from '../db/tables/columns';
 import { loadSummaries, loadTeasers } from './loadSummaries';
+
+/** The row of the article that each id stands for now. Unknown ids are left out. */
+export async function resolveArticleIds(db: Db, ids: string[]): Promise<Map<string, number>> {
+  const numbers = ids.filter((id) => /^[1-9]\d{0,8}$/.test(id)).map(Number);
+  if (numbers.length === 0) return new Map();
+  const rows = await db
+    .selectFrom('articles')
+    .select(['id', 'mergedInto'])
+    .where('id', 'in', numbers)
+    .execute();
+  return new Map(rows.map(({ id, mergedInto }) => [String(id), mergedInto ?? id]));
+}
 
 function toArticle(row: ArticleRow, catalog: Catalog): Article {
   const { journalId, designId, phaseId } = row;

@@ -6,8 +6,7 @@ import type { Store } from '../db/store';
 import { noteRestore } from '../pipeline/fetch/planWindows';
 import type { Controls } from '../pipeline/runs/withLock';
 import { describeLocation, type Config } from '../runtime/config';
-import { describeError } from '../runtime/describeError';
-import { Refusal } from '../runtime/refusal';
+import { describeError, Refusal } from '../runtime/errors';
 import { copyStore } from './copyStore';
 import { createFile, withDraft } from './drafts';
 

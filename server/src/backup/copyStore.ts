@@ -1,7 +1,7 @@
 import { sql, type Kysely } from 'kysely';
 import type { Store } from '../db/store';
 import type { Controls } from '../pipeline/runs/withLock';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 
 type AnyDb = Kysely<Record<string, Record<string, unknown>>>;
 

@@ -2,7 +2,7 @@ import { chmodSync, existsSync, mkdtempSync, readdirSync, renameSync, rmSync } f
 import { dirname, join } from 'node:path';
 import { setImmediate as hearSignals } from 'node:timers/promises';
 import { tryLockFile } from '../db/sqlite';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 
 /** Release 1.0 hid its drafts. */
 const DRAFT_FOLDER = /^(unfinished-digest-copy|\.draft)-\w{6}$/;

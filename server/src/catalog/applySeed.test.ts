@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
+import { addArticles } from '../../test/support/addArticles';
 import {
   EDITOR,
   importText,
@@ -7,15 +8,14 @@ import {
   optionIn,
   PLOS_ONE,
 } from '../../test/support/curating';
-import { addArticles } from '../../test/support/addArticles';
-import { testServer } from '../../test/support/testServer';
 import { testContext } from '../../test/support/testContext';
+import { testServer } from '../../test/support/testServer';
 import { editJournal } from '../admin/editJournals';
 import { editVocabulary } from '../admin/editVocabulary';
 import { applySeed } from './applySeed';
 import { listChanges } from './changeLog';
+import { seedCatalog } from './seed/parseSeed';
 import { readSeedFiles } from './seed/seedFiles';
-import { seedCatalog } from './seedCatalog';
 
 /** Applies the shipped seed with changes, and gives the warnings that were logged. */
 async function reseed(context, change) {

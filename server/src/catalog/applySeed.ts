@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import type { Context } from '../db/context';
 import { readMeta, writeMeta } from '../db/meta';
+import type { Context } from '../db/store';
 import { readSeedFiles } from './seed/seedFiles';
 
 const FINGERPRINT = 'seedFingerprint';

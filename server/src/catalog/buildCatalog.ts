@@ -57,14 +57,14 @@ function journalsBySection(entries: Entries, sections: JournalSection[]): Journa
 
 /** Leaves out what is retired. Nothing is offered when that would turn a group into "all". */
 function offered({ id, labels, selection }: StartingPoint, catalog: Catalog): StartingPoint[] {
-  let standing = selection;
+  let current = selection;
   for (const [group, ticked] of tickedGroups(selection)) {
     const nodes = ticked.flatMap((id) => optionTree(catalog, group).byId.get(id) ?? []);
     const ids = [...new Set(nodes.filter((node) => node.active).map((node) => node.id))];
     if (ids.length === 0) return [];
-    standing = withIds(standing, group, ids);
+    current = withIds(current, group, ids);
   }
-  return [{ id, labels, selection: standing }];
+  return [{ id, labels, selection: current }];
 }
 
 export function buildCatalog(entries: Entries): Catalog {

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { getFilters, type Catalog, type Filters } from '../../../src/types/api/catalog';
-import type { Context } from '../db/context';
-import { lastSeq } from '../db/lastSeq';
+import { lastSeq } from '../db/history';
+import type { Context } from '../db/store';
 import type { Api } from '../http/api';
 import { isoDay } from '../runtime/time';
 import { weeklyRates } from './weeklyRates';

@@ -1,6 +1,6 @@
 import { nameSchema } from '../../../src/types/api/admin/edits';
-import type { Context } from '../db/context';
-import { Refusal } from '../runtime/refusal';
+import type { Context } from '../db/store';
+import { Refusal } from '../runtime/errors';
 import { hashToken, newToken } from '../runtime/tokens';
 import { logChanges } from './changeLog';
 import { validated } from './validated';

@@ -1,6 +1,5 @@
 import type { EditResult } from '../../../src/types/api/admin/edits';
-import type { Context } from '../db/context';
-import type { Db } from '../db/store';
+import type { Context, Db } from '../db/store';
 import { buildCatalog } from './buildCatalog';
 import { catalogProblems, completed } from './catalogRules';
 import { differences } from './differences';

@@ -2,7 +2,7 @@ import type { NewOption, OptionPatch } from '../../../src/types/api/admin/vocabu
 import type { FilterOption } from '../../../src/types/api/catalog';
 import { inEachLanguage, labelsSchema } from '../../../src/types/api/common';
 import type { GroupId } from '../../../src/types/api/selection';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 import { inTreeOrder } from './buildCatalog';
 import { withOptions, type Entries } from './entries';
 

@@ -69,8 +69,8 @@ function judgeOf(
     return same && now.parent?.id === was.parent?.id ? [] : id;
   });
   if (shifted.length === 0) return null;
-  const standing = shifted.filter((id) => later.get(id)?.active);
-  const movable = standing.filter((id) => group === 'topic' && later.get(id)?.id === id);
+  const stillActive = shifted.filter((id) => later.get(id)?.active);
+  const movable = stillActive.filter((id) => group === 'topic' && later.get(id)?.id === id);
   const [oldLeaves, newLeaves] = [leafIds(before, group), leafIds(after, group)];
 
   return (filter) => {
@@ -81,7 +81,7 @@ function judgeOf(
       const now = moved.length > 0 ? withIds(was, group, [...idsIn(was, group), ...moved]) : was;
       const [got, gets] = [reach(was, mutedIds, before, group), reach(now, mutedIds, after, group)];
       // Who takes all of a group has not chosen the option that is retired.
-      return { was, now, got, gets, chosen: idsIn(was, group).length > 0 ? shifted : standing };
+      return { was, now, got, gets, chosen: idsIn(was, group).length > 0 ? shifted : stillActive };
     });
     const anyBrings = (id: string, like: Interest, when: 'got' | 'gets'): boolean =>
       interests.some((other) => other[when](id) && includes(other.was, like, before, group));
@@ -92,7 +92,7 @@ function judgeOf(
         chosen.some((id) => got(id) && !gets(id) && !anyBrings(id, was, 'gets')),
       ),
       widened: interests.some(({ was, got, gets, chosen }) =>
-        (chosen === shifted ? oldLeaves : mutedIds[0] ? standing : []).some(
+        (chosen === shifted ? oldLeaves : mutedIds[0] ? stillActive : []).some(
           (id) => gets(id) && !got(id) && !anyBrings(id, was, 'got'),
         ),
       ),

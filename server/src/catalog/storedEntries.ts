@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { Change } from '../../../src/types/api/admin/edits';
+import type { Catalog } from '../../../src/types/api/catalog';
 import { chunksOf } from '../db/bulk';
-import { writeMeta } from '../db/meta';
-import type { Db } from '../db/store';
+import { readMeta, writeMeta } from '../db/meta';
+import type { Db, Store } from '../db/store';
 import { fromJson, toJson } from '../db/tables/columns';
+import { buildCatalog } from './buildCatalog';
 import { logChanges } from './changeLog';
 import type { Difference } from './differences';
 import { fromKinds, type Entries, type EntriesByKind, type Entry } from './entries';
 
 /** The key in `meta` whose value changes with every change of the catalog. */
-export const CATALOG_VERSION = 'catalogVersion';
+const CATALOG_VERSION = 'catalogVersion';
 
 export interface Author {
   who: string;
@@ -90,4 +92,18 @@ export async function saveDifferences(tx: Db, found: Difference[], author: Autho
     found.map((difference) => toChange(difference, author)),
   );
   await writeMeta(tx, CATALOG_VERSION, randomUUID());
+}
+
+/** Gives the same object until this process or another one changes the catalog. */
+export function cacheCatalog(store: Store): () => Promise<Catalog> {
+  let cached: { version: string | undefined; catalog: Promise<Catalog> } | undefined;
+  return async () => {
+    const version = await readMeta(store.db, CATALOG_VERSION);
+    if (!cached || cached.version !== version) {
+      const catalog = loadEntries(store.db).then(buildCatalog);
+      catalog.catch(() => (cached = undefined));
+      cached = { version, catalog };
+    }
+    return cached.catalog;
+  };
 }

@@ -1,6 +1,5 @@
 import type { z } from 'zod';
-import { describeError } from '../runtime/describeError';
-import { Refusal } from '../runtime/refusal';
+import { describeError, Refusal } from '../runtime/errors';
 
 const MOST_PROBLEMS_NAMED = 100;
 

@@ -2,10 +2,10 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import type { Catalog } from '../../../src/types/api/catalog';
 import { expandTopics } from '../../../src/utils/matching/tags';
-import { seedCatalog } from '../catalog/seedCatalog';
+import { seedCatalog } from '../catalog/seed/parseSeed';
 import { createClassifier } from '../classify/createClassifier';
-import { readRecordFile } from '../sources/readRecordFile';
 import { readConfig } from '../runtime/config';
+import { readRecordFile } from '../sources/readRecordFile';
 import { withContext } from './withContext';
 
 /** The curator's catalog where there is a store; asking for it must not create one. */

@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
 import type { TagCorrection } from '../../../src/types/api/runs';
 import type { Retagging } from '../pipeline/reclassify';
-import { commandLineCurator } from './commandLineCurator';
+import { commandLineCurator } from './curator/conventions';
 import { withContext } from './withContext';
 import { withLongWork } from './withLongWork';
 

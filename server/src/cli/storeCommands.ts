@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import { describeLocation, readConfig } from '../runtime/config';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 import { withContext } from './withContext';
 import { withControls, withLongWork } from './withLongWork';
 

@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 import { lowerPriority, withLongWork } from './withLongWork';
 
 interface Options {

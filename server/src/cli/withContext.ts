@@ -1,4 +1,4 @@
-import type { Context } from '../db/context';
+import type { Context } from '../db/store';
 import { describeLocation, readConfig } from '../runtime/config';
 
 /** Opens the configured store, and says so when that creates it. */

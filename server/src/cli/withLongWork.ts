@@ -1,5 +1,5 @@
 import { constants, getPriority, setPriority } from 'node:os';
-import type { Context } from '../db/context';
+import type { Context } from '../db/store';
 import { keepHeapSmall } from '../runtime/tuneEngine';
 import { withContext } from './withContext';
 

@@ -40,3 +40,12 @@ export async function startNewHistory(tx: Db): Promise<void> {
   await writeMeta(tx, LEAST_ARTICLE_ID, String(least + jump));
   await writeMeta(tx, HISTORY_ID, randomUUID());
 }
+
+/** The latest point in the feed's history; 0 while there are no articles. */
+export async function lastSeq(db: Db): Promise<number> {
+  const { seq } = await db
+    .selectFrom('articleVersions')
+    .select(({ fn }) => fn.max<number | null>('seq').as('seq'))
+    .executeTakeFirstOrThrow();
+  return seq ?? 0;
+}

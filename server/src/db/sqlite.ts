@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect, type SqliteDatabase } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 import type { Db, Lock, Store } from './store';
 
 const LONGEST_WAIT_MS = 60_000;

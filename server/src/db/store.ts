@@ -1,4 +1,7 @@
 import type { Kysely } from 'kysely';
+import type { Logger } from 'pino';
+import type { Catalog } from '../../../src/types/api/catalog';
+import type { Config } from '../runtime/config';
 import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
@@ -24,4 +27,14 @@ export interface Store {
   /** After a deletion: clears the old rows from the embedded store's log, now or as soon as it can. */
   eraseTraces(): Promise<void>;
   close(): Promise<void>;
+}
+
+/** What every feature is handed. */
+export interface Context {
+  config: Config;
+  store: Store;
+  clock: () => Date;
+  log: Logger;
+  /** The catalog as it stands in the store: the same object for as long as nothing changes. */
+  catalog: () => Promise<Catalog>;
 }

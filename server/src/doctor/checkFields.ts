@@ -1,8 +1,7 @@
-import type { SourceId } from '../../../src/types/api/articles';
+import { SOURCE_NAMES, type SourceId } from '../../../src/types/api/articles';
 import type { Journal } from '../../../src/types/api/catalog';
-import { SOURCE_NAMES } from '../catalog/sourceNames';
 import type { Config } from '../runtime/config';
-import { describeError } from '../runtime/describeError';
+import { describeError } from '../runtime/errors';
 import type { PostOptions } from '../sources/createPost';
 import { dateClause, europepmcPost } from '../sources/europepmc/europepmcSource';
 import { parsePage } from '../sources/europepmc/parsePage';

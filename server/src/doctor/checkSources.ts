@@ -1,9 +1,8 @@
-import type { SourceId } from '../../../src/types/api/articles';
+import { SOURCE_NAMES, type SourceId } from '../../../src/types/api/articles';
 import type { Journal } from '../../../src/types/api/catalog';
-import { SOURCE_NAMES } from '../catalog/sourceNames';
 import { journalFinder } from '../pipeline/store/journalFinder';
 import type { Config } from '../runtime/config';
-import { describeError } from '../runtime/describeError';
+import { describeError } from '../runtime/errors';
 import { isoDay, shiftDay } from '../runtime/time';
 import type { PostOptions } from '../sources/createPost';
 import { europepmcSource } from '../sources/europepmc/europepmcSource';

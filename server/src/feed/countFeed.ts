@@ -15,7 +15,7 @@ import {
 import type { Asker, Matcher } from '../articles/matchIndex/matcher';
 import { dayOf } from '../articles/matchIndex/matchIndex';
 import { openView, type View } from '../articles/matchIndex/view';
-import type { Context } from '../db/context';
+import type { Context } from '../db/store';
 import { DAY_MS } from '../runtime/time';
 import { listFeed } from './feedOrder';
 

@@ -1,5 +1,5 @@
 import { forEachOfDay, type Listing, type View } from '../articles/matchIndex/view';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 import { scorerOf } from './importance';
 
 /** A place in the feed. Later days come first, then what matters more, then later ids. */

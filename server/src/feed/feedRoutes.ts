@@ -8,7 +8,7 @@ import {
 import type { RouteInput } from '../../../src/types/api/route';
 import { toFilter, toSelection } from '../../../src/utils/matching/selection';
 import type { OpenMatcher } from '../articles/matchIndex/openIndex';
-import type { Context } from '../db/context';
+import type { Context } from '../db/store';
 import type { Api } from '../http/api';
 import { checkedFilter } from '../preferences/checkedFilter';
 import { loadPreferences } from '../preferences/preferenceStore';

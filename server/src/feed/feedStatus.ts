@@ -1,7 +1,7 @@
 import { sourceIdSchema } from '../../../src/types/api/articles';
 import type { FeedStatus } from '../../../src/types/api/feed';
-import type { Context } from '../db/context';
 import { historyId } from '../db/history';
+import type { Context } from '../db/store';
 import { DAY_MS } from '../runtime/time';
 
 // A night's run gets three hours before readers are told that it is late.

@@ -59,7 +59,8 @@ export function scoreImportance(article: Ranked): number {
   const { designId, phaseId, journal } = article;
   const sum =
     (weights.design[designId ?? ''] ?? weights.otherDesign) +
-    (weights.journal[journal?.top ? 'top' : String(journal?.tier)] ?? 0) * (weights.journalFactor[designId ?? ''] ?? 1) +
+    (weights.journal[journal?.top ? 'top' : String(journal?.tier)] ?? 0) *
+      (weights.journalFactor[designId ?? ''] ?? 1) +
     (article.hasAbstract ? 0 : weights.noAbstract) +
     (weights.phase[phaseId ?? ''] ?? 0) +
     sizePoints(article) +

@@ -1,16 +1,16 @@
 import { putVisit, queryStates } from '../../../src/types/api/feed';
 import { deleteSweep, putReads, putSweep } from '../../../src/types/api/reads';
 import { toFilter, toSelection } from '../../../src/utils/matching/selection';
+import { resolveArticleIds } from '../articles/loadArticles';
 import { hasBit } from '../articles/matchIndex/bits';
 import type { OpenMatcher } from '../articles/matchIndex/openIndex';
 import { openView } from '../articles/matchIndex/view';
-import { resolveArticleIds } from '../articles/resolveArticleIds';
 import { inChunks } from '../db/bulk';
-import type { Context } from '../db/context';
 import { historyId } from '../db/history';
+import type { Context } from '../db/store';
 import type { Api } from '../http/api';
 import { checkedFilter } from '../preferences/checkedFilter';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 import { feedReader } from './loadFeedPage';
 import { addSweep, loadRead, markRead, markUnread, removeSweep } from './readState';
 

@@ -1,6 +1,6 @@
 import type { Journal } from '../../../src/types/api/catalog';
 import { fold } from '../../../src/utils/text/fold';
-import type { Context } from '../db/context';
+import type { Context } from '../db/store';
 
 const NEWEST_RECORDS = 20_000;
 const MINOR_WORDS = new Set(['the', 'of', 'and', 'in', 'for', 'on', 's', 'de']);

@@ -1,8 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { JournalHealth } from '../../../src/types/api/admin/health';
 import { recentSince, weeklyRates } from '../catalog/weeklyRates';
-import type { Context } from '../db/context';
-import type { Db } from '../db/store';
+import type { Context, Db } from '../db/store';
 import { toJson } from '../db/tables/columns';
 import { lastReads } from './deliveries';
 import { journalFlags, type Unrecognised } from './journalFlags';

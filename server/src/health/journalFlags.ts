@@ -1,9 +1,8 @@
 import type { JournalFlag } from '../../../src/types/api/admin/health';
-import type { SourceId } from '../../../src/types/api/articles';
+import { SOURCE_NAMES, type SourceId } from '../../../src/types/api/articles';
 import { nameOf } from '../catalog/journals/journalIndex';
-import { SOURCE_NAMES } from '../catalog/sourceNames';
 import { loadHistory } from '../catalog/storedEntries';
-import type { Context } from '../db/context';
+import type { Context } from '../db/store';
 import { DAY_MS } from '../runtime/time';
 import { deliveries, firstFetch, lastReads, type Delivery } from './deliveries';
 

@@ -1,7 +1,7 @@
 import { LANGUAGES } from '../../../src/types/api/common';
 import type { TranslationModel } from '../../../src/types/api/summaries';
-import type { Context } from '../db/context';
 import { readMeta, writeMeta } from '../db/meta';
+import type { Context } from '../db/store';
 
 const keyOf = (lang: string): string => `translationModel.${lang}`;
 

@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } fro
 import { errorSchema } from '../../../src/types/api/common';
 import type { Route, RouteInput, RouteResponse } from '../../../src/types/api/route';
 import type { Json } from '../db/tables/columns';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 import { createCallerLimits, takeTurn } from './callerLimits';
 
 /** A longer one takes time to validate, and waits for its caller's turn. */

@@ -1,7 +1,7 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { Route } from '../../../src/types/api/route';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 import { createThreadShare } from './threadShare';
 
 // Generous, since a whole hospital may share one address.

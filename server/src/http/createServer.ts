@@ -2,17 +2,21 @@ import { parse as parseQuery } from 'node:querystring';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
+import files from '@fastify/static';
+import swagger from '@fastify/swagger';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
   type FastifyInstance,
   type FastifyRequest,
 } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import type { Context } from '../db/context';
+import { version } from '../../../package.json';
+import type { Context } from '../db/store';
+import { Refusal } from '../runtime/errors';
 import { refuseExcessJson } from '../runtime/jsonLimits';
-import { Refusal } from '../runtime/refusal';
+import { packageFile } from '../runtime/packageFile';
 import { takeTurn } from './callerLimits';
 import { REQUEST_LIMITS, sendClientError, sendError } from './errors';
 
@@ -112,4 +116,40 @@ export async function createServer({ config, log }: Context): Promise<FastifyIns
     setTimeout(() => server.server.closeAllConnections(), CLOSING_GRACE_MS).unref();
   });
   return server;
+}
+
+/** Serves the description of every route that is added after this. */
+export async function addOpenApi(server: FastifyInstance): Promise<void> {
+  const bearer = { type: 'http', scheme: 'bearer' } as const;
+  await server.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Neurology Literature Digest', version },
+      components: { securitySchemes: { reader: bearer, curator: bearer } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  server.get('/api/openapi.json', { schema: { hide: true } }, async () => server.swagger());
+}
+
+/** Serves the app's web build. Any other address without a file ending is a screen of the app. */
+export async function addWebApp(server: FastifyInstance): Promise<void> {
+  await server.register(files, {
+    root: packageFile('dist/web'),
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders(response, path) {
+      const named = /[.-][0-9a-f]{32}\./.test(path);
+      response.setHeader(
+        'cache-control',
+        named ? 'public, max-age=31536000, immutable' : 'no-cache',
+      );
+    },
+  });
+  server.setNotFoundHandler(async (request, reply) => {
+    const [path = ''] = request.url.split('?');
+    if (request.method === 'GET' && !/^\/api(\/|$)|\./.test(path))
+      return reply.sendFile('index.html');
+    throw new Refusal('notFound', `There is no ${request.method} ${path}`);
+  });
 }

@@ -2,7 +2,7 @@ import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { ErrorCode } from '../../../src/types/api/common';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 
 const STATUS: Record<ErrorCode, number> = {
   invalid: 400,

@@ -1,11 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import { getHealth } from '../../../src/types/api/health';
-import type { Context } from '../db/context';
 import { readMeta } from '../db/meta';
 import { probeReading, probeWriting } from '../db/probe';
-import { describeError } from '../runtime/describeError';
-import { Refusal } from '../runtime/refusal';
+import type { Context } from '../db/store';
+import { describeError, Refusal } from '../runtime/errors';
 import type { Api } from './api';
 
 /** Without these, the server is of no use to a reader. */

@@ -1,5 +1,5 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 import type { Features } from './features';
 
 /** A feature's last bits are its slot, and features that share a slot share their weights. */

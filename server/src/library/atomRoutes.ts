@@ -5,12 +5,12 @@ import {
   postAtomAddress,
 } from '../../../src/types/api/library';
 import type { OpenMatcher } from '../articles/matchIndex/openIndex';
-import type { Context } from '../db/context';
+import type { Context } from '../db/store';
 import { loadFeedPage } from '../feed/loadFeedPage';
 import type { Api } from '../http/api';
 import { takeTurn } from '../http/callerLimits';
 import { loadPreferences } from '../preferences/preferenceStore';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 import { hashToken, newToken } from '../runtime/tokens';
 import { writeAtom } from './writeAtom';
 

@@ -1,12 +1,11 @@
 import { getExport } from '../../../src/types/api/library';
 import { EXPORT_FORMATS, toReferences } from '../../../src/utils/text/references';
-import { loadDetails } from '../articles/loadArticles';
-import { resolveArticleIds } from '../articles/resolveArticleIds';
+import { loadDetails, resolveArticleIds } from '../articles/loadArticles';
 import { chunksOf } from '../db/bulk';
-import type { Context } from '../db/context';
+import type { Context } from '../db/store';
 import type { Api } from '../http/api';
 import { takeTurn } from '../http/callerLimits';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 
 const ARTICLES_PER_TURN = 40;
 

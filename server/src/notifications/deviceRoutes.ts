@@ -5,11 +5,10 @@ import {
   type Device,
 } from '../../../src/types/api/devices';
 import type { OpenMatcher } from '../articles/matchIndex/openIndex';
-import type { Context } from '../db/context';
-import type { Db } from '../db/store';
+import type { Context, Db } from '../db/store';
 import type { Api, Reader } from '../http/api';
 import { takeTurn } from '../http/callerLimits';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 import { loadAnnouncement } from './notifyReaders';
 import { openMessages } from './takeMessage';
 

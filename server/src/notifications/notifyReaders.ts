@@ -1,8 +1,7 @@
 // A run only announces how far history has come. Each reader's count is worked out when their
 // device asks, under the choices that they have by then.
-import type { Context } from '../db/context';
 import { readMeta, writeMeta } from '../db/meta';
-import type { Db } from '../db/store';
+import type { Context, Db } from '../db/store';
 import { addDays, isoDay } from '../runtime/time';
 
 const ANNOUNCEMENT = 'announcement';

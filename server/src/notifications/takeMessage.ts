@@ -7,12 +7,12 @@ import { Matcher, type Asker } from '../articles/matchIndex/matcher';
 import { MatchIndex } from '../articles/matchIndex/matchIndex';
 import type { OpenMatcher } from '../articles/matchIndex/openIndex';
 import { countNew, openView } from '../articles/matchIndex/view';
-import type { Context } from '../db/context';
-import { lastSeq } from '../db/lastSeq';
+import { lastSeq } from '../db/history';
 import { readMeta } from '../db/meta';
+import type { Context } from '../db/store';
 import { fromJson } from '../db/tables/columns';
 import type { Reader } from '../http/api';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 import { addDays, isoDay } from '../runtime/time';
 import { loadAnnouncement, type Announcement } from './notifyReaders';
 

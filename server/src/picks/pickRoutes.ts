@@ -1,8 +1,7 @@
 import { getPicks, putDismissed, resetPicks } from '../../../src/types/api/picks';
+import { resolveArticleIds } from '../articles/loadArticles';
 import type { OpenMatcher } from '../articles/matchIndex/openIndex';
-import { resolveArticleIds } from '../articles/resolveArticleIds';
-import type { Context } from '../db/context';
-import type { Db } from '../db/store';
+import type { Context, Db } from '../db/store';
 import { feedReader } from '../feed/loadFeedPage';
 import type { Api } from '../http/api';
 import { openArticleWords } from './articleWords';

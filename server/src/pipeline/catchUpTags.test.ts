@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { expect, it, vi } from 'vitest';
 import { LANCET } from '../../test/support/inventedRecords';
 import { pipelineRig, RCT } from '../../test/support/pipelineRig';
@@ -62,4 +63,22 @@ it('retags the store of an earlier release quietly, once, and keeps corrections'
   ]);
   expect((await rig.versions()).slice(before)).toMatchObject([{ quiet: 1 }, { quiet: 1 }]);
   expect(await tagsAreOutdated(context)).toBe(false);
+});
+
+it('joins the copies of one paper that an earlier release stored apart', async () => {
+  const rig = await pipelineRig();
+  const [title, doi] = ['Examplumab for focal seizures in adults', '10.5555/one'];
+  await rig.import([
+    { pmid: '90000001', title, doi },
+    { pmid: '90000002', title: `${title} COPY`, doi },
+    { pmid: '90000003', title, doi, authors: ['Replier B'] },
+  ]);
+  await rig.context.store.write(async (tx) => {
+    const record = sql`replace(record, ' COPY', '')`;
+    await tx.updateTable('sourceRecords').set({ titleKey: '', record }).execute();
+    await writeMeta(tx, 'taggedBy', 'an earlier release');
+  });
+
+  await retagAfterUpgrade(rig.context);
+  expect((await rig.articles()).map(({ mergedInto }) => mergedInto)).toEqual([null, 1, null]);
 });

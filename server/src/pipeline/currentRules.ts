@@ -1,13 +1,13 @@
 import type { Catalog } from '../../../src/types/api/catalog';
-import type { Context } from '../db/context';
-import { describeError } from '../runtime/describeError';
 import type { Classifier } from '../classify/classification';
 import { createClassifier } from '../classify/createClassifier';
-import type { Rules } from './store/decide';
+import type { Context } from '../db/store';
+import { describeError } from '../runtime/errors';
+import type { IntakeRules } from './store/decide';
 
-const built = new WeakMap<Catalog, Rules>();
+const built = new WeakMap<Catalog, IntakeRules>();
 
-function buildRules(catalog: Catalog, log: Context['log']): Rules {
+function buildRules(catalog: Catalog, log: Context['log']): IntakeRules {
   let classifier: Classifier | undefined;
   return {
     journals: new Map(catalog.journals.map((journal) => [journal.id, journal])),
@@ -27,7 +27,7 @@ function buildRules(catalog: Catalog, log: Context['log']): Rules {
 }
 
 /** The classifier and the journals under the catalog as it stands. */
-export async function currentRules(context: Context): Promise<Rules> {
+export async function currentRules(context: Context): Promise<IntakeRules> {
   const catalog = await context.catalog();
   if (!built.has(catalog)) built.set(catalog, buildRules(catalog, context.log));
   return built.get(catalog)!;

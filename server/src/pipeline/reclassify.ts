@@ -1,5 +1,5 @@
 import { chunksOf } from '../db/bulk';
-import type { Context } from '../db/context';
+import type { Context } from '../db/store';
 import type { TagColumns } from '../db/tables/articles';
 import { fromJson } from '../db/tables/columns';
 import { currentRules } from './currentRules';

@@ -1,11 +1,13 @@
 import type { PipelineRun } from '../../../src/types/api/runs';
-import type { Context } from '../db/context';
-import { journalFlags } from '../health/journalFlags';
+import type { Context } from '../db/store';
 import { unrecognisedJournals } from '../health/healthReport';
+import { journalFlags } from '../health/journalFlags';
 import { translationModels } from '../health/translationModels';
 import { notifyReaders } from '../notifications/notifyReaders';
-import { describeError } from '../runtime/describeError';
-import { Refusal } from '../runtime/refusal';
+import { describeError, Refusal } from '../runtime/errors';
+import { remakeSummaries, summarizePending } from '../summarize/summarizePending';
+import type { Summarizer } from '../summarize/summarizer';
+import { translateBacklog, translateFindings } from '../summarize/translateBacklog';
 import { indexPending } from '../textIndex/indexPending';
 import { countUnclassified, retryUnclassified } from './catchUpTags';
 import { currentRules } from './currentRules';
@@ -18,9 +20,6 @@ import { addDetails, failRun, openRun, saveRun } from './runs/runHistory';
 import { withLock, type Controls } from './runs/withLock';
 import { quietOccasion } from './store/planWrites';
 import { admitHeldBack } from './store/reviewStored';
-import { remakeSummaries, summarizePending } from '../summarize/summarizePending';
-import type { Summarizer } from '../summarize/summarizer';
-import { translateBacklog, translateFindings } from '../summarize/translateBacklog';
 import { upgradeTags } from './upgrade';
 
 export interface RunOptions extends Controls {

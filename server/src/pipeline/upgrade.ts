@@ -1,10 +1,10 @@
-import type { Context } from '../db/context';
-import { indexPending } from '../textIndex/indexPending';
+import type { Context } from '../db/store';
 import {
   hasOutdatedSummaries,
   remakeSummaries,
   summarizePending,
 } from '../summarize/summarizePending';
+import { indexPending } from '../textIndex/indexPending';
 import { retagAfterUpgrade, tagsAreOutdated } from './catchUpTags';
 import { withLock, type Controls } from './runs/withLock';
 

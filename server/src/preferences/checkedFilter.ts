@@ -3,7 +3,7 @@ import type { Problem } from '../../../src/types/api/preferences';
 import type { FeedFilter, Selection } from '../../../src/types/api/selection';
 import { findProblem } from '../../../src/utils/matching/findProblem';
 import { toFilter, toInterest, toMutes, toSelection } from '../../../src/utils/matching/selection';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 
 export function refuse(problem: Problem | null): void {
   if (problem?.code === 'unknownIds')

@@ -14,9 +14,8 @@ import { narrowingNodes } from '../../../src/utils/matching/criteria';
 import { findEditProblem } from '../../../src/utils/matching/findProblem';
 import { mergeEdits } from '../../../src/utils/matching/mergeEdits';
 import { tickedGroups, withIds } from '../../../src/utils/matching/selection';
-import type { Context } from '../db/context';
-import { lastSeq } from '../db/lastSeq';
-import type { Db } from '../db/store';
+import { lastSeq } from '../db/history';
+import type { Context, Db } from '../db/store';
 import type { Api, Reader } from '../http/api';
 import { serverTime } from '../runtime/time';
 import { checkedFilter, refuse } from './checkedFilter';
@@ -47,20 +46,20 @@ function withAllAsEmpty(edit: Edit, catalog: Catalog): Edit {
  * count. The first interest, the language and the switch are edited by being named.
  */
 function editsOf(named: NamedFields, stored: StoredPreferences, catalog: Catalog): Edit[] {
-  const standing = toPreferenceSet(stored);
+  const saved = toPreferenceSet(stored);
   const namesFirst = Object.keys(named).some((field) => /Ids$|^terms$|^name$/.test(field));
   // A caller who lists the first interest among the others has not seen it move up.
-  const movedUp = named.interests?.some(({ id }) => id === standing.interestId);
+  const movedUp = named.interests?.some(({ id }) => id === saved.interestId);
   const sent = movedUp
     ? toChoices({
         ...toPreferenceFields({ ...stored, interests: [] }),
         ...named,
         interestId: undefined,
       })
-    : toChoices({ ...standing, ...named, interestId: standing.interestId });
+    : toChoices({ ...saved, ...named, interestId: saved.interestId });
   if (movedUp && !namesFirst) sent.interests.shift();
   const wanted = { ...sent, ...checkedFilter(sent, catalog) };
-  const edits = editsBetween(toChoices(standing), wanted);
+  const edits = editsBetween(toChoices(saved), wanted);
   const { locale, notifyEnabled } = named;
   if (namesFirst) edits.push({ kind: 'interest', interest: wanted.interests[0]! });
   if (locale !== undefined) edits.push({ kind: 'locale', locale });

@@ -8,7 +8,7 @@ import { editKey, toChoices, toPreferenceFields } from '../../../src/utils/match
 import type { TimedChoices } from '../../../src/utils/matching/mergeEdits';
 import type { Db } from '../db/store';
 import { fromJson, toFlag, toJson } from '../db/tables/columns';
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 
 export type StoredPreferences = Choices & Pick<PreferenceSet, 'userId' | 'updatedAt' | 'version'>;
 

@@ -1,7 +1,7 @@
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import { signUpModeSchema, type SignUpMode } from '../../../src/types/api/accounts';
-import { Refusal } from './refusal';
+import { Refusal } from './errors';
 
 const list = z.string().transform((text) => text.split(',').flatMap((item) => item.trim() || []));
 const baseUrl = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));

@@ -1,4 +1,4 @@
-import { Refusal } from './refusal';
+import { Refusal } from './errors';
 
 export interface JsonLimits {
   values: number;

@@ -1,9 +1,9 @@
 import type { RouteInput } from '../../../src/types/api/route';
 import { MOST_SAVED_ARTICLES, type putSaved, type SavedChange } from '../../../src/types/api/saved';
-import { resolveArticleIds } from '../articles/resolveArticleIds';
+import { resolveArticleIds } from '../articles/loadArticles';
 import type { Db } from '../db/store';
 import { toFlag } from '../db/tables/columns';
-import type { SavedArticleRow } from '../db/tables/saved';
+import type { SavedArticleRow } from '../db/tables/readers';
 import type { Reader } from '../http/api';
 import { HOUR_MS, serverTime } from '../runtime/time';
 import { listSaved } from './listSaved';

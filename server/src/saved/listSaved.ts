@@ -6,19 +6,19 @@ export async function listSaved(db: Db, userId: string): Promise<SavedItem[]> {
   const rows = await db
     .selectFrom('savedArticles')
     .innerJoin('articles as own', 'own.id', 'savedArticles.articleId')
-    .innerJoin('articles as standing', (join) =>
-      join.on((eb) => eb('standing.id', '=', eb.fn.coalesce('own.mergedInto', 'own.id'))),
+    .innerJoin('articles as survivor', (join) =>
+      join.on((eb) => eb('survivor.id', '=', eb.fn.coalesce('own.mergedInto', 'own.id'))),
     )
     .where('userId', '=', userId)
     .where('saved', '=', 1)
-    .groupBy(['standing.id', 'standing.revision'])
+    .groupBy(['survivor.id', 'survivor.revision'])
     .select((eb) => [
-      'standing.id',
-      'standing.revision',
+      'survivor.id',
+      'survivor.revision',
       eb.fn.max('savedArticles.savedAt').as('savedAt'),
     ])
     .orderBy('savedAt', 'desc')
-    .orderBy('standing.id', 'desc')
+    .orderBy('survivor.id', 'desc')
     .execute();
   return rows.map(({ id, savedAt, revision }) => ({ articleId: String(id), savedAt, revision }));
 }

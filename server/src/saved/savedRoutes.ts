@@ -1,6 +1,6 @@
 import { getSaved, putSaved, type SavedList } from '../../../src/types/api/saved';
-import type { Context } from '../db/context';
 import { historyId } from '../db/history';
+import type { Context } from '../db/store';
 import type { Api } from '../http/api';
 import { takeTurn } from '../http/callerLimits';
 import { applySavedChanges } from './applySavedChanges';

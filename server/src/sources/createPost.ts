@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pRetry from 'p-retry';
-import { describeError } from '../runtime/describeError';
-import { Refusal } from '../runtime/refusal';
+import { describeError, Refusal } from '../runtime/errors';
 import { limitBytes, MOST_REPLY_BYTES } from './limits';
 
 /** Enough for a hiccup, where a person waits for the answer. */

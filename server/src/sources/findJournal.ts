@@ -1,9 +1,9 @@
 import { formatIssn, nlmIdSchema } from '../../../src/types/api/admin/identifiers';
 import { fold } from '../../../src/utils/text/fold';
 import type { Config } from '../runtime/config';
-import { Refusal } from '../runtime/refusal';
-import type { SourceRecord } from './sourceRecord';
+import { Refusal } from '../runtime/errors';
 import { createEutils } from './pubmed/eutils';
+import type { SourceRecord } from './sourceRecord';
 
 const RECORDS_TO_LOOK_AT = 100;
 const TITLES_TO_SHOW = 5;

@@ -1,4 +1,4 @@
-import { Refusal } from '../runtime/refusal';
+import { Refusal } from '../runtime/errors';
 
 const MEGABYTE = 2 ** 20;
 

@@ -1,6 +1,6 @@
 import { isUtf8 } from 'node:buffer';
+import { Refusal } from '../runtime/errors';
 import { refuseExcessJson } from '../runtime/jsonLimits';
-import { Refusal } from '../runtime/refusal';
 import { limitBytes, MOST_JSON_BYTES, MOST_JSON_VALUES, MOST_NESTING } from './limits';
 
 const LIMITS = { values: MOST_JSON_VALUES, containers: MOST_JSON_VALUES, levels: MOST_NESTING };

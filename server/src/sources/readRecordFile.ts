@@ -1,14 +1,13 @@
 import { open } from 'node:fs/promises';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
-import { describeError } from '../runtime/describeError';
-import { Refusal } from '../runtime/refusal';
-import type { SourceRecord } from './sourceRecord';
+import { describeError, Refusal } from '../runtime/errors';
 import { parsePage } from './europepmc/parsePage';
 import { limitBytes, MOST_FILE_BYTES, refuseLargerThan } from './limits';
 import { parsePubmedXml } from './pubmed/parsePubmedXml';
 import { readJson } from './readJson';
 import type { RecordBatch } from './source';
+import type { SourceRecord } from './sourceRecord';
 
 type Chunks = AsyncIterable<Uint8Array>;
 

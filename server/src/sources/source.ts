@@ -1,6 +1,6 @@
 import type { SourceId } from '../../../src/types/api/articles';
 import type { Journal } from '../../../src/types/api/catalog';
-import { describeError } from '../runtime/describeError';
+import { describeError } from '../runtime/errors';
 import type { SourceRecord } from './sourceRecord';
 
 export type SourceJournal = Pick<Journal, 'id' | 'nlmId' | 'formerNlmIds' | 'issns'>;

@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import { FAILSAFE_SCHEMA, load } from 'js-yaml';
 import { z } from 'zod';
 import { LANGUAGES, type Language } from '../../../src/types/api/common';
-import type { TargetLanguage } from '../db/tables/translations';
+import type { TargetLanguage } from '../db/tables/articles';
+import { Refusal } from '../runtime/errors';
 import { packageFile } from '../runtime/packageFile';
-import { Refusal } from '../runtime/refusal';
 
 export const TARGET_LANGUAGES = LANGUAGES.filter((lang) => lang !== 'en');
 

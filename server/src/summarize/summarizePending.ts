@@ -1,10 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import { sql, type InferResult } from 'kysely';
 import { chunksOf } from '../db/bulk';
-import type { Context } from '../db/context';
-import type { Db } from '../db/store';
+import type { Context, Db } from '../db/store';
 import { fromJson } from '../db/tables/columns';
-import { describeError } from '../runtime/describeError';
+import { describeError } from '../runtime/errors';
 import { englishSummarizer, SUMMARY_VERSION } from './english/extractSummary';
 import { checkedSummary, type Outcome, type Summarizer } from './summarizer';
 import { dropSummaries, insertSummaries, setSummaryStatus } from './summaryRows';

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Context } from '../db/context';
-import { describeError } from '../runtime/describeError';
+import type { Context } from '../db/store';
+import { describeError } from '../runtime/errors';
 import { TARGET_LANGUAGES } from './languages';
 import { checkedSummary, type Summarizer } from './summarizer';
 import { withModels, type Translation } from './translate/openModels';

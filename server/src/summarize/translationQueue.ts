@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { PARTS } from '../../../src/types/api/summaries';
 import type { Db } from '../db/store';
+import type { TargetLanguage } from '../db/tables/articles';
 import { fromJson, toJson } from '../db/tables/columns';
-import type { TargetLanguage } from '../db/tables/translations';
 import type { AbstractSection } from '../sources/sourceRecord';
 import { TARGET_LANGUAGES } from './languages';
 import type { Draft, Outcome } from './summarizer';

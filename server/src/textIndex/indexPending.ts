@@ -2,9 +2,8 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { toSearchText, type SearchText } from '../../../src/utils/text/matchQuery';
 import { inChunks } from '../db/bulk';
-import type { Context } from '../db/context';
 import { readMeta, writeMeta } from '../db/meta';
-import type { Db, Store } from '../db/store';
+import type { Context, Db, Store } from '../db/store';
 import { fromJson } from '../db/tables/columns';
 import { putTexts } from './engines';
 

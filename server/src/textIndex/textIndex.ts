@@ -1,4 +1,4 @@
-import type { Context } from '../db/context';
+import type { Context } from '../db/store';
 import type * as TermsWorker from './terms.worker';
 import { openThreads } from './threads';
 

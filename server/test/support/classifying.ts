@@ -1,5 +1,5 @@
 import { expandTopics } from '../../../src/utils/matching/tags';
-import { seedCatalog } from '../../src/catalog/seedCatalog';
+import { seedCatalog } from '../../src/catalog/seed/parseSeed';
 import { createClassifier } from '../../src/classify/createClassifier';
 
 export const CATALOG = seedCatalog();

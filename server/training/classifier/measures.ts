@@ -1,5 +1,5 @@
-import { seedCatalog } from '../../src/catalog/seedCatalog';
 import { expandTopics } from '../../../src/utils/matching/tags';
+import { seedCatalog } from '../../src/catalog/seed/parseSeed';
 import { createClassifier } from '../../src/classify/createClassifier';
 import { seedRules } from '../../src/classify/rules/compileRules';
 import { isHeldOut, labelledRecords, type CorpusRecord } from './corpus';

@@ -5,7 +5,7 @@ import { copyFileSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { describeError } from '../../src/runtime/describeError';
+import { describeError } from '../../src/runtime/errors';
 import { packageFile } from '../../src/runtime/packageFile';
 import { corpusFiles, corpusRecords, isHeldOut, linesOf, sharedPath } from './corpus';
 import {

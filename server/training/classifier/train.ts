@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { MODEL_NAMES, modelFile } from '../../src/classify/models/seedModels';
 import { writeModel } from '../../src/learning/linearModel';
 import { train } from '../../src/learning/train';
-import { describeError } from '../../src/runtime/describeError';
+import { describeError } from '../../src/runtime/errors';
 import { corpusRecords, isHeldOut, labelledRecords } from './corpus';
 import { examplesFor, SETTINGS } from './examples';
 

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Dimensions, Platform, View } from 'react-native';
-import { makeStyles } from '../../hooks/makeStyles';
-import { useStrings } from '../../hooks/useStrings';
+import { useStrings } from '../../hooks/useLanguage';
+import { makeStyles } from '../../hooks/useTheme';
 import type { CardData } from '../../utils/articles/toCardData';
-import { GUTTER, TARGET } from '../../utils/theme/metrics';
+import { GUTTER, TARGET } from '../../utils/theme/theme';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Badges } from './Badges';

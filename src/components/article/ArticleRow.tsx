@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useListedArticle } from '../../hooks/useArticle';
-import { useCardContext } from '../../hooks/useCardContext';
+import { useCardContext } from '../../hooks/useCatalog';
 import type { KnownArticle } from '../../utils/articles/knownArticle';
 import { toCardData } from '../../utils/articles/toCardData';
 import { ArticleCard, type CardOptions } from './ArticleCard';

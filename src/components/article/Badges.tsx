@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../../hooks/makeStyles';
+import { makeStyles } from '../../hooks/useTheme';
 import type { CardData } from '../../utils/articles/toCardData';
 import { Text } from '../ui/Text';
 

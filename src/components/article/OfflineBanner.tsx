@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useOffline } from '../../hooks/useConnection';
-import { useStrings } from '../../hooks/useStrings';
+import { useOffline } from '../../hooks/useAppStatus';
+import { useStrings } from '../../hooks/useLanguage';
 import { Banner } from '../ui/Banner';
 
 /** Above articles that come from the device, and so may lack a retraction or a correction. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../../hooks/makeStyles';
-import { useStrings } from '../../hooks/useStrings';
-import { GUTTER } from '../../utils/theme/metrics';
+import { useStrings } from '../../hooks/useLanguage';
+import { makeStyles } from '../../hooks/useTheme';
+import { GUTTER } from '../../utils/theme/theme';
 
 const LINES = [
   { width: '36%', height: 10 },

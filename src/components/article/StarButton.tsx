@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { useSaving } from '../../hooks/useSaving';
-import { useStrings } from '../../hooks/useStrings';
+import { useStrings } from '../../hooks/useLanguage';
+import { useSaving } from '../../hooks/useSaved';
 import { MOST_SAVED_ARTICLES } from '../../types/api/saved';
 import type { KnownArticle } from '../../utils/articles/knownArticle';
-import type { ColorRole } from '../../utils/theme/colors';
-import { IconButton } from '../ui/IconButton';
+import type { ColorRole } from '../../utils/theme/theme';
+import { IconButton } from '../ui/Button';
 import { useToast } from '../ui/ToastProvider';
 
 interface Star {

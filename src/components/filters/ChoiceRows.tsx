@@ -1,15 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../../hooks/makeStyles';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useStrings } from '../../hooks/useStrings';
-import { useTheme } from '../../hooks/useTheme';
+import { useLanguage, useStrings } from '../../hooks/useLanguage';
+import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { steadyCount } from '../../utils/filters/describeEffect';
 import { describeChoice } from '../../utils/filters/describeSelection';
 import { tickState, type TickState } from '../../utils/filters/editSelection';
 import { leavesOf, type Choice } from '../../utils/filters/offerChoices';
 import { findOption } from '../../utils/filters/optionLabels';
-import { GUTTER } from '../../utils/theme/metrics';
+import { GUTTER } from '../../utils/theme/theme';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

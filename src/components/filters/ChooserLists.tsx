@@ -9,8 +9,8 @@ import {
   type Layout,
 } from '../../utils/filters/buildChooserRows';
 import type { Offer } from '../../utils/filters/offerChoices';
-import { GUTTER } from '../../utils/theme/metrics';
-import { Divider } from '../ui/Divider';
+import { GUTTER } from '../../utils/theme/theme';
+import { Divider } from '../ui/Rows';
 import { ChoiceChip, ExplainedChip, SectionRow } from './ChoiceRows';
 import { GroupActions, GroupHeading, GroupRow, HiddenNote } from './GroupRows';
 import { AboutMutes, AddInterest, InterestLinks, NameField, StartingPoints } from './InterestRows';

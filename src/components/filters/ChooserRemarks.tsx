@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/useDevice';
 import { useLanguage } from '../../hooks/useLanguage';
 import { usePreferenceNotice } from '../../hooks/usePreferences';
 import type { Language } from '../../types/api/common';

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useDraftEditor } from '../../hooks/useChooser';
 import { useSavedFilter } from '../../hooks/useInterests';
-import { useStrings } from '../../hooks/useStrings';
+import { useStrings } from '../../hooks/useLanguage';
 import type { Filters } from '../../types/api/catalog';
 import type { FeedFilter, Selection } from '../../types/api/selection';
 import type { Layout } from '../../utils/filters/buildChooserRows';

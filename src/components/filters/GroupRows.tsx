@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useStrings } from '../../hooks/useStrings';
+import { useLanguage, useStrings } from '../../hooks/useLanguage';
 import type { GroupId } from '../../types/api/selection';
 import { explainKey } from '../../utils/filters/buildChooserRows';
 import { steadyCount } from '../../utils/filters/describeEffect';
@@ -9,7 +8,7 @@ import { aboutGroup, describeGroup } from '../../utils/filters/describeSelection
 import { isFlat } from '../../utils/filters/offerChoices';
 import { groupLabel } from '../../utils/filters/optionLabels';
 import { idsIn, TERM_GROUP } from '../../utils/matching/selection';
-import { GUTTER, TARGET } from '../../utils/theme/metrics';
+import { GUTTER, TARGET } from '../../utils/theme/theme';
 import type { Action } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Icon, type IconName } from '../ui/Icon';

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useStrings } from '../../hooks/useStrings';
+import { useLanguage, useStrings } from '../../hooks/useLanguage';
 import { LONGEST_NAME, type Interest } from '../../types/api/selection';
 import { briefRate, describeTotal } from '../../utils/filters/describeEffect';
 import {
@@ -11,11 +10,10 @@ import {
 } from '../../utils/filters/describeSelection';
 import { hasOthers, interestInFocus, interestLike } from '../../utils/filters/editDraft';
 import { isBlank } from '../../utils/filters/editInterests';
-import { GUTTER, TARGET } from '../../utils/theme/metrics';
+import { GUTTER, TARGET } from '../../utils/theme/theme';
+import { IconButton } from '../ui/Button';
 import { Chip } from '../ui/Chip';
-import { Divider } from '../ui/Divider';
-import { IconButton } from '../ui/IconButton';
-import { LinkRow } from '../ui/LinkRow';
+import { Divider, LinkRow } from '../ui/Rows';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { Touchable } from '../ui/Touchable';

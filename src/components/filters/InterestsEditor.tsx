@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useDraftEditor, type DraftEditor } from '../../hooks/useChooser';
 import { useHardwareBack } from '../../hooks/useDevice';
-import { useStrings } from '../../hooks/useStrings';
+import { useStrings } from '../../hooks/useLanguage';
 import type { Filters } from '../../types/api/catalog';
 import type { FeedFilter } from '../../types/api/selection';
 import type { Layout } from '../../utils/filters/buildChooserRows';

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useCatalog } from '../../hooks/useCatalog';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useLanguage, useStrings } from '../../hooks/useLanguage';
 import { useChoicesLoading, usePreferenceNotice } from '../../hooks/usePreferences';
-import { useStrings } from '../../hooks/useStrings';
 import { describeOverruled, describeProblem } from '../../utils/filters/describeProblem';
 import { Banner } from '../ui/Banner';
 import { Dialog } from '../ui/Dialog';
-import { EmptyState } from '../ui/EmptyState';
-import { Spinner } from '../ui/Spinner';
+import { EmptyState, Spinner } from '../ui/EmptyState';
 
 /** Tells of an edit that did not stand, until the reader has dismissed it. */
 export function PreferenceNotice(): ReactElement | null {

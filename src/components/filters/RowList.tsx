@@ -1,6 +1,6 @@
 import { memo, useEffect, useRef, useState, type ReactElement, type Ref } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { GUTTER } from '../../utils/theme/metrics';
+import { GUTTER } from '../../utils/theme/theme';
 
 /** How far a field of journals, and its chips, stand in from their category. */
 export const INDENT = 16;

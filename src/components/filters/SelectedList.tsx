@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useStrings } from '../../hooks/useStrings';
+import { useLanguage, useStrings } from '../../hooks/useLanguage';
 import type { GroupId } from '../../types/api/selection';
 import { aboutGroup, describeChosen, listChosen } from '../../utils/filters/describeSelection';
 import { isFlat } from '../../utils/filters/offerChoices';
 import { formats } from '../../utils/i18n/formats';
 import { idsIn, TERM_GROUP } from '../../utils/matching/selection';
-import { GUTTER } from '../../utils/theme/metrics';
+import { GUTTER } from '../../utils/theme/theme';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';

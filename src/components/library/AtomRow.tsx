@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStrings } from '../../hooks/useLanguage';
 import { useAtomAddress, useSharing } from '../../hooks/useLibrary';
-import { useStrings } from '../../hooks/useStrings';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
-import { LinkRow } from '../ui/LinkRow';
+import { Spinner } from '../ui/EmptyState';
+import { LinkRow } from '../ui/Rows';
 import { Sheet } from '../ui/Sheet';
-import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { useToast } from '../ui/ToastProvider';
 

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCatalog } from '../../hooks/useCatalog';
+import { useStrings } from '../../hooks/useLanguage';
 import { useSharing } from '../../hooks/useLibrary';
-import { useStrings } from '../../hooks/useStrings';
 import type { ExportFormat } from '../../types/api/library';
 import type { KnownArticle } from '../../utils/articles/knownArticle';
 import { EXPORT_FORMATS, toReferences, toVancouver } from '../../utils/text/references';
-import { Divider } from '../ui/Divider';
-import { LinkRow } from '../ui/LinkRow';
+import { Divider, LinkRow } from '../ui/Rows';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { useToast } from '../ui/ToastProvider';

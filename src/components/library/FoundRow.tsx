@@ -1,5 +1,5 @@
 import { Fragment, memo, type ReactElement } from 'react';
-import { makeStyles } from '../../hooks/makeStyles';
+import { makeStyles } from '../../hooks/useTheme';
 import type { Highlighted, HitMarks } from '../../types/api/search';
 import type { KnownArticle } from '../../utils/articles/knownArticle';
 import { ArticleRow } from '../article/ArticleRow';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { useStrings } from '../../hooks/useLanguage';
 import { useLibraryAddress } from '../../hooks/useLibrary';
-import { useStrings } from '../../hooks/useStrings';
 import { isLibraryAddress } from '../../utils/text/articleLinks';
 import { Dialog } from '../ui/Dialog';
-import { LinkRow } from '../ui/LinkRow';
+import { LinkRow } from '../ui/Rows';
 import { TextField } from '../ui/TextField';
 
 const LONGEST_ADDRESS = 500;

@@ -13,12 +13,10 @@ import {
 } from 'react';
 import { KeyboardAvoidingView, StatusBar } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { makeStyles } from '../../hooks/makeStyles';
 import { useAppStatus } from '../../hooks/useAppStatus';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useLanguage, useStrings } from '../../hooks/useLanguage';
 import { useNotificationTap } from '../../hooks/useNotifications';
-import { useStrings } from '../../hooks/useStrings';
-import { useTheme } from '../../hooks/useTheme';
+import { makeStyles, useTheme } from '../../hooks/useTheme';
 import type { StackParams } from '../../types/navigation';
 import { Banner } from '../ui/Banner';
 import { ToastProvider } from '../ui/ToastProvider';

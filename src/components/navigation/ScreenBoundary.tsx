@@ -1,5 +1,5 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
-import { useStrings } from '../../hooks/useStrings';
+import { useStrings } from '../../hooks/useLanguage';
 import { EmptyState } from '../ui/EmptyState';
 
 function Crashed({ onRetry }: { onRetry: () => void }): ReactElement {

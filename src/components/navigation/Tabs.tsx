@@ -1,12 +1,12 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { makeStyles } from '../../hooks/makeStyles';
-import { useUnsentChanges } from '../../hooks/useConnection';
+import { useUnsentChanges } from '../../hooks/useAppStatus';
 import { useKeyboardShown } from '../../hooks/useDevice';
-import { useStrings } from '../../hooks/useStrings';
+import { useStrings } from '../../hooks/useLanguage';
+import { makeStyles } from '../../hooks/useTheme';
 import type { TabParams } from '../../types/navigation';
-import { COLUMN } from '../../utils/theme/metrics';
+import { COLUMN } from '../../utils/theme/theme';
 import { FeedScreen } from '../screens/feed/FeedScreen';
 import { SavedScreen } from '../screens/saved/SavedScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';

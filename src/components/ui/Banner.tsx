@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../../hooks/makeStyles';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { GUTTER, RADIUS, TARGET } from '../../utils/theme/metrics';
+import { useAnnouncement } from '../../hooks/useDevice';
+import { makeStyles } from '../../hooks/useTheme';
+import { GUTTER, RADIUS, TARGET } from '../../utils/theme/theme';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

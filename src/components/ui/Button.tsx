@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { makeStyles } from '../../hooks/makeStyles';
-import { useTheme } from '../../hooks/useTheme';
-import { RADIUS, TARGET } from '../../utils/theme/metrics';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { RADIUS, TARGET, type ColorRole } from '../../utils/theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -75,3 +74,35 @@ const useStyles = makeStyles((colors) => ({
   text: { paddingHorizontal: 12 },
   label: { flexShrink: 1, textAlign: 'center' },
 }));
+
+interface IconProps extends Action {
+  icon: IconName;
+  color?: ColorRole;
+  /** Makes it a toggle, with the role of a checkbox. */
+  checked?: boolean;
+  disabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  color = 'ink',
+  checked,
+  ...props
+}: IconProps): ReactElement {
+  return (
+    <Touchable
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-label={label}
+      aria-checked={checked}
+      style={iconStyles.button}
+      {...props}
+    >
+      <Icon name={icon} size={24} color={color} />
+    </Touchable>
+  );
+}
+
+const iconStyles = StyleSheet.create({
+  button: { minWidth: TARGET, minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles } from '../../hooks/makeStyles';
-import { useStrings } from '../../hooks/useStrings';
-import { GUTTER, RADIUS } from '../../utils/theme/metrics';
+import { useStrings } from '../../hooks/useLanguage';
+import { makeStyles } from '../../hooks/useTheme';
+import { GUTTER, RADIUS } from '../../utils/theme/theme';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GUTTER } from '../../utils/theme/metrics';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useStrings } from '../../hooks/useLanguage';
+import { useTheme } from '../../hooks/useTheme';
+import { GUTTER } from '../../utils/theme/theme';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -38,3 +40,17 @@ const styles = StyleSheet.create({
   words: { maxWidth: 320, textAlign: 'center' },
   action: { maxWidth: '100%', marginTop: 12 },
 });
+
+export function Spinner(): ReactElement {
+  return (
+    <ActivityIndicator
+      accessible
+      role="progressbar"
+      aria-label={useStrings('common')('loading')}
+      color={useTheme().colors.accent}
+      style={spinnerStyles.spinner}
+    />
+  );
+}
+
+const spinnerStyles = StyleSheet.create({ spinner: { padding: 24 } });

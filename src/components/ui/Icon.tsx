@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { useTheme } from '../../hooks/useTheme';
-import type { ColorRole } from '../../utils/theme/colors';
+import type { ColorRole } from '../../utils/theme/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

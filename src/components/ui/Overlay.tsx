@@ -20,7 +20,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { makeStyles } from '../../hooks/makeStyles';
+import { makeStyles } from '../../hooks/useTheme';
 import { Touchable } from './Touchable';
 
 interface Props {

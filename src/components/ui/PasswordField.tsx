@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { useStrings } from '../../hooks/useStrings';
+import { useStrings } from '../../hooks/useLanguage';
 import { passwordSchema } from '../../types/api/accounts';
-import { IconButton } from './IconButton';
+import { IconButton } from './Button';
 import { TextField, VERBATIM } from './TextField';
 
 interface Props extends ComponentProps<typeof TextField> {

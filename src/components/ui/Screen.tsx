@@ -2,11 +2,10 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { makeStyles } from '../../hooks/makeStyles';
-import { useStrings } from '../../hooks/useStrings';
-import { COLUMN, GUTTER } from '../../utils/theme/metrics';
-import { Footer } from './Footer';
-import { IconButton } from './IconButton';
+import { useStrings } from '../../hooks/useLanguage';
+import { makeStyles } from '../../hooks/useTheme';
+import { COLUMN, GUTTER } from '../../utils/theme/theme';
+import { IconButton } from './Button';
 import { Text } from './Text';
 import { ToastOutlet } from './ToastProvider';
 
@@ -99,4 +98,19 @@ const useStyles = makeStyles((colors) => ({
   column: { flex: 1, width: '100%', maxWidth: COLUMN },
   fill: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 32 },
+}));
+
+/** The fixed foot of a screen or sheet. */
+export function Footer({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useFooterStyles().footer}>{children}</View>;
+}
+
+const useFooterStyles = makeStyles((colors) => ({
+  footer: {
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
 }));

@@ -1,8 +1,8 @@
 import { memo, useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { useStrings } from '../../hooks/useStrings';
+import { useStrings } from '../../hooks/useLanguage';
 import { LONGEST_QUERY } from '../../types/api/search';
-import { IconButton } from './IconButton';
+import { IconButton } from './Button';
 import { TextField } from './TextField';
 
 interface Props {

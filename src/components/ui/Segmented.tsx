@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../../hooks/makeStyles';
-import { RADIUS, TARGET } from '../../utils/theme/metrics';
+import { makeStyles } from '../../hooks/useTheme';
+import { RADIUS, TARGET } from '../../utils/theme/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles } from '../../hooks/makeStyles';
-import { useStrings } from '../../hooks/useStrings';
-import { COLUMN, GUTTER, RADIUS } from '../../utils/theme/metrics';
-import { Footer } from './Footer';
-import { IconButton } from './IconButton';
+import { useStrings } from '../../hooks/useLanguage';
+import { makeStyles } from '../../hooks/useTheme';
+import { COLUMN, GUTTER, RADIUS } from '../../utils/theme/theme';
+import { IconButton } from './Button';
 import { Overlay } from './Overlay';
+import { Footer } from './Screen';
 import { Text } from './Text';
 import { SheetToasts } from './ToastProvider';
 

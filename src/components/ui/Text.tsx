@@ -1,8 +1,7 @@
 import { createContext, useContext, type ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
-import type { ColorRole } from '../../utils/theme/colors';
-import { FONTS, typography, type TextVariant } from '../../utils/theme/typography';
+import { FONTS, typography, type ColorRole, type TextVariant } from '../../utils/theme/theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;

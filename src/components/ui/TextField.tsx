@@ -1,10 +1,8 @@
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { makeStyles } from '../../hooks/makeStyles';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useTheme } from '../../hooks/useTheme';
-import { RADIUS, TARGET } from '../../utils/theme/metrics';
-import { typography } from '../../utils/theme/typography';
+import { useAnnouncement } from '../../hooks/useDevice';
+import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { RADIUS, TARGET, typography } from '../../utils/theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

@@ -9,10 +9,10 @@ import {
   type ReactNode,
 } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { makeStyles } from '../../hooks/makeStyles';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useStrings } from '../../hooks/useStrings';
-import { RADIUS, TARGET } from '../../utils/theme/metrics';
+import { useAnnouncement } from '../../hooks/useDevice';
+import { useStrings } from '../../hooks/useLanguage';
+import { makeStyles } from '../../hooks/useTheme';
+import { RADIUS, TARGET } from '../../utils/theme/theme';
 import type { Action } from './Button';
 import { useOverlayOpen } from './Overlay';
 import { Text } from './Text';

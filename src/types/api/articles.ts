@@ -6,6 +6,7 @@ import { summarySchema, summaryStatusSchema, teaserSchema } from './summaries';
 
 export const sourceIdSchema = z.enum(['pubmed', 'europepmc']);
 export type SourceId = z.infer<typeof sourceIdSchema>;
+export const SOURCE_NAMES: Record<SourceId, string> = { pubmed: 'PubMed', europepmc: 'Europe PMC' };
 
 /** What one tag rests on. `detail` is NLM's heading or type, the matched phrase, or empty. */
 const evidenceSchema = z.object({

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { articleCardSchema, articleDetailSchema } from '../../types/api/articles';
-import type { ArticleStorage } from '../../types/articleStorage';
+import type { ArticleStorage } from '../../types/platform';
 import { isWhole, type KnownArticle } from './knownArticle';
 
 const FORMAT = 1;

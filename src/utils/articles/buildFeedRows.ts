@@ -8,7 +8,7 @@ const SECTIONS = [
   { id: 'earlier', within: Infinity },
 ] as const;
 
-export type FeedSection = (typeof SECTIONS)[number]['id'];
+type FeedSection = (typeof SECTIONS)[number]['id'];
 
 export type FeedRow =
   | { type: 'section'; key: string; section: FeedSection }

@@ -4,7 +4,7 @@ import type { Language } from '../../types/api/common';
 import type { FeedFilter, GroupId } from '../../types/api/selection';
 import { interestName, subjectName } from '../filters/describeSelection';
 import { narrowedGroups } from '../filters/editInterests';
-import { groupLabel, optionLabel, standingId } from '../filters/optionLabels';
+import { groupLabel, optionLabel, currentId } from '../filters/optionLabels';
 import { translator } from '../i18n/translator';
 import { acceptedIds } from '../matching/criteria';
 import { optionTree, type OptionNode } from '../matching/optionTree';
@@ -52,7 +52,7 @@ function explainTags(
   const ids = tagsInGroup(article, group);
   return ids.flatMap((id) => {
     const evidence = article.evidence.filter(
-      (e) => e.group === group && standingId(catalog, group, e.id) === id,
+      (e) => e.group === group && currentId(catalog, group, e.id) === id,
     );
     const node = optionTree(catalog, group).byId.get(id);
     const implied =
@@ -86,7 +86,7 @@ function explainGroups(
     }
     const { byId } = optionTree(catalog, group);
     const reached = tagsInGroup(article, group).flatMap((id) => lineage(byId.get(id)));
-    const ticked = new Set(idsIn(interest, group).map((id) => standingId(catalog, group, id)));
+    const ticked = new Set(idsIn(interest, group).map((id) => currentId(catalog, group, id)));
     const choices = [...ticked]
       .filter((id) => reached.includes(id))
       .map((id) => optionLabel(catalog, group, id, language));

@@ -4,7 +4,7 @@ import { filterKey } from '../matching/selection';
 import { isToday, type FeedList } from './feedList';
 
 /** "Mark all as read": everything that the filter matched at that point in the server's history. */
-export interface Sweep {
+interface Sweep {
   kind: 'sweep';
   id: string;
   filter: FeedFilter;

@@ -3,7 +3,7 @@ import type { GroupId } from '../../types/api/selection';
 import { optionTree, type OptionNode } from '../matching/optionTree';
 import { tickedGroups, withIds, type Lists } from '../matching/selection';
 import { ancestorsOf, offerGroup, withDescendants, type Choice } from './offerChoices';
-import { standingId } from './optionLabels';
+import { currentId } from './optionLabels';
 
 /** The ids ticked in one group, a merged one under its present id. */
 export type Ticks = ReadonlySet<string>;
@@ -11,7 +11,7 @@ export type Ticks = ReadonlySet<string>;
 export type TickState = boolean | 'mixed';
 
 export function toTicks(ids: string[], group: GroupId, catalog: Catalog): Ticks {
-  return new Set(ids.map((id) => standingId(catalog, group, id)));
+  return new Set(ids.map((id) => currentId(catalog, group, id)));
 }
 
 /**

@@ -2,7 +2,7 @@ import type { Catalog } from '../../types/api/catalog';
 import type { GroupId } from '../../types/api/selection';
 import { optionTree, type OptionNode } from '../matching/optionTree';
 import { groupsOf, idsIn, type Lists } from '../matching/selection';
-import { findSection, standingId } from './optionLabels';
+import { findSection, currentId } from './optionLabels';
 
 /** Something that the reader can tick. */
 export interface Choice {
@@ -28,7 +28,7 @@ export function isRetired(catalog: Catalog, group: GroupId, node: OptionNode): b
 
 /** All of a group that is active, and those of its retired entries that are in `kept`. */
 export function offerGroup(catalog: Catalog, group: GroupId, kept: string[]): Choice[] {
-  const keptIds = new Set(kept.map((id) => standingId(catalog, group, id)));
+  const keptIds = new Set(kept.map((id) => currentId(catalog, group, id)));
   const offer = (nodes: OptionNode[], parent: Choice | null): Choice[] =>
     nodes.flatMap((node) => {
       const { id, general } = node;

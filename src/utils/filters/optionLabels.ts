@@ -37,7 +37,7 @@ export function findSection(catalog: Catalog, id: string): JournalSection | unde
 }
 
 /** The id that stands for this one today: itself, or the option that it was merged into. */
-export function standingId(catalog: Catalog, group: GroupId, id: string): string {
+export function currentId(catalog: Catalog, group: GroupId, id: string): string {
   return optionTree(catalog, group).byId.get(id)?.id ?? id;
 }
 
@@ -51,7 +51,7 @@ export function optionLabel(
   if (group === 'journal') {
     return findJournal(catalog, id)?.title ?? findSection(catalog, id)?.labels[language] ?? id;
   }
-  return findOption(catalog, group, standingId(catalog, group, id))?.labels[language] ?? id;
+  return findOption(catalog, group, currentId(catalog, group, id))?.labels[language] ?? id;
 }
 
 /** For badges and summaries: "RCT", or a journal's abbreviation. */
@@ -64,7 +64,7 @@ export function shortLabel(
   const short =
     group === 'journal'
       ? findJournal(catalog, id)?.abbreviation
-      : findOption(catalog, group, standingId(catalog, group, id))?.shortLabels[language];
+      : findOption(catalog, group, currentId(catalog, group, id))?.shortLabels[language];
   return short || optionLabel(catalog, group, id, language);
 }
 

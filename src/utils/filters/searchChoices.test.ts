@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { seedCatalog } from '../../../server/src/catalog/seedCatalog';
+import { seedCatalog } from '../../../server/src/catalog/seed/parseSeed';
 import { groupsOf } from '../matching/selection';
 import { buildBrowseRows, buildFoundRows } from './buildChooserRows';
 import { offerChoices, withDescendants } from './offerChoices';

@@ -24,11 +24,11 @@ const MOST_REMOVALS_KEPT = 200;
 /** Holds the time of the last removal that is no longer kept by its own key. */
 const FORGOTTEN = 'forgotten';
 
-function isLater(edit: EditTime, standing: EditTime | undefined, now: number): boolean {
+function isLater(edit: EditTime, stored: EditTime | undefined, now: number): boolean {
   // A time that lies ahead was written under a wrong server clock, and must not lock anything.
-  if (!standing || edit.at >= standing.at || standing.at > now) return true;
+  if (!stored || edit.at >= stored.at || stored.at > now) return true;
   // `at` includes a request's delay, which can outlast the gap between two edits on one device.
-  const [own, other] = [edit.device, standing.device];
+  const [own, other] = [edit.device, stored.device];
   return !!own && own.id === other?.id && own.at >= other.at;
 }
 
@@ -56,12 +56,12 @@ function forgetOldRemovals(times: TimedChoices['times'], choices: Choices): void
  * The result does not depend on the order in which devices report, save for the interests' order.
  */
 export function mergeEdits(
-  standing: TimedChoices,
+  stored: TimedChoices,
   edits: (EditTime & { edit: Edit })[],
   { now, findProblem }: MergeOptions,
 ): TimedChoices & { outcomes: Outcome[] } {
-  let { choices } = standing;
-  const times = { ...standing.times };
+  let { choices } = stored;
+  const times = { ...stored.times };
   const used = keysInUse(choices);
   const outcomes = edits.map(({ edit, ...time }): Outcome => {
     const key = editKey(edit);

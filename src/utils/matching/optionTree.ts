@@ -34,9 +34,9 @@ function entriesOf(catalog: Catalog, group: GroupId): Entry[] {
 }
 
 function buildTree(entries: Entry[]): OptionTree {
-  const standing = entries.filter((entry) => !entry.mergedInto);
+  const current = entries.filter((entry) => !entry.mergedInto);
   const byId = new Map<string, OptionNode>(
-    standing.map(({ id, active = true, general = false }) => [
+    current.map(({ id, active = true, general = false }) => [
       id,
       { id, parent: null, children: [], active, general },
     ]),
@@ -51,7 +51,7 @@ function buildTree(entries: Entry[]): OptionTree {
     if (node) byId.set(id, node);
   }
   const roots: OptionNode[] = [];
-  for (const { id, parentId } of standing) {
+  for (const { id, parentId } of current) {
     const node = byId.get(id) as OptionNode;
     node.parent = (parentId && byId.get(parentId)) || null;
     (node.parent?.children ?? roots).push(node);

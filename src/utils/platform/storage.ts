@@ -1,7 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 import { SQLiteStorage } from 'expo-sqlite/kv-store';
-import type { ArticleStorage } from '../../types/articleStorage';
-import type { KeyValueStorage, Platform } from '../../types/platform';
+import type { ArticleStorage, KeyValueStorage, Platform } from '../../types/platform';
 
 const database = new SQLiteStorage('articles');
 

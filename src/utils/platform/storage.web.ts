@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { delMany, getMany, keys, setMany } from 'idb-keyval';
-import type { ArticleStorage } from '../../types/articleStorage';
-import type { KeyValueStorage, Platform } from '../../types/platform';
+import type { ArticleStorage, KeyValueStorage, Platform } from '../../types/platform';
 
 export const articleStorage: ArticleStorage = { keys, getMany, setMany, deleteMany: delMany };
 

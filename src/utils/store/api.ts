@@ -1,8 +1,7 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { Route, RouteRequest } from '../../types/api/route';
 import type { Failure } from '../../types/client';
-import type { Feature } from './feature';
-import type { Services } from './rootState';
+import type { Feature, Services } from './rootState';
 
 interface ApiRequest {
   route: Route;

@@ -6,8 +6,7 @@ import {
   selectOffline,
   selectProblem,
 } from './connection/connectionSlice';
-import type { Syncing } from './feature';
-import type { AppDispatch, RootState, Services, SyncReason } from './rootState';
+import type { AppDispatch, RootState, Services, Syncing, SyncReason } from './rootState';
 import { selectSignedIn } from './session/sessionSlice';
 
 const FIRST_RETRY_MS = 5_000;

@@ -9,9 +9,8 @@ import {
 } from 'redux-persist';
 import type { KeyValueStorage } from '../../types/platform';
 import { api } from './api';
-import type { Feature } from './feature';
 import { deviceFeatures, readerFeatures } from './features';
-import type { AppThunk, RootState } from './rootState';
+import type { AppThunk, Feature, RootState } from './rootState';
 import { readerLeft } from './session/sessionSlice';
 
 type AnyFeature = Feature<Record<string, unknown>>;

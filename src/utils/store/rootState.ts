@@ -1,4 +1,5 @@
-import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { Reducer, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { MigrationManifest } from 'redux-persist';
 import type { Call, Credentials } from '../../types/client';
 import type { Platform } from '../../types/platform';
 
@@ -26,3 +27,23 @@ export interface Services {
 
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+
+export interface Syncing {
+  /** Runs only while a reader is signed in, and never overlaps itself. */
+  sync?: (reason: SyncReason) => AppThunk<unknown>;
+  /** Changes that the server lacks. While there are any, `sync` is retried and sign-out warns. */
+  unsynced?: (state: RootState) => number;
+}
+
+/** What a slice tells the store about itself. */
+export interface Feature<State> extends Syncing {
+  reducer: Reducer<State>;
+  /** One storage row. Android allows 2 MB a row and 6 MB in all. */
+  persist?: {
+    /** Raise it, with a migration under the new number, whenever the stored shape changes. */
+    version: number;
+    /** All of them by default. */
+    fields?: (keyof State & string)[];
+    migrations?: MigrationManifest;
+  };
+}

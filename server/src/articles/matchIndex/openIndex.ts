@@ -1,7 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { groupsOf } from '../../../../src/utils/matching/selection';
-import type { Context } from '../../db/context';
 import { readMeta } from '../../db/meta';
+import type { Context } from '../../db/store';
 import { lastStamp } from '../../textIndex/indexPending';
 import type { TextIndex } from '../../textIndex/textIndex';
 import { openTermFinder } from './findTerms';

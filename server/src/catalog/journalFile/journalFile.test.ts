@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { describeWithShared, sharedFile } from '../../../test/support/shared';
-import { Refusal } from '../../runtime/refusal';
+import { Refusal } from '../../runtime/errors';
 import { parseSeed } from '../seed/parseSeed';
 import { readSeedFiles } from '../seed/seedFiles';
 import { importRows } from './importRows';

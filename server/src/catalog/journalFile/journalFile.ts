@@ -2,7 +2,7 @@ import { analyse } from 'chardet';
 import { stringify } from 'csv-stringify/sync';
 import iconv from 'iconv-lite';
 import type { ImportFormat, JournalFormat } from '../../../../src/types/api/admin/journals';
-import { Refusal } from '../../runtime/refusal';
+import { Refusal } from '../../runtime/errors';
 import type { JournalEntry } from '../entries';
 import { MOST_JOURNALS } from '../journals/journalIndex';
 import { COLUMNS, escapeFormula, LIST_SEPARATOR, type JournalFile } from './columns';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Refusal } from '../../runtime/refusal';
+import { Refusal } from '../../runtime/errors';
 import { parseJson, refuseProblems } from '../validated';
 import { columnOf, LIST_SEPARATOR, tidy, type FileRow, type JournalFile } from './columns';
 

@@ -1,8 +1,7 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
-import { describeError } from '../../runtime/describeError';
-import { Refusal } from '../../runtime/refusal';
+import { describeError, Refusal } from '../../runtime/errors';
 import { MOST_JOURNALS } from '../journals/journalIndex';
 import { refuseProblems } from '../validated';
 import { columnOf, tidy, unescapeFormula, type FileRow, type JournalFile } from './columns';

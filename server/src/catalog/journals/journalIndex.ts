@@ -1,5 +1,5 @@
 import { formatIssn } from '../../../../src/types/api/admin/identifiers';
-import { Refusal } from '../../runtime/refusal';
+import { Refusal } from '../../runtime/errors';
 import { slug, type JournalEntry } from '../entries';
 
 export const MOST_JOURNALS = 5000;

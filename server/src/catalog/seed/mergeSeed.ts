@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Context } from '../../db/context';
 import { readMeta, writeMeta } from '../../db/meta';
-import type { Db } from '../../db/store';
+import type { Context, Db } from '../../db/store';
 import { catalogProblems, completed } from '../catalogRules';
 import { isValues } from '../differences';
 import { changeEntries } from '../editCatalog';
@@ -131,7 +130,7 @@ function fitIn(entries: Entries, updates: Update[], notes: string[]): Entries {
 }
 
 /** The store with what is new in `seed` since `base`, and a note for all that gave way to a curator. */
-export function mergeSeed(
+function mergeSeed(
   versions: { stored: Entries; base: Entries; seed: Entries },
   historyOf: HistoryOf,
 ): { entries: Entries; notes: string[] } {

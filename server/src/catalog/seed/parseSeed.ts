@@ -2,17 +2,17 @@ import { z } from 'zod';
 import { slugSchema } from '../../../../src/types/api/admin/edits';
 import { journalValuesSchema } from '../../../../src/types/api/admin/journals';
 import { newOptionSchema, typedLabelsSchema } from '../../../../src/types/api/admin/vocabulary';
-import type { FilterOption } from '../../../../src/types/api/catalog';
+import type { Catalog, FilterOption } from '../../../../src/types/api/catalog';
 import { idSchema } from '../../../../src/types/api/common';
 import { groupIdSchema } from '../../../../src/types/api/selection';
 import { TERM_GROUP, toSelection, unknownIds } from '../../../../src/utils/matching/selection';
 import { buildCatalog } from '../buildCatalog';
 import { catalogProblems, completed } from '../catalogRules';
+import { newOption } from '../editOptions';
 import { byKind, sectionIdOf, type Entries } from '../entries';
 import { newJournal } from '../journals/journalValues';
 import { parseJson, refuseProblems, validated } from '../validated';
-import { newOption } from '../editOptions';
-import type { SeedFiles } from './seedFiles';
+import { readSeedFiles, type SeedFiles } from './seedFiles';
 
 const { category, field, nlmId, title, issn } = journalValuesSchema.shape;
 const journalSchema = journalValuesSchema
@@ -117,4 +117,9 @@ export function parseSeed(files: SeedFiles): Entries {
     lead,
   );
   return entries;
+}
+
+/** The catalog of a fresh store, for work that needs no store. */
+export function seedCatalog(): Catalog {
+  return buildCatalog(parseSeed(readSeedFiles()));
 }

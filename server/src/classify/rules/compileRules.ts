@@ -1,8 +1,7 @@
 import type { Catalog } from '../../../../src/types/api/catalog';
 import { hashOf } from '../../learning/features';
-import { describeError } from '../../runtime/describeError';
+import { describeError, Refusal } from '../../runtime/errors';
 import { packageFile } from '../../runtime/packageFile';
-import { Refusal } from '../../runtime/refusal';
 import { literalPhrase, parsePhrase } from '../text/parsePhrase';
 import { addPhrase, findPhrases, phraseIndex, type PhraseIndex } from '../text/phraseIndex';
 import { splitWords } from '../text/splitWords';

@@ -3,8 +3,7 @@ import { join } from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { FAILSAFE_SCHEMA, load } from 'js-yaml';
 import { z } from 'zod';
-import { describeError } from '../../runtime/describeError';
-import { Refusal } from '../../runtime/refusal';
+import { describeError, Refusal } from '../../runtime/errors';
 
 const list = z
   .string()

@@ -1,4 +1,4 @@
-import { Refusal } from '../../runtime/refusal';
+import { Refusal } from '../../runtime/errors';
 import { NUMBER_STEMS, splitWords, type Word } from './splitWords';
 
 export interface Step {

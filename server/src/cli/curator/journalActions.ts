@@ -14,13 +14,11 @@ import { LARGEST_FILE_BYTES, writeJournalFile } from '../../catalog/journalFile/
 import { requireJournal } from '../../catalog/journals/journalIndex';
 import { validated } from '../../catalog/validated';
 import { citationReport } from '../../health/citedJournals';
-import { describeError } from '../../runtime/describeError';
-import { Refusal } from '../../runtime/refusal';
+import { describeError, Refusal } from '../../runtime/errors';
 import { withContext } from '../withContext';
 import { withLongWork } from '../withLongWork';
+import { editorOf, print, table, type EditOptions, type Output } from './conventions';
 import { describeEdit, describeValues } from './describeEdit';
-import { editorOf, type EditOptions, type Output } from './options';
-import { print, table } from './print';
 
 const FORMATS: Record<string, JournalFormat> = {
   '.csv': 'csv',

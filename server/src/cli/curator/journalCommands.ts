@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { editCommand, listOf, reportCommand, type EditOptions, type Output } from './options';
+import { editCommand, listOf, reportCommand, type EditOptions, type Output } from './conventions';
 
 const work = () => import('./journalActions');
 

@@ -4,12 +4,11 @@ import { listChanges } from '../../catalog/changeLog';
 import { validated } from '../../catalog/validated';
 import { healthReport } from '../../health/healthReport';
 import { translationModels } from '../../health/translationModels';
-import { listRuns } from '../../pipeline/runs/runHistory';
 import { describeModel, describeRun, describeSourceFaults } from '../../pipeline/runs/describeRun';
+import { listRuns } from '../../pipeline/runs/runHistory';
 import { withContext } from '../withContext';
+import { print, table, type Output } from './conventions';
 import { describeChange } from './describeEdit';
-import type { Output } from './options';
-import { print, table } from './print';
 
 const percent = (share: number | null): string =>
   share === null ? '-' : `${Math.round(share * 100)}%`;

@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { reportCommand, type Output } from './options';
+import { reportCommand, type Output } from './conventions';
 
 const work = () => import('./reportActions');
 

@@ -1,8 +1,6 @@
 import type { Command } from 'commander';
-import { commandLineCurator } from '../commandLineCurator';
 import { withContext } from '../withContext';
-import { reportCommand, type Output } from './options';
-import { print, table } from './print';
+import { commandLineCurator, print, reportCommand, table, type Output } from './conventions';
 
 const work = () => import('../../catalog/curatorTokens');
 

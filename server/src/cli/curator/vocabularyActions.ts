@@ -3,16 +3,15 @@ import {
   optionPatchSchema,
   type OptionPatch,
 } from '../../../../src/types/api/admin/vocabulary';
-import type { GroupId } from '../../../../src/types/api/selection';
 import type { FilterOption } from '../../../../src/types/api/catalog';
 import { LANGUAGES } from '../../../../src/types/api/common';
+import type { GroupId } from '../../../../src/types/api/selection';
 import { addToVocabulary, editVocabulary, listVocabulary } from '../../admin/editVocabulary';
 import { validated } from '../../catalog/validated';
-import { Refusal } from '../../runtime/refusal';
+import { Refusal } from '../../runtime/errors';
 import { withContext } from '../withContext';
+import { editorOf, print, table, type EditOptions, type Output } from './conventions';
 import { describeEdit } from './describeEdit';
-import { editorOf, type EditOptions, type Output } from './options';
-import { print, table } from './print';
 
 const FLAGS = {
   labels: 'label',

@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
 import { LANGUAGES } from '../../../../src/types/api/common';
 import type { GroupId } from '../../../../src/types/api/selection';
-import { editCommand, listOf, reportCommand, type EditOptions, type Output } from './options';
+import { editCommand, listOf, reportCommand, type EditOptions, type Output } from './conventions';
 
 const work = () => import('./vocabularyActions');
 

@@ -1,5 +1,7 @@
+import type { Generated } from 'kysely';
 import type { Article, Evidence, SourceId } from '../../../../src/types/api/articles';
-import type { SummaryStatus } from '../../../../src/types/api/summaries';
+import type { Language } from '../../../../src/types/api/common';
+import type { Abbreviation, SummaryStatus, SummaryText } from '../../../../src/types/api/summaries';
 import type { Flag, Json } from './columns';
 
 /** As the classifier gave them; `publicTags` makes them what readers see. */
@@ -73,5 +75,35 @@ export interface ArticleTables {
     abstract: Json<{ label: string | null; category: string | null; text: string }[]>;
     copyright: string | null;
     evidence: Json<Evidence[]>;
+  };
+  /** `rowid` is the article's id. The other columns differ by engine: see `textIndex/engines`. */
+  searchIndex: { rowid: number };
+}
+
+export type TargetLanguage = Exclude<Language, 'en'>;
+
+export interface TranslationTables {
+  /** Only summaries that passed the number check. */
+  summaries: SummaryText & {
+    articleId: number;
+    lang: Language;
+    generatedAt: string;
+    /** Of the summarizer that chose the sentences. An older one's English is made again. */
+    version: Generated<number>;
+    abridged: Generated<Flag>;
+    abbreviations: Generated<Json<Abbreviation[]>>;
+    untranslated: Generated<Json<string[]>>;
+    /** For a translation, the model's name and the digest of its files. */
+    model: string | null;
+  };
+  /** What the cards show. Apart from the summaries, as it is translated ahead of them. */
+  findings: { articleId: number; lang: Language; text: string; model: string | null };
+  /** Translations still to be tried. A row goes once it has an outcome, good or bad. */
+  translationQueue: {
+    articleId: number;
+    lang: TargetLanguage;
+    indexedAt: string;
+    /** Errors so far. They send a row to the back, so that it cannot hold up the others. */
+    failures: number;
   };
 }

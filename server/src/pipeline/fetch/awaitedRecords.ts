@@ -1,7 +1,6 @@
 import type { SourceId } from '../../../../src/types/api/articles';
 import { inChunks } from '../../db/bulk';
-import type { Context } from '../../db/context';
-import type { Db } from '../../db/store';
+import type { Context, Db } from '../../db/store';
 import type { Tables } from '../../db/tables';
 import { addDays } from '../../runtime/time';
 import type { RecordBatch, Source } from '../../sources/source';

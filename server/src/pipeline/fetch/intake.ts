@@ -1,10 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Intake, PipelineRun } from '../../../../src/types/api/runs';
 import { chunksOf } from '../../db/bulk';
-import type { Context } from '../../db/context';
-import { describeError } from '../../runtime/describeError';
+import type { Context } from '../../db/store';
+import { describeError } from '../../runtime/errors';
 import type { RecordBatch } from '../../sources/source';
-import type { Rules } from '../store/decide';
+import type { IntakeRules } from '../store/decide';
 import type { Occasion } from '../store/planWrites';
 import { storeRecords } from '../store/storeRecords';
 
@@ -17,7 +17,7 @@ export interface Fetching {
   context: Context;
   run: PipelineRun;
   /** Asked for each batch, so that a curator's change counts at once. */
-  rules: () => Promise<Rules>;
+  rules: () => Promise<IntakeRules>;
   signal: AbortSignal;
   onProgress?: (text: string) => void;
 }

@@ -1,6 +1,6 @@
 import { sourceIdSchema, type SourceId } from '../../../../src/types/api/articles';
 import { insertRows } from '../../db/bulk';
-import { lastSeq } from '../../db/lastSeq';
+import { lastSeq } from '../../db/history';
 import { deleteMeta, readMeta, writeMeta } from '../../db/meta';
 import type { Db } from '../../db/store';
 import { addDays, isoDay, nightStart, shiftDay } from '../../runtime/time';

@@ -1,5 +1,5 @@
+import { SOURCE_NAMES } from '../../../../src/types/api/articles';
 import type { SourceReport } from '../../../../src/types/api/runs';
-import { SOURCE_NAMES } from '../../catalog/sourceNames';
 import { inChunks } from '../../db/bulk';
 import type { Db } from '../../db/store';
 import { shiftDay } from '../../runtime/time';

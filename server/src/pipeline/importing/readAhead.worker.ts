@@ -1,6 +1,6 @@
 import { on } from 'node:events';
 import { parentPort, workerData } from 'node:worker_threads';
-import { describeError } from '../../runtime/describeError';
+import { describeError } from '../../runtime/errors';
 import { readFileBatches } from '../../sources/readRecordFile';
 import type { ReaderMessage } from './readFiles';
 

@@ -48,6 +48,12 @@ function likeness(ids: RecordIds, { records }: Publication): number {
   );
 }
 
+function absorb(home: Publication, other: Publication): void {
+  home.records.push(...other.records.splice(0));
+  home.articleIds.push(...other.articleIds.splice(0));
+  home.articleIds.sort((a, b) => a - b);
+}
+
 /** Sorts records into publications by the ids that they share, and else by their look. */
 export class Publications {
   private readonly byKey = new Map<string, Publication>();
@@ -85,19 +91,19 @@ export class Publications {
     const home =
       former && mayJoin(former.records, [record]) ? former : { articleIds: [], records: [] };
     home.records.push(record);
-    const join = (other: Publication): void => {
-      home.records.push(...other.records.splice(0));
-      home.articleIds.push(...other.articleIds.splice(0));
-    };
     for (const other of this.candidates(record)) {
-      if (other !== home && mayJoin(home.records, other.records)) join(other);
+      if (other !== home && mayJoin(home.records, other.records)) absorb(home, other);
     }
-    for (const other of this.withTitle(titleKey(record))) {
-      if (other !== home && areAlike(home, other)) join(other);
-    }
-    home.articleIds.sort((a, b) => a - b);
-    this.index(home);
+    this.joinLookAlikes(home, record);
     this.changed.add(home);
+  }
+
+  /** Takes into `home` the publications that are the same paper under this record's title. */
+  joinLookAlikes(home: Publication, record: KeptRecord): void {
+    for (const other of this.withTitle(titleKey(record))) {
+      if (other !== home && areAlike(home, other)) absorb(home, other);
+    }
+    this.index(home);
   }
 
   /** Those that `add` has touched. */

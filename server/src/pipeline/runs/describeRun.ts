@@ -1,3 +1,4 @@
+import { SOURCE_NAMES } from '../../../../src/types/api/articles';
 import type {
   Intake,
   PipelineRun,
@@ -5,7 +6,6 @@ import type {
   SourceReport,
 } from '../../../../src/types/api/runs';
 import type { TranslationModel } from '../../../../src/types/api/summaries';
-import { SOURCE_NAMES } from '../../catalog/sourceNames';
 
 const OUTCOMES: Record<RecordOutcome, string> = {
   added: 'added',

@@ -1,7 +1,6 @@
 import { sourceIdSchema } from '../../../../src/types/api/articles';
-import type { Context } from '../../db/context';
 import { readMeta, writeMeta } from '../../db/meta';
-import type { Db } from '../../db/store';
+import type { Context, Db } from '../../db/store';
 import { addDays, HOUR_MS, isoDay } from '../../runtime/time';
 import { completeUpTo, forgetFutureWindows } from '../fetch/planWindows';
 

@@ -1,5 +1,5 @@
 import { runDetailsSchema, type PipelineRun } from '../../../../src/types/api/runs';
-import type { Context } from '../../db/context';
+import type { Context } from '../../db/store';
 import type { RunRow } from '../../db/tables/pipeline';
 
 function toPipelineRun(row: RunRow): PipelineRun {

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Store } from '../../db/store';
-import { Refusal } from '../../runtime/refusal';
+import { Refusal } from '../../runtime/errors';
 
 const RETRY_MS = 250;
 

@@ -1,6 +1,5 @@
 import { insertRows } from '../../db/bulk';
-import { firstFreeArticleId } from '../../db/history';
-import { lastSeq } from '../../db/lastSeq';
+import { firstFreeArticleId, lastSeq } from '../../db/history';
 import { readMeta, writeMeta } from '../../db/meta';
 import type { Db, Store } from '../../db/store';
 import type { Decision } from './decide';

@@ -15,7 +15,7 @@ import {
 import type { Snapshot, StoredArticle } from './loadSnapshot';
 import { isNonArticle, namesakeCounter, type CountNamesakes } from './nonArticles';
 
-export interface Rules {
+export interface IntakeRules {
   /** Null when the classifier fails on the record. */
   classify: (input: ClassifierInput) => Classification | null;
   journals: Map<string, Journal>;
@@ -64,7 +64,7 @@ function storedTagging({ row }: StoredArticle): Tagging {
   };
 }
 
-function keepsTags(article: StoredArticle, merged: KeptRecord, { afresh }: Rules): boolean {
+function keepsTags(article: StoredArticle, merged: KeptRecord, { afresh }: IntakeRules): boolean {
   // Its text is gone, and those whose feed had it must still see that it was withdrawn.
   if (saysWithdrawn(merged) && (merged.abstract.length === 0 || !afresh)) return true;
   const before = classifierInput(mergeRecords(article.records));
@@ -74,7 +74,7 @@ function keepsTags(article: StoredArticle, merged: KeptRecord, { afresh }: Rules
 function decide(
   { records, articleIds }: Publication,
   snapshot: Snapshot,
-  rules: Rules,
+  rules: IntakeRules,
   namesakes: CountNamesakes,
 ): Decision {
   const merged = mergeRecords(records);
@@ -112,7 +112,7 @@ export async function decideAll(
   db: Db,
   publications: Publication[],
   snapshot: Snapshot,
-  rules: Rules,
+  rules: IntakeRules,
 ): Promise<Decision[]> {
   const namesakes = await namesakeCounter(
     db,

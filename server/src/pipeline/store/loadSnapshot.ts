@@ -4,7 +4,7 @@ import { inChunks } from '../../db/bulk';
 import type { Db } from '../../db/store';
 import type { ArticleRow, ArticleTables } from '../../db/tables/articles';
 import { fromJson } from '../../db/tables/columns';
-import type { SourceRecordRow } from '../../db/tables/records';
+import type { SourceRecordRow } from '../../db/tables/pipeline';
 import type { CorrectionKind } from '../../sources/sourceRecord';
 import type { KeptRecord } from '../merge/mergeRecords';
 import { Publications, recordKey, type RecordIds } from '../merge/publications';

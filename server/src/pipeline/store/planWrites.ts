@@ -1,6 +1,6 @@
 import type { ArticleRow, ArticleTables, ArticleVersionRow } from '../../db/tables/articles';
 import { toFlag } from '../../db/tables/columns';
-import type { SourceRecordRow } from '../../db/tables/records';
+import type { SourceRecordRow } from '../../db/tables/pipeline';
 import type { KeptRecord } from '../merge/mergeRecords';
 import { recordKey } from '../merge/publications';
 import { differs, rankColumns, sameTags, versionColumns } from './articleContent';

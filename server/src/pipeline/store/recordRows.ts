@@ -1,5 +1,5 @@
 import { toFlag } from '../../db/tables/columns';
-import type { SourceRecordRow } from '../../db/tables/records';
+import type { SourceRecordRow } from '../../db/tables/pipeline';
 import { titleKey } from '../merge/lookAlikes';
 import type { KeptRecord } from '../merge/mergeRecords';
 

@@ -1,11 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { chunksOf } from '../../db/bulk';
-import type { Context } from '../../db/context';
-import type { Db } from '../../db/store';
-import type { RecordIds } from '../merge/publications';
+import type { Context, Db } from '../../db/store';
+import { titleKey } from '../merge/lookAlikes';
+import type { Publication, RecordIds } from '../merge/publications';
 import { changeArticles, type Change } from './changeArticles';
-import { decideAll, type Rules } from './decide';
-import { loadSnapshot } from './loadSnapshot';
+import { decideAll, type IntakeRules } from './decide';
+import { loadSnapshot, type Snapshot } from './loadSnapshot';
 import { curatorOccasion, type Occasion, type Writes } from './planWrites';
 
 export const PAGE_SIZE = 500;
@@ -64,24 +64,34 @@ export async function unclassifiedPages(db: Db): Promise<Page[]> {
   return chunksOf(rows, PAGE_SIZE).map((records) => ({ records }));
 }
 
-/** What today's rules make of a page. Nothing is written. */
-export async function reviewPage(db: Db, page: Page, rules: Rules): Promise<Change> {
-  // The embedded store never yields by itself, and requests and signals are heard between turns.
-  await nextTurn();
-  const snapshot = await loadSnapshot(db, page);
+function publicationsOf(page: Page, { articles, publications }: Snapshot): Publication[] {
   const records = [
-    ...(page.articleIds ?? []).flatMap((id) => snapshot.articles.get(id)?.records[0] ?? []),
+    ...(page.articleIds ?? []).flatMap((id) => articles.get(id)?.records[0] ?? []),
     ...(page.records ?? []),
   ];
-  const publications = new Set(records.flatMap((ids) => snapshot.publications.find(ids) ?? []));
+  return [...new Set(records.flatMap((ids) => publications.find(ids) ?? []))];
+}
+
+/** What today's rules make of a page. Nothing is written. */
+export async function reviewPage(db: Db, page: Page, rules: IntakeRules): Promise<Change> {
+  // The embedded store never yields by itself, and requests and signals are heard between turns.
+  await nextTurn();
+  // Release 1.0 stored no title keys, so they are worked out from the page's own records.
+  const own = publicationsOf(page, await loadSnapshot(db, page));
+  const titleKeys = own.flatMap(({ records }) => records.map(titleKey));
+  const snapshot = await loadSnapshot(db, { ...page, titleKeys });
+  for (const home of publicationsOf(page, snapshot)) {
+    if (home.records[0]) snapshot.publications.joinLookAlikes(home, home.records[0]);
+  }
+  const publications = publicationsOf(page, snapshot);
   const afresh = { ...rules, afresh: true };
-  return { snapshot, decisions: await decideAll(db, [...publications], snapshot, afresh) };
+  return { snapshot, decisions: await decideAll(db, publications, snapshot, afresh) };
 }
 
 export async function applyReview(
   { store, clock }: Context,
   page: Page,
-  rules: Rules,
+  rules: IntakeRules,
   occasion: Occasion = curatorOccasion(clock()),
 ): Promise<Writes> {
   const review = (): Promise<Change> => reviewPage(store.db, page, rules);
@@ -92,7 +102,7 @@ export async function applyReview(
 export async function admitHeldBack(
   context: Context,
   journalIds: readonly string[],
-  rules: Rules,
+  rules: IntakeRules,
 ): Promise<number> {
   let recovered = 0;
   for await (const page of heldBackPages(context.store.db, journalIds)) {

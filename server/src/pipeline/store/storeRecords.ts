@@ -1,14 +1,14 @@
 import type { RecordOutcome } from '../../../../src/types/api/runs';
 import { insertRows } from '../../db/bulk';
 import type { Store } from '../../db/store';
-import type { RecordTables } from '../../db/tables/records';
-import { titleKey } from '../merge/lookAlikes';
-import { recordKey, type Publication } from '../merge/publications';
-import type { KeptRecord } from '../merge/mergeRecords';
+import type { RecordTables } from '../../db/tables/pipeline';
 import { recentJournals } from '../../sources/references';
 import type { SourceRecord } from '../../sources/sourceRecord';
+import { titleKey } from '../merge/lookAlikes';
+import type { KeptRecord } from '../merge/mergeRecords';
+import { recordKey, type Publication } from '../merge/publications';
 import { changeArticles } from './changeArticles';
-import { decideAll, type Decision, type Rules } from './decide';
+import { decideAll, type Decision, type IntakeRules } from './decide';
 import { journalFinder } from './journalFinder';
 import { loadSnapshot, type Snapshot } from './loadSnapshot';
 import { mayBeCongressAbstract } from './nonArticles';
@@ -41,7 +41,11 @@ function toKept({ references = [], ...record }: SourceRecord, journalId: string)
 }
 
 /** Adds the batch's records to the snapshot, and returns why it left some out. */
-function admit(batch: Batch, snapshot: Snapshot, rules: Rules): Map<SourceRecord, RecordOutcome> {
+function admit(
+  batch: Batch,
+  snapshot: Snapshot,
+  rules: IntakeRules,
+): Map<SourceRecord, RecordOutcome> {
   const journalOf = journalFinder(rules.journals.values());
   const leftOut = new Map<SourceRecord, RecordOutcome>();
   for (const record of batch.records) {
@@ -96,7 +100,7 @@ function outcomeReader(
 export async function storeRecords(
   store: Store,
   batch: Batch,
-  rules: Rules,
+  rules: IntakeRules,
   occasion: Occasion,
 ): Promise<RecordOutcome[]> {
   const { records, deleted = [] } = batch;

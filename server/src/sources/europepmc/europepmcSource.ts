@@ -1,5 +1,5 @@
 import type { Config } from '../../runtime/config';
-import { Refusal } from '../../runtime/refusal';
+import { Refusal } from '../../runtime/errors';
 import { shiftDay } from '../../runtime/time';
 import { createPost, type Post, type PostOptions } from '../createPost';
 import { readJson } from '../readJson';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Refusal } from '../../runtime/refusal';
+import { Refusal } from '../../runtime/errors';
 import { MOST_JSON_RECORDS } from '../limits';
 import { addRecord, emptyBatch, type RecordBatch } from '../source';
 import { adaptResult } from './adaptResult';

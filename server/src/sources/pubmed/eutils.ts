@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Config } from '../../runtime/config';
-import { Refusal } from '../../runtime/refusal';
+import { Refusal } from '../../runtime/errors';
 import { createPost, type PostOptions } from '../createPost';
 import { readJson } from '../readJson';
 import { emptyBatch, type RecordBatch } from '../source';
@@ -76,7 +76,7 @@ export function createEutils(config: Config, signal?: AbortSignal, options?: Pos
   };
   const post = createPost(provider, { ...options, signal });
   const fetchXml: Eutils['fetchXml'] = (ids, read) =>
- post('efetch.fcgi', { id: ids.join(','), retmode: 'xml' }, read);
+    post('efetch.fcgi', { id: ids.join(','), retmode: 'xml' }, read);
   return {
     search: (term, start, most) =>
       post(

@@ -1,6 +1,6 @@
 import { chunksOf } from '../../db/bulk';
 import type { Config } from '../../runtime/config';
-import { Refusal } from '../../runtime/refusal';
+import { Refusal } from '../../runtime/errors';
 import { shiftDay } from '../../runtime/time';
 import type { PostOptions } from '../createPost';
 import type { Source, SourceEvent, SourceRequest } from '../source';

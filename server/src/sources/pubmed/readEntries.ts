@@ -1,8 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { decodeHTMLStrict, escapeUTF8 } from 'entities';
 import { SaxesParser } from 'saxes';
-import { describeError } from '../../runtime/describeError';
-import { Refusal } from '../../runtime/refusal';
+import { describeError, Refusal } from '../../runtime/errors';
 import { megabytes, MOST_NESTING, MOST_RECORD_BYTES, MOST_RECORD_ELEMENTS } from '../limits';
 import type { Element } from '../text/element';
 
@@ -13,8 +12,7 @@ const LONGEST_START = 20;
 
 /** A child of the root. `fault` says what was wrong with its XML, if it could be read or not. */
 export type Entry =
-  | { element: Element; fault?: string }
-  | { element?: undefined; pmid: string; fault: string };
+  { element: Element; fault?: string } | { element?: undefined; pmid: string; fault: string };
 
 const tooLarge = (what: string): Refusal => new Refusal('tooLarge', `${what}, which is the limit`);
 
@@ -95,7 +93,10 @@ function setParser(): SetParser {
     current = open.pop();
   });
   parser.on('error', ({ message }) => {
-    throw new Refusal('invalid', `its XML is damaged (${message.slice(0, 100).replace(/\.$/, '')})`);
+    throw new Refusal(
+      'invalid',
+      `its XML is damaged (${message.slice(0, 100).replace(/\.$/, '')})`,
+    );
   });
   return {
     write(xml) {

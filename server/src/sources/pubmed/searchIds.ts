@@ -1,4 +1,4 @@
-import { Refusal } from '../../runtime/refusal';
+import { Refusal } from '../../runtime/errors';
 import { DAY_MS, shiftDay } from '../../runtime/time';
 import type { DayWindow } from '../source';
 import type { Eutils } from './eutils';

@@ -66,7 +66,7 @@ export const DOUBT =
 export const HARM =
   /\b(?:[Aa]dverse (?:\w+ )?(?:event|effect|reaction)|[Ss]ide.effect|[Tt]oxicit|[Hh]arms?\b|[Ss]afety (?:concern|signal)|[Ss]ymptomatic intra|(?:increased?|higher|greater|more|excess)\b.{0,40}(?:bleeding|ha?emorrhage|mortality|death))/;
 export const NULL_RESULT =
-  /\b(?:[Nn]o (?:\w+ ){0,2}(?:differen|benefit|effect|evidence|improv)|not (?:\w+ ){0,2}(?:differ|signific|improv|reduc|superior|support)|failed to)/;
+  /\b(?:[Nn]o (?:\w+ ){0,2}(?:differen|benefit|effect|evidence|improv|reduction|advantage|impact)|not (?!only)(?:\w+ ){0,2}(?:differ|signific|improv|reduc|superior|support|[ae]ffect|efficac|slow|prevent|alter\b|better|me?et\b|reach|achiev|translat)|failed to|ineffective|lack of (?:\w+ )?(?:effica|effect|benefit))/;
 export const STATISTIC = /\b(?:CI|CrI|a?[HOR]R|AUC)\b.{0,4}\d|\b[Pp]\s?[<=>≤]|confidence interval/;
 export const STOPPED =
   /\b(?:terminated|stopped|halted|futility|(?:closed|ended|discontinued) (?:early|premature))/;

@@ -148,17 +148,22 @@ describe("the card's finding", () => {
     'However, the effect was gone after a year.',
     'Serious adverse events were more common.',
     'It did not improve disability.',
+    'It was well tolerated but did not affect clinical outcomes.',
+    'The primary endpoint was not met.',
     'The certainty of the evidence is very low.',
   ])('includes "%s"', (sentence) => {
     expect(findingOf(`${FIRST} ${sentence} It may change practice.`)).toBe(`${FIRST} ${sentence}`);
   });
 
-  it.each([BACKGROUND, 'This is the first trial of its kind.', 'We review the options.'])(
-    'is never "%s"',
-    (sentence) => {
-      expect([findingOf(`${sentence} ${FIRST}`), findingOf(sentence)]).toEqual([FIRST, '']);
-    },
-  );
+  it.each([
+    BACKGROUND,
+    'This is the first trial of its kind.',
+    'We review the options.',
+    'Considerable work is needed to validate the criteria.',
+    'The levels of evidence are based on those of another society.',
+  ])('is never "%s"', (sentence) => {
+    expect([findingOf(`${sentence} ${FIRST}`), findingOf(sentence)]).toEqual([FIRST, '']);
+  });
 
   it("is a guideline's first recommendation, where no heading marks a conclusion", () => {
     const advice = 'We recommend closure in selected patients.';

@@ -13,9 +13,9 @@ const IDLE = new RegExp(
   [
     String.raw`^(?:(?!that|study|result|finding)[^,.]){3,70} (?:is|are|remains?|represents?) (?:an? |the |one of the )(?:[\w-]+,? ){0,2}(?:rare|uncommon|common|leading|major|complex|chronic|devastating|debilitating|heterogeneous|progressive|neurodegenerative)\b[^.]{0,50}\b(?:disease|disorder|condition|syndrome|problem|entity|tumou?r)\b(?<!cause.*)|\bleading cause of|^[^,]{3,60} ha(?:s|ve) (?:long )?been (?:proposed|suggested|used|reported)|\bbeen un(?:clear|known)`,
     String.raw`^(?:To (?:the best of )?our knowledge, )?(?:[Tt]his|[Oo]urs?)(?: \w+)? (?:is|was|represents) (?:one of )?the (?:first|largest) (?!.*\b(?:show|demonstrat|that|find|reveal|identif))`,
-    String.raw`^(?:Further|Future|More|Additional|Larger)\b.{0,60}\b(?:needed|required|warranted|necessary|should)`,
+    String.raw`^(?:Further|Future|More|Additional|Larger|(?:Considerable|Much) (?:work|research))\b.{0,60}\b(?:needed|required|warranted|necessary|should)`,
     String.raw`^(?:The )?(?:[Mm]ain |[Ss]tudy )?[Ll]imitations?\b|^(?:Finally|Lastly|Thereafter|We also)\b|\b(?:th[ei]s?|our) (?:review|article) (?:\w+ly )?(?:deliberat|consider|aim)|\b(?:study|trial|results|findings|review) will\b`,
-    String.raw`\b[Tt]his (?:\w+ ){0,2}guidelines? (?:represents|is intended|is to|aims)`,
+    String.raw`\b[Tt]his (?:\w+ ){0,2}guidelines? (?:represents|is intended|is to|aims)|^The (?:recommendations|levels? of evidence|grades?)\b.{0,40} (?:are|were) (?:based on|graded)`,
     SCOPE.source,
   ].join('|'),
 );

@@ -1,4 +1,4 @@
-import type { TargetLanguage } from '../../db/tables/translations';
+import type { TargetLanguage } from '../../db/tables/articles';
 import { ENGLISH, targetPackOf } from '../languages';
 import { findReordered } from '../numbers/checkNumbers';
 import type { Quantity } from '../numbers/readFigures';

@@ -1,5 +1,5 @@
 import { fold } from '../../../../src/utils/text/fold';
-import type { TargetLanguage } from '../../db/tables/translations';
+import type { TargetLanguage } from '../../db/tables/articles';
 import { ENGLISH, perLanguage, phrasePattern, targetPackOf } from '../languages';
 import { readFigures } from '../numbers/readFigures';
 import type { Mask } from './masks';

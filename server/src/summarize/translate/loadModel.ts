@@ -3,7 +3,7 @@ import { createReadStream, readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { chunksOf } from '../../db/bulk';
-import { describeError } from '../../runtime/describeError';
+import { describeError } from '../../runtime/errors';
 
 /** A translation for each text, or null for one that the model cut off. */
 export type Translate = (texts: string[]) => Promise<(string | null)[]>;

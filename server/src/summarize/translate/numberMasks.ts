@@ -1,4 +1,4 @@
-import type { TargetLanguage } from '../../db/tables/translations';
+import type { TargetLanguage } from '../../db/tables/articles';
 import { perLanguage, phrasePattern, targetPackOf } from '../languages';
 import { readFigures, splitNumeral } from '../numbers/readFigures';
 import { readQuantities } from '../numbers/readQuantities';

@@ -1,9 +1,9 @@
 import { join, resolve } from 'node:path';
 import type { TranslationModel } from '../../../../src/types/api/summaries';
-import type { Context } from '../../db/context';
-import type { TargetLanguage } from '../../db/tables/translations';
+import type { Context } from '../../db/store';
+import type { TargetLanguage } from '../../db/tables/articles';
 import { recordTranslationModel, translationModels } from '../../health/translationModels';
-import { describeError } from '../../runtime/describeError';
+import { describeError } from '../../runtime/errors';
 import { TARGET_LANGUAGES, targetPackOf } from '../languages';
 import type { Summarizer } from '../summarizer';
 import { loadModel, NoRuntime, type LoadedModel, type Translate } from './loadModel';

@@ -1,4 +1,4 @@
-import type { TargetLanguage } from '../../db/tables/translations';
+import type { TargetLanguage } from '../../db/tables/articles';
 import type { Attempt } from '../summarizer';
 import { findDamage, mend, type Damage } from './findDamage';
 import { lostNames, lostTerms } from './guardWords';

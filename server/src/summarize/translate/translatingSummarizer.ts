@@ -2,7 +2,7 @@ import type { Logger } from 'pino';
 import type { Language } from '../../../../src/types/api/common';
 import { PARTS } from '../../../../src/types/api/summaries';
 import { splitSentences } from '../../../../src/utils/text/sentences';
-import type { TargetLanguage } from '../../db/tables/translations';
+import type { TargetLanguage } from '../../db/tables/articles';
 import { findNumberFault, type Attempt, type Summarizer } from '../summarizer';
 import type { Translate } from './loadModel';
 import { translateSentences } from './translateSentences';

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { useStrings } from '../../../hooks/useLanguage';
 import { useSharing } from '../../../hooks/useLibrary';
-import { useStrings } from '../../../hooks/useStrings';
-import { articleLinks } from '../../../utils/text/articleLinks';
 import type { KnownArticle } from '../../../utils/articles/knownArticle';
+import { articleLinks } from '../../../utils/text/articleLinks';
 import { StarButton, useStar } from '../../article/StarButton';
 import { ExportSheet } from '../../library/ExportSheet';
-import { IconButton } from '../../ui/IconButton';
+import { IconButton } from '../../ui/Button';
 import { useToast } from '../../ui/ToastProvider';
 
 export function ArticleActions({ article }: { article: KnownArticle }): ReactElement {

@@ -1,14 +1,13 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useArticle } from '../../../hooks/useArticle';
-import { useStrings } from '../../../hooks/useStrings';
+import { useStrings } from '../../../hooks/useLanguage';
 import type { StackProps } from '../../../types/navigation';
 import { isWhole } from '../../../utils/articles/knownArticle';
 import { OfflineBanner } from '../../article/OfflineBanner';
-import { EmptyState } from '../../ui/EmptyState';
-import { IconButton } from '../../ui/IconButton';
+import { IconButton } from '../../ui/Button';
+import { EmptyState, Spinner } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
-import { Spinner } from '../../ui/Spinner';
 import { useToast } from '../../ui/ToastProvider';
 import { ArticleActions } from './ArticleActions';
 import { ArticleFooter } from './ArticleFooter';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStrings } from '../../../hooks/useLanguage';
 import { useLibraryAddress } from '../../../hooks/useLibrary';
-import { useStrings } from '../../../hooks/useStrings';
 import type { Article } from '../../../types/api/articles';
 import { articleLinks, libraryLink } from '../../../utils/text/articleLinks';
 import { Button } from '../../ui/Button';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../../../hooks/makeStyles';
-import { useCardContext } from '../../../hooks/useCardContext';
-import { useStrings } from '../../../hooks/useStrings';
+import { useCardContext } from '../../../hooks/useCatalog';
+import { useStrings } from '../../../hooks/useLanguage';
+import { makeStyles } from '../../../hooks/useTheme';
 import type { KnownArticle } from '../../../utils/articles/knownArticle';
 import { toCardData } from '../../../utils/articles/toCardData';
-import { RADIUS, TARGET } from '../../../utils/theme/metrics';
+import { RADIUS, TARGET } from '../../../utils/theme/theme';
 import { Badges } from '../../article/Badges';
 import { Banner } from '../../ui/Banner';
 import { Icon } from '../../ui/Icon';

@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLanguage } from '../../../hooks/useLanguage';
-import { useStrings } from '../../../hooks/useStrings';
+import { useLanguage, useStrings } from '../../../hooks/useLanguage';
 import type { ArticleDetail } from '../../../types/api/articles';
 import type { Language } from '../../../types/api/common';
 import { PARTS, type Summary } from '../../../types/api/summaries';
 import { chooseSummary } from '../../../utils/articles/chooseSummary';
-import { LANGUAGE_OPTIONS } from '../../../utils/i18n/languageNames';
 import { translator } from '../../../utils/i18n/translator';
+import { LANGUAGE_OPTIONS } from '../../../utils/languages/packs';
 import { Banner } from '../../ui/Banner';
-import { Divider } from '../../ui/Divider';
+import { Divider } from '../../ui/Rows';
 import { Segmented } from '../../ui/Segmented';
 import { Text } from '../../ui/Text';
 import { Fold } from './Fold';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStrings } from '../../../hooks/useStrings';
+import { useStrings } from '../../../hooks/useLanguage';
 import type { ArticleCard } from '../../../types/api/articles';
 import type { FailureKind } from '../../../types/client';
 import { Banner } from '../../ui/Banner';
-import { Spinner } from '../../ui/Spinner';
+import { Spinner } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
 import { TextBlock } from './TextBlock';
 
@@ -17,7 +17,7 @@ interface Props {
 /** In place of the summary while it loads. If it cannot, the two parts that the card had. */
 export function CardOnly({ teaser, failure, onRetry }: Props): ReactElement {
   const [t, common] = [useStrings('article'), useStrings('common')];
-  const failures = useStrings('failures');
+  const [summary, failures] = [useStrings('summary'), useStrings('failures')];
   if (!failure) return <Spinner />;
   return (
     <View style={styles.parts}>
@@ -28,19 +28,21 @@ export function CardOnly({ teaser, failure, onRetry }: Props): ReactElement {
       />
       {teaser && teaser.lang !== 'en' && (
         <Text variant="meta" color="muted">
-          {t('machineTranslated')}
+          {summary('machineTranslated')}
         </Text>
       )}
       {teaser &&
-        (['objective', 'conclusion'] as const).map((part) => (
-          <TextBlock
-            key={part}
-            heading={t(`parts.${part}`)}
-            text={teaser[part]}
-            lang={teaser.lang}
-            tinted={part === 'conclusion'}
-          />
-        ))}
+        (['objective', 'conclusion'] as const)
+          .filter((part) => teaser[part])
+          .map((part) => (
+            <TextBlock
+              key={part}
+              heading={summary(`parts.${part}`)}
+              text={teaser[part]}
+              lang={teaser.lang}
+              tinted={part === 'conclusion'}
+            />
+          ))}
     </View>
   );
 }

@@ -1,8 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from '../../ui/Divider';
 import { Icon } from '../../ui/Icon';
-import { RowLabel, rowStyles } from '../../ui/RowLabel';
+import { Divider, RowLabel, rowStyles } from '../../ui/Rows';
 import { Touchable } from '../../ui/Touchable';
 
 interface Props {

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../../hooks/useCatalog';
-import { useLanguage } from '../../../hooks/useLanguage';
-import { useStrings } from '../../../hooks/useStrings';
+import { useLanguage, useStrings } from '../../../hooks/useLanguage';
 import type { Article } from '../../../types/api/articles';
 import { findOption, optionLabel } from '../../../utils/filters/optionLabels';
 import { TERM_GROUP } from '../../../utils/matching/selection';
@@ -10,7 +9,7 @@ import { tagsInGroup } from '../../../utils/matching/tags';
 import { authorTerm } from '../../../utils/text/parseQuery';
 import { FollowActions } from '../../filters/Follow';
 import { TextAction } from '../../filters/GroupRows';
-import { Divider } from '../../ui/Divider';
+import { Divider } from '../../ui/Rows';
 import { Text } from '../../ui/Text';
 
 /** A consortium's paper can have a thousand authors. */

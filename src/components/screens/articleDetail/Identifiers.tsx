@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../../../hooks/makeStyles';
-import { useStrings } from '../../../hooks/useStrings';
+import { useStrings } from '../../../hooks/useLanguage';
+import { makeStyles } from '../../../hooks/useTheme';
 import type { Article } from '../../../types/api/articles';
 import { articleLinks } from '../../../utils/text/articleLinks';
-import { IconButton } from '../../ui/IconButton';
+import { IconButton } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { useOpenLink } from './useOpenLink';
 

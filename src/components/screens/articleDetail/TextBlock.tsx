@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../../../hooks/makeStyles';
-import { useStrings } from '../../../hooks/useStrings';
+import { useStrings } from '../../../hooks/useLanguage';
+import { makeStyles } from '../../../hooks/useTheme';
 import type { Language } from '../../../types/api/common';
-import { RADIUS } from '../../../utils/theme/metrics';
+import { RADIUS } from '../../../utils/theme/theme';
 import { Text } from '../../ui/Text';
 
 interface Props {

@@ -1,5 +1,5 @@
+import { useStrings } from '../../../hooks/useLanguage';
 import { useSharing } from '../../../hooks/useLibrary';
-import { useStrings } from '../../../hooks/useStrings';
 import { useToast } from '../../ui/ToastProvider';
 
 export function useOpenLink(): (url: string) => void {

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Platform, useWindowDimensions, View } from 'react-native';
-import { makeStyles } from '../../../hooks/makeStyles';
 import { useFeedActions, type Feed } from '../../../hooks/useFeed';
 import { useFilterSummary, useInterests } from '../../../hooks/useInterests';
-import { useStrings } from '../../../hooks/useStrings';
-import { useTheme } from '../../../hooks/useTheme';
+import { useStrings } from '../../../hooks/useLanguage';
+import { makeStyles, useTheme } from '../../../hooks/useTheme';
 import type { Selection } from '../../../types/api/selection';
-import { GUTTER, TARGET } from '../../../utils/theme/metrics';
+import { GUTTER, TARGET } from '../../../utils/theme/theme';
 import { useFollowing } from '../../filters/Follow';
+import { IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 

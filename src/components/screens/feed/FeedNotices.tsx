@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCardContext } from '../../../hooks/useCardContext';
-import { useChoicesLoading } from '../../../hooks/usePreferences';
-import { useOffline } from '../../../hooks/useConnection';
+import { useOffline } from '../../../hooks/useAppStatus';
+import { useCardContext } from '../../../hooks/useCatalog';
 import { useFeedActions, type Feed } from '../../../hooks/useFeed';
-import { useFormat } from '../../../hooks/useFormat';
-import { useStrings } from '../../../hooks/useStrings';
+import { useFormat, useStrings } from '../../../hooks/useLanguage';
+import { useChoicesLoading } from '../../../hooks/usePreferences';
 import { groupLabel } from '../../../utils/filters/optionLabels';
-import { GUTTER } from '../../../utils/theme/metrics';
+import { GUTTER } from '../../../utils/theme/theme';
 import { SkeletonRows } from '../../article/SkeletonRows';
 import { PreferenceNotice } from '../../filters/PreferenceNotice';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { Spinner } from '../../ui/Spinner';
+import { EmptyState, Spinner } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
 
 /** When the server last added to the feed. */

@@ -1,13 +1,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../../hooks/useDevice';
 import { useFeed, useFeedActions } from '../../../hooks/useFeed';
-import { useStrings } from '../../../hooks/useStrings';
+import { useStrings } from '../../../hooks/useLanguage';
 import type { FeedList } from '../../../utils/articles/feedList';
 import { countUnread } from '../../../utils/articles/feedReads';
 import { toSelection } from '../../../utils/matching/selection';
-import { GUTTER } from '../../../utils/theme/metrics';
+import { GUTTER } from '../../../utils/theme/theme';
 import { OfflineBanner } from '../../article/OfflineBanner';
 import { ChooserSheet } from '../../filters/ChooserSheet';
 import { Button } from '../../ui/Button';

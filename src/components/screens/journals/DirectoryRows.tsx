@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../../../hooks/makeStyles';
-import { useLanguage } from '../../../hooks/useLanguage';
-import { useStrings } from '../../../hooks/useStrings';
+import { useLanguage, useStrings } from '../../../hooks/useLanguage';
+import { makeStyles } from '../../../hooks/useTheme';
 import type { Filters } from '../../../types/api/catalog';
 import { describeRate } from '../../../utils/filters/describeEffect';
-import { GUTTER } from '../../../utils/theme/metrics';
+import { GUTTER } from '../../../utils/theme/theme';
 import type { Action } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useHardwareBack } from '../../../hooks/useDevice';
-import { useStrings } from '../../../hooks/useStrings';
+import { useStrings } from '../../../hooks/useLanguage';
 import type { FeedFilter } from '../../../types/api/selection';
 import { InterestsEditor } from '../../filters/InterestsEditor';
 import { AwaitingChoices } from '../../filters/PreferenceNotice';

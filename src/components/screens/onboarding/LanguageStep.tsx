@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../../../hooks/makeStyles';
 import { useAccount } from '../../../hooks/useAccount';
-import { useLanguage } from '../../../hooks/useLanguage';
-import { useStrings } from '../../../hooks/useStrings';
+import { useLanguage, useStrings } from '../../../hooks/useLanguage';
+import { makeStyles } from '../../../hooks/useTheme';
 import { LANGUAGES, type Language } from '../../../types/api/common';
-import { LANGUAGE_NAMES } from '../../../utils/i18n/languageNames';
-import { RADIUS } from '../../../utils/theme/metrics';
+import { LANGUAGE_NAMES } from '../../../utils/languages/packs';
+import { RADIUS } from '../../../utils/theme/theme';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Text } from '../../ui/Text';
@@ -24,7 +23,7 @@ const PARTS = Object.keys(LINE_WIDTHS) as (keyof typeof LINE_WIDTHS)[];
 /** A sketch of a summary, whose headings follow the language as the reader picks one. */
 function SummaryOutline(): ReactElement {
   const styles = useOutlineStyles();
-  const t = useStrings('article');
+  const t = useStrings('summary');
   return (
     <View style={styles.outline}>
       {PARTS.map((part) => (

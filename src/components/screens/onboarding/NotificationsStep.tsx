@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../../../hooks/makeStyles';
 import { useFilterSummary } from '../../../hooks/useInterests';
+import { useStrings } from '../../../hooks/useLanguage';
 import { useNotifications } from '../../../hooks/useNotifications';
-import { useStrings } from '../../../hooks/useStrings';
+import { makeStyles } from '../../../hooks/useTheme';
 import type { FeedFilter } from '../../../types/api/selection';
-import { RADIUS } from '../../../utils/theme/metrics';
+import { RADIUS } from '../../../utils/theme/theme';
 import { FeedRate } from '../../filters/ChooserFooter';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../../../hooks/makeStyles';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useStrings } from '../../../hooks/useStrings';
+import { useAnnouncement } from '../../../hooks/useDevice';
+import { useStrings } from '../../../hooks/useLanguage';
+import { makeStyles } from '../../../hooks/useTheme';
 import {
   ONBOARDING_STEPS,
   type OnboardingStep,

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { makeStyles } from '../../../hooks/makeStyles';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useInterests } from '../../../hooks/useInterests';
+import { useStrings } from '../../../hooks/useLanguage';
 import { usePicks } from '../../../hooks/usePicks';
-import { useStrings } from '../../../hooks/useStrings';
+import { makeStyles } from '../../../hooks/useTheme';
 import type { TopPick } from '../../../types/api/picks';
 import { markOf } from '../../../utils/articles/feedReads';
 import { findJournal } from '../../../utils/filters/optionLabels';
-import { GUTTER, TARGET } from '../../../utils/theme/metrics';
+import { GUTTER, TARGET } from '../../../utils/theme/theme';
 import { ArticleRow } from '../../article/ArticleRow';
 import { OfflineBanner } from '../../article/OfflineBanner';
 import { SkeletonRows } from '../../article/SkeletonRows';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { makeStyles } from '../../../hooks/makeStyles';
+import { makeStyles } from '../../../hooks/useTheme';
 import type { KnownArticle } from '../../../utils/articles/knownArticle';
-import { GUTTER } from '../../../utils/theme/metrics';
+import { GUTTER } from '../../../utils/theme/theme';
 import { ArticleRow } from '../../article/ArticleRow';
 import { useStar } from '../../article/StarButton';
 import { Icon } from '../../ui/Icon';

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../../hooks/useCatalog';
+import { useStrings } from '../../../hooks/useLanguage';
 import type { Found, Search } from '../../../hooks/useSearch';
-import { useStrings } from '../../../hooks/useStrings';
 import { TERM_GROUP, withIds } from '../../../utils/matching/selection';
 import { catalogNames } from '../../../utils/text/catalogNames';
 import { scopedTerm } from '../../../utils/text/parseQuery';
 import { toWords } from '../../../utils/text/words';
-import { GUTTER } from '../../../utils/theme/metrics';
+import { GUTTER } from '../../../utils/theme/theme';
 import { FollowActions } from '../../filters/Follow';
 import { Banner } from '../../ui/Banner';
-import { LinkRow } from '../../ui/LinkRow';
+import { LinkRow } from '../../ui/Rows';
 
 const MOST_RELATED = 2;
 

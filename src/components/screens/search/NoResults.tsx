@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useOffline } from '../../../hooks/useConnection';
+import { useOffline } from '../../../hooks/useAppStatus';
+import { useStrings } from '../../../hooks/useLanguage';
 import type { Search } from '../../../hooks/useSearch';
-import { useStrings } from '../../../hooks/useStrings';
 import { SkeletonRows } from '../../article/SkeletonRows';
 import { Banner } from '../../ui/Banner';
 import { EmptyState } from '../../ui/EmptyState';

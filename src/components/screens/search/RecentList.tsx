@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStrings } from '../../../hooks/useLanguage';
 import type { Search } from '../../../hooks/useSearch';
-import { useStrings } from '../../../hooks/useStrings';
-import { GUTTER } from '../../../utils/theme/metrics';
+import { GUTTER } from '../../../utils/theme/theme';
 import { Button } from '../../ui/Button';
-import { Divider } from '../../ui/Divider';
-import { LinkRow } from '../../ui/LinkRow';
+import { Divider, LinkRow } from '../../ui/Rows';
 import { Text } from '../../ui/Text';
 
 export function RecentList({ search }: { search: Search }): ReactElement {

@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../../hooks/useDevice';
+import { useStrings } from '../../../hooks/useLanguage';
 import type { Found, SearchResults } from '../../../hooks/useSearch';
-import { useStrings } from '../../../hooks/useStrings';
 import type { SearchItem } from '../../../types/api/search';
-import { GUTTER } from '../../../utils/theme/metrics';
+import { GUTTER } from '../../../utils/theme/theme';
 import { FoundRow } from '../../library/FoundRow';
-import { Spinner } from '../../ui/Spinner';
+import { Spinner } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
 import { SearchFailure } from './SearchFailure';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useStrings } from '../../../hooks/useStrings';
+import { useAnnouncement } from '../../../hooks/useDevice';
+import { useStrings } from '../../../hooks/useLanguage';
 import type { FailureKind } from '../../../types/client';
 import { EmptyState } from '../../ui/EmptyState';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../../hooks/useServices';
-import { useStrings } from '../../../hooks/useStrings';
-import { LinkRow } from '../../ui/LinkRow';
+import { useServices } from '../../../hooks/useAppStore';
+import { useStrings } from '../../../hooks/useLanguage';
+import { LinkRow } from '../../ui/Rows';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { Section } from './Section';

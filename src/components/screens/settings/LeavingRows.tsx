@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useAccount } from '../../../hooks/useAccount';
-import { useUnsentChanges } from '../../../hooks/useConnection';
-import { useServices } from '../../../hooks/useServices';
-import { useStrings } from '../../../hooks/useStrings';
+import { useUnsentChanges } from '../../../hooks/useAppStatus';
+import { useServices } from '../../../hooks/useAppStore';
+import { useStrings } from '../../../hooks/useLanguage';
 import type { Failure } from '../../../types/client';
 import { isRefusal } from '../../../utils/api/send';
 import { Banner } from '../../ui/Banner';
 import { Dialog } from '../../ui/Dialog';
-import { LinkRow } from '../../ui/LinkRow';
+import { LinkRow } from '../../ui/Rows';
 import { TextField } from '../../ui/TextField';
 
 /** Sends what is pending first, and asks before losing whatever has not arrived. */

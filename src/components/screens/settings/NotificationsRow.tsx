@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStrings } from '../../../hooks/useLanguage';
 import { useNotifications } from '../../../hooks/useNotifications';
 import { usePreferences } from '../../../hooks/usePreferences';
-import { useStrings } from '../../../hooks/useStrings';
 import { Banner } from '../../ui/Banner';
-import { SwitchRow } from '../../ui/SwitchRow';
+import { SwitchRow } from '../../ui/Rows';
 
 /** The switch belongs to the account and the permission to this device, so they can disagree. */
 export function NotificationsRow(): ReactElement {

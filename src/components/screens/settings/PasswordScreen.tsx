@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useAccount } from '../../../hooks/useAccount';
-import { useStrings } from '../../../hooks/useStrings';
+import { useStrings } from '../../../hooks/useLanguage';
 import type { Failure } from '../../../types/client';
 import { isRefusal } from '../../../utils/api/send';
 import { passwordError } from '../../../utils/api/signInForm';

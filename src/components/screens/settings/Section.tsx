@@ -1,6 +1,6 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from '../../ui/Divider';
+import { Divider } from '../../ui/Rows';
 import { Text } from '../../ui/Text';
 
 /** A heading over rows, with a hairline above each. */

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { useStrings } from '../../../hooks/useLanguage';
 import { useSignIn } from '../../../hooks/useSignIn';
-import { useStrings } from '../../../hooks/useStrings';
 import { signUp } from '../../../types/api/accounts';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../../../hooks/makeStyles';
 import { useAccount } from '../../../hooks/useAccount';
-import { useStrings } from '../../../hooks/useStrings';
+import { useStrings } from '../../../hooks/useLanguage';
+import { makeStyles } from '../../../hooks/useTheme';
 import { Banner } from '../../ui/Banner';
 import { Dialog } from '../../ui/Dialog';
-import { Divider } from '../../ui/Divider';
+import { Divider } from '../../ui/Rows';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SignInForm } from './SignInForm';

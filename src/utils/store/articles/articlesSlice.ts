@@ -2,8 +2,8 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { getArticle, type ArticleDetail } from '../../../types/api/articles';
 import { combine, type KnownArticle } from '../../articles/knownArticle';
 import { api, request } from '../api';
-import type { Feature } from '../feature';
 import { historyWentBack } from '../reads/readsSlice';
+import type { Feature } from '../rootState';
 
 /** The opened and saved articles that are in memory. The article library keeps them on the device. */
 export interface ArticlesState {

@@ -3,8 +3,7 @@ import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { getFilters, type Filters } from '../../../types/api/catalog';
 import type { FailureKind } from '../../../types/client';
 import { api, failureOf, request } from '../api';
-import type { Feature } from '../feature';
-import type { AppThunk, RootState } from '../rootState';
+import type { AppThunk, Feature, RootState } from '../rootState';
 
 /** The last catalog that the server gave, kept for starting offline. */
 interface CatalogState {

@@ -2,8 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SignUpMode } from '../../../types/api/accounts';
 import { getHealth } from '../../../types/api/health';
 import type { CallResult } from '../../../types/client';
-import type { Feature } from '../feature';
-import type { AppThunk, RootState } from '../rootState';
+import type { AppThunk, Feature, RootState } from '../rootState';
 
 const PROBLEMS = ['offline', 'timeout', 'server', 'badData'] as const;
 

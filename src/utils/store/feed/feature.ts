@@ -3,7 +3,7 @@ import { articleCardSchema } from '../../../types/api/articles';
 import type { Selection } from '../../../types/api/selection';
 import type { FeedList } from '../../articles/feedList';
 import { toFilter } from '../../matching/selection';
-import type { Feature } from '../feature';
+import type { Feature } from '../rootState';
 import { feedSlice, type FeedState } from './feedSlice';
 import { loadTop } from './loadFeed';
 import { resumeApp } from './visits';

@@ -28,7 +28,7 @@ export type FeedScope =
 /** Why a page is asked for. A `background` load is one that the reader did not ask for. */
 export type LoadReason = 'query' | 'refresh' | 'background' | 'more';
 
-export type FeedRequest =
+type FeedRequest =
   | { state: 'idle' }
   /** An article beyond the loaded pages was marked, so the counts must be asked for again. */
   | { state: 'due' }

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { getAtomAddress } from '../../../types/api/library';
 import type { RouteResponse } from '../../../types/api/route';
 import { api, request } from '../api';
-import type { Feature } from '../feature';
+import type { Feature } from '../rootState';
 
 interface LibraryState {
   /** Of the hospital library's proxy or link resolver; empty for none. */

@@ -2,8 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { registerDevice } from '../../../types/api/devices';
 import type { NotificationPermission } from '../../../types/platform';
 import { translator } from '../../i18n/translator';
-import type { Feature } from '../feature';
-import type { AppThunk, RootState, SyncReason } from '../rootState';
+import type { AppThunk, Feature, RootState, SyncReason } from '../rootState';
 import { selectLanguage } from '../session/selectLanguage';
 
 interface NotificationsState {

@@ -3,9 +3,8 @@ import type { PersistedState } from 'redux-persist';
 import type { Language } from '../../../types/api/common';
 import type { FeedFilter, Selection } from '../../../types/api/selection';
 import { toFilter } from '../../matching/selection';
-import type { Feature } from '../feature';
 import { savePreferences } from '../preferences/syncPreferences';
-import type { AppThunk } from '../rootState';
+import type { AppThunk, Feature } from '../rootState';
 import { selectLanguage } from '../session/selectLanguage';
 import { onboardingFinished } from '../session/sessionSlice';
 

@@ -6,13 +6,11 @@ import {
   type Choices,
   type Edit,
 } from '../../../types/api/preferences';
-
 import type { Failure } from '../../../types/client';
 import { editKey, editsBetween } from '../../matching/choices';
 import { loadCatalog } from '../catalog/catalogSlice';
-import type { Feature } from '../feature';
 import { inTurns } from '../inTurns';
-import type { AppThunk } from '../rootState';
+import type { AppThunk, Feature } from '../rootState';
 import { onboardingFinished } from '../session/sessionSlice';
 import {
   editsJudged,

@@ -6,9 +6,8 @@ import type { Selection } from '../../../types/api/selection';
 import type { Call, CallResult } from '../../../types/client';
 import type { ReadChange } from '../../articles/feedReads';
 import { toFilter } from '../../matching/selection';
-import type { Feature } from '../feature';
 import { inTurns } from '../inTurns';
-import type { AppThunk } from '../rootState';
+import type { AppThunk, Feature } from '../rootState';
 
 /** The latest point in the feed's history that was shown on this device. */
 interface Visit {

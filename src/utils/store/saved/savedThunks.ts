@@ -9,9 +9,8 @@ import { isWhole, type KnownArticle } from '../../articles/knownArticle';
 import { pendingEntry, savedList, unsentChanges } from '../../articles/savedEntries';
 import { articlesHeld } from '../articles/articlesSlice';
 import { readLibrary, stockLibrary } from '../articles/libraryThunks';
-import type { Feature } from '../feature';
 import { inTurns } from '../inTurns';
-import type { AppThunk } from '../rootState';
+import type { AppThunk, Feature } from '../rootState';
 import {
   countUnsentSaves,
   savedChanged,

@@ -9,7 +9,7 @@ import {
 import type { Selection } from '../../../types/api/selection';
 import { fold } from '../../text/fold';
 import { api, request } from '../api';
-import type { Feature } from '../feature';
+import type { Feature } from '../rootState';
 
 export interface RecentSearch {
   query: string;

@@ -1,8 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { User } from '../../../types/api/accounts';
 import type { Language } from '../../../types/api/common';
-import type { Feature } from '../feature';
-import type { RootState } from '../rootState';
+import type { Feature, RootState } from '../rootState';
 
 interface SessionState {
   status: 'starting' | 'signedOut' | 'signedIn' | 'expired' | 'deleted';

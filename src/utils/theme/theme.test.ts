@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { palettes } from './colors';
+import { palettes } from './theme';
 
 function luminance(hex) {
   const [red, green, blue] = [1, 3, 5].map((at) => {

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, it } from 'vitest';
-import { describeWithShared, sharedFile } from '../../test/support/shared';
-import { seedCatalog } from './seedCatalog';
+import { describeWithShared, sharedFile } from '../../../test/support/shared';
+import { seedCatalog } from './parseSeed';
 
 const { journals, journalSections, startingPoints } = seedCatalog();
 const journal = (id) => journals.find((one) => one.id === id);
