@@ -37,16 +37,22 @@ it('paging through 120 unread, reading on the way while a run adds more, skips a
   await addArticles(server.context, titled(30, 'Later'));
 
   const seen = new Set();
-  for (let step = 0; !seen.has('Study 1'); step += 1) {
-    const titles = await shownTitles(page);
+  let titles = await shownTitles(page);
+  for (let step = 0; ; step += 1) {
     expect(new Set(titles).size).toBe(titles.length);
     titles.forEach((title) => seen.add(title));
+    const last = titles.at(-1);
+    if (last === 'Study 1') break;
     if (step % 10 === 5) {
       await openArticle(page, titles.at(-5));
       await press(page, 'Back');
     }
-    await card(page, titles.at(-1)).evaluate((last) => last.scrollIntoView());
-    if (!seen.has('Study 1')) await expect.poll(() => shownTitles(page)).not.toEqual(titles);
+    // After a jump the list draws ahead for a moment, to where it expects the scroll to end.
+    await expect(async () => {
+      await card(page, last).evaluate((each) => each.scrollIntoView());
+      titles = await shownTitles(page);
+      expect(titles.slice(0, -1)).toContain(last);
+    }).toPass();
   }
   expect([...seen]).toEqual(
     titled(120, 'Study')

@@ -20,6 +20,7 @@ it('the count of new articles follows reading and "Mark as unread", and outlasts
   await press(page, 'Refresh');
   await says(page, '150 new since your last visit');
   await openArticle(page, 'Study 150');
+  await says(page, 'Why this article');
   await press(page, 'Back');
   await says(page, '149 new since your last visit');
   await openArticle(page, 'Study 150');

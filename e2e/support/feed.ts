@@ -15,15 +15,24 @@ export async function listOption(page: Page, name: string) {
   await page.getByRole('dialog').getByText(name, { exact: true }).click();
 }
 
-/** The titles of the mounted cards from top to bottom, which recycling keeps out of the DOM. */
+/**
+ * The titles of the mounted cards from top to bottom, which recycling keeps out of the DOM. A
+ * recycled card gets its place a frame after its title, so this waits until nothing moves.
+ */
 export function shownTitles(page: Page) {
-  return page
-    .getByRole('article')
-    .evaluateAll((cards) =>
-      cards
-        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map((each) => each.querySelector('[data-testid=title]')?.textContent),
-    );
+  return page.evaluate(async () => {
+    for (let last = '', still = 0; ; await new Promise(requestAnimationFrame)) {
+      const cards = [...document.querySelectorAll('article, [role=article]')]
+        .filter((each) => each.checkVisibility() && !each.closest('[aria-hidden=true]'))
+        .map((each) => ({
+          top: each.getBoundingClientRect().top,
+          title: each.querySelector('[data-testid=title]')?.textContent,
+        }));
+      still = JSON.stringify(cards) === last ? still + 1 : 0;
+      if (still === 3) return cards.sort((a, b) => a.top - b.top).map(({ title }) => title);
+      last = JSON.stringify(cards);
+    }
+  });
 }
 
 /** How many articles the device holds for reading offline. */
