@@ -1,10 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { version } from '../../package.json';
-import { addJournalCommands } from './cli/curator/journalCommands';
-import { addReportCommands } from './cli/curator/reportCommands';
-import { addTokenCommands } from './cli/curator/tokenCommands';
-import { addVocabularyCommands } from './cli/curator/vocabularyCommands';
+import { addCuratorCommands } from './cli/curator/commands';
 import { addRetagCommands } from './cli/retagCommands';
 import { addServerCommands } from './cli/serverCommands';
 import { addStoreCommands } from './cli/storeCommands';
@@ -23,10 +20,7 @@ const program = new Command('neurodigest')
 addServerCommands(program);
 addTranslateCommands(program);
 addRetagCommands(program);
-addJournalCommands(program);
-addVocabularyCommands(program);
-addReportCommands(program);
-addTokenCommands(program);
+addCuratorCommands(program);
 addStoreCommands(program);
 
 try {

@@ -2,14 +2,11 @@ import { InvalidArgumentError, type Command } from 'commander';
 import type { PipelineRun } from '../../../src/types/api/runs';
 import { demoSettings } from '../demo/demoSettings';
 import { readConfig } from '../runtime/config';
+import type { Output } from './curator/conventions';
 import { openConfigured, withContext } from './withContext';
 import { lowerPriority, withControls, withLongWork } from './withLongWork';
 
 const MOST_DAYS = 3650;
-
-interface Output {
-  json?: boolean;
-}
 
 function parseDays(text: string): number {
   if (/^\d+$/.test(text) && Number(text) <= MOST_DAYS) return Number(text);
