@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { buildApp } from './app';
 import type { Context } from './db/store';
 import { startSchedule } from './pipeline/schedule';
-import { keepHeapSmall } from './runtime/tuneEngine';
+import { keepHeapSmall } from './runtime/heap';
 import { rebuildEmptiedIndex } from './textIndex/indexPending';
 
 /** Listens, and does the background work, until SIGTERM or SIGINT. */

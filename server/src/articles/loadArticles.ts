@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import type { Article, ArticleCard, ArticleDetail } from '../../../src/types/api/articles';
 import type { Catalog } from '../../../src/types/api/catalog';
 import type { Language } from '../../../src/types/api/common';
@@ -50,27 +51,36 @@ function toArticle(row: ArticleRow, catalog: Catalog): Article {
   };
 }
 
-function inOrder<Row extends { id: number }>(ids: number[], rows: Row[]): Row[] {
-  const byId = new Map(rows.map((row) => [row.id, row]));
-  return ids.flatMap((id) => byId.get(id) ?? []);
-}
+// Readers share the top of their feeds, and reading its cards anew makes a feed a quarter slower.
+const CACHED_CARDS = 1500;
+const cardCaches = new WeakMap<Catalog, LRUCache<string, ArticleCard>>();
 
-/** Articles for a list, in the order of `ids`. */
+/** Articles for a list, in the order of `ids`. Callers share them, and must change none. */
 export async function loadCards(
-  { store, catalog }: Context,
+  { store: { db }, catalog }: Context,
   ids: number[],
   lang: Language,
 ): Promise<ArticleCard[]> {
   if (ids.length === 0) return [];
-  const [rows, teasers, known] = await Promise.all([
-    store.db.selectFrom('articles').selectAll().where('id', 'in', ids).execute(),
-    loadTeasers(store.db, ids, lang),
-    catalog(),
-  ]);
-  return inOrder(ids, rows).map((row) => ({
-    ...toArticle(row, known),
-    teaser: (row.summaryStatus === 'ready' && teasers.get(row.id)) || null,
-  }));
+  const known = await catalog();
+  const cache = cardCaches.get(known) ?? new LRUCache({ max: CACHED_CARDS });
+  cardCaches.set(known, cache);
+  const articles = db.selectFrom('articles');
+  // Read first, so that no card is older than the revision under which it is kept.
+  const revisions = await articles.select(['id', 'revision']).where('id', 'in', ids).execute();
+  const keys = new Map(revisions.map(({ id, revision }) => [id, `${id} ${revision} ${lang}`]));
+  const cards = new Map([...keys].map(([id, key]) => [id, cache.get(key)]));
+  const missing = [...keys.keys()].filter((id) => !cards.get(id));
+  if (missing.length > 0) {
+    const teasers = await loadTeasers(db, missing, lang);
+    for (const row of await articles.selectAll().where('id', 'in', missing).execute()) {
+      const teaser = (row.summaryStatus === 'ready' && teasers.get(row.id)) || null;
+      const card = { ...toArticle(row, known), teaser };
+      cards.set(row.id, card);
+      cache.set(keys.get(row.id)!, card);
+    }
+  }
+  return ids.flatMap((id) => cards.get(id) ?? []);
 }
 
 /** Whole articles, in the order of `ids`. */
@@ -89,7 +99,10 @@ export async function loadDetails(
     loadSummaries(store.db, ids),
     catalog(),
   ]);
-  return inOrder(ids, rows).map((row) => {
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return ids.flatMap((id) => {
+    const row = byId.get(id);
+    if (!row) return [];
     const sections = fromJson(row.abstract).map(({ label, text }) => ({ label, text }));
     return {
       ...toArticle(row, known),

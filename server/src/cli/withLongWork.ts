@@ -1,6 +1,6 @@
 import { constants, getPriority, setPriority } from 'node:os';
 import type { Context } from '../db/store';
-import { keepHeapSmall } from '../runtime/tuneEngine';
+import { keepHeapSmall } from '../runtime/heap';
 import { withContext } from './withContext';
 
 const PROGRESS_EVERY_MS = process.stderr.isTTY ? 200 : 5000;

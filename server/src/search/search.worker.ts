@@ -59,7 +59,7 @@ async function loadItems(
       authors: card.authors,
       abstractSections: abstracts.get(card.id),
     };
-    return Object.assign(card, markHits(text, query));
+    return { ...card, ...markHits(text, query) };
   });
 }
 

@@ -135,7 +135,7 @@ async function clearOutdated(tx: Db, verdicts: Verdict[]): Promise<void> {
   await renewed.where('articleId', 'in', idsOf(verdicts)).where('lang', '=', 'en').execute();
   await tx.deleteFrom('findings').where('articleId', 'in', idsOf(verdicts)).execute();
   await dropSummaries(tx, remade, 'en');
-  await setSummaryStatus(tx, remade, 'ready');
+  await setSummaryStatus(tx, idsOf(verdicts), 'ready');
 }
 
 /**
