@@ -1,5 +1,6 @@
 import { SaxesParser } from 'saxes';
 import { expect, it } from 'vitest';
+import { PACKS } from '../../../src/utils/languages/packs';
 import { addArticles } from '../../test/support/addArticles';
 import { testServer } from '../../test/support/testServer';
 import { indexPending } from '../textIndex/indexPending';
@@ -38,6 +39,7 @@ it("gives the reader's own feed in their language, with outside text as text", a
   const texts = textsOf(body);
   expect(texts['entry title'].toSorted()).toEqual([title, '[Ingetrokken] Zebra gait']);
   expect(texts['div p'].filter((text) => text.startsWith('Minder'))).toEqual(['Minder <b>.']);
+  expect(texts['div p']).toContain(PACKS.nl.summary.machineTranslated);
   expect(body).not.toContain(reader.email);
 });
 

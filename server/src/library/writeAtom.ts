@@ -30,9 +30,11 @@ function toEntry(item: AtomFeed['items'][number], lang: Language, catalog: Catal
     ? warnings.retracted
     : item.expressionOfConcern && warnings.concern;
   const [link] = articleLinks(item);
-  const summary = item.retracted ? [] : [item.teaser?.objective, item.teaser?.conclusion];
+  const teaser = item.retracted ? null : item.teaser;
+  const summary = [teaser?.objective, teaser?.conclusion];
   const paragraphs = [
     ...summary,
+    teaser && teaser.lang !== 'en' ? PACKS[lang].summary.machineTranslated : '',
     toVancouver(item, catalog),
     summary.some(Boolean) ? disclaimer : '',
   ];
