@@ -1,9 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useLanguage, useStrings } from '../../hooks/useLanguage';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { steadyCount } from '../../utils/filters/describeEffect';
 import { describeChoice } from '../../utils/filters/describeSelection';
+import { ticksIn, type Draft } from '../../utils/filters/editDraft';
 import { tickState, type TickState } from '../../utils/filters/editSelection';
 import { leavesOf, type Choice } from '../../utils/filters/offerChoices';
 import { findOption } from '../../utils/filters/optionLabels';
@@ -18,18 +20,26 @@ import { INDENT } from './RowList';
 const TICK_BOX_SIZE = 22;
 
 /** Faces are memoised on these plain values, so that a tick redraws only what it changes. */
-interface FaceProps extends Pick<ChooserState, 'catalog' | 'showCounts' | 'perform'> {
+interface FaceProps extends Pick<ChooserState, 'catalog' | 'showCounts'> {
   choice: Choice;
   state: TickState;
   muting: boolean;
   count: number | undefined;
+  onPress: () => void;
 }
 
-function faceOf(choice: Choice, chooser: ChooserState): FaceProps {
-  const { catalog, ticks, counts, showCounts, layout, perform } = chooser;
-  const state = tickState(choice, ticks.get(choice.group)!);
-  const count = showCounts ? counts?.options[choice.group]?.[choice.id] : undefined;
-  return { choice, catalog, state, muting: layout.of === 'mutes', showCounts, count, perform };
+/** The box under the finger shows its new state at once, while the rest of the chooser catches up. */
+function useFace(choice: Choice): FaceProps {
+  const { catalog, offer, draft, ticks, counts, showCounts, layout, perform } = useChooser();
+  const { group, id } = choice;
+  const [tapped, setTapped] = useState<{ over: Draft; state: TickState } | null>(null);
+  const onPress = useLatestCallback(() => {
+    const next = perform({ type: 'toggle', choice });
+    setTapped({ over: draft, state: tickState(choice, ticksIn(next, group, offer)) });
+  });
+  const state = tapped?.over === draft ? tapped.state : tickState(choice, ticks.get(group)!);
+  const count = showCounts ? counts?.options[group]?.[id] : undefined;
+  return { choice, catalog, state, muting: layout.of === 'mutes', showCounts, count, onPress };
 }
 
 const ChipFace = memo(function ChipFace({ choice, count, ...props }: FaceProps) {
@@ -43,18 +53,18 @@ const ChipFace = memo(function ChipFace({ choice, count, ...props }: FaceProps) 
       selected={props.state === true}
       muting={props.muting}
       count={props.showCounts ? steadyCount(count, choice.parent ? 3 : 4, language) : undefined}
-      onPress={() => props.perform({ type: 'toggle', choice })}
+      onPress={props.onPress}
     />
   );
 });
 
 export function ChoiceChip({ choice }: { choice: Choice }): ReactElement {
-  return <ChipFace {...faceOf(choice, useChooser())} />;
+  return <ChipFace {...useFace(choice)} />;
 }
 
 export function ExplainedChip({ choice }: { choice: Choice }): ReactElement {
   const [language, styles] = [useLanguage(), useStyles()];
-  const option = findOption(useChooser('trailing').catalog, choice.group, choice.id);
+  const option = findOption(useChooser().catalog, choice.group, choice.id);
   return (
     <View style={styles.explained}>
       <ChoiceChip choice={choice} />
@@ -107,7 +117,7 @@ const SectionFace = memo(function SectionFace(
     role: 'checkbox',
     'aria-checked': state,
     'aria-label': spoken,
-    onPress: () => props.perform({ type: 'toggle', choice }),
+    onPress: props.onPress,
   } as const;
   const color = ticked === 0 ? 'muted' : props.muting ? 'notice' : 'accent';
   const box = <TickBox state={state} muting={props.muting} />;
@@ -160,10 +170,9 @@ const SectionFace = memo(function SectionFace(
 
 /** A topic, or a category or field of journals: a three-state box, and a fold for what it holds. */
 export function SectionRow(props: SectionProps): ReactElement {
-  const chooser = useChooser();
-  const ticks = chooser.ticks.get(props.choice.group)!;
+  const ticks = useChooser().ticks.get(props.choice.group)!;
   const ticked = leavesOf(props.choice).filter((leaf) => tickState(leaf, ticks) === true).length;
-  return <SectionFace {...props} {...faceOf(props.choice, chooser)} ticked={ticked} />;
+  return <SectionFace {...props} {...useFace(props.choice)} ticked={ticked} />;
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -13,7 +13,7 @@ import { GUTTER } from '../../utils/theme/theme';
 import { Divider } from '../ui/Rows';
 import { SearchField } from '../ui/SearchField';
 import { Segmented } from '../ui/Segmented';
-import { ChooserContext, TrailingChooserContext, useChooser } from './ChooserContext';
+import { ChooserContext, useChooser } from './ChooserContext';
 import { ChooserFooter, useRoom } from './ChooserFooter';
 import { BrowseList, SearchResults } from './ChooserLists';
 import { InterestList } from './InterestRows';
@@ -28,7 +28,7 @@ interface SwitchProps {
 
 const ViewSwitch = memo(function ViewSwitch({ view, onChange }: SwitchProps): ReactElement {
   const t = useStrings('filters');
-  const { layout, lists, catalog } = useChooser('trailing');
+  const { layout, lists, catalog } = useChooser();
   const { length } = layout.groups.flatMap((group) => listChosen(lists, catalog, group));
   const selected = length > 0 ? `${t('selected')} ${length}` : t('selected');
   return (
@@ -92,19 +92,16 @@ interface Props {
   onDone: (filter: FeedFilter) => void;
 }
 
-/** The one chooser, of a selection, an interest or the mutes. It fills its parent, footer included. */
-export function Chooser({ editor, layout, showCounts = true, label, onDone }: Props): ReactElement {
+const Panes = memo(function Panes(props: Required<Props>): ReactElement {
+  const { editor, layout, showCounts, label, onDone } = props;
   const { draft, offer } = editor;
   const open = interestInFocus(draft);
   const counted = open ? withInterest(draft.filter, open) : draft.filter;
-  const { counts, stale } = useCounts(showCounts ? counted : null, open?.id);
+  const fresh = useCounts(showCounts ? counted : null, open?.id);
   // Hundreds of chips may change, and the reader's next tap goes first.
-  const lateCounts = useDeferredValue(counts);
+  const [counts, stale] = [useDeferredValue(fresh.counts), useDeferredValue(fresh.stale)];
   const [view, setView] = useState<ChooserView>('browse');
   const review = useCallback(() => setView('selected'), []);
-  const done = useLatestCallback(onDone);
-
-  const rate = useMemo(() => (showCounts ? { counts, stale } : null), [showCounts, counts, stale]);
 
   const state = useMemo(
     () => ({
@@ -112,29 +109,39 @@ export function Chooser({ editor, layout, showCounts = true, label, onDone }: Pr
       layout,
       lists: listsInFocus(editor.draft),
       ticks: new Map(layout.groups.map((id) => [id, ticksIn(editor.draft, id, editor.offer)])),
-      counts: lateCounts,
-
+      counts,
       showCounts: showCounts && layout.of !== 'mutes',
     }),
-    [editor, layout, lateCounts, showCounts],
+    [editor, layout, counts, showCounts],
   );
 
   return (
     <ChooserContext value={state}>
-      <TrailingChooserContext value={useDeferredValue(state)}>
-        {draft.focus.view === 'interests' ? (
-          <InterestList />
-        ) : (
-          <Options offer={offer} layout={layout} view={view} onChange={setView} />
-        )}
-        <ChooserFooter
-          rate={useDeferredValue(rate)}
-          label={label}
-          onDone={done}
-          onReview={view === 'browse' ? review : undefined}
-        />
-      </TrailingChooserContext>
+      {draft.focus.view === 'interests' ? (
+        <InterestList />
+      ) : (
+        <Options offer={offer} layout={layout} view={view} onChange={setView} />
+      )}
+      <ChooserFooter
+        counting={showCounts}
+        stale={stale}
+        label={label}
+        onDone={onDone}
+        onReview={view === 'browse' ? review : undefined}
+      />
     </ChooserContext>
+  );
+});
+
+/** The one chooser, of a selection, an interest or the mutes. It fills its parent, footer included. */
+export function Chooser({ editor, showCounts = true, onDone, ...props }: Props): ReactElement {
+  return (
+    <Panes
+      {...props}
+      editor={useDeferredValue(editor)}
+      showCounts={showCounts}
+      onDone={useLatestCallback(onDone)}
+    />
   );
 }
 

@@ -17,13 +17,11 @@ export interface ChooserState extends DraftEditor {
   showCounts: boolean;
 }
 
+/** It trails the draft by a frame or so, so that no tap or keystroke waits for the list. */
 export const ChooserContext = createContext<ChooserState | null>(null);
 
-/** The same state a frame later, for the words about a tick, which the tick need not wait for. */
-export const TrailingChooserContext = createContext<ChooserState | null>(null);
-
-export function useChooser(timing: 'live' | 'trailing' = 'live'): ChooserState {
-  const chooser = useContext(timing === 'live' ? ChooserContext : TrailingChooserContext);
+export function useChooser(): ChooserState {
+  const chooser = useContext(ChooserContext);
   if (!chooser) throw new Error('This part belongs inside a Chooser');
   return chooser;
 }

@@ -91,8 +91,8 @@ function effectOf(draft: Draft): EffectOf {
 }
 
 interface Props {
-  /** Null where nothing is counted. */
-  rate: CountsState | null;
+  counting: boolean;
+  stale: boolean;
   label: string;
   onDone: (filter: FeedFilter) => void;
   /** Leads to the choices that a curator has changed; absent while those are in view. */
@@ -102,7 +102,7 @@ interface Props {
 /** Whatever comes and goes here grows upward and scrolls, so the button and the chips stay put. */
 export const ChooserFooter = memo(function ChooserFooter(props: Props): ReactElement {
   const [t, styles, room] = [useStrings('filters'), useStyles(), useRoom()];
-  const { counts, draft, perform } = useChooser('trailing');
+  const { counts, draft, perform } = useChooser();
   const [open, setOpen] = useState(false);
   const { height } = useWindowDimensions();
   const titles = (draft.focus.view === 'interest' && room !== 'cramped' && counts?.latest) || [];
@@ -142,9 +142,9 @@ export const ChooserFooter = memo(function ChooserFooter(props: Props): ReactEle
         </ScrollView>
       )}
       <Footer>
-        {props.rate && (
+        {props.counting && (
           <View style={styles.line}>
-            <Rate {...props.rate} of={effectOf(draft)} brief={room !== 'ample'} />
+            <Rate counts={counts} stale={props.stale} of={effectOf(draft)} brief={room !== 'ample'} />
             {titles.length > 0 && (
               <Touchable
                 aria-label={t('latest')}
@@ -161,7 +161,7 @@ export const ChooserFooter = memo(function ChooserFooter(props: Props): ReactEle
             {room !== 'ample' && button}
           </View>
         )}
-        {(room === 'ample' || !props.rate) && button}
+        {(room === 'ample' || !props.counting) && button}
       </Footer>
     </>
   );

@@ -114,7 +114,7 @@ function onTooFew(chooser: ChooserState, language: Language): Note | undefined {
 
 /** One note at a time, the most pressing, so that notes never crowd out the list. */
 export function ChooserRemarks({ onReview }: { onReview?: () => void }): ReactElement | null {
-  const [chooser, language] = [useChooser('trailing'), useLanguage()];
+  const [chooser, language] = [useChooser(), useLanguage()];
   const { notice } = usePreferenceNotice();
   const said = onGesture(chooser, language);
   useAnnouncement(said?.message);

@@ -69,7 +69,7 @@ const GroupFace = memo(function GroupFace({ label, value, color, open, ...props 
 /** One of the rows that the chooser opens on, stating its value. */
 export function GroupRow(props: Foldable & { open: boolean }): ReactElement {
   const [t, interests, language] = [useStrings('filters'), useStrings('interests'), useLanguage()];
-  const { catalog, lists, layout } = useChooser('trailing');
+  const { catalog, lists, layout } = useChooser();
   const value = describeGroup(lists, catalog, props.group, language);
   const muting = layout.of === 'mutes';
   const empty = props.group === TERM_GROUP ? interests('anyTerm') : t('all');
@@ -87,7 +87,7 @@ export function GroupHeading({ group }: { group: GroupId }): ReactElement {
   const language = useLanguage();
   return (
     <Text variant="overline" color="muted" heading={2} style={rowLayout.heading}>
-      {groupLabel(useChooser('trailing').catalog, group, language)}
+      {groupLabel(useChooser().catalog, group, language)}
     </Text>
   );
 }
@@ -95,7 +95,7 @@ export function GroupHeading({ group }: { group: GroupId }): ReactElement {
 export function GroupActions(props: Foldable & { explained: boolean }): ReactElement {
   const { group, explained, onFold } = props;
   const [t, language] = [useStrings('filters'), useLanguage()];
-  const { catalog, offer, lists, layout, showCounts, perform } = useChooser('trailing');
+  const { catalog, offer, lists, layout, showCounts, perform } = useChooser();
   return (
     <View style={rowLayout.chips}>
       {layout.of !== 'mutes' && (
@@ -135,7 +135,7 @@ export function GroupActions(props: Foldable & { explained: boolean }): ReactEle
  */
 export function HiddenNote({ group }: { group: GroupId }): ReactElement {
   const [t, language] = [useStrings('filters'), useLanguage()];
-  const { catalog, lists, counts, showCounts } = useChooser('trailing');
+  const { catalog, lists, counts, showCounts } = useChooser();
   const narrowed = idsIn(lists, group).length > 0;
   const count = narrowed ? counts?.hiddenUntagged[group] : undefined;
   const color = narrowed ? 'notice' : 'muted';

@@ -26,7 +26,7 @@ const POINTS_AT_FIRST = 4;
 /** A starting point is lit for as long as one of the interests equals it. */
 export function StartingPoints(): ReactElement {
   const [t, language] = [useStrings('filters'), useLanguage()];
-  const { catalog, draft, layout, perform } = useChooser('trailing');
+  const { catalog, draft, layout, perform } = useChooser();
   const points = catalog.startingPoints;
   const lit = points.filter((point) => interestLike(draft.filter, point));
   const [allShown, setAllShown] = useState(lit.some((it) => points.indexOf(it) >= POINTS_AT_FIRST));
@@ -63,7 +63,7 @@ export function StartingPoints(): ReactElement {
 
 function Rename({ interest }: { interest: Interest }): ReactElement {
   const [t, language] = [useStrings('interests'), useLanguage()];
-  const { catalog, perform } = useChooser('trailing');
+  const { catalog, perform } = useChooser();
   // The draft holds the name trimmed, which would swallow a space as it is typed.
   const [name, setName] = useState(interest.name ?? '');
   return (
@@ -89,7 +89,7 @@ function Rename({ interest }: { interest: Interest }): ReactElement {
 
 /** A reader's only interest needs no name. */
 export function NameField(): ReactElement | null {
-  const { draft } = useChooser('trailing');
+  const { draft } = useChooser();
   const interest = interestInFocus(draft);
   return interest && hasOthers(draft) ? <Rename key={interest.id} interest={interest} /> : null;
 }
@@ -97,7 +97,7 @@ export function NameField(): ReactElement | null {
 /** Offered once the open interest holds something. */
 export function AddInterest(): ReactElement | null {
   const t = useStrings('interests');
-  const { draft, perform } = useChooser('trailing');
+  const { draft, perform } = useChooser();
   const open = interestInFocus(draft);
   if (open && isBlank(open)) return null;
   return (
@@ -118,7 +118,7 @@ export function AddInterest(): ReactElement | null {
 /** The ways on from an interest, or from the list of them. */
 export function InterestLinks(): ReactElement {
   const [t, language] = [useStrings('interests'), useLanguage()];
-  const { catalog, draft, perform } = useChooser('trailing');
+  const { catalog, draft, perform } = useChooser();
   const { interests, muted } = draft.filter;
   const open = interestInFocus(draft);
   const several = !!open && hasOthers(draft);
@@ -154,7 +154,7 @@ export function InterestLinks(): ReactElement {
 
 export function AboutMutes(): ReactElement {
   const [t, language] = [useStrings('interests'), useLanguage()];
-  const { counts, perform } = useChooser('trailing');
+  const { counts, perform } = useChooser();
   return (
     <View style={styles.links}>
       <Text variant="secondary" color="muted" style={styles.about}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useDevice';
 import { useLanguage, useStrings } from '../../hooks/useLanguage';
@@ -19,7 +19,9 @@ import { ChosenChips } from './SelectedList';
 export function Terms(): ReactElement {
   const [t, language] = [useStrings('interests'), useLanguage()];
   const { draft, layout, perform } = useChooser();
-  const add = (): unknown => perform({ type: 'addTyped' });
+  // The draft trails, which a text field cannot.
+  const [typed, setTyped] = useState(draft.typed);
+  const add = (): void => setTyped(perform({ type: 'addTyped' }).typed);
   const refused = draft.remark?.type === 'refused' && draft.typed.trim() !== '';
   return (
     <>
@@ -30,8 +32,8 @@ export function Terms(): ReactElement {
           placeholder={t('termField')}
           hint={t(layout.of === 'mutes' ? 'mutedTermHint' : 'termHint')}
           error={refused ? describeUnreadable(draft.typed, language) : undefined}
-          value={draft.typed}
-          onChangeText={(text) => perform({ type: 'type', text })}
+          value={typed}
+          onChangeText={(text) => setTyped(perform({ type: 'type', text }).typed)}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
