@@ -40,15 +40,17 @@ export function Badges({ data, mostTopics = Infinity, solid }: Props): ReactElem
       )}
       {/* Keyed by place, so that a recycled card reuses its chips. */}
       {topics.slice(0, mostTopics).map((topic, place) => (
-        <Text key={place} variant="meta" color="muted" style={styles.topic}>
-          {topic}
-        </Text>
+        <View key={place} style={styles.together}>
+          <Text variant="meta" color="muted" style={styles.topic}>
+            {topic}
+          </Text>
+          {place === mostTopics - 1 && topics.length > mostTopics && (
+            <Text variant="meta" color="muted">
+              {`+${topics.length - mostTopics}`}
+            </Text>
+          )}
+        </View>
       ))}
-      {topics.length > mostTopics && (
-        <Text variant="meta" color="muted">
-          {`+${topics.length - mostTopics}`}
-        </Text>
-      )}
     </View>
   );
 }
@@ -67,5 +69,6 @@ const useStyles = makeStyles((colors) => ({
   solid: { ...badge, borderColor: colors.accent, backgroundColor: colors.accent },
   size: { paddingHorizontal: 2 },
   phase: { ...badge, borderColor: colors.outline },
-  topic: { ...badge, borderColor: colors.hairline },
+  together: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  topic: { ...badge, flexShrink: 1, borderColor: colors.hairline },
 }));

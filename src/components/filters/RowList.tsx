@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef, useState, type ReactElement, type Ref } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { GUTTER } from '../../utils/theme/theme';
 
 /** How far a field of journals, and its chips, stand in from their category. */
@@ -17,7 +17,7 @@ interface Keyed {
 }
 
 interface RowHeights {
-  note: (key: string, height: number) => void;
+  note: (key: string, layout: LayoutRectangle) => void;
   layoutOf: (
     rows: ArrayLike<Keyed>,
     index: number,
@@ -41,9 +41,9 @@ function rowHeights(): RowHeights {
   }
 
   return {
-    note(key, height) {
-      // A hidden list reports every row as 0 high.
-      if (height === 0 || heights.get(key) === height) return;
+    note(key, { width, height }) {
+      // A row that draws nothing still has a width, which those of a hidden list lack.
+      if (width === 0 || heights.get(key) === height) return;
       heights.set(key, height);
       known = null;
     },
@@ -76,9 +76,7 @@ interface CellProps<Row> extends Pick<RowListProps<Row>, 'renderRow'> {
 function MeasuredRow<Row extends { key: string }>(props: CellProps<Row>): ReactElement {
   const { row, renderRow, note } = props;
   return (
-    <View onLayout={({ nativeEvent }) => note(row.key, nativeEvent.layout.height)}>
-      {renderRow(row)}
-    </View>
+    <View onLayout={({ nativeEvent }) => note(row.key, nativeEvent.layout)}>{renderRow(row)}</View>
   );
 }
 

@@ -4,7 +4,7 @@ import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStrings } from '../../hooks/useLanguage';
 import { makeStyles } from '../../hooks/useTheme';
-import { COLUMN, GUTTER } from '../../utils/theme/theme';
+import { COLUMN, GUTTER, TARGET } from '../../utils/theme/theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 import { ToastOutlet } from './ToastProvider';
@@ -46,10 +46,9 @@ function TopBar({ title, onBack, actions }: TopBarProps): ReactElement | null {
 
 const barStyles = StyleSheet.create({
   bar: {
-    minHeight: 60,
+    minHeight: TARGET + 4,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: 8,
     paddingBottom: 4,
     paddingLeft: GUTTER,
     paddingRight: 8,
