@@ -12,9 +12,15 @@ const context = (ticked = [], language = 'en') => ({
 test('puts the reader’s own topics first, and gives "General" no chip', () => {
   const article = testCard('1', { topicIds: ['stroke', 'tia', 'epilepsy', 'epilepsy-general'] });
   const topics = (ticked) => toCardData(article, context(ticked)).topics;
-  expect(topics([])).toEqual(['Stroke', 'Epilepsy', 'TIA']);
-  expect(topics(['tia'])).toEqual(['TIA', 'Stroke', 'Epilepsy']);
-  expect(topics(['epilepsy-general'])).toEqual(['Epilepsy', 'Stroke', 'TIA']);
+  expect(topics(['stroke'])).toEqual(['TIA', 'Epilepsy']);
+  expect(topics(['tia'])).toEqual(['TIA', 'Epilepsy']);
+  expect(topics(['epilepsy-general'])).toEqual(['Epilepsy', 'TIA']);
+});
+
+test('a card shows a subspecialty in place of its topic, and the article’s screen both', () => {
+  const article = testCard('1', { topicIds: ['stroke', 'tia', 'ich'] });
+  expect(toCardData(article, context()).topics).toEqual(['TIA', 'Haemorrhage']);
+  expect(toCardData(article, context(), 'full').topics).toEqual(['Stroke', 'TIA', 'Haemorrhage']);
 });
 
 test('a date is no more exact than it is known', () => {

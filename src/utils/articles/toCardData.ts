@@ -1,6 +1,7 @@
 import type { Article } from '../../types/api/articles';
-import type { Catalog } from '../../types/api/catalog';
+import type { Catalog, FilterOption } from '../../types/api/catalog';
 import type { Language } from '../../types/api/common';
+import type { GroupId } from '../../types/api/selection';
 import { findOption, optionLabel, shortLabel } from '../filters/optionLabels';
 import { formats } from '../i18n/formats';
 import type { Accepted } from '../matching/criteria';
@@ -30,7 +31,7 @@ export interface CardData {
   finding: { text: string; lang: Language } | null;
 }
 
-function rankTopics({ topicIds }: Article, catalog: Catalog, own: Accepted): string[] {
+function rankTopics({ topicIds }: Article, catalog: Catalog, own: Accepted): FilterOption[] {
   // "General" gets no chip, so its topic stands for it.
   const chosen = new Set(
     topicIds
@@ -42,24 +43,28 @@ function rankTopics({ topicIds }: Article, catalog: Catalog, own: Accepted): str
     .flatMap((id) => {
       const option = findOption(catalog, 'topic', id);
       if (!option || option.general) return [];
-      return { id, rank: (chosen.has(id) ? 0 : 2) + (option.parentId ? 1 : 0) };
+      return { option, rank: (chosen.has(id) ? 0 : 2) + (option.parentId ? 1 : 0) };
     })
     .sort((a, b) => a.rank - b.rank)
-    .map(({ id }) => id);
+    .map(({ option }) => option);
 }
 
-/** A card has room for short labels only; the article's own screen spells them out. */
+/**
+ * A card has room for short labels only, and for a subspecialty in place of its topic. The article's
+ * own screen spells them all out.
+ */
 export function toCardData(
   article: KnownArticle,
   { catalog, language, ownTopics }: CardContext,
   labels: 'short' | 'full' = 'short',
 ): CardData {
   const label = labels === 'short' ? shortLabel : optionLabel;
-  const named = (kind: 'journal' | 'design' | 'phase', id: string | null): string | null =>
-    catalog && id ? label(catalog, kind, id, language) : null;
-  const topics = catalog
-    ? rankTopics(article, catalog, ownTopics).map((id) => label(catalog, 'topic', id, language))
-    : [];
+  const named = (group: GroupId, id: string | null): string | null =>
+    catalog && id ? label(catalog, group, id, language) : null;
+  const ranked = catalog ? rankTopics(article, catalog, ownTopics) : [];
+  const topics = ranked
+    .filter(({ id }) => labels === 'full' || ranked.every(({ parentId }) => parentId !== id))
+    .flatMap(({ id }) => named('topic', id) ?? []);
   const teaser = isWhole(article) ? toTeaser(article, language) : article.teaser;
   const { participants } = article;
   return {

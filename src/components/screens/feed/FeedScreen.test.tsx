@@ -18,7 +18,7 @@ async function press(name, role = 'button') {
 }
 
 test('a card names its journal, date, badges and topics, and opens the article', async () => {
-  const tags = { phaseId: 'phase-3', topicIds: ['stroke', 'tia', 'epilepsy', 'sudep'] };
+  const tags = { phaseId: 'phase-3', topicIds: ['stroke', 'tia', 'ich', 'epilepsy', 'sudep'] };
   const page = oneCard({
     ...tags,
     journalId: 'brain',
@@ -34,7 +34,7 @@ test('a card names its journal, date, badges and topics, and opens the article',
     'Phase III',
     'n = 1,382',
     'SUDEP',
-    '+2',
+    '+1',
     /Free\sfull\stext/,
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
@@ -107,7 +107,7 @@ test('with several interests the feed narrows to one, under the same mutes', asy
   const muted = { topicIds: [], designIds: ['cohort'], journalIds: [], terms: [] };
   const page = oneCard({}, { muted: { total: 30, week: 9 } });
   const { server } = await show(page, { preferences: { interests, muted } });
-  await press(/All 2 interests.*9 muted/);
+  await press(/All 2 interests.*9 articles muted/);
   await press(/tolebrutinib/, 'radio');
   expect(server.calls(queryFeed).at(-1).body.filter).toEqual({ interests, muted });
 });
