@@ -144,7 +144,12 @@ export const ChooserFooter = memo(function ChooserFooter(props: Props): ReactEle
       <Footer>
         {props.counting && (
           <View style={styles.line}>
-            <Rate counts={counts} stale={props.stale} of={effectOf(draft)} brief={room !== 'ample'} />
+            <Rate
+              counts={counts}
+              stale={props.stale}
+              of={effectOf(draft)}
+              brief={room !== 'ample'}
+            />
             {titles.length > 0 && (
               <Touchable
                 aria-label={t('latest')}

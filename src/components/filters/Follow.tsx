@@ -58,8 +58,8 @@ export function useFollowing(): Following {
     },
     keep(selection) {
       if (!filter) return;
-      const words = filter.interests.length > 1 ? 'keptBeside' : 'kept';
-      tell(save(filter, keepSelection(filter, selection), true), t(words));
+      const after = keepSelection(filter, selection);
+      tell(save(filter, after, true), t(after.interests.length > 1 ? 'keptBeside' : 'kept'));
     },
   };
 }

@@ -87,11 +87,13 @@ function Rename({ interest }: { interest: Interest }): ReactElement {
   );
 }
 
-/** A reader's only interest needs no name. */
+/** A reader's only interest needs no name, but may have kept one. */
 export function NameField(): ReactElement | null {
   const { draft } = useChooser();
   const interest = interestInFocus(draft);
-  return interest && hasOthers(draft) ? <Rename key={interest.id} interest={interest} /> : null;
+  const [cameNamed] = useState(!!interest?.name);
+  if (!interest || !(cameNamed || hasOthers(draft))) return null;
+  return <Rename key={interest.id} interest={interest} />;
 }
 
 /** Offered once the open interest holds something. */

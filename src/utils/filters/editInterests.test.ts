@@ -92,3 +92,12 @@ it('keeps a temporary filter in place of an only interest, and beside several', 
   expect(three.interests).toHaveLength(3);
   expect(keepSelection(three, trials)).toBe(three);
 });
+
+it('loses no term or name by keeping a temporary filter, which shows neither', () => {
+  const trials = toSelection({ designIds: ['rct'] });
+  const kept = (interest) => keepSelection(toFilter(interest), trials).interests;
+  expect(kept({ terms: ['tau'] })).toMatchObject([{ terms: ['tau'] }, trials]);
+  expect(kept({ name: 'Clinic', topicIds: ['tia'] })).toMatchObject([
+    { name: 'Clinic', ...trials },
+  ]);
+});

@@ -129,10 +129,12 @@ const unfollow: Change = (filter, subject, catalog) =>
 export const WISHES = { follow, unfollow, mute, unmute };
 export type Wish = keyof typeof WISHES;
 
-/** A selection takes the place of the reader's only interest, and otherwise joins their interests. */
+/** A selection takes the place of an only interest without terms, and otherwise joins the others. */
 export function keepSelection(filter: FeedFilter, selection: Selection): FeedFilter {
   const [only, second] = filter.interests;
-  if (only && !second) return withInterest(filter, toInterest({ ...selection, id: only.id }));
+  if (only?.terms.length === 0 && !second) {
+    return withInterest(filter, toInterest({ ...selection, id: only.id, name: only.name }));
+  }
   const known = filter.interests.some((other) => selectionKey(other) === selectionKey(selection));
   return known ? filter : withInterest(filter, newInterest(selection));
 }

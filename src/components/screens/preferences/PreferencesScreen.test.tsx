@@ -98,6 +98,14 @@ describe('editing preferences', () => {
     expect(account.standing).toMatchObject({ name: 'Tau imaging', interests: [{ id: 'gait' }] });
   });
 
+  it('lets the name of an only interest be taken off', async () => {
+    const { account } = await open({ name: 'Clinic', topicIds: ['stroke'] });
+    fireEvent.changeText(screen.getByLabelText('Name'), '');
+    expect(screen.getByLabelText('Name')).toBeOnTheScreen();
+    await press('Save');
+    expect(account.standing.name).toBeNull();
+  });
+
   it('saves a term that was typed and not added, and stays while it cannot be read', async () => {
     const { account } = await open();
     await press(/^Words & authors/);
