@@ -3,11 +3,12 @@ import { useMemo } from 'react';
 import type { Problem } from '../types/api/preferences';
 import type { FeedFilter, Interest, Mutes, Selection } from '../types/api/selection';
 import { describeFilter, interestName } from '../utils/filters/describeSelection';
-import { filterEdits, findNewProblem } from '../utils/filters/editInterests';
+import { filterEdits, findNewProblem, takeBack } from '../utils/filters/editInterests';
 import { toFilter } from '../utils/matching/selection';
 import { selectCatalog } from '../utils/store/catalog/catalogSlice';
 import { choicesSaved, selectChoices } from '../utils/store/preferences/preferencesSlice';
 import { saveEdits } from '../utils/store/preferences/syncPreferences';
+import type { AppThunk } from '../utils/store/rootState';
 import { selectLanguage } from '../utils/store/session/selectLanguage';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 import { useCatalog } from './useCatalog';
@@ -69,6 +70,10 @@ export function useSaveFilter(): (before: FeedFilter, after: FeedFilter, whole?:
     if (problem) return { problem };
     dispatch(saveEdits(filterEdits(before, after)));
     if (whole) dispatch(choicesSaved());
-    return { undo: () => dispatch(saveEdits(filterEdits(after, before))) };
+    const undo: AppThunk = (_, getState) => {
+      const now = selectChoices(getState());
+      if (now) dispatch(saveEdits(filterEdits(now, takeBack(now, before, after))));
+    };
+    return { undo: () => dispatch(undo) };
   };
 }

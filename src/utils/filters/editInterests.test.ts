@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { testCatalog } from '../../../test/testCatalog';
 import { createRule } from '../matching/rule';
-import { toFilter, toSelection } from '../matching/selection';
+import { filterKey, toFilter, toSelection } from '../matching/selection';
 import { expandTopics } from '../matching/tags';
-import { keepSelection, relationTo, WISHES } from './editInterests';
+import { keepSelection, relationTo, takeBack, WISHES } from './editInterests';
 
 const catalog = testCatalog();
 const term = (id) => ({ group: 'term', id });
@@ -100,4 +100,31 @@ it('loses no term or name by keeping a temporary filter, which shows neither', (
   expect(kept({ name: 'Clinic', topicIds: ['tia'] })).toMatchObject([
     { name: 'Clinic', ...trials },
   ]);
+});
+
+describe('taking a change back', () => {
+  const subjects = [term('tau'), term('gait'), topic('stroke'), topic('tia')];
+  const wishes = fc.tuple(fc.constantFrom(...Object.keys(WISHES)), fc.constantFrom(...subjects));
+  const starts = [{}, { name: 'Clinic', terms: ['tau'] }, { topicIds: ['stroke', 'epilepsy'] }];
+  const held = ({ interests, muted }) => ({
+    names: interests.map(({ name }) => name).sort(),
+    key: filterKey({ interests: interests.toSorted((a, b) => a.id.localeCompare(b.id)), muted }),
+  });
+
+  it('gives the earlier choices when nothing has changed since', () => {
+    fc.assert(
+      fc.property(fc.constantFrom(...starts), fc.array(wishes), wishes, (start, earlier, last) => {
+        const before = earlier.reduce((filter, each) => wish(filter, ...each), toFilter(start));
+        const after = wish(before, ...last);
+        expect(held(takeBack(after, before, after))).toEqual(held(before));
+      }),
+    );
+  });
+
+  it('leaves a later change of the same interest, also once that has emptied it', () => {
+    const both = toFilter({ terms: ['tau', 'gait'] });
+    const one = wish(both, 'unfollow', term('tau'));
+    const none = wish(one, 'unfollow', term('gait'));
+    expect(takeBack(none, both, one)).toEqual(toFilter({ terms: ['tau'] }));
+  });
 });

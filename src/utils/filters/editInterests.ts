@@ -148,6 +148,32 @@ export function withEdits(filter: FeedFilter, edits: Edit[]): FeedFilter {
   return { interests: interestsOf(edited), muted: edited.muted };
 }
 
+/** An interest as it is `now`, less what was added from `before` to `after`, and with what was removed. */
+function withoutChange(now: Interest, before: Lists, after: Lists): Interest {
+  return [...narrowedGroups(before), ...narrowedGroups(after)].reduce((interest, group) => {
+    const [was, became] = [idsIn(before, group), idsIn(after, group)];
+    const kept = idsIn(now, group).filter((id) => was.includes(id) || !became.includes(id));
+    const removed = was.filter((id) => !became.includes(id));
+    return withIds(interest, group, [...new Set([...kept, ...removed])]);
+  }, now);
+}
+
+/** Undoes the change from `before` to `after`, and leaves whatever the reader has changed since. */
+export function takeBack(now: FeedFilter, before: FeedFilter, after: FeedFilter): FeedFilter {
+  return filterEdits(after, before).reduce((filter, edit) => {
+    if (edit.kind !== 'interest' && edit.kind !== 'removeInterest')
+      return withEdits(filter, [edit]);
+    const id = edit.kind === 'interest' ? edit.interest.id : edit.id;
+    const [was, became, is] = [before, after, now].map(({ interests }) =>
+      interests.find((interest) => interest.id === id),
+    );
+    const named = toInterest({ ...is, id, name: is?.name ?? was?.name });
+    const rest = withoutChange(named, was ?? {}, became ?? {});
+    const staysBlank = is && was && isBlank(was);
+    return isBlank(rest) && !staysBlank ? withoutInterest(filter, id) : withInterest(filter, rest);
+  }, now);
+}
+
 /** Why the server would refuse this change, or null. */
 export function findNewProblem(
   before: FeedFilter,
