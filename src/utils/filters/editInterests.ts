@@ -129,10 +129,12 @@ const unfollow: Change = (filter, subject, catalog) =>
 export const WISHES = { follow, unfollow, mute, unmute };
 export type Wish = keyof typeof WISHES;
 
-/** A selection takes the place of the reader's only interest, and otherwise joins their interests. */
+/** A selection takes the place of an only interest without terms, and otherwise joins the others. */
 export function keepSelection(filter: FeedFilter, selection: Selection): FeedFilter {
   const [only, second] = filter.interests;
-  if (only && !second) return withInterest(filter, toInterest({ ...selection, id: only.id }));
+  if (only?.terms.length === 0 && !second) {
+    return withInterest(filter, toInterest({ ...selection, id: only.id, name: only.name }));
+  }
   const known = filter.interests.some((other) => selectionKey(other) === selectionKey(selection));
   return known ? filter : withInterest(filter, newInterest(selection));
 }
@@ -144,6 +146,32 @@ export function filterEdits(before: FeedFilter, after: FeedFilter): Edit[] {
 export function withEdits(filter: FeedFilter, edits: Edit[]): FeedFilter {
   const edited = edits.reduce(applyEdit, { ...toChoices(), ...filter });
   return { interests: interestsOf(edited), muted: edited.muted };
+}
+
+/** An interest as it is `now`, less what was added from `before` to `after`, and with what was removed. */
+function withoutChange(now: Interest, before: Lists, after: Lists): Interest {
+  return [...narrowedGroups(before), ...narrowedGroups(after)].reduce((interest, group) => {
+    const [was, became] = [idsIn(before, group), idsIn(after, group)];
+    const kept = idsIn(now, group).filter((id) => was.includes(id) || !became.includes(id));
+    const removed = was.filter((id) => !became.includes(id));
+    return withIds(interest, group, [...new Set([...kept, ...removed])]);
+  }, now);
+}
+
+/** Undoes the change from `before` to `after`, and leaves whatever the reader has changed since. */
+export function takeBack(now: FeedFilter, before: FeedFilter, after: FeedFilter): FeedFilter {
+  return filterEdits(after, before).reduce((filter, edit) => {
+    if (edit.kind !== 'interest' && edit.kind !== 'removeInterest')
+      return withEdits(filter, [edit]);
+    const id = edit.kind === 'interest' ? edit.interest.id : edit.id;
+    const [was, became, is] = [before, after, now].map(({ interests }) =>
+      interests.find((interest) => interest.id === id),
+    );
+    const named = toInterest({ ...is, id, name: is?.name ?? was?.name });
+    const rest = withoutChange(named, was ?? {}, became ?? {});
+    const staysBlank = is && was && isBlank(was);
+    return isBlank(rest) && !staysBlank ? withoutInterest(filter, id) : withInterest(filter, rest);
+  }, now);
 }
 
 /** Why the server would refuse this change, or null. */
