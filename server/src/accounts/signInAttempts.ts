@@ -1,3 +1,4 @@
+import { keepLatest } from '../db/bulk';
 import type { Db } from '../db/store';
 import { Refusal } from '../runtime/errors';
 import { hashToken } from '../runtime/tokens';
@@ -5,7 +6,7 @@ import { hashToken } from '../runtime/tokens';
 const WINDOW_MINUTES = 15;
 const MOST_PER_NETWORK = 10;
 const MOST_PER_ACCOUNT = 100;
-const MOST_KNOWN_NETWORKS = 10;
+const KNOWN_NETWORKS = { key: 'networkHash', by: 'at', most: 10 } as const;
 
 const hashOf = (userId: string, network: string): string => hashToken(`${userId} ${network}`);
 
@@ -73,15 +74,5 @@ export async function noteSuccess(
     .values({ userId, networkHash: hashOf(userId, network), at })
     .onConflict((conflict) => conflict.columns(['userId', 'networkHash']).doUpdateSet({ at }))
     .execute();
-  const latest = tx
-    .selectFrom('knownNetworks')
-    .select('networkHash')
-    .where('userId', '=', userId)
-    .orderBy('at', 'desc')
-    .limit(MOST_KNOWN_NETWORKS);
-  await tx
-    .deleteFrom('knownNetworks')
-    .where('userId', '=', userId)
-    .where('networkHash', 'not in', latest)
-    .execute();
+  await keepLatest(tx, 'knownNetworks', { userId }, KNOWN_NETWORKS);
 }

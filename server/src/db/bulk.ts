@@ -1,4 +1,4 @@
-import { CompiledQuery, type Insertable } from 'kysely';
+import { CompiledQuery, sql, type Insertable } from 'kysely';
 import type { Db } from './store';
 import type { Tables } from './tables';
 
@@ -41,4 +41,17 @@ export async function insertRows<Table extends keyof Tables & string>(
     for (const row of chunk) for (const column of columns) parameters.push(row[column]);
     await tx.executeQuery(CompiledQuery.raw(statements.get(chunk.length)!, parameters));
   }
+}
+
+/** Of the rows that have these values, deletes all but the `most` latest. `key` tells them apart. */
+export async function keepLatest<Table extends keyof Tables & string>(
+  tx: Db,
+  table: Table,
+  having: Partial<Tables[Table]>,
+  { key, by, most }: Record<'key' | 'by', keyof Tables[Table] & string> & { most: number },
+): Promise<void> {
+  const tests = Object.entries(having).map(([name, value]) => sql`${sql.ref(name)} = ${value}`);
+  const rows = sql`from ${sql.table(table)} where ${sql.join(tests, sql` and `)}`;
+  const latest = sql`select ${sql.ref(key)} ${rows} order by ${sql.ref(by)} desc limit ${most}`;
+  await sql`delete ${rows} and ${sql.ref(key)} not in (${latest})`.execute(tx);
 }

@@ -1,6 +1,6 @@
 import { SOURCE_NAMES, type SourceId } from '../../../src/types/api/articles';
 import type { Journal } from '../../../src/types/api/catalog';
-import { journalFinder } from '../pipeline/store/journalFinder';
+import { journalFinder } from '../catalog/journals/journalIndex';
 import type { Config } from '../runtime/config';
 import { describeError } from '../runtime/errors';
 import { isoDay, shiftDay } from '../runtime/time';

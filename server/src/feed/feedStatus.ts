@@ -2,10 +2,10 @@ import { sourceIdSchema } from '../../../src/types/api/articles';
 import type { FeedStatus } from '../../../src/types/api/feed';
 import { historyId } from '../db/history';
 import type { Context } from '../db/store';
-import { DAY_MS } from '../runtime/time';
+import { DAY_MS, HOUR_MS } from '../runtime/time';
 
 // A night's run gets three hours before readers are told that it is late.
-const OVERDUE_AFTER_MS = DAY_MS + 3 * 3_600_000;
+const OVERDUE_AFTER_MS = DAY_MS + 3 * HOUR_MS;
 const SOURCES = sourceIdSchema.options.length;
 /** Servers that share a store differ a little. */
 const CLOCKS_DIFFER_MS = 300_000;

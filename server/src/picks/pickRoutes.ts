@@ -1,6 +1,7 @@
 import { getPicks, putDismissed, resetPicks } from '../../../src/types/api/picks';
 import { resolveArticleIds } from '../articles/loadArticles';
 import type { OpenMatcher } from '../articles/matchIndex/openIndex';
+import { keepLatest } from '../db/bulk';
 import type { Context, Db } from '../db/store';
 import { feedReader } from '../feed/loadFeedPage';
 import type { Api } from '../http/api';
@@ -8,7 +9,7 @@ import { openArticleWords } from './articleWords';
 import { choosePicks } from './choosePicks';
 
 /** Older ones have long left the days that picks come from. */
-const MOST_DISMISSED = 1000;
+const KEPT = { key: 'articleId', by: 'dismissedAt', most: 1000 } as const;
 const OK = { ok: true };
 
 async function dismiss(tx: Db, userId: string, ids: number[], dismissedAt: string): Promise<void> {
@@ -17,17 +18,7 @@ async function dismiss(tx: Db, userId: string, ids: number[], dismissedAt: strin
     .values(ids.map((articleId) => ({ userId, articleId, dismissedAt })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  const kept = tx
-    .selectFrom('dismissed')
-    .select('articleId')
-    .where('userId', '=', userId)
-    .orderBy('dismissedAt', 'desc')
-    .limit(MOST_DISMISSED);
-  await tx
-    .deleteFrom('dismissed')
-    .where('userId', '=', userId)
-    .where('articleId', 'not in', kept)
-    .execute();
+  await keepLatest(tx, 'dismissed', { userId }, KEPT);
 }
 
 export function addPickRoutes(api: Api, context: Context, openMatcher: OpenMatcher): void {

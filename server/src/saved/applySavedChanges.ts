@@ -1,6 +1,7 @@
 import type { RouteInput } from '../../../src/types/api/route';
 import { MOST_SAVED_ARTICLES, type putSaved, type SavedChange } from '../../../src/types/api/saved';
 import { resolveArticleIds } from '../articles/loadArticles';
+import { keepLatest } from '../db/bulk';
 import type { Db } from '../db/store';
 import { toFlag } from '../db/tables/columns';
 import type { SavedArticleRow } from '../db/tables/readers';
@@ -49,22 +50,6 @@ async function storeRow(tx: Db, row: SavedArticleRow): Promise<void> {
     .insertInto('savedArticles')
     .values(row)
     .onConflict((conflict) => conflict.columns(['userId', 'articleId']).doUpdateSet(row))
-    .execute();
-}
-
-async function forgetOldRemovals(tx: Db, userId: string): Promise<void> {
-  const latest = tx
-    .selectFrom('savedArticles')
-    .select('articleId')
-    .where('userId', '=', userId)
-    .where('saved', '=', 0)
-    .orderBy('changedAt', 'desc')
-    .limit(MOST_REMOVALS);
-  await tx
-    .deleteFrom('savedArticles')
-    .where('userId', '=', userId)
-    .where('saved', '=', 0)
-    .where('articleId', 'not in', latest)
     .execute();
 }
 
@@ -132,6 +117,8 @@ export async function applySavedChanges(
     for (const row of rows) if (!held?.includes(row)) await storeRow(tx, row);
     rowsOf.set(articleId, rows);
   }
-  if (changes.some(({ saved }) => !saved)) await forgetOldRemovals(tx, userId);
+  const removals = { key: 'articleId', by: 'changedAt', most: MOST_REMOVALS } as const;
+  if (changes.some(({ saved }) => !saved))
+    await keepLatest(tx, 'savedArticles', { userId, saved: 0 }, removals);
   return { refusedIds, unknownIds };
 }

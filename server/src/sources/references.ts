@@ -8,7 +8,7 @@ const NAME_PART = /^[A-Z](?:[\p{L}&'’:, -]){0,70}$/u;
 const ABBREVIATED_PART = /^[A-Z][\p{L}'’]*(?: (?:&|[A-Z][\p{L}'’]*)){0,2}$/u;
 
 /** The journal and year of a reference in any of the usual styles, or null for a book or a site. */
-export function readCitation(citation: string): { name: string; year: number } | null {
+export function readReference(citation: string): { name: string; year: number } | null {
   const text = citation.slice(0, LONGEST_CITATION).replace(/\s(?:doi|https?):.*/i, '');
   for (const { index } of text.matchAll(NUMBERS)) {
     const parts = text.slice(0, index).split(/[.?!)] +(?=[A-Z&])|\. *$/);
@@ -27,7 +27,7 @@ export function readCitation(citation: string): { name: string; year: number } |
 /** The journal of each reference that is from the five years up to `year`. */
 export function recentJournals(references: readonly string[], year: number): string[] {
   return references.flatMap((reference) => {
-    const cited = readCitation(reference);
+    const cited = readReference(reference);
     return cited && cited.year >= year - RECENT_YEARS ? cited.name : [];
   });
 }

@@ -11,7 +11,7 @@ const BATCH_SIZE = 500;
 const STAMP = 'searchStamp';
 
 // A literal, as SQLite uses a partial index only when it can see the value.
-const PENDING = sql<boolean>`"searchIndexed" = 0`;
+export const PENDING = sql<boolean>`"searchIndexed" = 0`;
 
 /** The present words of these articles, whether the index holds them yet or not. */
 export async function loadSearchTexts(db: Db, ids: number[]): Promise<Map<number, SearchText>> {

@@ -1,12 +1,11 @@
 // Where followed and muted terms occur, as sets of the match index.
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { sql } from 'kysely';
 import { createMatcher, toLine, type SearchText } from '../../../../src/utils/text/matchQuery';
 import { parseTerm } from '../../../../src/utils/text/parseQuery';
 import type { Query } from '../../../../src/utils/text/query';
 import { chunksOf } from '../../db/bulk';
 import type { Db } from '../../db/store';
-import { loadSearchTexts } from '../../textIndex/indexPending';
+import { loadSearchTexts, PENDING } from '../../textIndex/indexPending';
 import type { TextIndex } from '../../textIndex/textIndex';
 import { emptyBits, withBit, type Bits } from './bits';
 import type { MatchIndex } from './matchIndex';
@@ -53,8 +52,7 @@ async function unindexedIds(db: Db): Promise<number[]> {
   const rows = await db
     .selectFrom('articles')
     .select('id')
-    // A literal, as SQLite uses a partial index only when it can see the value.
-    .where(sql<boolean>`"searchIndexed" = 0`)
+    .where(PENDING)
     .orderBy('id', 'desc')
     .limit(MOST_UNINDEXED)
     .execute();

@@ -1,4 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import { groupsOf } from '../../../../src/utils/matching/selection';
 import { readMeta } from '../../db/meta';
 import type { Context } from '../../db/store';
@@ -17,7 +18,7 @@ export type OpenMatcher = () => Promise<Matcher>;
 export function openIndex({ store, catalog }: Context): OpenIndex {
   let index: MatchIndex | undefined;
   let builtUnder: string | undefined;
-  let running: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
   let waiting: Promise<MatchIndex> | undefined;
 
   async function catchUp(): Promise<MatchIndex> {
@@ -44,11 +45,7 @@ export function openIndex({ store, catalog }: Context): OpenIndex {
   }
 
   // One catch-up runs at a time, and all who ask meanwhile share the next.
-  return () => {
-    waiting ??= running.then(catchUp, catchUp);
-    running = waiting;
-    return waiting;
-  };
+  return () => (waiting ??= inTurn(catchUp));
 }
 
 /** Gives the same matcher, with all that it has worked out, for as long as nothing changes. */

@@ -55,3 +55,15 @@ export function requireJournal<T extends JournalEntry>(journals: T[], typed: str
   if (!found[0]) throw new Refusal('notFound', `No journal on the list is known as "${typed}"`);
   return found[0];
 }
+
+/**
+ * Finds a record's journal by its present or a former NLM id. The ISSN serves a record without an
+ * id, and keeps a journal's articles coming when NLM moves it to a record that is not listed yet.
+ */
+export function journalFinder<T extends JournalEntry>(
+  journals: Iterable<T>,
+): (named: { nlmId: string | null; issns: string[] }) => T | undefined {
+  const owners = new Map<string | null, T>();
+  for (const journal of journals) for (const id of identifiersOf(journal)) owners.set(id, journal);
+  return ({ nlmId, issns }) => [nlmId, ...issns].map((id) => owners.get(id)).find(Boolean);
+}

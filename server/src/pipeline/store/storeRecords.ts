@@ -1,4 +1,5 @@
 import type { RecordOutcome } from '../../../../src/types/api/runs';
+import { journalFinder } from '../../catalog/journals/journalIndex';
 import { insertRows } from '../../db/bulk';
 import type { Store } from '../../db/store';
 import type { RecordTables } from '../../db/tables/pipeline';
@@ -9,7 +10,6 @@ import type { KeptRecord } from '../merge/mergeRecords';
 import { recordKey, type Publication } from '../merge/publications';
 import { changeArticles } from './changeArticles';
 import { decideAll, type Decision, type IntakeRules } from './decide';
-import { journalFinder } from './journalFinder';
 import { loadSnapshot, type Snapshot } from './loadSnapshot';
 import { mayBeCongressAbstract } from './nonArticles';
 import type { Occasion, Writes } from './planWrites';

@@ -77,7 +77,7 @@ function readSection(section: Element): AbstractSection {
   };
 }
 
-function readHeading(heading: Element): MeshHeading {
+function readMeshHeading(heading: Element): MeshHeading {
   const descriptor = child(heading, 'DescriptorName');
   return {
     ui: descriptor?.attributes.UI || null,
@@ -161,7 +161,7 @@ export function adaptArticle(entry: Element): SourceRecord {
       .filter((section) => section.text),
     copyright: prose(child(abstract, 'CopyrightInformation')) || null,
     publicationTypes,
-    mesh: children(child(citation, 'MeshHeadingList')).map(readHeading),
+    mesh: children(child(citation, 'MeshHeadingList')).map(readMeshHeading),
     keywords: children(citation, 'KeywordList')
       .flatMap((list) => children(list).map(prose))
       .filter(Boolean),
