@@ -1,4 +1,12 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { Platform } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import type { Filters } from '../types/api/catalog';
 import type { FeedFilter, GroupId } from '../types/api/selection';
@@ -66,9 +74,21 @@ export interface ChoiceSearch {
   found: { query: string; hits: Hits } | null;
 }
 
+function useAfterPaint(text: string): string {
+  const [trailing, setTrailing] = useState(text);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => startTransition(() => setTrailing(text)));
+    return () => cancelAnimationFrame(frame);
+  }, [text]);
+  return trailing;
+}
+
+// A browser paints on the thread that renders, where merely deferred rows can still get in first.
+const useTrailing: typeof useAfterPaint = Platform.OS === 'web' ? useAfterPaint : useDeferredValue;
+
 export function useChoiceSearch(offer: Offer, groups: readonly GroupId[]): ChoiceSearch {
   const [query, setQuery] = useState('');
-  const sought = useDeferredValue(query);
+  const sought = useTrailing(query);
   const index = useMemo(
     () => indexChoices(groups.flatMap(offer.rootsOf), offer.catalog),
     [offer, groups],
