@@ -18,6 +18,7 @@ async function wholeFeed(reader) {
   return items;
 }
 
+// Going to the field counts as typing, and not as a tap.
 async function searchAndTick(page, query, label) {
   await page.getByRole('searchbox').fill(query);
   await choice(page, label).last().click();

@@ -66,6 +66,7 @@ const Options = memo(function Options({ offer, layout, view, onChange }: PanePro
           placeholder={t('searchHint')}
           value={query}
           onChange={setQuery}
+          selectTextOnFocus
         />
         {!(tight && found) && <ViewSwitch view={found ? 'browse' : view} onChange={show} />}
       </View>

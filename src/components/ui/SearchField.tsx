@@ -11,6 +11,8 @@ interface Props {
   value: string;
   onChange: (value: string) => void;
   maxLength?: number;
+  /** Where one word after another is looked up: typing then replaces the last. */
+  selectTextOnFocus?: boolean;
   onSubmit?: () => void;
 }
 
@@ -20,6 +22,7 @@ export const SearchField = memo(function SearchField({
   value,
   onChange,
   maxLength = LONGEST_QUERY,
+  selectTextOnFocus,
   onSubmit,
 }: Props): ReactElement {
   const t = useStrings('common');
@@ -39,6 +42,7 @@ export const SearchField = memo(function SearchField({
       value={value}
       onChangeText={onChange}
       maxLength={maxLength}
+      selectTextOnFocus={selectTextOnFocus}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

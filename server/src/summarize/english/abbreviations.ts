@@ -1,5 +1,9 @@
 const IN_BRACKETS = /(?<=\S )[([]([\p{L}\d][\p{L}\d/+‐-]{1,11})[)\];,]/gu;
 
+/** At a word's start, though not that of "at" in "age at onset". */
+const canBegin = (text: string, at: number): boolean =>
+  !/[\p{L}\d]/u.test(text[at - 1] ?? '') && !/^(?:and|at|for|of|the|to) /.test(text.slice(at));
+
 /**
  * The fewest last words of `before` that hold the abbreviation's letters in order, with the first
  * at a word's start (Schwartz and Hearst, 2003).
@@ -15,7 +19,7 @@ function longForm(short: string, before: string): string | null {
   let at = text.length;
   for (let i = letters.length - 1; i >= 0; i--) {
     do at = at > 0 ? lower.lastIndexOf(letters[i]!, at - 1) : -1;
-    while (i === 0 && at > 0 && /[\p{L}\d]/u.test(lower[at - 1]!));
+    while (i === 0 && at >= 0 && !canBegin(lower, at));
     if (at < 0) return null;
   }
   return text.slice(text.lastIndexOf(' ', at) + 1);

@@ -125,11 +125,12 @@ describe('the objective', () => {
   it('has the abbreviations explained that only the background defines', () => {
     const { abbreviations } = summarize({
       BACKGROUND:
-        'Adults with neuromyelitis optica (NMO) get disease-modifying treatments (DMTs) and magnetic resonance imaging (MRI).',
-      OBJECTIVE: 'To test a DMT in NMO by the annual relapse rate (ARR).',
+        'By age at onset (AO), adults with neuromyelitis optica (NMO) get disease-modifying treatments (DMTs) and magnetic resonance imaging (MRI).',
+      OBJECTIVE: 'To test a DMT in NMO by AO and the annual relapse rate (ARR).',
       ...rest,
     });
     expect(abbreviations).toEqual([
+      { short: 'AO', long: 'age at onset' },
       { short: 'NMO', long: 'neuromyelitis optica' },
       { short: 'DMTs', long: 'disease-modifying treatments' },
     ]);
@@ -153,6 +154,10 @@ describe("the card's finding", () => {
     'The certainty of the evidence is very low.',
   ])('includes "%s"', (sentence) => {
     expect(findingOf(`${FIRST} ${sentence} It may change practice.`)).toBe(`${FIRST} ${sentence}`);
+  });
+
+  it('is left out whole where it would fill the screen', () => {
+    expect(findingOf(`Positions include ${'one more position; '.repeat(60)}and a last.`)).toBe('');
   });
 
   it.each([

@@ -27,6 +27,9 @@ const DEPENDENT =
 /** Neurology's grade of the evidence only repeats the conclusion. */
 const GRADE = /Class I+V? evidence/;
 
+/** A longer one is a whole list and would fill the screen, and half of it could mislead. */
+const LONGEST_FINDING = 1000;
+
 /**
  * What a card shows: the conclusion's first sentence of substance, with what it refers to and what
  * takes it back. A paper without a conclusion may have "Here we show". Else the empty string.
@@ -59,5 +62,6 @@ export function findFinding(
       [HARM, NULL_RESULT, DOUBT].some((cue) => cue.test(text));
     if (takesBack || weighs) add(i);
   }
-  return sentences.filter((_, i) => chosen.has(i)).join(' ');
+  const finding = sentences.filter((_, i) => chosen.has(i)).join(' ');
+  return finding.length > LONGEST_FINDING ? '' : finding;
 }
