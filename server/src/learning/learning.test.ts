@@ -45,6 +45,15 @@ describe('training', () => {
     expect(chanceOfYes(model, words('plum'))).toBeCloseTo(0.75, 1);
   });
 
+  it('gives a rare feature more of the weight when asked to', () => {
+    const examples = [example('fig pear', YES), ...Array(30).fill(example('fig', YES))];
+    const rareShare = (rarity) => {
+      const model = train(examples, { ...TRAINING, outputs: 1, rate: 0.001, rarity });
+      return scores(model, words('pear'))[0] / scores(model, words('fig'))[0];
+    };
+    expect(rareShare(1)).toBeGreaterThan(2 * rareShare(0));
+  });
+
   it('does not learn a feature of too few examples, nor anything from none', () => {
     expect(scores(train(EXAMPLES, { ...TRAINING, leastExamples: 2 }), words('pear'))).toEqual([
       0, 0,

@@ -25,12 +25,14 @@ export interface Training {
   leastExamples?: number;
   /** One descent's weights depend on its order and dropout; the mean of several does so less. */
   runs?: number;
+  /** A feature is learnt faster for being rare, by this power of its rarity. */
+  rarity?: number;
 }
 
-/** Gives a row to each slot that enough examples use. */
-function assignRows(examples: Example[], { bits, leastExamples = 1 }: Training) {
+/** Gives a row, and a pace of learning, to each slot that enough examples use. */
+function assignRows(examples: Example[], { bits, leastExamples = 1, rarity = 0 }: Training) {
   const rowOf = new Int32Array(2 ** bits);
-  const uses = new Uint8ClampedArray(rowOf.length);
+  const uses = new Uint32Array(rowOf.length);
   let rows = 1;
   let longest = 0;
   for (const { features } of examples) {
@@ -41,12 +43,18 @@ function assignRows(examples: Example[], { bits, leastExamples = 1 }: Training) 
       if (uses[slot] === leastExamples) rowOf[slot] = rows++;
     }
   }
-  return { rowOf, rows, longest };
+  const paces = new Float32Array(rows);
+  rowOf.forEach((row, slot) => {
+    if (row > 0) paces[row] = (Math.log(1 + examples.length / (uses[slot]! + 5)) / 4) ** rarity;
+  });
+  return { rowOf, paces, longest };
 }
 
+type Rows = ReturnType<typeof assignRows>;
+
 /** Learns from one example at a time, by a step of the given size. */
-function learner(model: LinearModel, longest: number, dropout: number, random: () => number) {
-  const { outputs, rowOf, weights } = model;
+function learner(weights: Float32Array, rows: Rows, training: Training, random: () => number) {
+  const [{ rowOf, paces, longest }, { outputs, dropout = 0 }] = [rows, training];
   const [starts, shownValues] = [new Int32Array(longest), new Float32Array(longest)];
   return ({ features: { ids, values }, allowed, weight }: Example, step: number): void => {
     const sums = new Array<number>(outputs).fill(0);
@@ -58,7 +66,7 @@ function learner(model: LinearModel, longest: number, dropout: number, random: (
       for (let output = 0; output < outputs; output += 1)
         sums[output]! += weights[start + output]! * value;
       starts[shown] = start;
-      shownValues[shown++] = value;
+      shownValues[shown++] = value * paces[start / outputs]!;
     }
     const chance = chances(sums);
     const right = allowed.reduce((sum, output) => sum + chance[output]!, 1e-12);
@@ -84,15 +92,15 @@ function shuffle(items: Example[], random: () => number): void {
  * the same weights. There is no intercept: give every example one constant feature for that.
  */
 export function train(examples: Example[], training: Training): LinearModel {
-  const { outputs, epochs, rate, dropout = 0, runs = 1 } = training;
-  const { rowOf, rows, longest } = assignRows(examples, training);
-  const mean = new Float32Array(rows * outputs);
+  const { outputs, epochs, rate, runs = 1 } = training;
+  const rows = assignRows(examples, training);
+  const mean = new Float32Array(rows.paces.length * outputs);
   const weights = new Float32Array(mean.length);
   const averaged = Math.ceil(epochs / 2);
   let state = 1;
   const random = (): number =>
     ((state = (Math.imul(state, 1664525) + 1013904223) | 0) >>> 8) / 2 ** 24;
-  const learn = learner({ outputs, rowOf, weights }, longest, dropout, random);
+  const learn = learner(weights, rows, training, random);
   const order = [...examples];
   for (let run = 0; run < runs; run += 1) {
     weights.fill(0);
@@ -103,5 +111,5 @@ export function train(examples: Example[], training: Training): LinearModel {
       for (let at = 0; at < mean.length; at += 1) mean[at]! += weights[at]! / (averaged * runs);
     }
   }
-  return { outputs, rowOf, weights: mean };
+  return { outputs, rowOf: rows.rowOf, weights: mean };
 }
