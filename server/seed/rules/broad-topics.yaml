@@ -9,7 +9,7 @@ post-infectious:
     postinfectious|postviral|parainfectious; post|para infectious|viral; post Lyme|Ebola|polio;
     post treatment Lyme; PANDAS; postpolio; sequelae ... COVID|SARS|Ebola|infection
   hints: COVID; SARS CoV; coronavirus; Ebola
-  unless: post COVID 19? pandemic|era|vaccination|vaccine; COVID 19? pandemic|era|lockdown
+  unless: post COVID 19? pandemic|era|vaccination|vaccine; COVID 19? pandemic|era|lockdown; year! long
 
 hydrocephalus-csf:
   phrases: >

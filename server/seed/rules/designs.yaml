@@ -7,7 +7,7 @@ editorial:
     ^ response to ... letter|comment|commentary|al|correspondence;
     ^ response|letter by ... regarding; letter to the? editor; ^ letter; ^ re .;
     ^ comment|commentary .; ^ comment|commentary on|to|regarding;
-    ^ a|invited|editorial comment|commentary; ^ editorial; ^ editor note; ^ correspondence;
+    ^ a|invited|editorial|expert comment|commentary; ^ editorial; ^ editor note; ^ correspondence;
     ^ viewpoint .; author reply .; ^ matters arising; ^ concerns regarding; ^ response to .;
     ^ response to ... et al; commentary on
 
@@ -34,7 +34,8 @@ protocol:
     ^ a|an ... protocol for|to|combining|using|developing; ^ protocol in|on;
     development|proposal|design|optimization|description of|for ... protocol;
     standardized|standard|optimized|simplified|simple|efficient|robust|detailed|basic|practical|proposed protocol;
-    and protocol for|to; ^ a|an ... protocol .
+    and protocol for|to; ^ a|an ... protocol .; protocol for|of ... extraction|isolation|purification|detection|generation|sequencing|testing;
+    extraction|isolation|purification|dissociation|enrichment|staining|testing protocol; standardizing protocol
   abstract: >
     $people will be ... randomized|randomly|recruited|enrolled|allocated|assigned|included|followed;
     we will recruit|enrol|enroll|conduct|randomize|include|search;
@@ -57,7 +58,9 @@ guideline:
     consensus|position|scientific|policy statement; position paper;
     consensus paper|document|recommendation|guideline|guidance|criteria|definition|report|conference;
     expert|international|national|European consensus; practice advisory|parameter;
-    guideline update|summary; report of the ... consortium|task|committee|workgroup; ^ guideline for|on|from|of;
+    guideline update|summary; report of the ... consortium|task|committee|workgroup|work|working;
+    consensus|international working group report; $society diagnostic? criteria .; ^ guideline for|on|from|of;
+    ^ $nation guideline for|on; guideline of|from|by ... $society;
     clinical|practice|practical|management|treatment|national|international|revised|updated|based guideline for|on|from|by|of|management;
     clinical|practice|treatment|national|international|based|consensus guideline .;
     clinical practice update; clinical guidance .; $society ... guideline|guidance for|on; $society ... guideline .;
@@ -65,7 +68,7 @@ guideline:
     expert|practice|updated|based recommendation; recommendation statement;
     recommendation from|of|by ... $society; appropriate use recommendation|criteria; consensus on;
     ^ $society ... recommendation .; $society ... guideline #;
-    ^ revised|updated diagnostic? criteria for; # revision of the ... criteria;
+    ^ revised|updated|proposed diagnostic? criteria for|and|of; # revision of the ... criteria;
     recommendation for|on ... diagnosis|management|treatment|prevention|use
   abstract: >
     this|these clinical? practice? guideline|statement; Delphi; consensus was reached|achieved;
@@ -90,13 +93,13 @@ meta-analysis:
     conducting|performing a meta $analysis; included|eligible in|for the|this? meta $analysis;
     and a meta $analysis of; individual patient|participant data ... meta $analysis;
     we $did ... meta $analysis; meta $analysis was|were $did; random|fixed effect meta $analysis;
-    using|with a? random|fixed effect model ... pool|pooled; pooled RR|OR|HR|odds|risk|prevalence|estimate;
+    using|with a? random|fixed effect model ... pool|pooled; pooled RR|OR|HR|odds|risk|prevalence;
     we pooled ... study|trial|result|data; RR|MD|SMD ... CI ... study|trial|participant
   types: Meta-Analysis; Network Meta-Analysis
   title: meta $analysis|analytic|regression; metaanalysis; metanalysis; mega analysis of ... trial
   abstract: >
     this|we|our ... meta $analysis; meta $analysis was|were; random|fixed effect meta|model;
-    pooled prevalence|estimate|effect|odds|risk|sensitivity|proportion|incidence|mean|OR|RR;
+    pooled prevalence|effect|odds|risk|sensitivity|proportion|incidence|mean|OR|RR;
     I2|heterogeneity #; we pooled ... risk|odds|estimate|effect; standardized mean difference;
     RR|MD|SMD ... trial|study|participant
   unlessTitle: genome wide association; GWAS; Mendelian randomization
@@ -111,7 +114,7 @@ systematic-review:
   journalFields: evidence synthesis
   certain: >
     standard Cochrane; procedure expected by the? Cochrane; ^ search methods .;
-    a systematic literature? review was|were $did
+    a systematic literature? review was|were $did; paper|article|study systematically review
   unless: trial! and|with a|an? updated? systematic review; in|for systematic reviews
   firm: >
     PRISMA; PROSPERO; systematically searched; we $did a systematic|scoping review;
@@ -119,14 +122,13 @@ systematic-review:
     systematic literature? search was|of|in; systematically review|reviewed the|all|published;
     eligible study were|included; $count study|article|publication|paper were included|eligible|selected;
     search ... $databases ... $databases ... $databases; searched ... $databases ... $databases ... $databases;
-    paper|article|study systematically review;
-    study ... met the|our? inclusion|eligibility criteria; integrative literature? review;
+    study ... met the|our? inclusion|eligibility criteria;
     searched the Cochrane ... register; two review author independently;
     $count article|publication|study|trial met|fulfilled the|our? inclusion|eligibility criteria
   types: Systematic Review; Scoping Review; systematic-review
   yieldsTo: protocol; guideline; meta-analysis
   title: >
-    systematic ... review; scoping|umbrella|Cochrane|integrative|rapid literature? review; systematic overview;
+    systematic ... review; scoping|umbrella|Cochrane|rapid literature? review; systematic overview;
     systemic review; qualitative evidence synthesis; meta synthesis|ethnography
   abstract: >
     this|we|our ... systematic|scoping literature? review; systematically searched|reviewed;
@@ -166,14 +168,13 @@ trial-secondary-analysis:
 
 rct:
   firm: >
-    $people were randomized|randomly; were randomly assigned|allocated|divided|separated;
+    $people were randomized|randomly; were randomly assigned|allocated|divided|separated|placed;
     we randomly assigned|allocated; we randomized; underwent randomization; block randomized;
     divided|assigned|allocated randomly; $few randomized group; were randomized to|into|in|#;
     this was|is? a|an? ... randomized ... $study!; we $did a|an ... randomized;
     a|an ... randomized ... $study|design! was $did|used; $study randomized $count;
     ^ randomized controlled|clinical? $study! .; in a randomized ... design|manner|fashion;
     randomized controlled|cross|crossover|group ... design; randomized ... assignment|allocation to;
-    in random|randomized order;
     in this ... randomized ... $study!; in a randomized controlled|clinical? trial! with|involving $count
   types: Randomized Controlled Trial; Equivalence Trial; Pragmatic Clinical Trial
   yieldsTo: protocol; trial-secondary-analysis
@@ -189,7 +190,9 @@ rct:
     double blind ... randomized|placebo|crossover; 1 1 ratio; intention|intent to treat;
     we ... assigned ... $people; randomization; random allocation|assignment|order;
     placebo|sham controlled; or matching|matched? placebo; randomized ... trial!;
-    receive ... placebo; compared|relative to|with placebo; randomly applied|administered
+    receive ... placebo; compared|relative to|with placebo; randomly applied|administered;
+    in random|randomized order
+  unlessTitle: systematic review; in vitro study
   unless: >
     non|not|quasi|mendelian randomized|randomization;
     randomly selected|sampled|chosen|split|recruited;
@@ -198,6 +201,7 @@ rct:
     future|further|larger|previous|prior|recent|published|definitive|no|supporting prospective|large|multicenter|multicentre|controlled? randomized;
     need|lack|absence for|of ... randomized; warrant|warranting|support|justify a|an ... randomized;
     randomized ... is|are needed|warranted|required|lacking; $animals ... randomized|randomly;
+    randomized complete? block design;
     will be ... randomized|randomly; $study ... in ... $animals; call|why ... randomized ... $study;
     basis|rationale for ... randomized ... $study; non|not|quasi randomized ... $study|design;
     need for a|an|larger? randomized ... $study;
@@ -249,7 +253,7 @@ narrative-review:
   types: Review; review-article
   yieldsTo: protocol; guideline; meta-analysis; systematic-review; case-report
   title: >
-    narrative|comprehensive|critical|mini|brief|updated|literature|clinical|focused review;
+    narrative|integrative|comprehensive|critical|mini|brief|updated|literature|clinical|focused review;
     ^ a|an? review|overview .; ^ a|an review|overview of; trials update; ^ an? update on;
     state of the art review; minireview; literature overview; ^ a tutorial|primer;
     ^ FDA|EMA approval? review|summary
@@ -267,8 +271,8 @@ preclinical:
   title: $animals; in vitro; animal model
   abstract: >
     $animals; in vitro; cell line|culture; cultured; knockout; transgenic; organoid; iPSC;
-    Wistar; Sprague; stem cell; recombinant; neuronal|cell model; C57BL; primate; cat; wild type; knockdown; western blot; overexpression
-  unless: chicken pox; dog|rat|monkey|animal bite|attack|ownership|owner|assisted; therapy|service|assistance dog
+    Wistar; Sprague; stem cell; neuronal|cell model; C57BL; primate|baboon; cat; knockdown
+  unless: chicken pox; Trojan horse; dog|rat|monkey|animal bite|attack|ownership|owner|assisted; therapy|service|assistance dog
   headings: >
     Disease Models, Animal; Drug Evaluation, Preclinical; In Vitro Techniques; Cells, Cultured
 
@@ -281,7 +285,7 @@ case-control:
   title: case control|controlled
   abstract: >
     case control|controlled; case and ... matched control; $people ... $count ... control;
-    matched healthy? control; healthy control
+    matched healthy? control
   headings: Case-Control Studies
 
 cohort:
@@ -291,8 +295,8 @@ cohort:
     longitudinal ... study; registry|register based? $study|analysis; target trial;
     retrospective ... study|analysis; prospective ... observational; follow up study
   abstract: >
-    cohort study!; prospective|retrospective|longitudinal|observational|based cohort;
-    retrospective ... study|analysis|review; retrospectively;
+    cohort study!; prospective|retrospective|longitudinal|observational|based cohort!;
+    retrospective ... study|analysis|review!; retrospectively;
     prospective ... observational|registry; were followed; median|mean follow up;
     longitudinal study!; propensity score; consecutive patient;
     prospectively enrolled|collected|recruited|followed; target trial
@@ -317,16 +321,16 @@ modelling:
   suggests: >
     Markov; microsimulation; decision analytic|tree; finite element; computational; in silico;
     simulation|simulated; mathematical model; cost effectiveness|utility; QALY; bibliometric;
-    deep learning; convolutional; transformer; large language model; algorithm; molecular docking;
+    deep learning; convolutional; transformer; large language model; molecular docking;
     we propose|introduce a|an ... framework|model|method|network; benchmark; Burden of Disease;
-    network pharmacology; bioinformatic; segmentation; chatbot|ChatGPT
+    network pharmacology; bioinformatic analysis; chatbot|ChatGPT
 
 human-experiment:
   suggests: >
     healthy young? volunteer; task; experiment #; stimulus|stimuli; sham; session; experimental condition;
     $people ... received|performed ... stimulation|training|session|infusion|dose;
-    before and after ... stimulation|training|intervention|treatment; intervention;
-    transplantation|implantation|infusion|injection of|in; safety; tolerated;
+    before and after ... stimulation|training|intervention|treatment; the|this intervention;
+    transplantation|implantation|infusion|injection of|in; tolerated; feasibility;
     pre and? post; stimulation was applied|delivered; training program|programme
 
 genetic-association:

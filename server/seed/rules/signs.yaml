@@ -4,9 +4,10 @@
 exclusion:
   phrases: >
     exclusion criteria|criterion; we excluded; excluding; after exclusion of;
-    adverse event|effect|reaction ... were|included|including; side effect were|included|including
+    adverse event|effect|reaction ... were|included|including; side effect were|included|including;
+    on behalf of
 excluded:
-  phrases: were|was excluded|ineligible
+  phrases: were|was excluded|ineligible; published by
 absence:
   phrases: without; no history|prior|previous|known; free of|from; other than
   unless: with and|or|versus|vs those|patient? without
@@ -34,7 +35,7 @@ nervousSystem:
     cranial nerve; paired helical filament; CNS; neuro; neurocognitive|neuropsychiatric|neuropsychological|neurodevelopmental;
     synapse|synaptic|presynaptic|postsynaptic|axon|interneuron|neurite|neurogenesis|neurotransmitter;
     glia|glial|microglial|astrocytic|oligodendrocyte|myelin|myelination|meninges|meningeal;
-    neocortex|neocortical|prefrontal|amygdala|thalamus|striatum|forebrain|midbrain|hypothalamic;
+    neocortex|neocortical|prefrontal|amygdala|thalamus|striatum|forebrain|midbrain|hypothalamic|coeruleus;
     neural circuit|activity|stem|progenitor|dynamics|representation|correlate|mechanism|population;
     visual|motor|auditory|sensory|somatosensory|entorhinal|frontal|temporal|parietal cortex; fMRI
   unless: >
@@ -63,11 +64,18 @@ manyTrials:
   phrases: >
     $count ... trials|RCTs were|with|involving|including|comprising;
     $count study|article were|with|involving|including|comprising|met
+
+# * A study whose abstract has statistics and no future tense is finished.
 future:
   phrases: will
 statistics:
   phrases: >
     CI; confidence interval; odds|hazard|risk ratio; p #; regression; significantly
+# * In a title, this leaves no doubt that the paper is a study's plan.
+plan:
+  phrases: rationale and? study|trial? design; design and rationale
+benchWork:
+  phrases: recombinant; wild type; western blot; overexpression
 genomics:
   phrases: >
     mendelian randomization; genome wide; GWAS; bioinformatic; bibliometric; in silico;

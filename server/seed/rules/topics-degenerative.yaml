@@ -29,7 +29,7 @@ movement:
       phrases: tremor
     dystonia:
       phrases: >
-        dystonia; dystonic; blepharospasm; spasmodic torticollis|dysphonia; writer cramp; Meige
+        dystonia; dystonic; dystonicus; blepharospasm; spasmodic torticollis|dysphonia; writer cramp; Meige
     huntington-chorea:
       phrases: Huntington; chorea; mHTT; hemichorea; hemiballism|hemiballismus; neuroacanthocytosis
       hints: HTT; huntingtin
@@ -54,7 +54,7 @@ dementia:
   phrases: >
     dementia; demented; cognitive|neurocognitive impairment|decline|dysfunction|disorder; tauopathy;
     amnesia; Korsakoff; memory clinic|impairment|disorder|loss; Creutzfeldt;
-    corticobasal degeneration; limbic predominant age related; AIDS|HIV 1? encephalopathy
+    corticobasal degeneration; limbic predominant age related; LATE NC|neuropathologic|neuropathological; AIDS|HIV 1? encephalopathy
   hints: >
     cognitive deficit|function|performance|symptom|complaint|outcome|aging|ageing|frailty|reserve|screening|status|impaired;
     cognitively; memory deficit|decline|dysfunction; cognition; brain fog; tau; MMSE; MoCA;
@@ -81,7 +81,7 @@ dementia:
     frontotemporal-dementia:
       phrases: >
         frontotemporal dementia|lobar|degeneration; fronto temporal dementia|lobar; FTLD; bvFTD;
-        semantic dementia; progressive nonfluent? aphasia; Pick disease;
+        semantic dementia; progressive nonfluent? aphasia; logopenic; Pick disease;
         progressive apraxia of speech
       hints: progranulin; GRN|MAPT mutation; C9orf72
       abbreviations: FTD
@@ -121,7 +121,7 @@ neuromuscular:
     motor-neuron-disease:
       phrases: >
         amyotrophic|primary lateral sclerosis; motor neuron|neurone disease|disorder;
-        motoneuron disease; ALSFRS; tofersen; bulbar muscular atrophy; Kennedy disease;
+        motoneuron disease; ALSFRS; tofersen; bulbar muscular|muscle atrophy; Kennedy disease;
         progressive muscular atrophy; with ALS; C9ALS; ALS FTD; FTD ALS; Hirayama; spinobulbar
       hints: riluzole; C9orf72; SOD1
       abbreviations: ALS; MND; SBMA
@@ -129,9 +129,9 @@ neuromuscular:
       phrases: spinal muscular atrophy; nusinersen; risdiplam; onasemnogene; SMN1; SMN2
       abbreviations: SMA
     myasthenia:
-      phrases: myasthenia; myasthenic; Lambert Eaton; neuromuscular junction disorder|disease
+      phrases: myasthenia; myasthenic; gMG; Lambert Eaton; neuromuscular junction disorder|disease
       hints: acetylcholine receptor antibody; MuSK; thymectomy; efgartigimod
-      abbreviations: MG; gMG
+      abbreviations: MG
     immune-neuropathies:
       phrases: >
         Guillain Barre; CIDP; inflammatory demyelinating polyneuropathy|polyradiculoneuropathy;
@@ -157,6 +157,7 @@ neuromuscular:
       phrases: >
         muscular|myotonic dystrophy; Duchenne; dystrophinopathy; facioscapulohumeral; FSHD; LGMD;
         Pompe; myotonia; paramyotonia; dysferlinopathy; periodic paralysis; oculopharyngodistal; mdx;
+        delandistrogene|eteplirsen|vamorolone|viltolarsen;
         congenital|distal|nemaline|myofibrillar|metabolic|mitochondrial|centronuclear|myotubular|GNE|hereditary myopathy
       hints: dystrophin; DMPK; McArdle; DM2; CUG repeat
       abbreviations: DMD; DM1
@@ -177,7 +178,7 @@ neurogenetics:
     autosomal; polygenic
   subspecialties:
     repeat-expansions:
-      phrases: fragile X; FXTAS; neuronal intranuclear inclusion; C9orf72; RFC1; NOTCH2NLC
+      phrases: fragile X; FXTAS; neuronal intranuclear inclusion body? disease; NIID; C9orf72; RFC1; NOTCH2NLC
       hints: >
         repeat expansion; CAG|CTG|CGG|GAA|trinucleotide|hexanucleotide repeat; polyglutamine; FMR1
     mitochondrial-disease:

@@ -17,7 +17,7 @@ ms-neuroimmunology:
       phrases: >
         multiple sclerosis; $msDrugs; RRMS; pwMS; clinically|radiologically isolated syndrome;
         relapsing|remitting|progressive|onset MS; autoimmune|allergic encephalomyelitis;
-        McDonald criteria; paramagnetic rim; central vein sign
+        McDonald criteria; paramagnetic rim; slowly expanding lesion; central vein sign
       hints: EDSS; expanded disability status; relapsing remitting
       abbreviations: MS; EAE
     ms-therapy:

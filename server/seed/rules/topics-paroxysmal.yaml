@@ -7,7 +7,7 @@ epilepsy:
   hints: >
     convulsion; convulsive; interictal; kindling; pentylenetetrazole|pentylenetetrazol; pilocarpine;
     kainic; ILAE; hippocampal sclerosis; cortical dysplasia; DRPLA; dentatorubral;
-    dentatorubropallidoluysian; FAME|BAFME; cortical myoclonic tremor
+    dentatorubropallidoluysian; FAME|BAFME; cortical myoclonic tremor; hypothalamic hamartoma
   abbreviations: TLE; JME
   unless: >
     drug|police|customs|cocaine|heroin|fentanyl|asset seizure; seizure of drug|power|asset|illicit
@@ -25,7 +25,7 @@ epilepsy:
     epilepsy-surgery:
       phrases: >
         epilepsy surgery; epileptogenic zone; seizure onset zone; stereoelectroencephalography;
-        stereo EEG|electroencephalography; callosotomy; hemispherotomy
+        stereo EEG|electroencephalography; callosotomy; hemispherotomy; responsive neurostimulation
       within: >
         surgery; surgical; presurgical; resection; resective; lobectomy; hemispherectomy; SEEG;
         amygdalohippocampectomy; laser interstitial|ablation; vagus|vagal nerve stimulation;
@@ -107,7 +107,7 @@ sleep:
       abbreviations: RLS
     sleep-apnoea:
       phrases: >
-        sleep apnea; sleep disordered breathing; apnea hypopnea; OSAS; OSAHS;
+        sleep apnea; sleep disordered breathing; apnea hypopnea; OSAS; OSAHS; hypoglossal nerve stimulation;
         central|obesity hypoventilation; Ondine
       within: CPAP; positive airway pressure
       abbreviations: OSA
@@ -137,7 +137,7 @@ neuro-ophthalmology-otology:
         vertigo; dizziness; BPPV; Meniere; vestibulopathy; head impulse; endolymphatic hydrops;
         vestibulo ocular;
         vestibular migraine|neuritis|syndrome|disorder|hypofunction|loss|dysfunction|rehabilitation|function|evoked
-      hints: vestibular; semicircular canal
+      hints: vestibular; semicircular canal; pulsatile tinnitus
 
 autonomic:
   journalFields: autonomic
@@ -169,11 +169,12 @@ functional:
         PNES; pseudoseizure
     functional-movement:
       phrases: >
-        functional|psychogenic movement|motor|gait disorder;
+        functional|psychogenic movement|motor|gait|vestibular disorder;
         functional|psychogenic tremor|dystonia|tic|parkinsonism|myoclonus;
         functional limb? weakness|paralysis; functional motor symptom
 
 neuropathic-pain:
+  unlessTitle: walking|locomotion|paralysis|hemiparesis
   phrases: >
     neuropathic pain; neuralgia; phantom limb; central post? poststroke|stroke pain;
     deafferentation pain; erythromelalgia

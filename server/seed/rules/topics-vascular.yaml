@@ -8,7 +8,8 @@ stroke:
   phrases: >
     stroke; poststroke; cerebrovascular disease|disorder|accident|event; neurovascular disease;
     $brain infarct|infarction|ischemia; ischemic brain injury|damage; cerebral artery occlusion;
-    MCAO; tMCAO; cerebral ischemic; intracranial hemorrhage; large|medium vessel occlusion;
+    MCAO; tMCAO; cerebral ischemic; intracranial hemorrhage; large|medium|distal vessel occlusion;
+    M1|M2|M3|MCA|ICA|tandem segment? occlusion; branch atheromatous;
     basilar|vertebrobasilar artery? occlusion|insufficiency;
     pontine|thalamic|medullary infarct|infarction; cerebral vasoconstriction;
     spinal cord infarction|ischemia; ischemic spinal cord;
@@ -41,7 +42,7 @@ stroke:
         thrombolysis; thrombolytic; thrombectomy; alteplase; tenecteplase; reteplase; prourokinase;
         endovascular reperfusion|recanalization; reperfusion therapy|treatment; EVT; IVT; rtPA; tPA;
         tissue plasminogen activator; stent retriever; door to needle|groin|puncture;
-        large|medium vessel occlusion; mobile stroke unit; recanalization; basilar artery occlusion;
+        large|medium|distal vessel occlusion; first pass; mobile stroke unit; recanalization; basilar artery occlusion;
         endovascular treatment|therapy ... stroke|infarct|infarction|occlusion;
         stroke ... endovascular treatment|therapy
     stroke-prevention:
@@ -63,7 +64,7 @@ stroke:
         carotid artery? stenosis|endarterectomy|stenting|revascularization|occlusion|dissection|web|disease;
         cervical|vertebral artery dissection|stenosis; moyamoya; large artery atherosclerosis;
         intracranial artery|arterial? atherosclerosis|atherosclerotic|stenosis|dissection;
-        extracranial intracranial bypass
+        extracranial intracranial bypass; transcarotid artery? revascularization
       within: carotid plaque|atherosclerosis; tandem occlusion|lesion
     intracerebral-haemorrhage:
       phrases: >
@@ -130,7 +131,7 @@ neurocritical:
     intracranial-pressure:
       phrases: >
         intracranial pressure|hypertension; $brain edema|herniation;
-        decompressive craniectomy|hemicraniectomy; cerebral perfusion pressure;
+        decompressive craniectomy|hemicraniectomy; raised|elevated ICP; cerebral perfusion pressure;
         external ventricular drain|drainage; brain tissue oxygen|oxygenation
       hints: cerebral autoregulation; neuromonitoring
     delirium:
@@ -139,6 +140,7 @@ neurocritical:
         sepsis associated encephalopathy
 
 neurotrauma:
+  unlessTitle: stroke; $brain ischemia
   journalFields: neurotrauma
   phrases: neurotrauma; peripheral? nerve injury; brachial plexus injury|avulsion; skull fracture
   hints: >

@@ -14,5 +14,6 @@ guidelines: guideline|recommendation|criteria|statement
 databases: PubMed|MEDLINE|Embase|Cochrane|Scopus|CINAHL|PsycINFO|LILACS
 report: report|describe|present
 society: society|association|academy|organization|organisation|college|federation|committee|force|panel|group|European|American|international|national|ESO|EAN|AAN|AHA|ASA|ILAE|EANO|EFNS|PNS|EHF|IHS|MDS|ECTRIMS|MAGNIMS|AASM|NICE|EULAR|ESC
+nation: French|German|Italian|Spanish|Dutch|Belgian|Swiss|British|UK|Nordic|Polish|Canadian|Brazilian|Australian|Chinese|Japanese|Korean|Indian
 phases: 1|2|3|4|I|II|III|IV|1a|1b|2a|2b|3a|3b|Ia|Ib|IIa|IIb|IIIa|IIIb
 msDrugs: ocrelizumab|natalizumab|glatiramer|teriflunomide|siponimod|ponesimod|ublituximab|tolebrutinib|evobrutinib|diroximel|frexalimab

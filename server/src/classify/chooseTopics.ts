@@ -17,6 +17,8 @@ import { addTo } from './text/phraseIndex';
 const LIKELY = 0.39;
 /** Beside a disease that the title names, another is often only a comparison group. */
 const LIKELY_BESIDE_ANOTHER = 0.5;
+/** Below this a named subspecialty is one of a list, or a comparison. */
+const LIKELY_SUBSPECIALTY = 0.3;
 /** Enough for a topic that NLM lists among the minor headings. */
 const PLAUSIBLE = 0.15;
 /** In how many sentences the words must come that no model weighs, unless the title has them. */
@@ -94,10 +96,12 @@ function titleNamesDisease(scan: Scan): boolean {
 }
 
 /** Those that the title names, or that fill a good share of what is said about their topic. */
-function subspecialties(scan: Scan, topic: string): Badge[] {
+function subspecialties(scan: Scan, topic: string, model: LinearModel): Badge[] {
   const hits = scan.mentions.get(topic) ?? [];
   const byId = new Map<string, Hit[]>();
   for (const hit of hits) if (hit.rule.id !== topic) addTo(byId, hit.rule.id, hit);
+  // The model weighs a subspecialty against its siblings as it does a topic against others.
+  const siblings = { ...scan, mentions: byId };
   let usual = SENTENCES.subspecialty;
   for (const own of byId.values()) usual = Math.max(usual, sentencesOf(scan, own) / 2);
   const mentions = ownMentions(hits);
@@ -110,8 +114,10 @@ function subspecialties(scan: Scan, topic: string): Badge[] {
     const hit = prominent(scan, own, isAllThereIs ? 1 : named ? ifNamed : usual);
     if (!hit) continue;
     // Amyloid in a study of Parkinson's disease does not make it one of Alzheimer's.
-    const onlyHinted = own.every(({ rule }) => rule.kind === 'hints') && !inTitle(scan, hit);
-    if (!(onlyHinted && titleNamesDisease(scan))) tags.push(phraseBadge(scan, id, named ?? hit));
+    const isAside = named
+      ? () => chanceOfYes(model, topicFeatures(siblings, id)) < LIKELY_SUBSPECIALTY
+      : () => own.every(({ rule }) => rule.kind === 'hints') && titleNamesDisease(scan);
+    if (inTitle(scan, hit) || !isAside()) tags.push(phraseBadge(scan, id, named ?? hit));
   }
   return tags;
 }
@@ -140,6 +146,6 @@ export function chooseTopics(
     if (!topics.has(tag.id)) topics.set(tag.id, tag);
   }
   const tags = [...topics.values(), ...indexed.subspecialties];
-  for (const id of topics.keys()) tags.push(...subspecialties(scan, id));
+  for (const id of topics.keys()) tags.push(...subspecialties(scan, id, model));
   return tags;
 }

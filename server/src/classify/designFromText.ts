@@ -3,7 +3,15 @@ import type { Badge } from './classification';
 import { MODEL_DESIGNS, OBSERVATIONAL_DESIGNS, OTHER, type Models } from './models/seedModels';
 import { textFeatures } from './models/textFeatures';
 import type { ClassifierRules } from './rules/compileRules';
-import { hasSign, phraseBadge, strongestClaim, wordOf, type Hit, type Scan } from './scan';
+import {
+  hasSign,
+  phraseBadge,
+  strongestClaim,
+  titleSign,
+  wordOf,
+  type Hit,
+  type Scan,
+} from './scan';
 import { addTo } from './text/phraseIndex';
 import { NUMBER_STEMS } from './text/splitWords';
 
@@ -47,10 +55,13 @@ export function designWording(scan: Scan): Wording {
 
 export const TRIALS = ['rct', 'non-randomised-trial', SECONDARY];
 const SYNTHESES = ['meta-analysis', 'systematic-review'];
+const REVIEWS = ['narrative-review', ...SYNTHESES];
 /** The model's designs that bear out a title's wording; a guideline often reports its review. */
 const BORNE_OUT_BY: Record<string, string[]> = {
-  guideline: ['guideline', 'narrative-review', ...SYNTHESES],
-  ...Object.fromEntries([TRIALS, SYNTHESES].flatMap((family) => family.map((id) => [id, family]))),
+  guideline: ['guideline', ...REVIEWS],
+  'meta-analysis': SYNTHESES,
+  'systematic-review': REVIEWS,
+  ...Object.fromEntries(TRIALS.map((id) => [id, TRIALS])),
   ...Object.fromEntries(OBSERVATIONAL_DESIGNS.map((id) => [id, [OTHER]])),
 };
 /** Designs whose title wording others use too, such as "mice" or "post hoc". */
@@ -58,23 +69,24 @@ const LOOSE_TITLES = ['narrative-review', 'preclinical', SECONDARY, ...OBSERVATI
 const OBSERVATIONAL = 'observational';
 const GENETIC = 'genetic-association';
 const BROAD_DESIGNS = ['qualitative', 'modelling', 'human-experiment', GENETIC, 'laboratory'];
-const REPORTS_NO_STUDY = ['protocol', 'guideline', 'narrative-review', ...SYNTHESES];
+const REPORTS_NO_STUDY = ['protocol', 'guideline', ...REVIEWS];
 const CLASSES = [...MODEL_DESIGNS, OTHER];
 
 /** The least chance at which a design is given. */
 const LEAST = {
   byTitle: 0.005,
   byLooseTitle: 0.25,
-  byRandomisation: 0.05,
-  byWording: 0.2,
+  byRandomisation: 0.1,
+  byWording: 0.3,
+  overBroadDesign: 0.7,
   byModel: 0.35,
   trialByModel: 0.75,
   byBareTitle: 0.9,
-  observationByWording: 0.1,
+  observationByWording: 0.2,
   observationByModel: 0.9,
 };
 /** What firm wording adds to a design's score: the corpus has too few trials to teach its worth. */
-const FIRM = 2.5;
+const FIRM = 2;
 /** And certain wording: more than any other words can outweigh. */
 const CERTAIN = 15;
 
@@ -90,10 +102,14 @@ function weigh(raw: number[], scan: Scan, worded: Wording): ChanceOf {
   // Whether a systematic review pools its studies is left to the model.
   const isCertain = (id: string) =>
     worded(id === 'meta-analysis' ? 'systematic-review' : id, 'certain');
+  // "A protocol for early walking" may be the treatment that a finished trial tested.
+  const hasResults = hasSign(scan, 'statistics') && !hasSign(scan, 'future');
+  const isFinished = hasResults && (hasSign(scan, 'people') || worded('rct', 'firm'));
   const namesTrial = hasSign(scan, 'trial');
   const odds = chances(
     MODEL_DESIGNS.map((id, at) => {
       if ((onlyAnimals && TRIALS.includes(id)) || worded(id, 'unlessTitle')) return -Infinity;
+      if (id === 'protocol' && isFinished) return -Infinity;
       const firm =
         worded(id, 'firm') ??
         (id === 'rct' && namesTrial && worded(SECONDARY, 'title', 'firm', 'abstract'));
@@ -120,11 +136,11 @@ function fromTitle(
     const design =
       worded(id, 'title') ?? (scan.hasAbstract ? worded(id, told ? 'firm' : 'hints') : undefined);
     if (!design || (id === 'guideline' && worded(id, 'unlessTitle'))) continue;
-    // To the model, a review's protocol reads like the review.
-    if (id === 'protocol' && design.source === 'title' && worded(id, 'firm', 'abstract'))
-      return design;
-    const least =
-      scan.hasAbstract && LOOSE_TITLES.includes(id) ? LEAST.byLooseTitle : LEAST.byTitle;
+    // To the model, a protocol may read like the review or trial that it plans.
+    const isPlan = id === 'protocol' && (titleSign(scan, 'plan') ?? worded(id, 'firm', 'abstract'));
+    if (isPlan && design.source === 'title') return design;
+    const isLoose = scan.hasAbstract && LOOSE_TITLES.includes(id);
+    const least = isLoose ? LEAST.byLooseTitle : LEAST.byTitle;
     if (id !== 'editorial' && familyChance(id, chanceOf) < least) continue;
     // A title may leave out that its review pools the results.
     if (id === 'systematic-review' && chanceOf('meta-analysis') > chanceOf(id))
@@ -143,8 +159,8 @@ function fromTitle(
 function randomisedTrial(worded: Wording, chanceOf: ChanceOf): TextDesign | undefined {
   const [firm, loose] = [worded('rct', 'firm'), worded('rct', 'abstract')];
   // A review of trials also says how many participants were randomised.
-  if (SYNTHESES.some((id) => worded(id, 'firm') && familyChance(id, chanceOf) > chanceOf('rct')))
-    return undefined;
+  const readsAsReview = familyChance('meta-analysis', chanceOf) > chanceOf('rct');
+  if (readsAsReview && SYNTHESES.some((id) => worded(id, 'firm'))) return undefined;
   if (chanceOf('rct') < (firm ? LEAST.byRandomisation : LEAST.byLooseTitle)) return undefined;
   return firm ?? worded(SECONDARY, 'abstract') ?? loose;
 }
@@ -162,7 +178,8 @@ function observation(raw: number[], worded: Wording): TextDesign | null {
 
 /** For a study that names no design, the broad one that its words suggest. */
 function broadDesign(scan: Scan, worded: Wording, chanceOf: ChanceOf): TextDesign | null {
-  if (REPORTS_NO_STUDY.reduce((sum, id) => sum + chanceOf(id), 0) > 0.5) return null;
+  if (REPORTS_NO_STUDY.reduce((sum, id) => sum + chanceOf(id), 0) > 0.25) return null;
+  if (titleSign(scan, 'trial')) return null;
   // A study of people is observational at least, so a narrower claim must be clear or the stronger.
   const tag =
     strongestClaim(scan, BROAD_DESIGNS, 5) ??
@@ -187,11 +204,11 @@ export function designFromText(
   const features = textFeatures(scan);
   const chanceOf = weigh(scores(models.design, features), scan, worded);
   const stated = fromTitle(scan, worded, chanceOf, rules) ?? randomisedTrial(worded, chanceOf);
-  if (stated) return stated;
-  // A paper that sets out a method or a pathway, unless it goes on to try it in a study.
+  // A paper that sets out a method or a pathway, unless it goes on to try it in people.
   const method =
     !worded('protocol', 'unlessTitle') && !hasSign(scan, 'people') && worded('protocol', 'hints');
-  if (method) return method;
+  if (method && (!stated || stated.tag.id === 'preclinical')) return method;
+  if (stated) return stated;
 
   const id = MODEL_DESIGNS.reduce((best, next) => (chanceOf(next) > chanceOf(best) ? next : best));
   const chance = chanceOf(id);
@@ -204,11 +221,14 @@ export function designFromText(
   const observed = isOther && observation(scores(models.observation, features), worded);
   if (observed) return observed;
   const described = chance >= LEAST.byWording && worded(id, 'firm', 'abstract');
-  if (described) return described;
+  // A study of patients or their tissue often cites work in mice.
+  if (described && (id !== 'preclinical' || chance >= LEAST.overBroadDesign)) return described;
   const broad = broadDesign(scan, worded, chanceOf);
+  if (described) return broad ?? described;
   if (isOther || chance < (id === 'rct' ? LEAST.trialByModel : LEAST.byModel)) return broad;
   // Studies about trials read like unrandomised ones, and work on people's tissue like that on mice.
   const inPeople = broad && (broad.tag.id !== 'laboratory' || hasSign(scan, 'people'));
   const misleads = id === 'non-randomised-trial' || (id === 'preclinical' && inPeople);
-  return misleads ? broad : guessed(id);
+  // The raters call any paper with "protocol" in its title a protocol, and the model learns that.
+  return misleads || (id === 'protocol' && !hasSign(scan, 'future')) ? broad : guessed(id);
 }

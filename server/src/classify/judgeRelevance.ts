@@ -14,7 +14,7 @@ import {
 } from './scan';
 
 /** The least chance at which the model admits a record, by how many sentences have a neurological word. */
-const LIKELY = [0.6, 0.35, 0.3, 0.13];
+const LIKELY = [0.6, 0.3, 0.2, 0.14];
 /** These lead a reader's day, so the model's word is not enough: the text must be about neurology. */
 const LEADING_DESIGNS = ['guideline', 'rct', 'trial-secondary-analysis', 'meta-analysis'];
 const LEAST_CENTRALITY_TO_LEAD = 0.45;

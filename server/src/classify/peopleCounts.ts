@@ -28,27 +28,27 @@ const PEOPLE =
   '(?:(?:in|out)?patients|participants|subjects|individuals|people|persons|women|men|adults|children|adolescents|infants|neonates|' +
   'newborns|volunteers|controls|cases|survivors|carriers|respondents|veterans|residents|students|athletes|players|caregivers|' +
   'neurologists|physicians|clinicians|nurses|workers|beneficiaries|donors|probands|females|males|boys|girls|mothers|parents|' +
-  'youths?|twins|pw[a-z]+|hcs?|pts)\\b';
+  'youths?|twins|smokers|users|clients|cyclists|runners|employees|relatives|recipients|pw[a-z]+|hcs?|pts)\\b';
 const UNITS =
   '(?:stud(?:y|ies)|trials?|rcts|articles|cohorts?|groups?|arms?|cent(?:er|re)s|sites|hospitals|practices|clinics|clusters|' +
   'schools|homes|units|countries|families|pairs|eyes)(?![\\w-])';
 /** Words that show that a number counts something else than the people who follow. */
 const NO_MODIFIER =
   `${UNITS}|(?:of|in|for|to|with|from|per|among|by|on|at|as|the|than|vs|versus|were|was|had|after|involving|including|` +
-  'comprising|years?|months?|weeks?|days?|hours?|h|mg|million|percent|times|types?)(?![\\w-])';
-const MODIFIERS = String.raw`(?! (?:and|or) )(?: (?!${NO_MODIFIER})[a-z(][^\s;:]*)`;
+  'comprising|years?|months?|weeks?|days?|hours?|h|[mk]?g|[cm]m|ml|iu|million|percent|times|types?)(?![\\w-])';
+const MODIFIERS = String.raw`(?! (?:and|or) )(?: (?:type [12]|mild to|\([^()]*\)|(?!${NO_MODIFIER})\(?[a-z][^\s;:]*(?<!\w\w\.)))`;
 const at = (pattern: string): RegExp => new RegExp(pattern.replaceAll(' ', String.raw`\s`), 'iy');
 const COUNTS_PEOPLE = at(
   String.raw`${MODIFIERS}{0,7}? ${PEOPLE}| randomly assigned ${PEOPLE}|(?: of whom| met(?: [a-z]+){1,4} and|${MODIFIERS}{0,5}) (?:were|was|underwent) (?:\w+ly )?random|` +
-    String.raw` (?:\(\S+%\) )?were (?:enrolled|included|analy[sz]ed|evaluable)| enrolled`,
+    String.raw` (?:\(\S+%\) )?were (?:enrolled|included|analy[sz]ed|evaluable)| enrolled| of (?:the |a )?(?:planned [\d,]+|[\d,]+ planned)`,
 );
 /** "We randomly assigned 1260 to the drug or placebo", unless what was assigned is clinics. */
 const ASSIGNED = at(
-  String.raw`(?<=(?:randomly assigned|randomly allocated|[Ww]e randomi[sz]ed|enrolled) )[\d,]+(?: to |(?!(?: \S+){0,2} ${UNITS})${MODIFIERS})`,
+  String.raw`(?<=(?:randomly assigned|randomly allocated|[Ww]e randomi[sz]ed|enrolled|recruited|trial (?:in|among)) )[\d,]+(?: to |(?!(?: \S+){0,2} ${UNITS})${MODIFIERS})`,
 );
 const IS_N = at(String.raw`(?<=\bn ?= ?)`);
 const N_OF_PEOPLE = at(
-  String.raw`(?<=(?:${PEOPLE}|sample|population|trial)[^;()=]{0,70}[([](?:total )?n ?= ?)`,
+  String.raw`(?<=(?:${PEOPLE}|sample|population|trial)[^;()=]{0,70}[([](?:total )?n ?= ?)[\d,\s]+(?:[^\w\s]|${PEOPLE})|[\d,\s]+\)[^;()=.]{0,40} were random|(?<=randomi[sz]ed \(n ?= ?)`,
 );
 /** A label, the end of a range, or the rest of a number in words. */
 const NOT_A_COUNT = new RegExp(
@@ -85,11 +85,11 @@ function countAt({ source, start }: Word): Count | undefined {
   return { value, before: before.split('. ').at(-1)!, after: after.split(/\. [A-Z]/)[0]! };
 }
 
-/** The numbers of people outside the background and the conclusion, in the order of the text. */
-export function peopleCounts(words: Word[]): Count[] {
+/** The numbers of people in one zone of an abstract, in the order of the text. */
+export function peopleCounts(words: Word[], zone: Word['zone']): Count[] {
   const counts: Count[] = [];
   for (const word of words) {
-    const count = word.zone === 'body' && STARTS_NUMBER.has(word.stem) && countAt(word);
+    const count = word.zone === zone && STARTS_NUMBER.has(word.stem) && countAt(word);
     if (count) counts.push(count);
   }
   return counts;

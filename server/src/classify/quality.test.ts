@@ -67,6 +67,92 @@ describe('a badge that was once wrong', () => {
   });
 });
 
+describe('a design that other wording resembles', () => {
+  it.each([
+    ['rct', 'Protocol for early walking after stroke in a randomised trial', TRIAL],
+    [
+      'protocol',
+      'Rationale and design of a randomised sham-controlled trial in migraine',
+      'The trial is double-blind. In all, 300 patients are randomised to stimulation or sham.',
+    ],
+    [
+      'protocol',
+      'An efficient protocol for isolation of microglia from mice',
+      'We describe each step. Cells from adult mice were sorted within two hours.',
+    ],
+    [
+      'guideline',
+      'French guidelines for the care of myasthenia',
+      'Care varies. Experts reviewed the evidence. Steroids should be started early.',
+    ],
+    [
+      'systematic-review',
+      'Risk factors for epilepsy: an umbrella review',
+      'Many factors have been proposed. This review summarizes them, and we discuss what is known.',
+    ],
+  ])('is %s for "%s"', (design, title, abstract) => {
+    expect(classify(title, abstract).designId).toBe(design);
+  });
+
+  it.each([
+    [
+      'protocol',
+      'Relevance of a modified irrigation protocol for wound infection after craniotomy',
+      'The protocol was used for ten years. Of 160 operations, 12 were followed by infection.',
+    ],
+    [
+      'rct',
+      'Two dural sealants: an in vitro study',
+      'Sixty specimens were randomized into two groups. Burst pressure differed significantly.',
+    ],
+    [
+      'case-control',
+      'Memory in the elderly',
+      'We studied 520 healthy controls in a memory study. Scores correlated with atrophy.',
+    ],
+    [
+      'human-experiment',
+      'Safety of stent retrievers in stroke',
+      'Outcomes of 300 patients were compared. Reperfusion was associated with device length.',
+    ],
+    [
+      'observational',
+      'Edoxaban in the elderly in the CLEAR trial',
+      'Of 9000 patients, 3000 were old. Age was associated with stroke. Patients with frailty bled more.',
+    ],
+  ])('is not %s for "%s"', (design, title, abstract) => {
+    expect(classify(title, abstract).designId).not.toBe(design);
+  });
+});
+
+describe('a topic that is only in passing', () => {
+  it.each([
+    [
+      'movement',
+      'Copper in the liver',
+      'Copper was high. Published by Wiley on behalf of the Parkinson and Movement Disorder Society.',
+    ],
+    ['neurotrauma', 'Tau worsens brain damage after stroke', 'Brain damage was larger in mice.'],
+    ['neuropathic-pain', 'Spinal cord stimulation restores walking', ''],
+    ['repeat-expansions', 'Neuronal intranuclear inclusions in the ageing brain', ''],
+    [
+      'alzheimers-disease',
+      'Survival in dementia with Lewy bodies',
+      "Dementia with Lewy bodies is common. We followed 200 patients with dementia with Lewy bodies. Survival was shorter than in diseases such as Alzheimer's disease. Falls predicted death. Some had relatives with Alzheimer's disease. Age mattered too.",
+    ],
+  ])('is not %s in "%s"', (topic, title, abstract) => {
+    expect(classify(title, abstract).shown).not.toContain(topic);
+  });
+});
+
+it.each([
+  ['acute-reperfusion', 'First-pass effect in M2 occlusions'],
+  ['epilepsy-surgery', 'Responsive neurostimulation of the centromedian nucleus'],
+  ['frontotemporal-dementia', 'Word finding in logopenic aphasia'],
+])('knows %s by the words of its specialists, as in "%s"', (topic, title) => {
+  expect(classify(title).topicIds).toContain(topic);
+});
+
 describe('what the feed ranks by', () => {
   it('finds neurology more central in a stroke trial than in a shared or a passing subject', () => {
     const centrality = (title, abstract) => classify(title, abstract).centrality;

@@ -26,6 +26,13 @@ describe('the sample size', () => {
       168,
       'In all, 168 patients were enrolled; 112 were randomly assigned to the drug and 56 to placebo.',
     ],
+    [769, 'In all, 769 adults (lesion size, 5 cm or less) were randomly assigned.'],
+    [240, 'In all, 240 (118 drug, 122 placebo) patients were randomly assigned.'],
+    [20, 'In this crossover study, 20 type 1 diabetic patients were investigated.'],
+    [74, 'The trial closed after 74 of the planned 92 patients were enrolled.'],
+    [196, 'A total of 196 patients entered the study, 147 patients completed it.'],
+    [291, 'Adult drinkers (N = 291) seeking care were randomly assigned.'],
+    [41, 'BACKGROUND: To test this, 41 children were included. RESULTS: Attacks fell.'],
     [88, 'We planned to enrol about 200 patients. In the end 88 patients were randomised.'],
     [
       60,
@@ -46,6 +53,8 @@ describe('the sample size', () => {
 
   it.each([
     ['arms alone', TRIAL, 'In all, 92 patients were randomised to the drug and 42 to placebo.'],
+    ['one arm', TRIAL, 'Of 511 patients randomised to the drug, 137 (27%) improved.'],
+    ['a setting', TRIAL, 'Pacing was set at 45 bpm (19 patients) or off (23 patients).'],
     ['clusters', TRIAL, 'We randomly assigned 40 general practices.'],
     ['a size for each arm', TRIAL, 'There were 30 patients per group.'],
     ['groups alone', COHORT, 'We recruited 128 patients with ataxia and 125 matched controls.'],

@@ -12,7 +12,7 @@ const WITHOUT_PARTICIPANTS = [
 const FEW = 8;
 
 /** The rest of a count's own clause: up to its verb, and not into that of another count. */
-const SUBJECT = String.raw`^(?:(?!(?:,|and) (?:only )?\d| of wh| were | was | underwent )[^;]){0,220}?`;
+const SUBJECT = String.raw`^(?:\([^()]*\)|(?!(?:,|and) (?:only )?\d| of wh| were | was | underwent )[^;(]){0,220}?`;
 const role = (before: string, after: string): ((count: Count) => boolean) => {
   const [leads, follows] = [
     new RegExp(`\\b(?:${before}) $`, 'i'),
@@ -31,7 +31,7 @@ const isRandomised = role(
 );
 const isIncluded = role(
   String.raw`(?:includ(?:ed|es)|(?:trial|study) (?:in|of|with|on)|conducted (?:in|on|among)|enroll(?:ed|ing)?|recruit(?:ed)?|analy[sz]ed|studied|involv(?:ed|ing)|compris(?:ed|ing)|consisted of)(?: a total of)?`,
-  String.raw`(?:(?:were|will be) (?:\w+ly )?|(?<=^(?: \w+)? ))(?:included|enrolled|recruited|analy[sz]ed|studied)|participated|took part|met (?:the )?(?:inclusion|eligibility)`,
+  String.raw`(?:(?:were|will be) (?:\w+ly )?|(?<=^(?: \w+)? ))(?:included|enrolled|recruited|analy[sz]ed|studied)|participated|entered|took part|met (?:the )?(?:inclusion|eligibility)`,
 );
 
 const WHOLE_NUMBER = /(?<![\w.·-])\d+(?:,\d{3})*(?![.·]?\d|%|-| ?(?:mg|year|month|week|day))/g;
@@ -48,7 +48,7 @@ function partsOf({ value, after }: Count): number[] | undefined {
   return undefined;
 }
 
-const NO_VERB = String.raw`(?:(?! were | was | had |includ|compris| of wh)[^;:()\d]|\B\d|\([^()]*\))`;
+const NO_VERB = String.raw`(?:(?! were | was | had |includ|compris|enrol|enter|screen| of wh)[^;:()\d]|\B\d|\([^()]*\))`;
 /** The ways in which a count shows itself to be one group among others. */
 const ONE_GROUP = {
   after: [
@@ -71,10 +71,13 @@ const ONE_GROUP = {
   ],
 };
 const CONTROLS = /^(?: [^\d\s]+){0,6}? (?:controls|HCs?|control (?:subjects|participants))\b/;
+/** "Of 511 patients randomised to the drug", with no other arm in the clause. */
+const ONE_ARM =
+  /^ \w+ (?:randomi[sz]ed|(?:randomly )?assigned) to (?:(?! or | and |either| v)[^,(])+, \w+ \(/;
 
 function isOneGroup(count: Count): boolean {
   const { before, after } = count;
-  if (CONTROLS.test(after)) return true;
+  if (CONTROLS.test(after) || ONE_ARM.test(after)) return true;
   if (partsOf(count)) return false;
   // "Of the 299 patients, 127 took the drug and 128 placebo"
   if (
@@ -105,9 +108,11 @@ function fitsDesign({ before, after }: Count, design: string): boolean {
  */
 export function sampleSize({ words }: Scan, design = ''): number | null {
   if (WITHOUT_PARTICIPANTS.includes(design)) return null;
-  const studied = peopleCounts(words).filter(
-    (count) => !isOutside(count) && fitsDesign(count, design),
-  );
+  const inBody = peopleCounts(words, 'body');
+  // Some abstracts tell the whole design under "Background".
+  const counts =
+    inBody.length === 0 && design === 'rct' ? peopleCounts(words, 'background') : inBody;
+  const studied = counts.filter((count) => !isOutside(count) && fitsDesign(count, design));
   const totals = studied.filter((count) => !isOneGroup(count));
   const stated = totals.find(isRandomised) ?? totals.find(isIncluded);
   const total = stated ?? totals[0];

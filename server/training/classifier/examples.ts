@@ -25,6 +25,7 @@ export const SETTINGS: Record<ModelName, Training & { leastWeight: number }> = {
     bits: 21,
     epochs: 12,
     rate: 0.05,
+    rarity: 2.5,
     dropout: 0.1,
     leastExamples: 2,
     leastWeight: 0.04,
@@ -35,14 +36,18 @@ export const SETTINGS: Record<ModelName, Training & { leastWeight: number }> = {
     bits: 21,
     epochs: 16,
     rate: 0.1,
+    rarity: 1,
     leastWeight: 0.11,
   },
   observation: { ...SHARED, outputs: OBSERVATIONAL_DESIGNS.length, epochs: 10, rate: 0.05 },
-  relevance: { ...SHARED, epochs: 10, rate: 0.1 },
+  relevance: { ...SHARED, epochs: 10, rate: 0.1, rarity: 2 },
 };
 
 /** Trials are scarce in the corpus and common in a night's harvest. */
 const WEIGHTS: Record<string, number> = { [OTHER]: 0.6, rct: 1.5, 'non-randomised-trial': 2 };
+
+/** These topics fill the corpus, and would otherwise teach the features that all topics share. */
+const PLENTIFUL = ['dementia', 'movement', 'neurogenetics', 'neuromuscular'];
 
 type Examples = (record: CorpusRecord, scan: Scan) => Example[];
 
@@ -59,7 +64,7 @@ const topicExamples: Examples = ({ mesh }, scan) => {
   return mentioned.map(([id]) => ({
     features: topicFeatures(scan, id),
     allowed: any.has(id) ? YES : NO,
-    weight: any.has(id) && !major.has(id) ? 0.2 : 1,
+    weight: (any.has(id) && !major.has(id) ? 0.1 : 1) * (PLENTIFUL.includes(id) ? 1 : 2),
   }));
 };
 
