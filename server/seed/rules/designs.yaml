@@ -168,12 +168,13 @@ trial-secondary-analysis:
 
 rct:
   firm: >
-    $people were randomized|randomly; were randomly assigned|allocated|divided|separated|placed;
+    $people were randomized|randomly; were then|prospectively? randomly assigned|allocated|allotted|divided|separated|placed;
     we randomly assigned|allocated; we randomized; underwent randomization; block randomized;
     divided|assigned|allocated randomly; $few randomized group; were randomized to|into|in|#;
     this was|is? a|an? ... randomized ... $study!; we $did a|an ... randomized;
     a|an ... randomized ... $study|design! was $did|used; $study randomized $count;
-    ^ randomized controlled|clinical? $study! .; in a randomized ... design|manner|fashion;
+    ^ a? prospective? randomized ... $study! .; in a ... randomized $study! of|in $count;
+    in a randomized ... design|manner|fashion;
     randomized controlled|cross|crossover|group ... design; randomized ... assignment|allocation to;
     in this ... randomized ... $study!; in a randomized controlled|clinical? trial! with|involving $count
   types: Randomized Controlled Trial; Equivalence Trial; Pragmatic Clinical Trial
@@ -181,7 +182,7 @@ rct:
   title: >
     randomized ... $study|comparison|pilot|experiment|investigation!; RCT!;
     placebo|sham controlled ... trial!; double blind ... trial!;
-    trial! with randomized|random allocation|assignment
+    trial! with randomized|random allocation|assignment; ^ $few ... randomized ... trial of
   abstract: >
     $people ... randomized|randomly; were|was randomized; randomly assigned|allocated|divided;
     underwent randomization; we randomized; this|we ... randomized ... $study!;
@@ -249,7 +250,9 @@ case-report:
     author $report a|an|the|two|three ... case
 
 narrative-review:
-  firm: this narrative|mini|brief? review|seminar; purpose of review; we review the|recent|current
+  firm: >
+    this narrative|mini|brief? review|seminar; purpose of review; we review the|recent|current;
+    present|provide a|an focused|brief|concise|narrative review
   types: Review; review-article
   yieldsTo: protocol; guideline; meta-analysis; systematic-review; case-report
   title: >

@@ -76,7 +76,7 @@ const CLASSES = [...MODEL_DESIGNS, OTHER];
 const LEAST = {
   byTitle: 0.005,
   byLooseTitle: 0.25,
-  byRandomisation: 0.1,
+  byRandomisation: 0.05,
   byWording: 0.3,
   overBroadDesign: 0.7,
   byModel: 0.35,
@@ -113,7 +113,10 @@ function weigh(raw: number[], scan: Scan, worded: Wording): ChanceOf {
       const firm =
         worded(id, 'firm') ??
         (id === 'rct' && namesTrial && worded(SECONDARY, 'title', 'firm', 'abstract'));
-      return (raw[at] as number) + (firm ? FIRM : 0) + (isCertain(id) ? CERTAIN : 0);
+      // What reads like a guideline, under a title that comments on one, is a review of it.
+      const isComment = id === 'narrative-review' && worded('guideline', 'unlessTitle');
+      const score = Math.max(raw[at]!, isComment ? raw[CLASSES.indexOf('guideline')]! : -Infinity);
+      return score + (firm ? FIRM : 0) + (isCertain(id) ? CERTAIN : 0);
     }),
   );
   return (id) => odds[CLASSES.indexOf(id)] ?? 0;

@@ -69,6 +69,11 @@ describe('a badge that was once wrong', () => {
 
 describe('a design that other wording resembles', () => {
   it.each([
+    [
+      'rct',
+      'A comparison of three drugs for migraine',
+      'In a 17-week randomized study of 220 patients, we compared three drugs. Attacks fell most with the first.',
+    ],
     ['rct', 'Protocol for early walking after stroke in a randomised trial', TRIAL],
     [
       'protocol',
@@ -79,6 +84,11 @@ describe('a design that other wording resembles', () => {
       'protocol',
       'An efficient protocol for isolation of microglia from mice',
       'We describe each step. Cells from adult mice were sorted within two hours.',
+    ],
+    [
+      'narrative-review',
+      'The 2026 AHA/ASA guideline updates for patients with stroke: a guide for pharmacists',
+      'The 2026 guideline keeps many recommendations and gives new guidance on thrombolysis.',
     ],
     [
       'guideline',
