@@ -289,6 +289,7 @@ case-control:
   abstract: >
     case control|controlled; case and ... matched control; $people ... $count ... control;
     matched healthy? control
+  unless: previous|prior|earlier|few|several ... case control
   headings: Case-Control Studies
 
 cohort:
@@ -310,7 +311,7 @@ cross-sectional:
   title: cross sectional; survey
   abstract: cross sectional; online|national|nationwide|based|anonymous survey; survey was
   headings: Cross-Sectional Studies
-  unless: cross sectional area|imaging; cross sectional and longitudinal
+  unless: cross sectional area|imaging; cross sectional and longitudinal; previous|prior|earlier ... cross sectional
 
 # The broad designs, for a study that fits none of the above. The one that most sentences suggest is
 # taken, and of equal claims the first.

@@ -112,7 +112,7 @@ neuromuscular:
     neuropathic pain; neuralgia; rhabdomyolysis; Schwann; motor neuron|neurone; TDP 43;
     neuromuscular junction
   unless: >
-    optic|auditory|autonomic neuropathy;
+    optic|auditory|autonomic neuropathy; motor neuronopathy;
     neuromuscular block|blockade|blocking|electrical|training|control|fatigue; atrial myopathy;
     trigeminal|postherpetic|herpetic|glossopharyngeal neuralgia; ALS inhibitor|inhibiting|herbicide;
     BLS and? ALS; ALS provider|ambulance|training|course|algorithm|unit|crew; alpha|α SMA;

@@ -30,8 +30,8 @@ export type Wording = (id: string, ...kinds: WordingKind[]) => TextDesign | unde
 function isInPlace(scan: Scan, cue: Hit): boolean {
   const { zone } = wordOf(scan, cue);
   if (['title', 'hints', 'unlessTitle'].includes(cue.rule.kind)) return zone === 'title';
-  // Other people's trials fill the background, and a trial's own conclusion may cite a side analysis.
-  if (zone === 'background') return cue.rule.id !== 'rct';
+  // Other people's studies fill the background, and a trial's own conclusion may cite a side analysis.
+  if (zone === 'background') return !['rct', ...OBSERVATIONAL_DESIGNS].includes(cue.rule.id);
   if (zone === 'conclusion') return cue.rule.id !== SECONDARY;
   return zone === 'body' || zone === 'label';
 }
@@ -83,7 +83,7 @@ const LEAST = {
   trialByModel: 0.75,
   byBareTitle: 0.9,
   observationByWording: 0.2,
-  observationByModel: 0.9,
+  cohortByModel: 0.9,
 };
 /** What firm wording adds to a design's score: the corpus has too few trials to teach its worth. */
 const FIRM = 2;
@@ -174,7 +174,8 @@ function observation(raw: number[], worded: Wording): TextDesign | null {
   for (const { id, chance } of ranked.sort((one, other) => other.chance - one.chance)) {
     const described = chance >= LEAST.observationByWording && worded(id, 'abstract');
     if (described) return described;
-    if (chance >= LEAST.observationByModel) return guessed(id);
+    // Following people over time shows in many words; the other designs must be stated.
+    if (id === 'cohort' && chance >= LEAST.cohortByModel) return guessed(id);
   }
   return null;
 }

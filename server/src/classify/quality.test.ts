@@ -121,6 +121,11 @@ describe('a design that other wording resembles', () => {
       'We studied 520 healthy controls in a memory study. Scores correlated with atrophy.',
     ],
     [
+      'cross-sectional',
+      'Mood and the risk of dementia',
+      'BACKGROUND: Cross-sectional studies suggest a link. METHODS: For seven years, 800 adults were examined yearly.',
+    ],
+    [
       'human-experiment',
       'Safety of stent retrievers in stroke',
       'Outcomes of 300 patients were compared. Reperfusion was associated with device length.',
@@ -143,6 +148,7 @@ describe('a topic that is only in passing', () => {
       'Copper was high. Published by Wiley on behalf of the Parkinson and Movement Disorder Society.',
     ],
     ['neurotrauma', 'Tau worsens brain damage after stroke', 'Brain damage was larger in mice.'],
+    ['polyneuropathy', 'Motor neuronopathy in Kennedy disease', ''],
     ['neuropathic-pain', 'Spinal cord stimulation restores walking', ''],
     ['repeat-expansions', 'Neuronal intranuclear inclusions in the ageing brain', ''],
     [
