@@ -1,27 +1,17 @@
 import type { Evidence } from '../../../src/types/api/articles';
-import type { Catalog, Journal } from '../../../src/types/api/catalog';
+import type { Catalog } from '../../../src/types/api/catalog';
 import { optionTree, type OptionNode } from '../../../src/utils/matching/optionTree';
+import { journalFinder } from '../catalog/journals/journalIndex';
 import { withBroadTopics } from './broadTopics';
 import { chooseDesign, inJournal } from './chooseDesign';
 import { choosePhase, isPilot } from './choosePhase';
 import { chooseTopics } from './chooseTopics';
-import type { Badge, Classifier, ClassifierInput } from './classification';
+import type { Badge, Classifier } from './classification';
 import { centrality, judgeRelevance } from './judgeRelevance';
 import { seedModels, type Models } from './models/seedModels';
 import { seedRules, withCuratorTopics } from './rules/compileRules';
 import { sampleSize } from './sampleSize';
 import { scanRecord } from './scanRecord';
-
-/** Finds a record's journal in the catalog. */
-function journalFinder(catalog: Catalog): (input: ClassifierInput) => Journal | undefined {
-  const byKey = new Map<string | null | undefined, Journal>();
-  for (const journal of catalog.journals) {
-    for (const key of [journal.nlmId, ...journal.formerNlmIds, ...journal.issns])
-      byKey.set(key, journal);
-  }
-  return ({ journal: { nlmId, issns } }) =>
-    byKey.get([nlmId, ...issns].find((key) => byKey.has(key)));
-}
 
 type Group = 'topic' | 'design' | 'phase';
 
@@ -57,10 +47,10 @@ function mostSpecific(catalog: Catalog, ids: string[]): string[] {
 export function createClassifier(catalog: Catalog, models: Models = seedModels()): Classifier {
   const rules = seedRules();
   const index = withCuratorTopics(rules, catalog);
-  const journalOf = journalFinder(catalog);
+  const journalOf = journalFinder(catalog.journals);
 
   return (input) => {
-    const journal = journalOf(input);
+    const journal = journalOf(input.journal);
     const scan = scanRecord(input, index, journal?.category === 'neurology');
     const design = inJournal(chooseDesign(input, scan, models, rules), journal, rules);
     const diseases = chooseTopics(scan, input.mesh, design, rules, models.topic);

@@ -5,7 +5,7 @@ import { expandTopics } from '../../../src/utils/matching/tags';
 import { seedCatalog } from '../catalog/seed/parseSeed';
 import { createClassifier } from '../classify/createClassifier';
 import { readConfig } from '../runtime/config';
-import { readRecordFile } from '../sources/readRecordFile';
+import { readAhead } from '../sources/readAhead';
 import { withContext } from './withContext';
 
 /** The curator's catalog where there is a store; asking for it must not create one. */
@@ -19,8 +19,8 @@ export async function classifyFiles(files: string[]): Promise<void> {
   const catalog = await currentCatalog();
   const classify = createClassifier(catalog);
   for (const file of files) {
-    const warn = (problem: string): void => void process.stderr.write(`${file}: ${problem}\n`);
-    for await (const records of readRecordFile(file, warn)) {
+    for await (const { records, problems } of readAhead(file)) {
+      for (const { message } of problems) process.stderr.write(`${file}: ${message}\n`);
       const lines = records.map((record) => {
         const tags = classify(record);
         return `${JSON.stringify({ pmid: record.pmid, ...tags, topicIds: expandTopics(tags.topicIds, catalog) })}\n`;

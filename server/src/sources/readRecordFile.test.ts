@@ -21,7 +21,10 @@ function fileOf(content) {
 
 async function read(path, onBadRecord?) {
   const records = [];
-  for await (const batch of readRecordFile(path, onBadRecord)) records.push(...batch);
+  for await (const batch of readRecordFile(path)) {
+    records.push(...batch.records);
+    for (const { message } of batch.problems) onBadRecord?.(message);
+  }
   return records;
 }
 
@@ -59,7 +62,8 @@ describe('readRecordFile', () => {
     records[150].title = '<i>Open';
     const found = [];
     const reading = async () => {
-      for await (const batch of readRecordFile(fileOf(pubmedXml(records)))) found.push(...batch);
+      for await (const batch of readRecordFile(fileOf(pubmedXml(records))))
+        found.push(...batch.records);
     };
     await expect(reading()).rejects.toThrow('Record 90000151 was skipped: its XML is damaged');
     expect(found).toHaveLength(699);

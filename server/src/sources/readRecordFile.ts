@@ -7,7 +7,6 @@ import { limitBytes, MOST_FILE_BYTES, refuseLargerThan } from './limits';
 import { parsePubmedXml } from './pubmed/parsePubmedXml';
 import { readJson } from './readJson';
 import type { RecordBatch } from './source';
-import type { SourceRecord } from './sourceRecord';
 
 type Chunks = AsyncIterable<Uint8Array>;
 
@@ -59,7 +58,7 @@ async function* readBatches(path: string): AsyncIterable<RecordBatch> {
  * What a PubMed XML or Europe PMC `core` JSON file holds, gzipped or not. A file that cannot be read
  * whole is a `Refusal`, which comes after all that could be read of it.
  */
-export async function* readFileBatches(path: string): AsyncIterable<RecordBatch> {
+export async function* readRecordFile(path: string): AsyncIterable<RecordBatch> {
   try {
     let damaged: RecordBatch['problems'][0] | undefined;
     for await (const batch of readBatches(path)) {
@@ -71,16 +70,5 @@ export async function* readFileBatches(path: string): AsyncIterable<RecordBatch>
     const cause = CAUSES[(error as NodeJS.ErrnoException).code ?? ''] ?? describeError(error);
     const code = error instanceof Refusal ? error.code : 'invalid';
     throw new Refusal(code, `Cannot read ${path}: ${cause}`);
-  }
-}
-
-/** Just the records of such a file. Each that is damaged or unfit is told to `onBadRecord`. */
-export async function* readRecordFile(
-  path: string,
-  onBadRecord: (message: string) => void = () => {},
-): AsyncIterable<SourceRecord[]> {
-  for await (const { records, problems } of readFileBatches(path)) {
-    for (const { message } of problems) onBadRecord(message);
-    if (records.length > 0) yield records;
   }
 }

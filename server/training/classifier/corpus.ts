@@ -47,7 +47,7 @@ export async function corpusRecords(): Promise<CorpusRecord[]> {
   for (const name of corpusFiles()) {
     const isLabelled = name.startsWith('study-types');
     for await (const batch of readRecordFile(sharedPath(`corpus/${name}`))) {
-      for (const record of batch)
+      for (const record of batch.records)
         records.push({ ...record, label: isLabelled ? labels.get(record.pmid ?? '') : undefined });
     }
   }

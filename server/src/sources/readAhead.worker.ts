@@ -1,8 +1,8 @@
 import { on } from 'node:events';
 import { parentPort, workerData } from 'node:worker_threads';
-import { describeError } from '../../runtime/errors';
-import { readFileBatches } from '../../sources/readRecordFile';
-import type { ReaderMessage } from './readFiles';
+import type { ReaderMessage } from './readAhead';
+import { describeError } from '../runtime/errors';
+import { readRecordFile } from './readRecordFile';
 
 const { file } = workerData as { file: string };
 const port = parentPort!;
@@ -12,7 +12,7 @@ const requests = on(port, 'message');
 const send = (message: ReaderMessage): void => port.postMessage(JSON.stringify(message));
 
 try {
-  for await (const batch of readFileBatches(file)) {
+  for await (const batch of readRecordFile(file)) {
     await requests.next();
     send({ batch });
   }

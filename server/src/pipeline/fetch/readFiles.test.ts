@@ -1,4 +1,4 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { storeContents } from '../../../test/pipeline/storeContents';
 import { inventedRecords, LANCET } from '../../../test/support/inventedRecords';
@@ -10,8 +10,8 @@ import {
   recordFile,
 } from '../../../test/support/pipelineRig';
 import { chunksOf } from '../../db/bulk';
+import { THREAD_FROM_BYTES } from '../../sources/readAhead';
 import { importFiles } from '../run';
-import { isWorthAThread } from './readFiles';
 
 const RECORDS = [
   ...inventedRecords(600),
@@ -24,7 +24,8 @@ describe('a file that is large enough for threads', () => {
       [recordFile(RECORDS)],
       chunksOf(RECORDS, 250).map((some) => recordFile(some)),
     ];
-    expect(await Promise.all([large[0], small[0]].map(isWorthAThread))).toEqual([true, false]);
+    const threaded = (file) => statSync(file).size >= THREAD_FROM_BYTES;
+    expect([large[0], small[0]].map(threaded)).toEqual([true, false]);
     const contents = [];
     for (const files of [large, small]) {
       const rig = await pipelineRig();
