@@ -156,6 +156,7 @@ describe('a subject that the title leaves out', () => {
 
   it('reads a bare abbreviation as a disease in a neurology journal', () => {
     expect(classify('Falls in PD', '', NEUROLOGY).topicIds).toEqual(['parkinsons-disease']);
+    expect(classify('Falls in the ELDER-PD study', '', NEUROLOGY).shown).not.toContain('movement');
   });
 
   it("falls back on a specialist journal's topic, which is no proof of being neurological", () => {

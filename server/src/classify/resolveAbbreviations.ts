@@ -46,12 +46,12 @@ export function resolveAbbreviations(words: Word[], hits: Hit[], vouched: boolea
   }
   const resolved = hits.filter(({ rule, from }) => {
     if (rule.kind !== 'abbreviations') return true;
-    const { capitals, stem, zone, source, end } = words[from] as Word;
+    const { capitals, stem, zone, source, start, end } = words[from] as Word;
     // Stems spell z as s, but a trial called ALZ is not about ALS.
     if (source[end - 1] === 'Z') return false;
-    return (
-      capitals && !defined.has(stem) && (named.has(rule.owner) || (vouched && zone === 'title'))
-    );
+    // The end of a study's acronym, as in HABS-HD (PMID 42284535), can stand for anything.
+    const bare = vouched && zone === 'title' && !/[A-Z]-$/.test(source.slice(0, start));
+    return capitals && !defined.has(stem) && (named.has(rule.owner) || bare);
   });
   for (const at of uses) {
     const meanings = defined.get((words[at] as Word).stem);
