@@ -5,9 +5,11 @@ import type { Db } from '../../db/store';
 import type { ArticleRow, ArticleTables } from '../../db/tables/articles';
 import { fromJson } from '../../db/tables/columns';
 import type { SourceRecordRow } from '../../db/tables/pipeline';
-import type { CorrectionKind } from '../../sources/sourceRecord';
+import type { CorrectionKind, SourceRecord } from '../../sources/sourceRecord';
+import { titleKey } from '../merge/lookAlikes';
 import type { KeptRecord } from '../merge/mergeRecords';
 import { Publications, recordKey, type RecordIds } from '../merge/publications';
+import { mayBeCongressAbstract } from './nonArticles';
 import { fromRecordRow } from './recordRows';
 
 export interface StoredArticle {
@@ -30,7 +32,9 @@ interface Wanted {
   records?: readonly RecordIds[];
   pmids?: readonly string[];
   articleIds?: readonly number[];
-  /** Of records that may have a look-alike. */
+  /** Records whose look-alikes are wanted. */
+  alikeTo?: readonly (SourceRecord & { deleted?: boolean })[];
+  /** For every record of these titles. */
   titleKeys?: readonly string[];
 }
 
@@ -38,13 +42,20 @@ function distinct<T>(values: readonly (T | null)[]): T[] {
   return [...new Set(values)].filter((value) => value !== null);
 }
 
+/** Any other fits only a namesake with its DOI, without a PMID or deleted, so only those are read. */
+const mayFitAnyNamesake = (record: NonNullable<Wanted['alikeTo']>[number]): boolean =>
+  !record.pmid || record.deleted === true || mayBeCongressAbstract(record);
+
 async function findRows(db: Db, wanted: Wanted): Promise<SourceRecordRow[]> {
-  const { records = [], pmids = [], articleIds = [], titleKeys = [] } = wanted;
+  const { records = [], pmids = [], articleIds = [], alikeTo = [], titleKeys = [] } = wanted;
   const rows = db.selectFrom('sourceRecords').selectAll();
   const lookUp = (query: typeof rows, column: keyof SourceRecordRow, values: unknown[]) =>
     inChunks(distinct(values as string[]), (chunk) => query.where(column, 'in', chunk).execute());
   const withPmid = records.filter((record) => record.pmid);
   const withoutPmid = records.filter((record) => !record.pmid);
+  // Thousands of congress abstracts can share a title, and are neither.
+  const kept = rows.where((eb) => eb('articleId', 'is not', null).or('heldBack', '=', 1));
+  const open = alikeTo.filter(mayFitAnyNamesake);
   const found = [
     await lookUp(rows, 'articleId', [...articleIds]),
     await lookUp(rows, 'pmid', [...pmids, ...withPmid.map((record) => record.pmid)]),
@@ -53,11 +64,18 @@ async function findRows(db: Db, wanted: Wanted): Promise<SourceRecordRow[]> {
       'key',
       records.map((record) => record.key),
     ),
-    await lookUp(
-      // Thousands of congress abstracts can share a title, and are neither.
-      rows.where((eb) => eb('articleId', 'is not', null).or('heldBack', '=', 1)),
-      'titleKey',
-      titleKeys.filter(Boolean),
+    await lookUp(kept, 'titleKey', [...titleKeys, ...open.map(titleKey)].filter(Boolean)),
+    await inChunks(
+      alikeTo.filter((record) => titleKey(record) && !mayFitAnyNamesake(record)),
+      (some) =>
+        kept
+          .where('titleKey', 'in', distinct(some.map(titleKey)))
+          .where((eb) =>
+            eb(eb.fn.coalesce('pmid', eb.val('')), '=', '')
+              .or('doi', 'in', distinct(['', ...some.map(({ doi }) => doi)]))
+              .or('record', 'like', '%"deleted":true%'),
+          )
+          .execute(),
     ),
   ];
   for (const id of ['doi', 'pmcid'] as const) {

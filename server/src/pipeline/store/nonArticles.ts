@@ -1,5 +1,6 @@
 import { inChunks } from '../../db/bulk';
 import type { Db } from '../../db/store';
+import type { SourceRecord } from '../../sources/sourceRecord';
 import { titleKey } from '../merge/lookAlikes';
 import type { KeptRecord } from '../merge/mergeRecords';
 
@@ -18,11 +19,11 @@ const NAMESAKES_OF_A_SESSION = 3;
 /** How many papers of a record's journal have its title, itself included. */
 export type CountNamesakes = (record: KeptRecord) => number;
 
-const inSupplement = ({ volume, issue }: KeptRecord): boolean =>
+const inSupplement = ({ volume, issue }: SourceRecord): boolean =>
   SUPPLEMENT.test(volume ?? '') || SUPPLEMENT.test(issue ?? '');
 
 /** It takes a second sign, as a supplement has real papers too and a review can be "Biomarkers." */
-export function mayBeCongressAbstract(record: KeptRecord): boolean {
+export function mayBeCongressAbstract(record: SourceRecord): boolean {
   return inSupplement(record) || SESSION_NAME.test(record.title);
 }
 

@@ -1,7 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { chunksOf } from '../../db/bulk';
 import type { Context, Db } from '../../db/store';
-import { titleKey } from '../merge/lookAlikes';
 import type { Publication, RecordIds } from '../merge/publications';
 import { changeArticles, type Change } from './changeArticles';
 import { decideAll, type IntakeRules } from './decide';
@@ -78,8 +77,8 @@ export async function reviewPage(db: Db, page: Page, rules: IntakeRules): Promis
   await nextTurn();
   // Release 1.0 stored no title keys, so they are worked out from the page's own records.
   const own = publicationsOf(page, await loadSnapshot(db, page));
-  const titleKeys = own.flatMap(({ records }) => records.map(titleKey));
-  const snapshot = await loadSnapshot(db, { ...page, titleKeys });
+  const alikeTo = own.flatMap(({ records }) => records);
+  const snapshot = await loadSnapshot(db, { ...page, alikeTo });
   for (const home of publicationsOf(page, snapshot)) {
     if (home.records[0]) snapshot.publications.joinLookAlikes(home, home.records[0]);
   }

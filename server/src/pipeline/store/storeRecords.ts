@@ -105,9 +105,8 @@ export async function storeRecords(
 ): Promise<RecordOutcome[]> {
   const { records, deleted = [] } = batch;
   const pmids = [...deleted, ...records.flatMap((record) => record.notice?.pmids ?? [])];
-  const titleKeys = records.map(titleKey);
   const { decisions, writes, leftOut } = await changeArticles(store, occasion, async () => {
-    const snapshot = await loadSnapshot(store.db, { records, pmids, titleKeys });
+    const snapshot = await loadSnapshot(store.db, { records, pmids, alikeTo: records });
     const { publications } = snapshot;
     const notices = noteNotices(records, snapshot);
     const leftOut = admit(batch, snapshot, rules);

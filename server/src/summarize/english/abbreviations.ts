@@ -37,6 +37,15 @@ function definitions(text: string): { short: string; long: string | null }[] {
 
 const singular = (short: string): string => short.replace(/(?<=\p{Lu})s$/u, '');
 
+/** As a word, or in the plural. A pattern made for each abbreviation is slow to compile. */
+function uses(text: string, short: string): boolean {
+  const parts = text.split(short);
+  return parts.some(
+    (after, at) =>
+      at > 0 && !/[\p{L}\d]/u.test(parts[at - 1]!.slice(-1)) && /^s?(?!\p{Ll})/u.test(after),
+  );
+}
+
 /** Gives for a sentence the abbreviations that it defines, and that `kept` uses without doing so. */
 export function lostAbbreviations(
   kept: string,
@@ -45,7 +54,6 @@ export function lostAbbreviations(
   return (sentence) =>
     definitions(sentence).filter(({ short }) => {
       const stem = singular(short);
-      const use = new RegExp(`(?<![\\p{L}\\d])${stem.replaceAll('+', '[+]')}s?(?!\\p{Ll})`, 'u');
-      return !known.has(stem) && use.test(kept) && known.add(stem);
+      return !known.has(stem) && uses(kept, stem) && known.add(stem);
     });
 }
