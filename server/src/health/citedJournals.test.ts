@@ -3,7 +3,7 @@ import { LANCET } from '../../test/support/inventedRecords';
 import { NOT_NEUROLOGICAL, pipelineRig } from '../../test/support/pipelineRig';
 import { runCli } from '../../test/support/runCli';
 import { reclassify } from '../pipeline/reclassify';
-import { readCitation } from '../sources/references';
+import { readReference } from '../sources/references';
 import { citationReport } from './citedJournals';
 
 it.each([
@@ -21,7 +21,7 @@ it.each([
   ['Aa, B. (2020). On rest. Brain Sciences, 27, 626-631.', 'Brain Sciences', 2020],
   ['Glia. 2013 Aug;16(8):1077-84', 'Glia', 2013],
 ])('reads the journal and year of %s', (citation, name, year) => {
-  expect(readCitation(citation)).toEqual({ name, year });
+  expect(readReference(citation)).toEqual({ name, year });
 });
 
 it("counts the articles' recent references by journal, however its name is written", async () => {
