@@ -57,7 +57,7 @@ const cardCaches = new WeakMap<Catalog, LRUCache<string, ArticleCard>>();
 
 /** Articles for a list, in the order of `ids`. Callers share them, and must change none. */
 export async function loadCards(
-  { store: { db }, catalog }: Context,
+  { store: { db }, catalog }: Pick<Context, 'store' | 'catalog'>,
   ids: number[],
   lang: Language,
 ): Promise<ArticleCard[]> {

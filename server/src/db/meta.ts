@@ -14,6 +14,11 @@ export async function writeMeta(tx: Db, key: string, value: string): Promise<voi
     .execute();
 }
 
+/** Counts a value up by one, so that other processes can tell that something changed. */
+export async function raiseMeta(tx: Db, key: string): Promise<void> {
+  await writeMeta(tx, key, String(Number((await readMeta(tx, key)) ?? 0) + 1));
+}
+
 export async function deleteMeta(tx: Db, key: string): Promise<void> {
   await tx.deleteFrom('meta').where('key', '=', key).execute();
 }

@@ -36,14 +36,11 @@ export interface OpenFeed {
 }
 
 /** The reader of a call, whose costly work then counts against their share of the thread. */
-export function feedReader({
-  caller,
-  request,
-}: {
-  caller: Reader;
+export function feedReader<Caller>(call: {
+  caller: Caller;
   request: FastifyRequest;
-}): FeedReader {
-  return { ...caller, pause: () => takeTurn(request) };
+}): Caller & Pick<Asker, 'pause'> {
+  return { ...call.caller, pause: () => takeTurn(call.request) };
 }
 
 export function interestIn(filter: FeedFilter, id: string | undefined): Interest {

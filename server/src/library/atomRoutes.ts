@@ -6,9 +6,8 @@ import {
 } from '../../../src/types/api/library';
 import type { OpenMatcher } from '../articles/matchIndex/openIndex';
 import type { Context } from '../db/store';
-import { loadFeedPage } from '../feed/loadFeedPage';
+import { feedReader, loadFeedPage } from '../feed/loadFeedPage';
 import type { Api } from '../http/api';
-import { takeTurn } from '../http/callerLimits';
 import { loadPreferences } from '../preferences/preferenceStore';
 import { Refusal } from '../runtime/errors';
 import { hashToken, newToken } from '../runtime/tokens';
@@ -61,12 +60,11 @@ export function addAtomRoutes(api: Api, context: Context, openMatcher: OpenMatch
       .executeTakeFirst();
     if (!reader) throw new Refusal('notFound', 'This feed address does not exist, or was revoked');
     const lang = (await loadPreferences(store.db, reader.id)).locale;
-    const pause = (): Promise<void> => takeTurn(request);
     const matcher = await openMatcher();
     const { items } = await loadFeedPage(
       context,
       matcher,
-      { ...reader, pause },
+      feedReader({ caller: reader, request }),
       { limit: ENTRIES, lang },
     );
     const feed = { id: hashToken(reader.id), lang, createdAt: reader.createdAt, items };

@@ -6,8 +6,8 @@ import {
 } from '../../../src/types/api/devices';
 import type { OpenMatcher } from '../articles/matchIndex/openIndex';
 import type { Context, Db } from '../db/store';
+import { feedReader } from '../feed/loadFeedPage';
 import type { Api, Reader } from '../http/api';
-import { takeTurn } from '../http/callerLimits';
 import { Refusal } from '../runtime/errors';
 import { loadAnnouncement } from './notifyReaders';
 import { openMessages } from './takeMessage';
@@ -52,7 +52,7 @@ export function addDeviceRoutes(api: Api, context: Context, openMatcher: OpenMat
     return { ok: true };
   });
 
-  api.on(collectMessage, async ({ caller, request }) => ({
-    message: await takeMessage({ ...caller, pause: () => takeTurn(request) }),
+  api.on(collectMessage, async (call) => ({
+    message: await takeMessage(feedReader(call)),
   }));
 }

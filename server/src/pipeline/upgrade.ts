@@ -1,21 +1,20 @@
 import type { Context } from '../db/store';
 import {
   hasOutdatedSummaries,
+  hasPendingSummaries,
   remakeSummaries,
   summarizePending,
 } from '../summarize/summarizePending';
-import { indexPending } from '../textIndex/indexPending';
+import { indexPending, PENDING } from '../textIndex/indexPending';
 import { retagAfterUpgrade, tagsAreOutdated } from './catchUpTags';
 import { withLock, type Controls } from './runs/withLock';
 
 /** Whether stored articles have the tags, summaries or search index of another release. */
 export async function needsUpgrade(context: Context): Promise<boolean> {
   const { db } = context.store;
-  const any = db.selectFrom('articles').select('id').limit(1);
-  const unfinished =
-    (await any.where('summaryStatus', '=', 'pending').executeTakeFirst()) ??
-    (await any.where('searchIndexed', '=', 0).executeTakeFirst());
-  if (unfinished || (await hasOutdatedSummaries(db))) return true;
+  const unindexed = db.selectFrom('articles').select('id').where(PENDING).limit(1);
+  if (await unindexed.executeTakeFirst()) return true;
+  if ((await hasPendingSummaries(db)) || (await hasOutdatedSummaries(db))) return true;
   const record = await db.selectFrom('sourceRecords').select('key').limit(1).executeTakeFirst();
   return record !== undefined && tagsAreOutdated(context);
 }

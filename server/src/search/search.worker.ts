@@ -13,7 +13,6 @@ import type { Search } from '../../../src/utils/text/readSearch';
 import { loadCards } from '../articles/loadArticles';
 import type { Bits } from '../articles/matchIndex/bits';
 import { cacheCatalog } from '../catalog/storedEntries';
-import type { Context } from '../db/store';
 import { fromJson, toJson, type Json } from '../db/tables/columns';
 import { connectThread } from '../textIndex/threads';
 import { findHits } from './findHits';
@@ -40,13 +39,13 @@ function labelOf({ group, id }: Filed, { journals, options }: Catalog, lang: Lan
 }
 
 async function loadItems(
-  context: Context,
+  known: Catalog,
   ids: number[],
   query: Query,
   lang: Language,
 ): Promise<SearchItem[]> {
   if (ids.length === 0) return [];
-  const cards = await loadCards(context, ids, lang);
+  const cards = await loadCards({ store, catalog: async () => known }, ids, lang);
   const texts = await store.db
     .selectFrom('articleTexts')
     .select(['articleId', 'abstract'])
@@ -74,7 +73,7 @@ export async function findPage(task: SearchTask): Promise<Json<SearchPage>> {
   const { ids, total } = rankHits(articles, tiers, passing, end - RESULTS_PER_PAGE, end);
   const query = search?.[foundBy === 'words' ? 'whole' : 'loose'] ?? NOTHING;
   const known = await catalog();
-  const items = await loadItems({ store, catalog: async () => known } as Context, ids, query, lang);
+  const items = await loadItems(known, ids, query, lang);
 
   // What a pasted citation's words happen to name is of no interest.
   const { problem = null, named = [], related = [] } = (foundBy !== 'reference' && search) || {};

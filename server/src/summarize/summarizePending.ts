@@ -124,6 +124,10 @@ const outdated = (db: Db) =>
     .where('version', '<', SUMMARY_VERSION)
     .where('summaryStatus', '=', 'ready');
 
+export async function hasPendingSummaries(db: Db): Promise<boolean> {
+  return (await withStatus(db, 'pending').limit(1).executeTakeFirst()) !== undefined;
+}
+
 export async function hasOutdatedSummaries(db: Db): Promise<boolean> {
   return (await outdated(db).limit(1).executeTakeFirst()) !== undefined;
 }

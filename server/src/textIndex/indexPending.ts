@@ -2,7 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { toSearchText, type SearchText } from '../../../src/utils/text/matchQuery';
 import { inChunks } from '../db/bulk';
-import { readMeta, writeMeta } from '../db/meta';
+import { raiseMeta, readMeta } from '../db/meta';
 import type { Context, Db, Store } from '../db/store';
 import { fromJson } from '../db/tables/columns';
 import { putTexts } from './engines';
@@ -42,7 +42,7 @@ async function indexBatch(tx: Db, engine: Store['engine']): Promise<number> {
   const pending = tx.selectFrom('articles').select('id').where(PENDING).orderBy('id');
   const ids = (await pending.limit(BATCH_SIZE).execute()).map(({ id }) => id);
   if (ids.length === 0) return 0;
-  await writeMeta(tx, STAMP, String((await lastStamp(tx)) + 1));
+  await raiseMeta(tx, STAMP);
   await tx.updateTable('articles').set({ searchIndexed: 1 }).where('id', 'in', ids).execute();
   await putTexts(tx, engine, await loadSearchTexts(tx, ids));
   return ids.length;

@@ -1,5 +1,5 @@
 import { sourceIdSchema } from '../../../../src/types/api/articles';
-import { readMeta, writeMeta } from '../../db/meta';
+import { raiseMeta } from '../../db/meta';
 import type { Context, Db } from '../../db/store';
 import { addDays, HOUR_MS, isoDay } from '../../runtime/time';
 import { completeUpTo, forgetFutureWindows } from '../fetch/planWindows';
@@ -54,10 +54,6 @@ export async function repairClock({ store, clock, log }: Context): Promise<void>
       .set({ dismissedAt: at })
       .where('dismissedAt', '>', future)
       .execute();
-    await writeMeta(
-      tx,
-      'clockRepairs',
-      String(Number((await readMeta(tx, 'clockRepairs')) ?? 0) + 1),
-    );
+    await raiseMeta(tx, 'clockRepairs');
   });
 }

@@ -1,6 +1,6 @@
 import { insertRows } from '../../db/bulk';
 import { firstFreeArticleId, lastSeq } from '../../db/history';
-import { readMeta, writeMeta } from '../../db/meta';
+import { raiseMeta, readMeta } from '../../db/meta';
 import type { Db, Store } from '../../db/store';
 import type { Decision } from './decide';
 import type { Snapshot } from './loadSnapshot';
@@ -86,7 +86,7 @@ export async function changeArticles<C extends Change>(
     );
     const stored = await store.write(async (tx) => {
       if ((await readMeta(tx, STAMP)) !== stamp) return false;
-      await writeMeta(tx, STAMP, String(Number(stamp ?? 0) + 1));
+      await raiseMeta(tx, STAMP);
       await applyWrites(tx, writes);
       await change.alongside?.(tx, writes);
       return true;

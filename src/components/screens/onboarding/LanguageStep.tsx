@@ -4,6 +4,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useLanguage, useStrings } from '../../../hooks/useLanguage';
 import { makeStyles } from '../../../hooks/useTheme';
 import { LANGUAGES, type Language } from '../../../types/api/common';
+import { PARTS } from '../../../types/api/summaries';
 import { LANGUAGE_NAMES } from '../../../utils/languages/packs';
 import { RADIUS } from '../../../utils/theme/theme';
 import { Button } from '../../ui/Button';
@@ -18,7 +19,6 @@ const LINE_WIDTHS = {
   results: '86%',
   conclusion: '60%',
 } as const;
-const PARTS = Object.keys(LINE_WIDTHS) as (keyof typeof LINE_WIDTHS)[];
 
 /** A sketch of a summary, whose headings follow the language as the reader picks one. */
 function SummaryOutline(): ReactElement {
